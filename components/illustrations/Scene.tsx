@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+
+import { useTheme } from '@/lib/hooks/useTheme';
+
+export const SCENE_WIDTH = 320;
+export const SCENE_HEIGHT = 240;
+
+export interface SceneProps {
+  /** Read by screen readers. Omit it inside a control that has its own label. */
+  description?: string;
+  /** Moves the tool in the scenes that have motion. */
+  isAnimated?: boolean;
+}
+
+/** A 4:3 drawing that fills the width of its parent and sets the outline style for its shapes. */
+export function Scene({
+  description,
+  children,
+}: SceneProps & { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const isDecorative = description === undefined;
+  return (
+    <View
+      accessible={!isDecorative}
+      aria-hidden={isDecorative}
+      role="img"
+      aria-label={description}
+      style={styles.frame}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
+        <G
+          fill="none"
+          stroke={colors.illustrationStroke}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          {children}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** `segments` fills the width with one shared track. */
+  variant?: 'chips' | 'segments';
+}
+
+/** A single choice among a few options. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  variant = 'chips',
+}: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
+  const isSegmented = variant === 'segments';
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, isSegmented && styles.track]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isSegmented && styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="secondaryStrong" color={isSelected ? 'onAccent' : 'text'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  track: { gap: 0, padding: 3, borderRadius: RADIUS.button, backgroundColor: colors.surfaceRaised },
+  chip: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surfaceRaised,
+  },
+  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.thumbnail },
+  selected: { backgroundColor: colors.accent },
+}));

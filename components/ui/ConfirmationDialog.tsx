@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/constants/icons';
+
+import { Button } from './Button';
+import { FieldError } from './FieldError';
+import { IconTile } from './IconTile';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmationDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: IconName;
+  errorMessage?: string;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmationDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  icon = 'delete',
+  errorMessage,
+  isBusy,
+  onConfirm,
+  onCancel,
+}: ConfirmationDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet isVisible={isVisible} onClose={onCancel}>
+      <IconTile icon={icon} size={52} color="red" />
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+      <FieldError message={errorMessage} />
+      <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  /** The actions that lead out of this state. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <View style={styles.illustration}>{illustration}</View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
+  illustration: { width: 216, maxWidth: '70%', alignItems: 'center', marginBottom: SPACING.sm },
+  actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.md },
+});

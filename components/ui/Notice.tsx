@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useTheme } from '@/lib/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TONE_COLORS, type Tone } from './tones';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Actions or details below the message. */
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = 'info',
+  children,
+}: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <View style={styles.row}>
+        <Icon name={icon} size={22} color={content} />
+        <View aria-live="polite" style={styles.texts}>
+          {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+          <Text variant={title === undefined ? 'body' : 'secondary'}>{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderCurve: 'continuous',
+  },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,30 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+export const TABS = [
+  {
+    routeName: 'index',
+    labelKey: 'common.tabs.journal',
+    icon: 'journal',
+    selectedIcon: 'journalFilled',
+  },
+  { routeName: 'tools', labelKey: 'common.tabs.tools', icon: 'tools', selectedIcon: 'toolsFilled' },
+  {
+    routeName: 'first-aid',
+    labelKey: 'common.tabs.firstAid',
+    icon: 'firstAid',
+    selectedIcon: 'firstAidFilled',
+  },
+  {
+    routeName: 'settings',
+    labelKey: 'common.tabs.settings',
+    icon: 'settings',
+    selectedIcon: 'settingsFilled',
+  },
+] as const;
+
+/** Options that a native stack needs before the screen mounts, by route name. */
+export const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
+  '(tabs)': { headerShown: false },
+  index: { headerShown: false },
+  'bite/new': { presentation: 'modal' },
+};

@@ -1,0 +1,17 @@
+export const common = {
+  appName: 'Tickmark',
+  tabs: { journal: 'Journal', tools: 'Tools', firstAid: 'First aid', settings: 'Settings' },
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  notNow: 'Not now',
+  openSystemSettings: 'Open system settings',
+  retry: 'Try again',
+  save: 'Save',
+};

@@ -1,0 +1,9 @@
+declare module '*.sql' {
+  const script: string;
+  export default script;
+}
+
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
