@@ -1,0 +1,3 @@
+export { AppStack as default } from '@/components/navigation/AppStack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,36 @@
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ROUTE_OPTIONS } from '@/constants/navigation';
+import { FONT_FAMILIES } from '@/constants/typography';
+import { useTheme } from '@/lib/hooks/useTheme';
+
+/** The native stack of the root and of each tab, with the header defined once. */
+export function AppStack(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  function renderCloseButton(): ReactElement {
+    return <IconButton icon="close" label={t('common.close')} onPress={router.back} />;
+  }
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        title: '',
+        headerShadowVisible: false,
+        headerTitleAlign: 'center',
+        headerBackButtonDisplayMode: 'minimal',
+        headerBackTitle: t('common.back'),
+        headerTintColor: colors.accent,
+        headerStyle: { backgroundColor: colors.background },
+        headerTitleStyle: { color: colors.text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 17 },
+        headerLeft: ROUTE_OPTIONS[route.name]?.presentation ? renderCloseButton : undefined,
+        contentStyle: { backgroundColor: colors.background },
+        ...ROUTE_OPTIONS[route.name],
+      })}
+    />
+  );
+}

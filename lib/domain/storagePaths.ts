@@ -1,0 +1,7 @@
+/** Holds the database and the photos. Paths are relative to the document directory, which can move. */
+export const JOURNAL_DIRECTORY = 'journal';
+export const PHOTO_DIRECTORY = `${JOURNAL_DIRECTORY}/photos`;
+
+export function getPhotoPath(photoId: string): string {
+  return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
+}

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import flowConfig from './playwright.config';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LOCALES = ['en', 'de'];
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+export default defineConfig({
+  ...flowConfig,
+  testDir: 'e2e/screenshots',
+  workers: '50%',
+  projects: COLOR_SCHEMES.flatMap((colorScheme) =>
+    LOCALES.flatMap((locale) =>
+      VIEWPORTS.map((viewport) => ({
+        name: `${colorScheme}-${locale}-${viewport.width}`,
+        use: { colorScheme, locale, viewport, deviceScaleFactor: 2 },
+      })),
+    ),
+  ),
+});
