@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+
+import { BulletList } from './BulletList';
+
+/** The signs that need an emergency call. The parent supplies the card or panel. */
+export function EmergencySigns(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.container}>
+      <Text role="heading" variant="bodyStrong">
+        {t('firstAid.emergency.title')}
+      </Text>
+      <BulletList
+        items={t('firstAid.emergency.signs', { returnObjects: true })}
+        bulletColor="red"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs },
+});
