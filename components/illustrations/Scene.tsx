@@ -6,6 +6,7 @@ import { useTheme } from '@/lib/hooks/useTheme';
 
 export const SCENE_WIDTH = 320;
 export const SCENE_HEIGHT = 240;
+export const OUTLINE_WIDTH = 2.5;
 
 export interface SceneProps {
   /** Read by screen readers. Omit it inside a control that has its own label. */
@@ -33,7 +34,7 @@ export function Scene({
         <G
           fill="none"
           stroke={colors.illustrationStroke}
-          strokeWidth={2.5}
+          strokeWidth={OUTLINE_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"
         >

@@ -1,0 +1,49 @@
+import type { ColorScheme } from './colors';
+
+const DARK_ILLUSTRATION_COLORS = {
+  skinShadeFill: '#3F2A1E',
+  skinDetailStroke: '#85654F',
+  biteFill: '#C9584C',
+  handFill: '#8A5E42',
+  handShadeFill: '#6F4932',
+  nailFill: '#CFA288',
+  tickShadeFill: '#8F3F20',
+  tickHighlightFill: '#DB8557',
+  toolHighlightFill: '#A9CBDA',
+  toolDetailStroke: '#23404C',
+  lensFill: '#26333A',
+  paperFill: '#3D2E23',
+  oilFill: '#D9AE3B',
+  flameFill: '#F08A3C',
+  flameCoreFill: '#FBE08A',
+  woodFill: '#B98B58',
+  shadowFill: '#00000040',
+};
+
+export type IllustrationColors = typeof DARK_ILLUSTRATION_COLORS;
+
+const LIGHT_ILLUSTRATION_COLORS: IllustrationColors = {
+  skinShadeFill: '#EECBAD',
+  skinDetailStroke: '#C49E7F',
+  biteFill: '#DE6F62',
+  handFill: '#EDBF9B',
+  handShadeFill: '#DDA57D',
+  nailFill: '#FDEDE3',
+  tickShadeFill: '#A9502A',
+  tickHighlightFill: '#E9A077',
+  toolHighlightFill: '#E6F3F8',
+  toolDetailStroke: '#3F6879',
+  lensFill: '#EDF6FA',
+  paperFill: '#FFFDF9',
+  oilFill: '#F5CE5B',
+  flameFill: '#F5923E',
+  flameCoreFill: '#FDE59A',
+  woodFill: '#E5BF8A',
+  shadowFill: '#7A45201F',
+};
+
+/** Shading and material colours that extend the theme's illustration tokens. */
+export const ILLUSTRATION_COLORS: Record<ColorScheme, IllustrationColors> = {
+  light: LIGHT_ILLUSTRATION_COLORS,
+  dark: DARK_ILLUSTRATION_COLORS,
+};
