@@ -1,0 +1,8 @@
+import { Camera } from 'expo-camera';
+
+import { createPermission } from './createPermission';
+
+export const cameraPermission = createPermission(
+  Camera.getCameraPermissionsAsync,
+  Camera.requestCameraPermissionsAsync,
+);

@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking, Platform } from 'react-native';
+
+import type { Dependencies } from '@/lib/dependencies';
+
+import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { cameraPermission } from './cameraPermission';
+import { CameraPreview } from './CameraPreview';
+import { documentPicker } from './documentPicker';
+import { fileSharer } from './fileSharer';
+import { imagePicker } from './imagePicker';
+import { imageProcessor } from './imageProcessor';
+import { IosDateTimePicker } from './IosDateTimePicker';
+import { createNotificationScheduler } from './notificationScheduler';
+import { openDatabase } from './openDatabase';
+import { pdfPrinter } from './pdfPrinter';
+import { photoStorage } from './photoStorage';
+import { positionProvider } from './positionProvider';
+import { temporaryStorage } from './temporaryStorage';
+
+/** Touches no storage, so that First aid opens even when storage fails. */
+export function createDeviceDependencies(): Dependencies {
+  return {
+    openDatabase,
+    photoStorage,
+    temporaryStorage,
+    imagePicker,
+    imageProcessor,
+    notificationScheduler: createNotificationScheduler(),
+    positionProvider,
+    pdfPrinter,
+    fileSharer,
+    documentPicker,
+    cameraPermission,
+    openSystemSettings: () => Linking.openSettings(),
+    getCurrentTime: () => new Date(),
+    createId: randomUUID,
+    CameraPreview,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  };
+}

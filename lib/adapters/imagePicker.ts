@@ -1,0 +1,22 @@
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+
+import type { ImagePicker, PickedImage } from '@/lib/dependencies';
+
+function toPickedImage({ uri, width, height, exif }: ImagePickerAsset): PickedImage {
+  const dateTime: unknown = exif?.DateTimeOriginal;
+  return { uri, width, height, exifDateTime: typeof dateTime === 'string' ? dateTime : null };
+}
+
+/** The system picker needs no permission. The default quality copies a file without decoding it. */
+async function pickImages(maxCount: number): Promise<PickedImage[]> {
+  const result = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    exif: true,
+  });
+  // Android's fallback picker, on phones without the photo picker, ignores `selectionLimit`.
+  return result.canceled ? [] : result.assets.slice(0, maxCount).map(toPickedImage);
+}
+
+export const imagePicker: ImagePicker = { pickImages };

@@ -1,0 +1,42 @@
+import * as Location from 'expo-location';
+
+import type { Position, PositionProvider } from '@/lib/dependencies';
+
+import { createPermission } from './createPermission';
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  // Android's default accuracy uses Wi-Fi and cell data only, so it fails without a signal.
+  accuracy: Location.Accuracy.High,
+  // Declining Google's location service dialog rejects the request even when GPS works.
+  mayShowUserSettingsDialog: false,
+};
+
+/** A watch, unlike `getCurrentPositionAsync`, can be cancelled and outlasts transient iOS errors. */
+async function watchPosition(
+  onPosition: (position: Position) => void,
+  onError: (error: Error) => void,
+): Promise<() => void> {
+  const { ios, android } = await Location.getForegroundPermissionsAsync();
+  const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+  const subscription = await Location.watchPositionAsync(
+    WATCH_OPTIONS,
+    ({ coords }) =>
+      onPosition({
+        lat: coords.latitude,
+        lon: coords.longitude,
+        accuracyMeters: coords.accuracy,
+        isApproximate,
+      }),
+    (reason) => onError(new Error(reason)),
+  );
+  return () => subscription.remove();
+}
+
+export const positionProvider: PositionProvider = {
+  permission: createPermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
+  areServicesEnabled: Location.hasServicesEnabledAsync,
+  watchPosition,
+};
