@@ -1,0 +1,81 @@
+import type { BodySite } from '@/lib/domain/entities';
+
+export type BodyView = 'front' | 'back';
+
+/** A rectangle in figure coordinates, where x = 0 is the axis of symmetry. */
+export interface Bounds {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+interface BodyRegion {
+  bodySite: BodySite;
+  views: BodyView[];
+  /** Covers the half at x ≥ 0; the figure mirrors it and clips it to its silhouette. */
+  highlightPath: string;
+  touchTargets: Bounds[];
+}
+
+export const FIGURE_BOUNDS: Bounds = { x: -78, y: 0, width: 156, height: 320 };
+
+function mirrorBounds(bounds: Bounds): Bounds[] {
+  return [bounds, { ...bounds, x: -bounds.x - bounds.width }];
+}
+
+/** Where touch targets overlap, the later region receives the tap, so small regions come last. */
+const BODY_REGIONS: BodyRegion[] = [
+  {
+    bodySite: 'leg',
+    views: ['front', 'back'],
+    highlightPath: 'M0 187L34 183V320H0z',
+    touchTargets: [{ x: -56, y: 170, width: 112, height: 150 }],
+  },
+  {
+    bodySite: 'arm',
+    views: ['front', 'back'],
+    highlightPath: 'M29 60Q23 76 25 92L32 135 46 200H78V60z',
+    touchTargets: mirrorBounds({ x: 29, y: 60, width: 49, height: 140 }),
+  },
+  {
+    bodySite: 'torso',
+    views: ['front', 'back'],
+    highlightPath: 'M-1 67Q12 67 18 58L29 60Q23 76 25 92L31 146Q14 151-1 150z',
+    touchTargets: [{ x: -29, y: 60, width: 58, height: 110 }],
+  },
+  {
+    bodySite: 'head',
+    views: ['front', 'back'],
+    highlightPath: '',
+    touchTargets: [{ x: -50, y: 0, width: 100, height: 46 }],
+  },
+  {
+    bodySite: 'neck',
+    views: ['front', 'back'],
+    highlightPath: 'M-1 40H18V58Q12 67-1 67z',
+    touchTargets: [{ x: -29, y: 46, width: 58, height: 28 }],
+  },
+  {
+    bodySite: 'armpit',
+    views: ['front', 'back'],
+    highlightPath: 'M14 92a11.5 13 0 1 1 23 0 11.5 13 0 1 1-23 0z',
+    touchTargets: mirrorBounds({ x: 12, y: 76, width: 28, height: 34 }),
+  },
+  {
+    bodySite: 'groin',
+    views: ['front'],
+    highlightPath: 'M-1 150Q14 151 31 146L34 183-1 187z',
+    touchTargets: [{ x: -32, y: 145, width: 64, height: 46 }],
+  },
+  {
+    bodySite: 'knee-back',
+    views: ['back'],
+    highlightPath: 'M0 221Q16 214 32 221V242Q16 249 0 242z',
+    touchTargets: [{ x: -44, y: 208, width: 88, height: 46 }],
+  },
+];
+
+export function getBodyRegions(view: BodyView): BodyRegion[] {
+  return BODY_REGIONS.filter(({ views }) => views.includes(view));
+}
