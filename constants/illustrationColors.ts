@@ -11,6 +11,8 @@ const DARK_ILLUSTRATION_COLORS = {
   tickHighlightFill: '#DB8557',
   toolHighlightFill: '#A9CBDA',
   toolDetailStroke: '#23404C',
+  cordStroke: '#8FD0EE',
+  remnantFill: '#0B0604',
   lensFill: '#26333A',
   paperFill: '#3D2E23',
   oilFill: '#D9AE3B',
@@ -33,6 +35,8 @@ const LIGHT_ILLUSTRATION_COLORS: IllustrationColors = {
   tickHighlightFill: '#E9A077',
   toolHighlightFill: '#E6F3F8',
   toolDetailStroke: '#3F6879',
+  cordStroke: '#2A7396',
+  remnantFill: '#1A0F09',
   lensFill: '#EDF6FA',
   paperFill: '#FFFDF9',
   oilFill: '#F5CE5B',
@@ -46,4 +50,26 @@ const LIGHT_ILLUSTRATION_COLORS: IllustrationColors = {
 export const ILLUSTRATION_COLORS: Record<ColorScheme, IllustrationColors> = {
   light: LIGHT_ILLUSTRATION_COLORS,
   dark: DARK_ILLUSTRATION_COLORS,
+};
+
+export type SkinTone = 'light' | 'dark';
+
+const LIGHT_SKIN_COLORS = {
+  skinFill: '#F3D3BA',
+  skinShadeFill: '#E7BE9F',
+  rashFill: '#D8483F',
+  punctureFill: '#8F2A22',
+  arrowStroke: '#5B2A14',
+};
+
+/** Skin and rash colours of the rash comparison. They are the same in both colour schemes. */
+export const SKIN_TONE_COLORS: Record<SkinTone, typeof LIGHT_SKIN_COLORS> = {
+  light: LIGHT_SKIN_COLORS,
+  dark: {
+    skinFill: '#80523A',
+    skinShadeFill: '#6C432E',
+    rashFill: '#451A35',
+    punctureFill: '#240C14',
+    arrowStroke: '#FBE6D0',
+  },
 };

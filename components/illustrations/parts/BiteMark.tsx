@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Ellipse, G } from 'react-native-svg';
+
+import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
+
+import { Part, type PartProps } from './Part';
+
+/** The reddened skin around a puncture, in the perspective of `Skin`. The origin is its centre. */
+export function BiteMark(transform: PartProps): ReactElement {
+  const colors = useIllustrationColors();
+  return (
+    <Part {...transform}>
+      <G fill={colors.biteFill} stroke="none">
+        <Ellipse rx={29} ry={11} fillOpacity={0.25} />
+        <Ellipse rx={17} ry={6.5} fillOpacity={0.45} />
+        <Ellipse rx={7} ry={3} />
+      </G>
+    </Part>
+  );
+}
