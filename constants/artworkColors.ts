@@ -5,10 +5,14 @@ const DARK_ARTWORK_COLORS = {
   vignette: '#F2AE721A',
   paper: '#4A3729',
   paperShade: '#33251B',
+  ruling: '#8A735E',
   cover: '#B4552E',
+  coverMark: '#FBE3C4',
   highlight: '#DD9150',
-  foliage: '#4F6B45',
-  foliageSoft: '#3C412A',
+  foliage: '#66855A',
+  brass: '#DDAA45',
+  onBrass: '#24140A',
+  scanLine: '#8FC1D8',
   hair: '#24140A',
 };
 
@@ -18,10 +22,14 @@ const LIGHT_ARTWORK_COLORS: ArtworkColors = {
   vignette: '#E9A35F2E',
   paper: '#FFFFFF',
   paperShade: '#F0E3D0',
+  ruling: '#D6C3AA',
   cover: '#C9683C',
+  coverMark: '#FFF1DC',
   highlight: '#F2A053',
   foliage: '#9DB884',
-  foliageSoft: '#D5DAB4',
+  brass: '#F7CB66',
+  onBrass: '#2E1D12',
+  scanLine: '#5B93AD',
   hair: '#7A4A2B',
 };
 

@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import type { BodySite } from '@/lib/domain/entities';
-import { useArtworkColors } from '@/lib/hooks/useArtworkColors';
+import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
 
 import { getBodyRegions, type BodyView } from './bodyRegions';
 import { Head } from './Head';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { useArtworkColors } from '@/lib/hooks/useArtworkColors';
+import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
 
 import type { BodyView } from './bodyRegions';
 import { Mirrored } from './Mirrored';

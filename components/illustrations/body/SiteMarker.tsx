@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G } from 'react-native-svg';
 
-import { useArtworkColors } from '@/lib/hooks/useArtworkColors';
+import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
 
 interface SiteMarkerProps {
   x: number;
