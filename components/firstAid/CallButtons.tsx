@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FieldError } from '@/components/ui/FieldError';
 import { SPACING } from '@/constants/layout';
+import { useExternalLink } from '@/lib/hooks/useExternalLink';
 
-const PHONE_NUMBERS = { outOfHours: '116117', emergency: '112' };
-
-type PhoneService = keyof typeof PHONE_NUMBERS;
+const OUT_OF_HOURS_URL = 'tel:116117';
+const EMERGENCY_URL = 'tel:112';
 
 interface CallButtonsProps {
   /** The variant of the 116 117 button. Use `surface` on a tinted panel. */
@@ -18,12 +18,7 @@ interface CallButtonsProps {
 
 export function CallButtons({ variant = 'secondary' }: CallButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const [failedService, setFailedService] = useState<PhoneService | null>(null);
-
-  function callService(service: PhoneService): void {
-    setFailedService(null);
-    Linking.openURL(`tel:${PHONE_NUMBERS[service]}`).catch(() => setFailedService(service));
-  }
+  const { openUrl, failedUrl } = useExternalLink();
 
   return (
     <View style={styles.container}>
@@ -32,16 +27,19 @@ export function CallButtons({ variant = 'secondary' }: CallButtonsProps): ReactE
           variant={variant}
           icon="phone"
           label={t('firstAid.call.outOfHours.label')}
-          onPress={() => callService('outOfHours')}
+          onPress={() => openUrl(OUT_OF_HOURS_URL)}
         />
         <Button
           variant="danger"
           icon="phoneFilled"
           label={t('firstAid.call.emergency.label')}
-          onPress={() => callService('emergency')}
+          onPress={() => openUrl(EMERGENCY_URL)}
         />
       </ButtonRow>
-      {failedService && <FieldError message={t(`firstAid.call.${failedService}.error`)} />}
+      {failedUrl === OUT_OF_HOURS_URL && (
+        <FieldError message={t('firstAid.call.outOfHours.error')} />
+      )}
+      {failedUrl === EMERGENCY_URL && <FieldError message={t('firstAid.call.emergency.error')} />}
     </View>
   );
 }

@@ -1,6 +1,137 @@
 import type { firstAid as english } from '@/lib/i18n/en/firstAid';
 
 export const firstAid: typeof english = {
+  subtitle: 'Entfernen Sie die Zecke sofort. Was haben Sie zur Hand?',
+  aftercare: 'Nach dem Entfernen',
+  disclaimer: 'Allgemeine Hinweise, die keinen ärztlichen Rat ersetzen.',
+  noTool: {
+    title: 'Kein Werkzeug dabei?',
+    introduction:
+      'Warten Sie nicht darauf. Je länger eine Zecke saugt, desto eher überträgt sie Borrelien.',
+    fingernails: {
+      title: 'Mit den Fingernägeln',
+      text: 'Setzen Sie zwei Nägel direkt an der Haut an, unter dem Zeckenkörper. Ziehen Sie langsam und gerade.',
+      illustration: 'Zwei Fingernägel fassen die Zecke an der Haut, unterhalb ihres Körpers.',
+    },
+    thread: {
+      title: 'Oder mit einem dünnen Faden',
+      text: 'Legen Sie ihn direkt an der Haut eng um die Zecke. Ziehen Sie langsam und gerade.',
+      illustration: 'Ein Faden liegt um die Mundwerkzeuge und wird von der Haut weggezogen.',
+    },
+  },
+  mistakes: {
+    title: 'Das bitte nicht',
+    introduction: 'Verzichten Sie auf Hausmittel. Arbeiten Sie hautnah, langsam und kontrolliert.',
+    squeeze: {
+      title: 'Nicht quetschen',
+      text: 'Drücken Sie nicht auf den Zeckenkörper. Fassen Sie die Zecke nur dort, wo sie in der Haut steckt.',
+      illustration: 'Als falsch markiert: Der Zeckenkörper wird gequetscht.',
+    },
+    oil: {
+      title: 'Nichts auftragen',
+      text: 'Öl, Klebstoff, Nagellack, Zahnpasta und Alkohol kosten Zeit und können das Infektionsrisiko erhöhen. Desinfizieren Sie erst nach dem Entfernen.',
+      illustration: 'Als falsch markiert: Öl tropft auf die Zecke.',
+    },
+    heat: {
+      title: 'Keine Hitze',
+      text: 'Lassen Sie Streichholz und Feuerzeug weg. Nehmen Sie ein Werkzeug oder die Fingernägel.',
+      illustration: 'Als falsch markiert: Eine Flamme wird an die Zecke gehalten.',
+    },
+    jerk: {
+      title: 'Nicht herausreißen',
+      text: 'Ziehen Sie langsam und gleichmäßig. Sitzt die Zecke fest, bewegen Sie sie sanft hin und her.',
+      illustration: 'Als falsch markiert: Die Zecke wird mit einem Ruck herausgerissen.',
+    },
+  },
+  remnant: {
+    title: 'Zecke oder Rest sitzt fest',
+    partSection: 'Ein Rest steckt noch',
+    dot: {
+      title: 'Meist harmlos',
+      text: 'Ein kleiner schwarzer Punkt ist ein Rest der Mundwerkzeuge. Meist stößt die Haut ihn von selbst ab.',
+      illustration: 'Eine vergrößerte Stichstelle mit einem kleinen schwarzen Punkt in der Mitte.',
+    },
+    digging: {
+      title: 'Nicht nachbohren',
+      text: 'Dabei kann sich die Wunde entzünden. Desinfizieren Sie die Stelle und fragen Sie in einer Arztpraxis, wenn der Rest entfernt werden soll.',
+      illustration: 'Als falsch markiert: Eine Nadel bohrt in der Stichstelle.',
+    },
+    inflammation:
+      'Holen Sie ärztlichen Rat, wenn die Stelle stark anschwillt, schmerzt, heiß wird oder pocht oder wenn sich eine Rötung ausbreitet.',
+    stuckSection: 'Die Zecke löst sich nicht',
+    stuck: {
+      title: 'Neu greifen, sanft lockern',
+      text: 'Leichtes Drehen oder Wackeln kann sie lösen, die Richtung ist egal. Es ist normal, mehrere Versuche oder eine zweite Person zu brauchen.',
+    },
+    stillStuck: {
+      title: 'Klappt es nicht oder sind Sie unsicher?',
+      text: 'Rufen Sie jetzt eine Arztpraxis an, außerhalb der Sprechzeiten die 116\u00A0117. Bei einem Kind gilt das zu jeder Uhrzeit. Die 112 ist nur für Notfälle.',
+    },
+  },
+  doctor: {
+    title: 'Wann Sie Hilfe brauchen',
+    introduction:
+      'Ein Stich allein ist kein Fall fürs Krankenhaus. Achten Sie in den Wochen danach auf diese Zeichen.',
+    signsTitle: 'Holen Sie ärztlichen Rat bei:',
+    signs: [
+      'einer Rötung, die größer wird, an der Stichstelle oder anderswo',
+      'Fieber oder Grippegefühl mit Kopfschmerzen, Abgeschlagenheit oder Gliederschmerzen',
+      'einer Stichstelle, die stark anschwillt, schmerzt, heiß wird oder pocht',
+      'einem schmerzlosen blauroten Knoten an Ohr, Brustwarze oder Hodensack, vor allem bei Kindern',
+    ],
+    numbers:
+      'Die 116\u00A0117 hilft in Deutschland, wenn es nicht bis zur nächsten Sprechstunde warten kann. Bei möglicher Lebensgefahr wählen Sie die 112. Beide sind kostenlos und brauchen Empfang.',
+    rash: {
+      section: 'Stichreaktion oder Wanderröte?',
+      reaction: {
+        title: 'Übliche Reaktion',
+        text: 'Beginnt innerhalb eines Tages und klingt nach wenigen Tagen ab.',
+        advice: 'Beobachten',
+        illustration: {
+          light: 'Auf heller Haut: ein kleiner roter Fleck an der Stichstelle.',
+          dark: 'Auf dunkler Haut: ein kleiner, dunklerer Fleck an der Stichstelle.',
+        },
+      },
+      expanding: {
+        title: 'Wachsende Rötung',
+        text: 'Beginnt meist nach 3 bis 30 Tagen und wird immer größer.',
+        advice: 'Zur Arztpraxis',
+        illustration: {
+          light: 'Auf heller Haut: ein großer roter Fleck, der sich um die Stichstelle ausbreitet.',
+          dark: 'Auf dunkler Haut: ein großer Fleck wie ein Bluterguss, der sich um die Stichstelle ausbreitet.',
+        },
+      },
+      notes: [
+        'Ein wachsender Fleck kann auf Borreliose hinweisen, auch unter 5 cm oder ohne blasse Mitte.',
+        'Er juckt oder schmerzt nur selten.',
+        'Auf brauner oder schwarzer Haut ist er schwerer zu sehen und kann einem Bluterguss ähneln.',
+        'Zeichnen Sie den Rand mit einem Stift nach, um zu sehen, ob er wächst.',
+      ],
+    },
+    laterSection: 'In den Wochen und Monaten danach',
+    relapse: {
+      title: 'Besserung ist keine Entwarnung',
+      text: 'FSME kann nach einer beschwerdefreien Pause von etwa einer, manchmal bis zu drei Wochen zurückkehren.',
+    },
+    lateSigns: {
+      title: 'Borreliose kann sich spät zeigen',
+      text: 'Sie kann ohne Rötung auftreten und noch nach Monaten oder Jahren Gelenke, Haut oder Nerven betreffen. Erwähnen Sie den Stich in der Arztpraxis.',
+    },
+  },
+  sources: {
+    title: 'Quellen',
+    reviewTitle: 'Dieser Text ist nicht ärztlich geprüft',
+    reviewText:
+      'Er ist in eigenen Worten nach Auszügen der folgenden Seiten verfasst und ersetzt keinen ärztlichen Rat. Die Links brauchen eine Internetverbindung.',
+    secondHand: '{{publisher}} · Bericht aus zweiter Hand',
+    linkError: 'Die Seite ließ sich nicht öffnen. Prüfen Sie, ob dieses Gerät einen Browser hat.',
+    topics: {
+      removal: 'Zecke entfernen',
+      aftercare: 'Nach dem Entfernen',
+      lyme: 'Wanderröte und Borreliose',
+      emergency: 'FSME und Notfälle',
+    },
+  },
   call: {
     outOfHours: {
       label: '116 117 anrufen',

@@ -1,3 +1,159 @@
 import type { guides as english } from '@/lib/i18n/en/guides';
 
-export const guides: typeof english = {};
+export const guides: typeof english = {
+  titles: {
+    tweezers: 'Pinzette',
+    card: 'Zeckenkarte',
+    loop: 'Zeckenschlinge',
+    aftercare: 'Nach dem Entfernen',
+  },
+  summaries: {
+    tweezers: 'Hautnah greifen, langsam ziehen',
+    card: 'Flach auflegen und schieben',
+    loop: 'Umlegen, zuziehen, herausziehen',
+  },
+  stepCount: '{{stepCount}} Schritte',
+  sections: { removal: 'Zecke entfernen', aftercare: 'Nach dem Entfernen' },
+  position: {
+    removal: 'Schritt {{number}} von {{stepCount}}',
+    aftercare: 'Nach dem Entfernen: {{number}} von {{stepCount}}',
+  },
+  progress: 'Fortschritt',
+  allSteps: 'Alle Schritte',
+  goToStep: 'Öffnet diesen Schritt',
+  next: 'Weiter',
+  tickIsOut: 'Die Zecke ist raus',
+  recordBite: 'Stich eintragen',
+  steps: {
+    tweezersChoose: {
+      title: 'Spitze Pinzette nehmen',
+      text: 'Feine Spitzen greifen auch eine winzige Zecke. Eine Lupe hilft, falls Sie eine haben.',
+      illustration: 'Eine spitze Pinzette ist als richtig markiert, eine stumpfe als falsch.',
+    },
+    tweezersStretch: {
+      title: 'Haut leicht spannen',
+      text: 'Streichen Sie Haare beiseite und spannen Sie die Haut rund um die Zecke ein wenig.',
+      illustration: 'Zwei Finger spannen die Haut links und rechts der Zecke.',
+    },
+    tweezersGrip: {
+      title: 'Direkt an der Haut greifen',
+      text: 'Fassen Sie die Zecke an den Mundwerkzeugen, so nah an der Haut wie möglich.',
+      illustration:
+        'Die Spitzen der Pinzette fassen die Mundwerkzeuge unterhalb des Zeckenkörpers.',
+    },
+    tweezersPull: {
+      title: 'Langsam herausziehen',
+      text: 'Ziehen Sie gerade und gleichmäßig von der Haut weg, bis sich die Zecke löst.',
+      illustration: 'Die Pinzette zieht die Zecke gerade nach oben aus der Haut.',
+    },
+    tweezersLoosen: {
+      title: 'Raus oder noch fest?',
+      text: 'Ist die Zecke raus, geht es mit der Stichstelle weiter. Sitzt sie fest, greifen Sie neu und bewegen Sie sie sanft hin und her.',
+      illustration: 'Die Pinzette hält die Zecke an der Haut und bewegt sich sanft hin und her.',
+    },
+    cardChoose: {
+      title: 'Schlitz wählen',
+      text: 'Hat Ihre Karte mehrere Schlitze, nehmen Sie den kleinen für winzige Zecken und den großen für größere.',
+      illustration:
+        'Eine Zeckenkarte mit einem großen Schlitz für große und einem kleinen für winzige Zecken.',
+    },
+    cardPosition: {
+      title: 'Karte flach auflegen',
+      text: 'Spannen Sie die Haut ein wenig. Legen Sie die Karte so auf, dass der Schlitz zur Zecke zeigt.',
+      illustration: 'Die Karte liegt flach auf der Haut, der Schlitz zeigt zur Zecke.',
+    },
+    cardSlot: {
+      title: 'Unter die Zecke schieben',
+      text: 'Führen Sie den Schlitz zwischen Haut und Zeckenkörper.',
+      illustration: 'Der Schlitz umschließt die Mundwerkzeuge unterhalb des Zeckenkörpers.',
+    },
+    cardPush: {
+      title: 'Langsam weiterschieben',
+      text: 'Schieben Sie die Karte auf der Haut weiter, bis sich die Zecke löst.',
+      illustration: 'Die Karte gleitet flach über die Haut und nimmt die Zecke mit.',
+    },
+    cardSwitch: {
+      title: 'Raus oder abgerutscht?',
+      text: 'Ist die Zecke raus, geht es mit der Stichstelle weiter. Rutscht sie durch, nehmen Sie eine spitze Pinzette oder die Fingernägel.',
+      illustration: 'Ein Pfeil führt von der Zeckenkarte zu einer spitzen Pinzette.',
+    },
+    loopOpen: {
+      title: 'Schlinge öffnen',
+      text: 'Öffnen Sie die Schlinge so weit, dass sie über die ganze Zecke passt.',
+      illustration: 'Ein stiftförmiges Werkzeug mit einer offenen Schlinge an der Spitze.',
+    },
+    loopPosition: {
+      title: 'Über die Zecke führen',
+      text: 'Führen Sie die Schlinge über den Zeckenkörper bis hinunter auf die Haut.',
+      illustration: 'Die offene Schlinge liegt rund um die Zecke auf der Haut.',
+    },
+    loopTighten: {
+      title: 'An der Haut zuziehen',
+      text: 'Schließen Sie die Schlinge unter dem Zeckenkörper, wo die Mundwerkzeuge in der Haut stecken.',
+      illustration: 'Die Schlinge umschließt die Mundwerkzeuge unterhalb des Zeckenkörpers.',
+    },
+    loopPull: {
+      title: 'Langsam herausziehen',
+      text: 'Ziehen Sie die Zecke gerade von der Haut weg. Drehen Sie nur, wenn die Anleitung Ihrer Schlinge es vorsieht.',
+      illustration: 'Die geschlossene Schlinge zieht die Zecke gerade nach oben aus der Haut.',
+    },
+    loopRetry: {
+      title: 'Raus oder abgerutscht?',
+      text: 'Ist die Zecke raus, geht es mit der Stichstelle weiter. Ist die Schlinge abgerutscht, setzen Sie neu an.',
+      illustration: 'Die wieder geöffnete Schlinge wird erneut über die Zecke geführt.',
+    },
+    inspect: {
+      title: 'Ist die Zecke vollständig?',
+      text: 'Sehen Sie sich Zecke und Stichstelle an. Ein schwarzer Punkt in der Haut ist ein Rest der Mundwerkzeuge und meist harmlos.',
+      illustration: 'Die entfernte Zecke unter einer Lupe, ihre Mundwerkzeuge sind eingekreist.',
+    },
+    disinfect: {
+      title: 'Stichstelle desinfizieren',
+      text: 'Nehmen Sie ein Desinfektionsmittel für die Haut oder Wasser und Seife. Reinigen Sie danach Ihre Hände.',
+      illustration: 'Desinfektionsmittel wird auf die Stichstelle gesprüht.',
+    },
+    dispose: {
+      title: 'Zecke entsorgen',
+      text: 'Schließen Sie die Zecke in Klebeband ein oder zerdrücken Sie sie mit etwas Hartem in gefaltetem Papier. Dann kommt sie in den Müll.',
+      illustration: 'Die in Klebeband eingeschlossene Zecke kommt in einen Mülleimer.',
+    },
+    checkBody: {
+      title: 'Weitere Zecken suchen',
+      text: 'Prüfen Sie Kopfhaut, Haaransatz, Ohren, Hals, Achseln, Armbeugen, Nabel, Genitalbereich, Kniekehlen und die Haut zwischen den Zehen.',
+      illustration:
+        'Ein Körper von vorn und hinten. Die Stellen, die Zecken bevorzugen, sind markiert.',
+    },
+    markSite: {
+      title: 'Stichstelle markieren',
+      text: 'Kreisen Sie die Stelle mit einem Stift ein, damit Sie sie wiederfinden.',
+      illustration: 'Ein Stift zieht einen Kreis um die Stichstelle.',
+    },
+    noteDate: {
+      title: 'Datum notieren',
+      text: 'Halten Sie das heutige Datum und die Körperstelle fest. Beides können Sie am Ende dieser Anleitung speichern.',
+      illustration: 'Ein Kalender mit einem markierten Tag.',
+    },
+    watch: {
+      title: '4 Wochen beobachten',
+      text: 'Sehen Sie nach 6 Wochen noch einmal nach. Holen Sie bei wachsender Rötung, Fieber oder Grippegefühl ärztlichen Rat.',
+      illustration: 'Ein Auge beobachtet die markierte Stichstelle über mehrere Wochen.',
+    },
+  },
+  cautions: {
+    applyNothing: 'Weder Öl noch Klebstoff oder Alkohol auf die Zecke geben.',
+    noSqueezing: 'Zeckenkörper nicht quetschen.',
+    noJerking: 'Nicht ruckartig ziehen.',
+    noLevering: 'Nicht anheben, nicht hebeln.',
+    noDigging: 'Nicht nachbohren.',
+    noBareFingers: 'Nie mit bloßen Fingern zerdrücken.',
+  },
+  tips: {
+    severalTries: 'Mehrere Versuche sind normal.',
+    repeatCheck: 'Morgen erneut absuchen. Bei Kindern sitzen Zecken oft am Kopf.',
+  },
+  links: {
+    stuck: 'Sie löst sich nicht',
+    remnant: 'Ein Rest steckt noch',
+    doctor: 'Wann Sie Hilfe brauchen',
+  },
+};

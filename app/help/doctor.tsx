@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BulletList } from '@/components/firstAid/BulletList';
+import { EmergencyCard } from '@/components/firstAid/EmergencyCard';
+import { RashComparison } from '@/components/firstAid/RashComparison';
+import { Card, CardBody, CardHeader } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+
+export default function DoctorScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('firstAid.doctor.title')}>
+      <Text>{t('firstAid.doctor.introduction')}</Text>
+      <EmergencyCard />
+      <Card>
+        <CardHeader icon="doctor" title={t('firstAid.doctor.signsTitle')} />
+        <CardBody>
+          <BulletList items={t('firstAid.doctor.signs', { returnObjects: true })} />
+        </CardBody>
+      </Card>
+      <Section title={t('firstAid.doctor.rash.section')}>
+        <RashComparison />
+      </Section>
+      <Section title={t('firstAid.doctor.laterSection')}>
+        <Notice
+          icon="trend"
+          title={t('firstAid.doctor.relapse.title')}
+          message={t('firstAid.doctor.relapse.text')}
+        />
+        <Notice
+          icon="calendar"
+          title={t('firstAid.doctor.lateSigns.title')}
+          message={t('firstAid.doctor.lateSigns.text')}
+        />
+      </Section>
+    </Screen>
+  );
+}

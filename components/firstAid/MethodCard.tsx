@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CardSlotScene } from '@/components/illustrations/firstAid/CardScenes';
+import { LoopPositionScene } from '@/components/illustrations/firstAid/LoopScenes';
+import { TweezersPullScene } from '@/components/illustrations/firstAid/TweezersScenes';
+import type { SceneProps } from '@/components/illustrations/Scene';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { REMOVAL_STEP_IDS, type ToolId } from '@/lib/domain/guides';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+
+/** Above this font scale, the text no longer fits beside the illustration. */
+const MAX_ROW_FONT_SCALE = 1.2;
+
+const ILLUSTRATIONS: Record<ToolId, ComponentType<SceneProps>> = {
+  tweezers: TweezersPullScene,
+  card: CardSlotScene,
+  loop: LoopPositionScene,
+};
+
+interface MethodCardProps {
+  toolId: ToolId;
+}
+
+export function MethodCard({ toolId }: MethodCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const Illustration = ILLUSTRATIONS[toolId];
+  const title = t(`guides.titles.${toolId}`);
+  const summary = t(`guides.summaries.${toolId}`);
+  const stepCount = t('guides.stepCount', { stepCount: REMOVAL_STEP_IDS[toolId].length });
+
+  function openGuide(): void {
+    router.navigate({ pathname: '/guide/[guideId]', params: { guideId: toolId } });
+  }
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${summary}, ${stepCount}`}
+      onPress={openGuide}
+      style={[styles.card, isRow && styles.rowCard]}
+    >
+      <View style={[styles.illustration, isRow && styles.rowIllustration]}>
+        <Illustration />
+      </View>
+      <View style={isRow ? styles.rowTexts : styles.stackedTexts}>
+        <Text variant="heading">{title}</Text>
+        <View style={styles.summary}>
+          <Text variant="secondary" color="textSecondary">
+            {summary}
+          </Text>
+          <Icon name="chevronRight" size={16} color="textSecondary" />
+        </View>
+        <Text variant="label" color="accent">
+          {stepCount}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    padding: SPACING.xs,
+    borderRadius: RADIUS.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+  },
+  rowCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  illustration: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.surfaceRaised,
+  },
+  rowIllustration: { width: '42%' },
+  rowTexts: { flex: 1, gap: 2, paddingRight: SPACING.md },
+  stackedTexts: { padding: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+}));

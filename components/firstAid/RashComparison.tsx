@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  BiteReactionScene,
+  ExpandingRashScene,
+} from '@/components/illustrations/firstAid/RashScenes';
+import { Card, CardBody } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/layout';
+
+import { BulletList } from './BulletList';
+
+const SKIN_TONES = ['light', 'dark'] as const;
+
+const RASH_TYPES = [
+  { id: 'reaction', Illustration: BiteReactionScene, tone: 'neutral', icon: 'eye' },
+  { id: 'expanding', Illustration: ExpandingRashScene, tone: 'red', icon: 'warningFilled' },
+] as const;
+
+/** An ordinary bite reaction beside an expanding rash, each on light and on dark skin. */
+export function RashComparison(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <CardBody style={styles.columns}>
+        {RASH_TYPES.map(({ id, Illustration, tone, icon }) => (
+          <View key={id} style={styles.column}>
+            {SKIN_TONES.map((skinTone) => (
+              <View key={skinTone} style={styles.illustration}>
+                <Illustration
+                  skinTone={skinTone}
+                  description={t(`firstAid.doctor.rash.${id}.illustration.${skinTone}`)}
+                />
+              </View>
+            ))}
+            <View style={styles.texts}>
+              <Text role="heading" variant="bodyStrong">
+                {t(`firstAid.doctor.rash.${id}.title`)}
+              </Text>
+              <Text variant="secondary" color="textSecondary">
+                {t(`firstAid.doctor.rash.${id}.text`)}
+              </Text>
+            </View>
+            <View style={styles.advice}>
+              <Pill tone={tone} icon={icon} label={t(`firstAid.doctor.rash.${id}.advice`)} />
+            </View>
+          </View>
+        ))}
+      </CardBody>
+      <CardBody>
+        <BulletList items={t('firstAid.doctor.rash.notes', { returnObjects: true })} />
+      </CardBody>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+  column: { flex: 1, gap: SPACING.sm },
+  illustration: { overflow: 'hidden', borderRadius: RADIUS.thumbnail },
+  texts: { flexGrow: 1, gap: 2 },
+  advice: { flexDirection: 'row' },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import type { GuideStep } from '@/lib/domain/guides';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+
+import { STEP_CONTENT } from './stepContent';
+import { StepNote } from './StepNote';
+import { translateStep } from './translateStep';
+
+interface StepListEntryProps {
+  step: GuideStep;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { title, text, caution, announcement } = translateStep(step, t);
+  const { Illustration } = STEP_CONTENT[step.id];
+  return (
+    <Touchable
+      aria-label={announcement}
+      aria-selected={isCurrent}
+      accessibilityHint={t('guides.goToStep')}
+      onPress={onPress}
+      style={styles.entry}
+    >
+      <View style={styles.row}>
+        <View style={styles.thumbnail}>
+          <Illustration />
+        </View>
+        <View style={styles.titles}>
+          <View style={[styles.number, isCurrent && styles.currentNumber]}>
+            <Text variant="secondaryStrong" color={isCurrent ? 'onAccent' : 'accent'}>
+              {step.number}
+            </Text>
+          </View>
+          <Text variant="button">{title}</Text>
+        </View>
+      </View>
+      <Text color="textSecondary">{text}</Text>
+      {caution !== undefined && <StepNote kind="caution" message={caution} isCompact />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  entry: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  thumbnail: {
+    width: '38%',
+    overflow: 'hidden',
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.surfaceRaised,
+  },
+  titles: { flex: 1, gap: SPACING.xs },
+  number: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    minWidth: 28,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentSoft,
+  },
+  currentNumber: { backgroundColor: colors.accent },
+}));

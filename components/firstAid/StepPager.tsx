@@ -1,0 +1,83 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { clamp, useReducedMotion } from 'react-native-reanimated';
+
+import type { GuideStep } from '@/lib/domain/guides';
+import { playLightHaptic } from '@/lib/haptics';
+import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
+
+import { StepPage } from './StepPage';
+
+interface StepPagerProps {
+  steps: GuideStep[];
+  stepIndex: number;
+  onSwipe: (stepIndex: number) => void;
+}
+
+/** Horizontal pages that follow `stepIndex`. Only that page and its neighbours are mounted. */
+export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactElement {
+  const { width, height, onLayout } = useLayoutSize();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  // The page nearest to the scroll offset. It lags behind `stepIndex` during `scrollTo`.
+  const nearestIndexRef = useRef(stepIndex);
+
+  useEffect(() => {
+    const pageDistance = Math.abs(stepIndex - nearestIndexRef.current);
+    if (pageDistance > 0) {
+      // An animation across several pages would report each of them as a swipe.
+      const animated = pageDistance === 1 && !isMotionReduced;
+      scrollRef.current?.scrollTo({ x: stepIndex * width, animated });
+    }
+  }, [stepIndex, width, isMotionReduced]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const pageOffset = nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width;
+    const nearestIndex = clamp(Math.round(pageOffset), 0, steps.length - 1);
+    if (!Number.isFinite(pageOffset) || nearestIndex === nearestIndexRef.current) {
+      return;
+    }
+    nearestIndexRef.current = nearestIndex;
+    if (nearestIndex !== stepIndex) {
+      playLightHaptic();
+      onSwipe(nearestIndex);
+    }
+  }
+
+  function alignCurrentPage(): void {
+    scrollRef.current?.scrollTo({ x: stepIndex * width, animated: false });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="step-pager"
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onLayout={onLayout}
+      onScroll={handleScroll}
+      onContentSizeChange={alignCurrentPage}
+      style={styles.pager}
+    >
+      {steps.map((step, index) => (
+        <View key={step.id} aria-hidden={index !== stepIndex} style={{ width, height }}>
+          {Math.abs(index - stepIndex) <= 1 && (
+            <StepPage step={step} height={height} isActive={index === stepIndex} />
+          )}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+});

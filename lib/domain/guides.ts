@@ -1,0 +1,83 @@
+import { REMOVAL_METHODS, type RemovalMethod } from './entities';
+
+export const TOOL_IDS = ['tweezers', 'card', 'loop'] as const;
+const GUIDE_IDS = [...TOOL_IDS, 'aftercare'] as const;
+
+export const REMOVAL_STEP_IDS = {
+  tweezers: ['tweezersChoose', 'tweezersStretch', 'tweezersGrip', 'tweezersPull', 'tweezersLoosen'],
+  card: ['cardChoose', 'cardPosition', 'cardSlot', 'cardPush', 'cardSwitch'],
+  loop: ['loopOpen', 'loopPosition', 'loopTighten', 'loopPull', 'loopRetry'],
+} as const;
+
+const AFTERCARE_STEP_IDS = [
+  'inspect',
+  'disinfect',
+  'dispose',
+  'checkBody',
+  'markSite',
+  'noteDate',
+  'watch',
+] as const;
+
+export type ToolId = (typeof TOOL_IDS)[number];
+export type GuideId = (typeof GUIDE_IDS)[number];
+export type GuideSection = 'removal' | 'aftercare';
+export type GuideStepId =
+  (typeof REMOVAL_STEP_IDS)[ToolId][number] | (typeof AFTERCARE_STEP_IDS)[number];
+
+export interface GuideStep {
+  id: GuideStepId;
+  section: GuideSection;
+  /** Starts at 1 in each section. */
+  number: number;
+  sectionStepCount: number;
+}
+
+function buildSection(section: GuideSection, stepIds: readonly GuideStepId[]): GuideStep[] {
+  return stepIds.map((id, index) => ({
+    id,
+    section,
+    number: index + 1,
+    sectionStepCount: stepIds.length,
+  }));
+}
+
+/** Returns the removal steps of `guideId`, if it has any, followed by the aftercare steps. */
+export function listGuideSteps(guideId: GuideId): GuideStep[] {
+  const removalStepIds = guideId === 'aftercare' ? [] : REMOVAL_STEP_IDS[guideId];
+  return [
+    ...buildSection('removal', removalStepIds),
+    ...buildSection('aftercare', AFTERCARE_STEP_IDS),
+  ];
+}
+
+export function parseGuideId(value: string | undefined): GuideId | null {
+  return GUIDE_IDS.find((guideId) => guideId === value) ?? null;
+}
+
+/** A tool guide implies its method. Aftercare uses `requestedMethod`, or `unknown` if that is invalid. */
+export function resolveRemovalMethod(
+  guideId: GuideId,
+  requestedMethod: string | undefined,
+): RemovalMethod {
+  if (guideId !== 'aftercare') {
+    return guideId;
+  }
+  return REMOVAL_METHODS.find((method) => method === requestedMethod) ?? 'unknown';
+}
+
+export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): GuideStep {
+  const step = steps[stepIndex];
+  if (!step) {
+    throw new RangeError(`stepIndex is ${stepIndex}, expected 0 to ${steps.length - 1}`);
+  }
+  return step;
+}
+
+/** Returns the main action of `step`. The last step of each section has its own. */
+export function getForwardAction(step: GuideStep): 'next' | 'tickIsOut' | 'recordBite' {
+  if (step.number < step.sectionStepCount) {
+    return 'next';
+  }
+  return step.section === 'removal' ? 'tickIsOut' : 'recordBite';
+}
