@@ -8,12 +8,18 @@ const DARK_ARTWORK_COLORS = {
   ruling: '#8A735E',
   cover: '#B4552E',
   coverMark: '#FBE3C4',
-  highlight: '#DD9150',
+  highlight: '#EE9C52',
+  marker: '#FF7A45',
+  markerRing: '#FFF6EA',
   foliage: '#66855A',
   brass: '#DDAA45',
-  onBrass: '#24140A',
+  ink: '#24140A',
   scanLine: '#8FC1D8',
-  hair: '#24140A',
+  figureSkin: '#845A40',
+  figureSkinShade: '#67432E',
+  hair: '#33200F',
+  shirt: '#587F91',
+  shorts: '#36545F',
 };
 
 export type ArtworkColors = typeof DARK_ARTWORK_COLORS;
@@ -25,12 +31,18 @@ const LIGHT_ARTWORK_COLORS: ArtworkColors = {
   ruling: '#D6C3AA',
   cover: '#C9683C',
   coverMark: '#FFF1DC',
-  highlight: '#F2A053',
+  highlight: '#F2994A',
+  marker: '#DB5420',
+  markerRing: '#FFFFFF',
   foliage: '#9DB884',
   brass: '#F7CB66',
-  onBrass: '#2E1D12',
+  ink: '#2E1D12',
   scanLine: '#5B93AD',
-  hair: '#7A4A2B',
+  figureSkin: '#F4D9C0',
+  figureSkinShade: '#E6BC9A',
+  hair: '#8A5532',
+  shirt: '#CFE5EE',
+  shorts: '#7FAABD',
 };
 
 export const ARTWORK_COLORS: Record<ColorScheme, ArtworkColors> = {

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { G } from 'react-native-svg';
+import { Ellipse, G } from 'react-native-svg';
 
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
+import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
 
-import type { BodyView } from './bodyRegions';
 import { Figure } from './Figure';
+import type { BodyView } from './figurePaths';
 import { SiteMarker } from './SiteMarker';
 
 /** The sites that ticks prefer, in figure coordinates. */
 const COMMON_SITES: Record<BodyView, Record<string, { x: number; y: number }>> = {
   front: {
-    hairline: { x: 5, y: 17 },
+    hairline: { x: 6, y: 18 },
     leftArmpit: { x: 25, y: 91 },
     rightArmpit: { x: -25, y: 91 },
     leftInnerElbow: { x: 43, y: 122 },
@@ -20,9 +21,9 @@ const COMMON_SITES: Record<BodyView, Record<string, { x: number; y: number }>> =
     rightGroin: { x: -14, y: 167 },
   },
   back: {
-    leftEar: { x: -19, y: 31 },
-    rightEar: { x: 19, y: 31 },
-    neck: { x: 0, y: 55 },
+    leftEar: { x: -20, y: 34 },
+    rightEar: { x: 20, y: 34 },
+    neck: { x: 0, y: 56 },
     leftKnee: { x: -16, y: 231 },
     rightKnee: { x: 16, y: 231 },
   },
@@ -34,11 +35,13 @@ interface MarkedFigureProps {
 }
 
 function MarkedFigure({ view, centerX }: MarkedFigureProps): ReactElement {
+  const colors = useArtworkColors();
   return (
-    <G transform={`translate(${centerX} 10) scale(0.69)`}>
-      <Figure view={view} strokeWidth={2.8} />
+    <G transform={`translate(${centerX} 9) scale(0.69)`}>
+      <Ellipse cy={314} rx={58} ry={9} fill={colors.vignette} stroke="none" />
+      <Figure view={view} strokeWidth={2.6} />
       {Object.entries(COMMON_SITES[view]).map(([name, position]) => (
-        <SiteMarker key={name} {...position} radius={12} />
+        <SiteMarker key={name} {...position} radius={11.5} />
       ))}
     </G>
   );

@@ -5,8 +5,9 @@ import Svg from 'react-native-svg';
 import type { BodySite } from '@/lib/domain/entities';
 import { playLightHaptic } from '@/lib/haptics';
 
-import { FIGURE_BOUNDS, getBodyRegions, type BodyView, type Bounds } from './bodyRegions';
+import { FIGURE_BOUNDS, getBodyRegions, type Bounds } from './bodyRegions';
 import { Figure } from './Figure';
+import type { BodyView } from './figurePaths';
 
 const VIEW_BOX = `${FIGURE_BOUNDS.x} ${FIGURE_BOUNDS.y} ${FIGURE_BOUNDS.width} ${FIGURE_BOUNDS.height}`;
 

@@ -13,11 +13,11 @@ export function SiteMarker({ x, y, radius }: SiteMarkerProps): ReactElement {
   const colors = useArtworkColors();
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Circle r={radius} fill={colors.highlight} fillOpacity={0.5} stroke="none" />
+      <Circle r={radius} fill={colors.marker} fillOpacity={0.35} stroke="none" />
       <Circle
-        r={radius * 0.52}
-        fill={colors.accent}
-        stroke={colors.onAccent}
+        r={radius * 0.56}
+        fill={colors.marker}
+        stroke={colors.markerRing}
         strokeWidth={radius * 0.16}
       />
     </G>

@@ -1,6 +1,6 @@
 import type { BodySite } from '@/lib/domain/entities';
 
-export type BodyView = 'front' | 'back';
+import { SHORTS_PATH, TORSO_PATH, type BodyView } from './figurePaths';
 
 /** A rectangle in figure coordinates, where x = 0 is the axis of symmetry. */
 export interface Bounds {
@@ -13,8 +13,8 @@ export interface Bounds {
 interface BodyRegion {
   bodySite: BodySite;
   views: BodyView[];
-  /** Covers the half at x ≥ 0; the figure mirrors it and clips it to its silhouette. */
-  highlightPath: string;
+  /** The half at x ≥ 0. Absent for the head, which lies outside the silhouette and fills itself. */
+  highlightPath?: string;
   touchTargets: Bounds[];
 }
 
@@ -29,32 +29,31 @@ const BODY_REGIONS: BodyRegion[] = [
   {
     bodySite: 'leg',
     views: ['front', 'back'],
-    highlightPath: 'M0 187L34 183V320H0z',
+    highlightPath: 'M0 197.6L34 193.7V320H0Z',
     touchTargets: [{ x: -56, y: 170, width: 112, height: 150 }],
   },
   {
     bodySite: 'arm',
     views: ['front', 'back'],
-    highlightPath: 'M29 60Q23 76 25 92L32 135 46 200H78V60z',
+    highlightPath: 'M23 60C21.5 72 21 85 24.5 93L32 135 46 200H78V61Z',
     touchTargets: mirrorBounds({ x: 29, y: 60, width: 49, height: 140 }),
   },
   {
     bodySite: 'torso',
     views: ['front', 'back'],
-    highlightPath: 'M-1 67Q12 67 18 58L29 60Q23 76 25 92L31 146Q14 151-1 150z',
+    highlightPath: TORSO_PATH,
     touchTargets: [{ x: -29, y: 60, width: 58, height: 110 }],
   },
   {
     bodySite: 'head',
     views: ['front', 'back'],
-    highlightPath: '',
     touchTargets: [{ x: -50, y: 0, width: 100, height: 46 }],
   },
   {
     bodySite: 'neck',
     views: ['front', 'back'],
-    highlightPath: 'M-1 40H18V58Q12 67-1 67z',
-    touchTargets: [{ x: -29, y: 46, width: 58, height: 28 }],
+    highlightPath: 'M-1 75C8 75 13.5 69 14.5 59V40H-1Z',
+    touchTargets: [{ x: -29, y: 46, width: 58, height: 34 }],
   },
   {
     bodySite: 'armpit',
@@ -65,8 +64,8 @@ const BODY_REGIONS: BodyRegion[] = [
   {
     bodySite: 'groin',
     views: ['front'],
-    highlightPath: 'M-1 150Q14 151 31 146L34 183-1 187z',
-    touchTargets: [{ x: -32, y: 145, width: 64, height: 46 }],
+    highlightPath: SHORTS_PATH,
+    touchTargets: [{ x: -32, y: 148, width: 64, height: 48 }],
   },
   {
     bodySite: 'knee-back',

@@ -16,8 +16,14 @@ export function ClosedJournal(transform: PartProps): ReactElement {
         fill={colors.cover}
       />
       <Path d="M-41-75V58" />
-      <Circle cx={6} cy={-12} r={5.5} fill={colors.coverMark} stroke="none" />
-      <Path d="M22-29A23.5 23.5 0 1 0-8 7L8 19 38-17" stroke={colors.coverMark} strokeWidth={5.5} />
+      <Part x={0} y={-7} scale={0.23}>
+        <Circle r={27} fill={colors.coverMark} stroke="none" />
+        <Path
+          d="M93 37A100 100 0 1 1 67-74L114-32C131-66 151-96 177-123"
+          stroke={colors.coverMark}
+          strokeWidth={28}
+        />
+      </Part>
     </Part>
   );
 }

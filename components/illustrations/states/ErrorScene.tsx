@@ -18,7 +18,7 @@ export function ErrorScene(props: SceneProps): ReactElement {
       <ClosedJournal x={148} y={112} rotation={-8} />
       <Part x={218} y={166}>
         <Path d="M-9-39Q0-53 9-39L44 22Q51 36 35 36H-35Q-51 36-44 22Z" fill={colors.brass} />
-        <Path d="M0-18V6M0 20h.1" stroke={colors.onBrass} strokeWidth={7} />
+        <Path d="M0-18V6M0 20h.1" stroke={colors.ink} strokeWidth={7} />
       </Part>
     </Vignette>
   );

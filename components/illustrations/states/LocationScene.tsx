@@ -41,7 +41,7 @@ export function LocationScene(props: SceneProps): ReactElement {
       <Path d="M130 84L122 188M190 98L198 206" strokeWidth={1.5} opacity={0.45} />
       <Path d={MAP_PATH} />
       <Part x={164} y={142}>
-        <Ellipse rx={15} ry={5.5} fill={colors.onBrass} stroke="none" opacity={0.25} />
+        <Ellipse rx={15} ry={5.5} fill={colors.ink} stroke="none" opacity={0.25} />
         <Path d="M0 0C-12-22-34-46-34-72A34 34 0 0 1 34-72C34-46 12-22 0 0Z" fill={colors.cover} />
         <Circle cy={-72} r={13} fill={colors.paper} />
       </Part>
