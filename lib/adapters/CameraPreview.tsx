@@ -33,7 +33,6 @@ export function CameraPreview({
 
   return (
     <View
-      testID="camera-container"
       // Toggling the filter on a flattened view would reparent the camera.
       collapsable={false}
       style={[styles.fill, isInverted && Platform.OS === 'android' && styles.invertFilter]}
@@ -49,9 +48,7 @@ export function CameraPreview({
         onMountError={onError}
         style={styles.fill}
       />
-      {isInverted && Platform.OS === 'ios' && (
-        <View testID="camera-blend-overlay" style={[styles.fill, styles.blendOverlay]} />
-      )}
+      {isInverted && Platform.OS === 'ios' && <View style={[styles.fill, styles.blendOverlay]} />}
     </View>
   );
 }

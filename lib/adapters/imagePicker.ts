@@ -15,8 +15,7 @@ async function pickImages(maxCount: number): Promise<PickedImage[]> {
     selectionLimit: maxCount,
     exif: true,
   });
-  // Android's fallback picker, on phones without the photo picker, ignores `selectionLimit`.
-  return result.canceled ? [] : result.assets.slice(0, maxCount).map(toPickedImage);
+  return result.canceled ? [] : result.assets.map(toPickedImage);
 }
 
 export const imagePicker: ImagePicker = { pickImages };

@@ -7,7 +7,6 @@ import { createPermission } from './createPermission';
 
 const CHANNEL_ID = 'reminders';
 
-// Android shows no banner for a notification without sound.
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
@@ -29,7 +28,7 @@ async function registerChannel(channelName: string): Promise<void> {
 async function scheduleNotification({ id, date, title, body }: NotificationRequest): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    content: { title, body },
     // A trigger that has `channelId` but no `type` fires immediately.
     trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
   });
