@@ -11,7 +11,8 @@ import { SiteMarker } from './SiteMarker';
 /** The sites that ticks prefer, in figure coordinates. */
 const COMMON_SITES: Record<BodyView, Record<string, { x: number; y: number }>> = {
   front: {
-    hairline: { x: 6, y: 18 },
+    hairline: { x: 8, y: 16 },
+    rightEar: { x: -21, y: 36 },
     leftArmpit: { x: 25, y: 91 },
     rightArmpit: { x: -25, y: 91 },
     leftInnerElbow: { x: 43, y: 122 },
@@ -21,8 +22,7 @@ const COMMON_SITES: Record<BodyView, Record<string, { x: number; y: number }>> =
     rightGroin: { x: -14, y: 167 },
   },
   back: {
-    leftEar: { x: -20, y: 34 },
-    rightEar: { x: 20, y: 34 },
+    leftEar: { x: -21, y: 34 },
     neck: { x: 0, y: 56 },
     leftKnee: { x: -16, y: 231 },
     rightKnee: { x: 16, y: 231 },

@@ -23,7 +23,7 @@ const CROPS: Record<BodySite, Crop> = {
   head: { view: 'front', x: -42, y: -7, edgeLength: 84, marker: { x: 10, y: 15 } },
   neck: { view: 'front', x: -46, y: -3, edgeLength: 92, marker: { x: 3, y: 63 } },
   arm: { view: 'front', x: -26, y: 53, edgeLength: 144, marker: { x: 45, y: 128 } },
-  armpit: { view: 'front', x: -28, y: 53, edgeLength: 92, marker: { x: 25, y: 92 } },
+  armpit: { view: 'front', x: -54, y: -4, edgeLength: 130, marker: { x: 25, y: 92 } },
   torso: { view: 'front', x: -60, y: 52, edgeLength: 120, marker: { x: 0, y: 114 } },
   groin: { view: 'front', x: -45, y: 128, edgeLength: 90, marker: { x: 11, y: 171 } },
   leg: { view: 'front', x: -80, y: 164, edgeLength: 160, marker: { x: 17, y: 260 } },
@@ -33,7 +33,7 @@ const CROPS: Record<BodySite, Crop> = {
 
 // Relative to the crop's edge length, so that outlines and markers match across thumbnails.
 const STROKE_WIDTH_RATIO = 0.02;
-const MARKER_RADIUS_RATIO = 0.17;
+const MARKER_RADIUS_RATIO = 0.155;
 
 interface BodySiteThumbnailProps {
   bodySite: BodySite;

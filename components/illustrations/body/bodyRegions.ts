@@ -13,12 +13,13 @@ export interface Bounds {
 interface BodyRegion {
   bodySite: BodySite;
   views: BodyView[];
-  /** The half at x ≥ 0. Absent for the head, which lies outside the silhouette and fills itself. */
+  /** The half at x ≥ 0. Absent for the head, which is highlighted by a disc behind it. */
   highlightPath?: string;
   touchTargets: Bounds[];
 }
 
-export const FIGURE_BOUNDS: Bounds = { x: -78, y: 0, width: 156, height: 320 };
+export const FIGURE_BOUNDS: Bounds = { x: -78, y: -6, width: 156, height: 326 };
+const NECK_BOUNDS: Bounds = { x: -29, y: 48, width: 58, height: 32 };
 
 function mirrorBounds(bounds: Bounds): Bounds[] {
   return [bounds, { ...bounds, x: -bounds.x - bounds.width }];
@@ -47,13 +48,19 @@ const BODY_REGIONS: BodyRegion[] = [
   {
     bodySite: 'head',
     views: ['front', 'back'],
-    touchTargets: [{ x: -50, y: 0, width: 100, height: 46 }],
+    touchTargets: [{ x: -50, y: -6, width: 100, height: 54 }],
   },
   {
     bodySite: 'neck',
-    views: ['front', 'back'],
-    highlightPath: 'M-1 75C8 75 13.5 69 14.5 59V40H-1Z',
-    touchTargets: [{ x: -29, y: 46, width: 58, height: 34 }],
+    views: ['back'],
+    highlightPath: 'M-1 65Q10 65 14 59.5V40H-1Z',
+    touchTargets: [NECK_BOUNDS],
+  },
+  {
+    bodySite: 'neck',
+    views: ['front'],
+    highlightPath: 'M-1 73C8 73 13 68 14 58V40H-1Z',
+    touchTargets: [NECK_BOUNDS],
   },
   {
     bodySite: 'armpit',

@@ -17,6 +17,7 @@ import {
   MIDDLE_FOREST_PATH,
   NEAR_FOREST_PATH,
 } from './forestPaths';
+import { GradientPath } from './GradientPath';
 import { SkyDetails } from './SkyDetails';
 
 interface ForestArtworkProps {
@@ -44,7 +45,11 @@ export function ForestArtwork({ dayPeriod }: ForestArtworkProps): ReactElement {
         >
           <SkyDetails dayPeriod={dayPeriod} heroColors={heroColors} />
           <Path d={HILLS_PATH} fill={heroColors.hills} />
-          <Path d={FAR_FOREST_PATH} fill={heroColors.farForest} />
+          <GradientPath
+            path={FAR_FOREST_PATH}
+            topColor={heroColors.farForest}
+            bottomColor={heroColors.hills}
+          />
           <Path d={MIDDLE_FOREST_PATH} fill={heroColors.middleForest} />
           <Path d={MEADOW_PATH} fill={heroColors.meadow} />
           <Path d={NEAR_FOREST_PATH} fill={heroColors.nearForest} />

@@ -61,7 +61,7 @@ function buildTreeLinePath({ spacing, tierCount, getBaseY, getMaxHeight }: TreeL
     tierCount,
   }));
   const ridge = spruces.map(({ x, baseY, height }) => formatPoint(x, baseY - height * 0.2));
-  const ground = `M${ridge.join('L')}V${FOREST_HEIGHT - 8}H${-spacing}z`;
+  const ground = `M${ridge.join('L')}V${FOREST_HEIGHT - 20}H${-spacing}z`;
   return ground + spruces.map(buildSprucePath).join('');
 }
 
@@ -81,9 +81,24 @@ function buildGrassPath(baseY: number, maxHeight: number, spacing: number): stri
     .join('');
 }
 
+/** A stalk that leans to the right and ends in a seed head at (`x`, `y`). */
+function buildStalkPath({ x, y }: { x: number; y: number }): string {
+  return `M${x} ${y}q-5 14-4 36h-1.4q-.4-22 4.6-36zM${x - 0.6} ${y + 1}q-.6-7 6-11 .6 7-6 11z`;
+}
+
+const GRASS_STALKS = [
+  { x: 206, y: 254 },
+  { x: 214, y: 260 },
+  { x: 262, y: 257 },
+  { x: 270, y: 252 },
+  { x: 278, y: 259 },
+];
+
 const NEAR_SPRUCES: Spruce[] = [
   { x: 2, baseY: 274, height: 66, tierCount: 6 },
   { x: 314, baseY: 272, height: 58, tierCount: 6 },
+  { x: 329, baseY: 276, height: 46, tierCount: 5 },
+  { x: 360, baseY: 270, height: 72, tierCount: 6 },
   { x: 343, baseY: 268, height: 100, tierCount: 8 },
   { x: 379, baseY: 268, height: 140, tierCount: 10 },
 ];
@@ -92,28 +107,26 @@ export const HILLS_PATH =
   'M0 204C34 194 62 195 98 203S168 200 200 198 252 208 284 203 348 172 390 170V280H0z';
 
 export const FAR_FOREST_PATH = buildTreeLinePath({
-  spacing: 5.5,
+  spacing: 4.5,
   tierCount: 2,
   getBaseY: (x) => 223 - x * 0.012 + Math.sin(x / 36 + 0.6) * 5,
   getMaxHeight: () => 16,
 });
 
 export const MIDDLE_FOREST_PATH = buildTreeLinePath({
-  spacing: 10,
+  spacing: 7.5,
   tierCount: 4,
   getBaseY: (x) => 250 - Math.abs(x - 235) * 0.025,
-  getMaxHeight: (x) => 32 - Math.cos((x - 235) / 62) * 11,
+  getMaxHeight: (x) => 33 - Math.cos((x - 235) / 62) * 10,
 });
 
-export const MEADOW_PATH = 'M0 252C70 244 130 258 200 253S320 238 390 244V284H0z';
+export const MEADOW_PATH = 'M0 250C70 242 130 252 200 248S320 236 390 242V280H0z';
 
 export const NEAR_FOREST_PATH = [
   'M0 268C80 270 170 276 250 272S340 260 390 258V286H0z',
   ...NEAR_SPRUCES.map(buildSprucePath),
-  buildGrassPath(275, 22, 3),
+  buildGrassPath(275, 19, 2.5),
+  ...GRASS_STALKS.map(buildStalkPath),
 ].join('');
 
-export const FOREGROUND_PATH = [
-  'M0 281C110 278 250 285 390 280V292H0z',
-  buildGrassPath(284, 15, 4),
-].join('');
+export const FOREGROUND_PATH = 'M0 281C70 277 150 285 230 283S340 276 390 279V292H0z';

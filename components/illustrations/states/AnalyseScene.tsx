@@ -16,34 +16,21 @@ export function AnalyseScene(props: SceneProps): ReactElement {
     <Vignette {...props}>
       <Part x={150} y={114}>
         <Rect x={-70} y={-70} width={140} height={140} rx={12} fill={colors.paper} />
-        <Rect
-          x={-68.5}
-          y={-22}
-          width={137}
-          height={30}
-          fill={colors.toolFill}
-          stroke="none"
-          opacity={0.2}
+        <Path
+          d="M-23-68V68M23-68V68M-68-23H68M-68 23H68"
+          stroke={colors.ruling}
+          strokeWidth={1.2}
+          opacity={0.7}
         />
-        <Rect
-          x={-68.5}
-          y={-6}
-          width={137}
-          height={14}
-          fill={colors.toolFill}
-          stroke="none"
-          opacity={0.4}
-        />
-        <Tick y={-42} rotation={180} scale={0.88} />
-        <Path d="M-84 8H84" stroke={colors.scanLine} strokeWidth={4} />
+        <Tick x={-9} y={-42} rotation={168} scale={0.86} />
         <CropCorners edgeLength={166} color={colors.accent} strokeWidth={4.5} />
       </Part>
-      <Part x={236} y={184}>
+      <Part x={234} y={186}>
         <Rect x={-42} y={-30} width={84} height={60} rx={11} fill={colors.paper} />
         <G strokeWidth={7}>
           <Path d="M-26-14H26M-26 0H26M-26 14H26" stroke={colors.paperShade} />
           <Path d="M-26-14H16" stroke={colors.accent} />
-          <Path d="M-26 0H-10M-26 14H-20" stroke={colors.scanLine} />
+          <Path d="M-26 0H-10M-26 14H-20" stroke={colors.toolShadeFill} />
         </G>
       </Part>
     </Vignette>

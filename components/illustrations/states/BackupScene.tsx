@@ -13,7 +13,7 @@ export function BackupScene(props: SceneProps): ReactElement {
   const colors = useArtworkColors();
   return (
     <Vignette {...props}>
-      <Phone x={92} y={146} scale={0.64} rotation={-9} screenFill={colors.paperShade}>
+      <Phone x={90} y={148} scale={0.64} rotation={-9} screenFill={colors.paperShade}>
         <Rect
           x={-28}
           y={-36}
@@ -25,13 +25,16 @@ export function BackupScene(props: SceneProps): ReactElement {
           strokeDasharray="6 9.1"
         />
       </Phone>
-      <Phone x={222} y={134} scale={0.8} rotation={7} screenFill={colors.paper}>
-        <Circle cy={4} r={26} fill={colors.foliage} />
-        <Path d="M-11 5L-3 13 12-5" strokeWidth={5} />
+      <Phone x={212} y={126} scale={0.9} rotation={6} screenFill={colors.paper}>
+        <ClosedJournal y={-16} scale={0.58} />
+        <Circle cy={64} r={15} fill={colors.foliage} />
+        <Path d="M-6 64.5L-2 69 7 59" strokeWidth={3} />
       </Phone>
-      <Path d="M138 168H166M157 158L167 168 157 178" stroke={colors.accent} strokeWidth={4} />
-      <Path d="M84 66Q90 50 104 44M98 68Q101 62 107 59" stroke={colors.accent} strokeWidth={3} />
-      <ClosedJournal x={153} y={66} scale={0.56} rotation={12} />
+      <Path
+        d="M88 68C96 46 124 38 152 50M145 37L153 50.5 138 55"
+        stroke={colors.accent}
+        strokeWidth={4}
+      />
     </Vignette>
   );
 }

@@ -12,7 +12,7 @@ interface CropCornersProps {
 /** The four corners of a square that is centred on the origin. */
 export function CropCorners({ edgeLength, color, strokeWidth }: CropCornersProps): ReactElement {
   const offset = edgeLength / 2;
-  const armLength = edgeLength / 8;
+  const armLength = edgeLength / 7;
   return (
     <G stroke={color} strokeWidth={strokeWidth}>
       {CORNER_ROTATIONS.map((rotation) => (

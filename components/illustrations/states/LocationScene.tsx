@@ -23,7 +23,7 @@ export function LocationScene(props: SceneProps): ReactElement {
         <Path d="M262 147C244 146 242 162 230 168S218 188 222 200L272 188Z" fill={colors.foliage} />
       </G>
       <Path
-        d="M56 177C78 176 84 156 100 164S126 180 144 178 168 186 174 197"
+        d="M54.5 177C78 176 84 156 100 164S126 178 144 177 172 186 171 199.5"
         stroke={colors.toolFill}
         strokeWidth={6}
         strokeLinecap="butt"
