@@ -15,7 +15,7 @@ export function AnalyseScene(props: SceneProps): ReactElement {
   return (
     <Vignette {...props}>
       <Part x={150} y={114}>
-        <Rect x={-70} y={-70} width={140} height={140} rx={12} fill={colors.paper} />
+        <Rect transform="translate(-70 -70)" width={140} height={140} rx={12} fill={colors.paper} />
         <Path
           d="M-23-68V68M23-68V68M-68-23H68M-68 23H68"
           stroke={colors.ruling}
@@ -26,7 +26,7 @@ export function AnalyseScene(props: SceneProps): ReactElement {
         <CropCorners edgeLength={166} color={colors.accent} strokeWidth={4.5} />
       </Part>
       <Part x={234} y={186}>
-        <Rect x={-42} y={-30} width={84} height={60} rx={11} fill={colors.paper} />
+        <Rect transform="translate(-42 -30)" width={84} height={60} rx={11} fill={colors.paper} />
         <G strokeWidth={7}>
           <Path d="M-26-14H26M-26 0H26M-26 14H26" stroke={colors.paperShade} />
           <Path d="M-26-14H16" stroke={colors.accent} />

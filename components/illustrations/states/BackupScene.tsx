@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
+import { CheckMark } from '@/components/illustrations/parts/CheckMark';
 import type { SceneProps } from '@/components/illustrations/Scene';
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
 
@@ -15,8 +16,7 @@ export function BackupScene(props: SceneProps): ReactElement {
     <Vignette {...props}>
       <Phone x={90} y={148} scale={0.64} rotation={-9} screenFill={colors.paperShade}>
         <Rect
-          x={-28}
-          y={-36}
+          transform="translate(-28 -36)"
           width={56}
           height={72}
           rx={8}
@@ -27,8 +27,7 @@ export function BackupScene(props: SceneProps): ReactElement {
       </Phone>
       <Phone x={212} y={126} scale={0.9} rotation={6} screenFill={colors.paper}>
         <ClosedJournal y={-16} scale={0.58} />
-        <Circle cy={64} r={15} fill={colors.foliage} />
-        <Path d="M-6 64.5L-2 69 7 59" strokeWidth={3} />
+        <CheckMark y={64} scale={0.5} />
       </Phone>
       <Path
         d="M88 68C96 46 124 38 152 50M145 37L153 50.5 138 55"

@@ -17,7 +17,7 @@ export function EmptyJournalScene(props: SceneProps): ReactElement {
       <Sprig x={72} y={128} rotation={-36} scale={1.05} />
       <Sprig x={196} y={92} rotation={20} scale={0.9} />
       <Part x={158} y={134} rotation={-5}>
-        <Rect x={-100} y={-55} width={200} height={120} rx={9} fill={colors.cover} />
+        <Rect transform="translate(-100 -55)" width={200} height={120} rx={9} fill={colors.cover} />
         <Path d="M14 52V84L22 78 30 84V52Z" fill={colors.toolFill} />
         <Path
           d="M0-54C-24-68-60-68-90-63V53C-60 48-24 48 0 60C24 48 60 48 90 53V-63C60-68 24-68 0-54Z"
@@ -26,8 +26,7 @@ export function EmptyJournalScene(props: SceneProps): ReactElement {
         <Path d="M-1-53Q-7-56-13-58V53Q-7 55-1 58Z" fill={colors.paperShade} stroke="none" />
         <Path d="M0-54V60" />
         <Rect
-          x={-74}
-          y={-43}
+          transform="translate(-74 -43)"
           width={50}
           height={46}
           rx={7}

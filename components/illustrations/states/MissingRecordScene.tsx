@@ -17,15 +17,14 @@ export function MissingRecordScene(props: SceneProps): ReactElement {
       <Sprig x={92} y={196} rotation={-42} />
       <Part x={144} y={116} rotation={-7}>
         <Rect
-          x={-60}
-          y={-78}
+          transform="translate(-60 -78)"
           width={120}
           height={156}
           rx={12}
           fill={colors.paperShade}
           strokeDasharray="7 8.2"
         />
-        <Rect x={-42} y={-58} width={30} height={30} rx={6} stroke={colors.ruling} />
+        <Rect transform="translate(-42 -58)" width={30} height={30} rx={6} stroke={colors.ruling} />
         <Path
           d="M0-52H40M0-37H22M-42-8H0M-42 12H0M-42 32H0M-42 52H-14"
           stroke={colors.ruling}

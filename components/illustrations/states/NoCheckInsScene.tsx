@@ -18,8 +18,8 @@ export function NoCheckInsScene(props: SceneProps): ReactElement {
     <Vignette {...props}>
       <Sprig x={104} y={196} rotation={-44} />
       <Part x={154} y={124} rotation={-5}>
-        <Rect x={-68} y={-84} width={136} height={172} rx={13} fill={colors.cover} />
-        <Rect x={-56} y={-71} width={112} height={147} rx={5} fill={colors.paper} />
+        <Rect transform="translate(-68 -84)" width={136} height={172} rx={13} fill={colors.cover} />
+        <Rect transform="translate(-56 -71)" width={112} height={147} rx={5} fill={colors.paper} />
         <Path
           d="M-28-64V-78Q-28-88-18-88H-12A12 12 0 0 1 12-88H18Q28-88 28-78V-64Z"
           fill={colors.toolFill}

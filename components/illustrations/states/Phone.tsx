@@ -15,8 +15,14 @@ export function Phone({ screenFill, children, ...transform }: PhoneProps): React
   const colors = useArtworkColors();
   return (
     <Part {...transform}>
-      <Rect x={-56} y={-102} width={112} height={204} rx={20} fill={colors.toolFill} />
-      <Rect x={-49} y={-95} width={98} height={190} rx={14} fill={screenFill} />
+      <Rect
+        transform="translate(-56 -102)"
+        width={112}
+        height={204}
+        rx={20}
+        fill={colors.toolFill}
+      />
+      <Rect transform="translate(-49 -95)" width={98} height={190} rx={14} fill={screenFill} />
       {children}
       <Path d="M-9-85H9" stroke={colors.toolFill} strokeWidth={6} />
     </Part>

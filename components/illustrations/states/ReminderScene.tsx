@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
+import { Calendar } from '@/components/illustrations/parts/Calendar';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
 import type { SceneProps } from '@/components/illustrations/Scene';
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
@@ -14,19 +15,15 @@ export function ReminderScene(props: SceneProps): ReactElement {
   return (
     <Vignette {...props}>
       <Sprig x={84} y={172} rotation={-42} scale={0.9} />
-      <Part x={140} y={110} rotation={-6}>
-        <Rect x={-72} y={-64} width={144} height={134} rx={13} fill={colors.paper} />
-        <Path d="M-72-34V-51A13 13 0 0 1-59-64H59A13 13 0 0 1 72-51V-34Z" fill={colors.cover} />
-        <Rect x={-43} y={-76} width={10} height={25} rx={5} fill={colors.toolFill} />
-        <Rect x={33} y={-76} width={10} height={25} rx={5} fill={colors.toolFill} />
+      <Calendar x={62} y={54} rotation={-6} width={144} height={134}>
         <Path
-          d="M-50-10H51M-50 18H51M-50 46H51"
+          d="M22 24H123M22 52H123M22 80H123"
           stroke={colors.ruling}
           strokeWidth={7}
           strokeDasharray="0.1 24.9"
         />
-        <Path d="M0-10h.1M-25 18h.1M-50 46h.1M0 46h.1" stroke={colors.accent} strokeWidth={16} />
-      </Part>
+        <Path d="M72 24h.1M47 52h.1M22 80h.1M72 80h.1" stroke={colors.accent} strokeWidth={16} />
+      </Calendar>
       <Bell x={216} y={152} rotation={14} />
     </Vignette>
   );

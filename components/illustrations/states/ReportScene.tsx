@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { OutlinedStroke } from '@/components/illustrations/parts/OutlinedStroke';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
 import type { SceneProps } from '@/components/illustrations/Scene';
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
@@ -15,7 +16,13 @@ export function ReportScene(props: SceneProps): ReactElement {
   return (
     <Vignette {...props}>
       <Part x={136} y={120} rotation={-12}>
-        <Rect x={-60} y={-80} width={120} height={160} rx={9} fill={colors.paperShade} />
+        <Rect
+          transform="translate(-60 -80)"
+          width={120}
+          height={160}
+          rx={9}
+          fill={colors.paperShade}
+        />
       </Part>
       <Part x={148} y={118} rotation={-2}>
         <Path
@@ -26,8 +33,7 @@ export function ReportScene(props: SceneProps): ReactElement {
         <Path d="M-46-62H8" stroke={colors.accent} strokeWidth={7} />
         <Path d="M-47-47H-10M6-22H46M6-8H46M6 6H30" stroke={colors.ruling} strokeWidth={4} />
         <Rect
-          x={-48}
-          y={-29}
+          transform="translate(-48 -29)"
           width={42}
           height={42}
           rx={6}
@@ -51,9 +57,8 @@ function Stethoscope(transform: PartProps): ReactElement {
   const colors = useArtworkColors();
   return (
     <Part {...transform}>
-      <Path d={TUBE_PATH} strokeWidth={10} />
       <Path d="M-19-22C-25-46-22-60-11-62M19-22C25-46 22-60 11-62" strokeWidth={3} />
-      <Path d={TUBE_PATH} stroke={colors.toolShadeFill} strokeWidth={5} />
+      <OutlinedStroke d={TUBE_PATH} color={colors.toolShadeFill} width={5} />
       <Circle cx={-9} cy={-62} r={4.5} fill={colors.toolFill} />
       <Circle cx={9} cy={-62} r={4.5} fill={colors.toolFill} />
       <Circle cx={-40} cy={46} r={17} fill={colors.toolFill} />
