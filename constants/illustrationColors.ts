@@ -57,7 +57,9 @@ export type SkinTone = 'light' | 'dark';
 const LIGHT_SKIN_COLORS = {
   skinFill: '#F3D3BA',
   skinShadeFill: '#E7BE9F',
-  rashFill: '#D8483F',
+  nailFill: '#FCEBE2',
+  rashFill: '#D6453F',
+  reactionFill: '#D6453F',
   punctureFill: '#8F2A22',
   arrowStroke: '#5B2A14',
 };
@@ -68,7 +70,9 @@ export const SKIN_TONE_COLORS: Record<SkinTone, typeof LIGHT_SKIN_COLORS> = {
   dark: {
     skinFill: '#80523A',
     skinShadeFill: '#6C432E',
-    rashFill: '#451A35',
+    nailFill: '#BE907A',
+    rashFill: '#3D1730',
+    reactionFill: '#6B1A1A',
     punctureFill: '#240C14',
     arrowStroke: '#FBE6D0',
   },

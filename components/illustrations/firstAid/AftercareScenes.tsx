@@ -11,12 +11,16 @@ import { Eye } from '@/components/illustrations/parts/Eye';
 import { Magnifier } from '@/components/illustrations/parts/Magnifier';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
 import { Pen } from '@/components/illustrations/parts/Pen';
+import { PinchingHand } from '@/components/illustrations/parts/PinchingHand';
 import { Skin } from '@/components/illustrations/parts/Skin';
 import { SkinScene } from '@/components/illustrations/parts/SkinScene';
 import { SprayBottle } from '@/components/illustrations/parts/SprayBottle';
 import { Tick } from '@/components/illustrations/parts/Tick';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
+
+const TAPE_PATH =
+  'M-76-42H76l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7H-76l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7Z';
 
 const WEEK_ROW_HEIGHT = 27;
 const DAY_COLUMN_WIDTH = 21;
@@ -46,8 +50,8 @@ export function InspectTickScene(props: SceneProps): ReactElement {
 export function DisinfectScene(props: SceneProps): ReactElement {
   return (
     <SkinScene {...props}>
-      <BiteMark x={92} y={178} scale={1.5} />
-      <SprayBottle x={172} y={66} rotation={-50} />
+      <SprayBottle x={204} y={42} rotation={-20} />
+      <BiteMark x={92} y={184} scale={1.5} />
     </SkinScene>
   );
 }
@@ -57,21 +61,18 @@ export function DisposeScene(props: SceneProps): ReactElement {
   return (
     <Scene {...props}>
       <Backdrop />
-      <Part x={88} y={128} rotation={-14}>
-        <Tick y={-29} rotation={180} scale={0.6} />
+      <Part x={92} y={134} rotation={-30} scale={0.94}>
+        <Path d={TAPE_PATH} fill={colors.lensFill} stroke="none" />
+        <Tick x={32} rotation={-90} scale={0.6} />
+        <Path d={TAPE_PATH} fill={colors.toolFill} fillOpacity={0.22} />
         <Path
-          d="M-68-48H68l-7 8l7 8l-7 8l7 8l-7 8l7 8l-7 8l7 8l-7 8l7 8l-7 8l7 8H-68l7-8l-7-8l7-8l-7-8l7-8l-7-8l7-8l-7-8l7-8l-7-8l7-8Z"
-          fill={colors.toolFill}
-          fillOpacity={0.35}
-        />
-        <Path
-          d="M-52-22L-36-38M-50-10L-24-36M36 38L52 22"
-          stroke={colors.toolHighlightFill}
+          d="M-62-14L-46-32M-60-2L-34-32M44 32L60 14"
+          stroke={colors.toolFill}
           strokeWidth={3}
         />
       </Part>
       <Bin x={240} y={124} />
-      <Arrow x={116} y={54} rotation={22} length={116} bend={52} />
+      <Arrow x={116} y={46} rotation={25} length={122} bend={52} />
     </Scene>
   );
 }
@@ -82,13 +83,17 @@ export function MarkSiteScene(props: SceneProps): ReactElement {
     <Scene {...props}>
       <Backdrop />
       <Skin top={108} />
-      <BiteMark x={116} y={176} scale={1.3} />
+      <BiteMark x={98} y={180} scale={1.2} />
       <Path
-        d="M160 152C126 138 50 144 50 177C50 214 176 218 184 174"
-        stroke={colors.accent}
+        d="M142 156C108 142 32 148 32 181C32 218 158 222 166 178"
+        stroke={colors.cordStroke}
         strokeWidth={4}
       />
-      <Pen x={184} y={174} rotation={-56} />
+      <Part x={166} y={178} rotation={-58}>
+        <PinchingHand x={54} y={-11} rotation={32} scale={0.8} gap={25}>
+          <Pen />
+        </PinchingHand>
+      </Part>
     </Scene>
   );
 }
@@ -100,21 +105,20 @@ export function NoteDateScene(props: SceneProps): ReactElement {
       <Backdrop />
       <Calendar x={22} y={30} width={190} height={170}>
         <Path
-          d="M22 24H170M22 55H170M22 86H170M22 117H170"
+          d="M2 28H188M2 56H188M2 84H188M2 112H188M38 2V138M76 2V138M114 2V138M152 2V138"
           stroke={colors.outline}
-          strokeOpacity={0.5}
-          strokeWidth={10}
-          strokeDasharray="6 27"
+          strokeOpacity={0.6}
+          strokeWidth={1.5}
         />
         <Circle
-          cx={91}
+          cx={95}
           cy={70}
           r={36}
           fill={colors.accentSoft}
           stroke={colors.accent}
           strokeWidth={4}
         />
-        <Tick x={91} y={51} rotation={180} scale={0.42} />
+        <Tick x={95} y={51} rotation={180} scale={0.42} />
       </Calendar>
       <Part x={246} y={146} rotation={8}>
         <Rect x={-46} y={-78} width={92} height={156} rx={16} fill={colors.toolShadeFill} />
@@ -159,7 +163,7 @@ function MarkedSite(transform: PartProps): ReactElement {
       <Circle r={5} fill={colors.biteFill} stroke="none" />
       <Path
         d="M12-23C-8-32-27-18-26 1S-10 27 3 26S30 10 23-15"
-        stroke={colors.accent}
+        stroke={colors.cordStroke}
         strokeWidth={3.5}
       />
     </Part>

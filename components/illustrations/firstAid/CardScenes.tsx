@@ -1,12 +1,10 @@
-import type { ReactElement } from 'react';
-import { G } from 'react-native-svg';
+import type { ReactElement, ReactNode } from 'react';
 
 import { MotionScene } from '@/components/illustrations/MotionScene';
 import { Arrow } from '@/components/illustrations/parts/Arrow';
 import { AttachedTick } from '@/components/illustrations/parts/AttachedTick';
 import { Backdrop } from '@/components/illustrations/parts/Backdrop';
 import { BiteMark } from '@/components/illustrations/parts/BiteMark';
-import { CheckMark } from '@/components/illustrations/parts/CheckMark';
 import { Finger } from '@/components/illustrations/parts/Finger';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
 import { Skin } from '@/components/illustrations/parts/Skin';
@@ -23,11 +21,11 @@ export function CardChooseScene(props: SceneProps): ReactElement {
   return (
     <Scene {...props}>
       <Backdrop />
-      <TickCard x={204} y={102} scale={1.45} />
-      <Tick x={100} y={102} rotation={-90} scale={0.82} />
-      <Tick x={94} y={170} rotation={-90} scale={0.34} />
-      <Arrow x={122} y={102} length={36} />
-      <Arrow x={112} y={170} length={36} scale={0.75} />
+      <TickCard x={172} y={116} scale={0.88} />
+      <Tick x={64} y={112} scale={0.86} />
+      <Tick x={58} y={200} scale={0.36} />
+      <Arrow x={84} y={118} rotation={-2} length={54} bend={-8} />
+      <Arrow x={86} y={186} rotation={-32} length={52} bend={12} scale={0.85} />
     </Scene>
   );
 }
@@ -36,9 +34,10 @@ export function CardPositionScene(props: SceneProps): ReactElement {
   return (
     <Scene {...props}>
       <CardBackground />
-      <HeldCard x={174} y={176} />
-      <AttachedTick x={76} y={178} scale={1.1} />
-      <Arrow x={196} y={58} rotation={90} length={62} scale={1.2} />
+      <HeldCard x={166} y={176} />
+      <AttachedTick x={82} y={176} scale={1.2} />
+      <Arrow x={190} y={72} rotation={90} length={48} scale={1.2} />
+      <Arrow x={238} y={72} rotation={90} length={48} scale={1.2} />
     </Scene>
   );
 }
@@ -47,10 +46,11 @@ export function CardSlotScene(props: SceneProps): ReactElement {
   return (
     <Scene {...props}>
       <CardBackground />
-      <BiteMark x={96} y={176} scale={1.2} />
-      <HeldCard x={112} y={172} scale={1.2} />
-      <Tick x={96} y={174} scale={1.25} isAttached />
-      <Arrow x={246} y={72} rotation={180} length={46} scale={1.2} />
+      <BiteMark x={94} y={174} scale={1.3} />
+      <HeldCard x={112} y={168} scale={1.3}>
+        <Tick x={-13} y={6} isAttached />
+      </HeldCard>
+      <Arrow x={262} y={68} rotation={180} length={56} scale={1.2} />
     </Scene>
   );
 }
@@ -68,8 +68,9 @@ export function CardPushScene(props: SceneProps): ReactElement {
         </>
       }
     >
-      <HeldCard x={92} y={178} />
-      <Tick x={88} y={180} rotation={-10} scale={1.1} isAttached />
+      <HeldCard x={92} y={178}>
+        <Tick x={-7} y={7} rotation={-8} scale={1.12} isAttached />
+      </HeldCard>
     </MotionScene>
   );
 }
@@ -77,13 +78,12 @@ export function CardPushScene(props: SceneProps): ReactElement {
 export function CardSwitchScene(props: SceneProps): ReactElement {
   return (
     <SkinScene {...props}>
-      <G opacity={0.55}>
-        <TickCard x={92} y={88} rotation={24} scale={0.52} isMirrored />
-      </G>
-      <AttachedTick x={138} y={202} scale={0.62} />
-      <Tweezers x={146} y={197} rotation={-30} scale={0.9} openingAngle={1.5} />
-      <Arrow x={130} y={52} rotation={28} length={104} bend={34} scale={1.1} />
-      <CheckMark x={282} y={56} scale={0.62} />
+      <TickCard x={108} y={60} rotation={8} scale={0.56} isMirrored />
+      <BiteMark x={112} y={208} />
+      <Tweezers x={102} y={207} rotation={-14} openingAngle={0.4}>
+        <Tick x={9} y={3} rotation={14} scale={0.78} isAttached />
+      </Tweezers>
+      <Arrow x={146} y={50} rotation={39} length={112} bend={36} scale={1.2} />
     </SkinScene>
   );
 }
@@ -97,12 +97,12 @@ function CardBackground(): ReactElement {
   );
 }
 
-function HeldCard(transform: PartProps): ReactElement {
+function HeldCard({ children, ...transform }: PartProps & { children?: ReactNode }): ReactElement {
   return (
     <Part {...transform}>
-      <TickCard isFlat />
-      <Finger x={100} y={-6} rotation={-40} scale={0.9} />
-      <Finger x={118} y={24} rotation={-37} scale={0.9} />
+      <TickCard isFlat>{children}</TickCard>
+      <Finger x={102} y={-4} rotation={-37} scale={0.9} />
+      <Finger x={114} y={26} rotation={-38} scale={0.9} />
     </Part>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, Path } from 'react-native-svg';
+import { Ellipse, Path } from 'react-native-svg';
 
 import { Arrow } from '@/components/illustrations/parts/Arrow';
 import { AttachedTick } from '@/components/illustrations/parts/AttachedTick';
@@ -10,7 +10,7 @@ import { Part, type PartProps } from '@/components/illustrations/parts/Part';
 import { PinchingHand } from '@/components/illustrations/parts/PinchingHand';
 import { PullScene } from '@/components/illustrations/parts/PullScene';
 import { SkinScene } from '@/components/illustrations/parts/SkinScene';
-import { Tick } from '@/components/illustrations/parts/Tick';
+import { Tick, type TickProps } from '@/components/illustrations/parts/Tick';
 import { TickLoop } from '@/components/illustrations/parts/TickLoop';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
@@ -19,22 +19,24 @@ export function LoopOpenScene(props: SceneProps): ReactElement {
   return (
     <Scene {...props}>
       <Backdrop />
-      <Part x={146} y={130} rotation={-32}>
+      <Part x={140} y={136} rotation={-20}>
         <Cord d="M0 0C-26-4-40-50-80-50C-108-50-126-28-126 0S-108 50-80 50C-40 50-26 4 0 0Z" />
         <Arrow x={-78} y={-36} rotation={90} length={72} isDoubleHeaded />
-        <TickLoop />
+        <HeldLoop scale={0.85} />
       </Part>
     </Scene>
   );
 }
 
 export function LoopPositionScene(props: SceneProps): ReactElement {
+  const colors = useIllustrationColors();
   return (
     <SkinScene {...props}>
-      <Cord d="M182 190C160 190 150 174 112 174C80 174 60 183 60 195S82 215 112 215C150 215 164 196 182 190Z" />
-      <AttachedTick x={114} y={194} scale={1.1} />
-      <HeldLoop x={182} y={190} rotation={-44} />
-      <Arrow x={26} y={62} rotation={90} length={58} scale={1.2} />
+      <Ellipse cx={114} cy={46} rx={62} ry={19} stroke={colors.cordStroke} strokeDasharray="4 8" />
+      <Cord d="M186 192C166 192 154 176 112 176C76 176 52 185 52 197S78 218 112 218C154 218 168 198 186 192Z" />
+      <AttachedTick x={114} y={198} scale={1.1} />
+      <HeldLoop x={186} y={192} rotation={-44} />
+      <Arrow x={28} y={66} rotation={90} length={92} scale={1.2} />
     </SkinScene>
   );
 }
@@ -43,19 +45,11 @@ export function LoopTightenScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <SkinScene {...props}>
-      <BiteMark x={106} y={188} />
-      <Ellipse
-        cx={106}
-        cy={194}
-        rx={78}
-        ry={35}
-        stroke={colors.cordStroke}
-        strokeWidth={2}
-        strokeDasharray="3 7"
-      />
-      <LoopWithTick x={106} y={188} scale={1.12} isAttached />
-      <Arrow x={42} y={194} rotation={-10} length={36} />
-      <Arrow x={156} y={213} rotation={-148} length={32} />
+      <BiteMark x={98} y={188} scale={1.2} />
+      <Ellipse cx={98} cy={196} rx={80} ry={34} stroke={colors.cordStroke} strokeDasharray="4 8" />
+      <LoopWithTick x={98} y={188} scale={1.3} isAttached />
+      <Arrow x={34} y={196} rotation={-12} length={38} />
+      <Arrow x={148} y={213} rotation={-150} length={34} />
     </SkinScene>
   );
 }
@@ -69,50 +63,41 @@ export function LoopPullScene(props: SceneProps): ReactElement {
 }
 
 export function LoopRetryScene(props: SceneProps): ReactElement {
-  return (
-    <SkinScene {...props}>
-      <AttachedTick x={110} y={208} scale={0.95} />
-      <Cord d="M172 66C150 66 142 52 108 52C76 52 56 60 56 71S78 89 108 89C142 89 154 72 172 66Z" />
-      <TickLoop x={172} y={66} rotation={-16} />
-      <Part x={246} y={150}>
-        <RetrySymbol />
-      </Part>
-    </SkinScene>
-  );
-}
-
-function RetrySymbol(): ReactElement {
   const colors = useIllustrationColors();
   return (
-    <>
-      <Circle r={38} fill={colors.surface} />
-      <Path d="M20 8A21 21 0 1 1 6-19" stroke={colors.accent} strokeWidth={5} />
-      <Arrow x={6} y={-19} rotation={30} length={13} />
-    </>
+    <SkinScene {...props}>
+      <Ellipse cx={132} cy={206} rx={62} ry={19} stroke={colors.cordStroke} strokeDasharray="4 8" />
+      <AttachedTick x={132} y={206} />
+      <Cord d="M202 66C184 66 172 46 132 46C96 46 72 55 72 66S98 86 132 86C172 86 186 70 202 66Z" />
+      <HeldLoop x={202} y={66} rotation={-4} scale={0.75} />
+      <Path
+        d="M20 156V84A16 16 0 0 1 52 84"
+        stroke={colors.accent}
+        strokeWidth={4.5}
+        strokeDasharray="2 9"
+      />
+      <Arrow x={52} y={84} rotation={90} length={96} />
+    </SkinScene>
   );
 }
 
 function HeldLoop(transform: PartProps): ReactElement {
   return (
     <Part {...transform}>
-      <PinchingHand x={98} scale={0.85}>
+      <PinchingHand x={86} y={-6} rotation={3} scale={0.9} gap={18}>
         <TickLoop scale={0.92} />
       </PinchingHand>
     </Part>
   );
 }
 
-interface LoopWithTickProps extends PartProps {
-  isAttached?: boolean;
-}
-
-function LoopWithTick({ isAttached, ...transform }: LoopWithTickProps): ReactElement {
+function LoopWithTick({ isAttached, ...transform }: TickProps): ReactElement {
   return (
     <Part {...transform}>
-      <Cord d="M16-8C6-13-11-13-11-8" />
+      <Cord d="M16-7C6-10-7-12-7-7" />
       <Tick scale={1.1} isAttached={isAttached} />
-      <Cord d="M-11-8C-11-2 6-3 16-8" />
-      <HeldLoop x={15} y={-8} rotation={-15} />
+      <Cord d="M-7-7C-7-2 6-3 16-7" />
+      <HeldLoop x={13} y={-7} rotation={-12} />
     </Part>
   );
 }

@@ -8,7 +8,7 @@ import { Finger } from '@/components/illustrations/parts/Finger';
 import { Part } from '@/components/illustrations/parts/Part';
 import { ProhibitedScene } from '@/components/illustrations/parts/ProhibitedScene';
 import { Tick } from '@/components/illustrations/parts/Tick';
-import { Tweezers } from '@/components/illustrations/parts/Tweezers';
+import { TweezersWithTick } from '@/components/illustrations/parts/TweezersWithTick';
 import { type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 
@@ -16,10 +16,15 @@ export function SqueezeScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <ProhibitedScene {...props}>
-      <AttachedTick x={160} y={212} scale={1.15} />
-      <Finger x={186} y={124} rotation={-10} scale={1.25} />
-      <Finger x={134} y={124} rotation={-4} scale={1.25} isMirrored />
-      <Path d="M160 72V50M140 76L130 58M180 76L190 58" stroke={colors.red} strokeWidth={5} />
+      <BiteMark x={160} y={214} scale={1.5} />
+      <G transform="translate(160 214) scale(0.92 1.25)">
+        <Tick isAttached />
+      </G>
+      <Finger x={179} y={126} rotation={-5} scale={1.3} />
+      <Finger x={141} y={126} rotation={3} scale={1.3} isMirrored />
+      <Path d="M160 64V40M141 70L130 50M179 70L190 50" stroke={colors.red} strokeWidth={5} />
+      <Arrow x={34} y={166} length={44} scale={1.25} color={colors.red} />
+      <Arrow x={286} y={166} rotation={180} length={44} scale={1.25} color={colors.red} />
     </ProhibitedScene>
   );
 }
@@ -74,18 +79,25 @@ export function JerkScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <ProhibitedScene {...props}>
-      <BiteMark x={132} y={210} scale={1.2} />
+      <BiteMark x={132} y={214} scale={1.3} />
       <Path
-        d="M127 210V196L131 200L134 194L137 198V210Z"
-        fill={colors.tickShieldFill}
-        strokeWidth={2}
+        d="M128 214V200L131 204L134 198L136 202V214Q132 216 128 214Z"
+        fill={colors.tickBodyFill}
+        strokeWidth={1.8}
       />
-      <Path d="M112 192L100 184M152 194L166 188" stroke={colors.red} strokeWidth={4} />
-      <Tick x={160} y={130} rotation={-8} scale={0.95} isAttached />
-      <Tweezers x={150} y={126} rotation={-8} scale={0.78} />
-      <Path d="M132 184L146 168L132 160L150 140" stroke={colors.red} strokeWidth={5} />
-      <Path d="M246 84L262 66L246 58L262 40" stroke={colors.accent} strokeWidth={5} />
-      <Arrow x={246} y={58} rotation={-48} length={44} />
+      <Path
+        d="M114 200L100 194M120 190L112 180M150 200L164 194"
+        stroke={colors.red}
+        strokeWidth={4}
+      />
+      <TweezersWithTick x={152} y={120} rotation={8} scale={0.88} isAttached />
+      <Path d="M134 188L152 170L132 162" stroke={colors.red} strokeWidth={4.5} />
+      <Arrow x={132} y={162} rotation={-56} length={34} color={colors.red} />
+      <Path
+        d="M190 146L180 178M214 150L200 196M238 160L230 186"
+        stroke={colors.accent}
+        strokeWidth={3.5}
+      />
     </ProhibitedScene>
   );
 }

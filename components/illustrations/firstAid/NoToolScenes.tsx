@@ -13,25 +13,31 @@ import { type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 
 const HAND_PATH =
-  'M236-10C210 8 176 10 146 20L78 58Q60 69 58 90L58 138Q59 152 68 163C82 180 102 196 120 199C134 200 137 186 128 176L96 140L98 94L158 66C190 60 210 92 208 130C200 146 184 160 173 174C164 186 168 200 182 199C204 194 230 176 246 154C256 136 276 116 290 92C300 74 308 56 330 38V-10Z';
+  'M250-10C222 6 186 4 152 12Q112 22 76 44Q56 56 52 78Q46 104 48 130Q49 146 58 158C72 178 96 196 116 199C132 201 135 187 124 178Q104 160 86 136Q84 112 90 84Q122 72 156 54C200 46 226 84 216 130C208 148 190 162 177 177C167 188 171 201 186 199C212 195 240 178 256 154C266 138 284 120 296 96C304 80 314 66 330 54V-10Z';
 
 export function FingernailScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <SkinScene {...props}>
-      <BiteMark x={150} y={204} />
-      <Path d={HAND_PATH} fill={colors.handFill} />
+      <BiteMark x={150} y={202} />
+      <Path d={HAND_PATH} fill={colors.handFill} stroke="none" />
       <Path
-        d="M68 78l10 6M73 71l8 7M66 146l10-4M226 144l10 8M231 138l8 6M150 32q10-5 20-4"
+        d="M186 199C250 170 276 76 330 30V54C314 66 304 80 296 96C284 120 266 138 256 154C240 178 212 195 186 199ZM124 178Q104 160 86 136Q84 112 90 84Q122 72 156 54Q172 51 184 57Q172 40 150 46L82 77Q74 110 77 139Z"
+        fill={colors.handShadeFill}
+        stroke="none"
+      />
+      <Path d={HAND_PATH} />
+      <Path
+        d="M62 68l11 6M68 60l9 8M57 140l11-3M235 143l10 8M241 137l8 6M150 25q10-5 22-4"
         strokeWidth={1.4}
         strokeOpacity={0.5}
       />
-      <Tick x={150} y={204} scale={0.8} isAttached />
-      <G fill={colors.nailFill} strokeWidth={2}>
-        <Path d="M100 191Q102 182 112 185Q128 193 147 197Q122 206 100 191Z" />
-        <Path d="M204 191Q201 181 190 185Q172 193 153 197Q180 206 204 191Z" />
+      <Tick x={150} y={202} scale={0.8} isAttached />
+      <G fill={colors.nailFill} strokeWidth={1.8}>
+        <Path d="M96 192Q95 180 107 181Q124 191 146 196Q126 206 96 192Z" />
+        <Path d="M210 192Q210 179 197 181Q178 191 154 196Q178 206 210 192Z" />
       </G>
-      <Arrow x={28} y={122} rotation={-90} length={70} scale={1.2} />
+      <Arrow x={24} y={122} rotation={-90} length={70} scale={1.2} />
     </SkinScene>
   );
 }
@@ -50,8 +56,8 @@ export function ThreadScene(props: SceneProps): ReactElement {
 function ThreadEnd(transform: PartProps): ReactElement {
   return (
     <Part {...transform}>
-      <PinchingHand x={88} y={-30} rotation={-24} scale={0.7}>
-        <Cord d="M-5-4C-12-2-8 4 2 1L90-30" />
+      <PinchingHand x={84} y={-24} rotation={-30} scale={0.8} gap={0}>
+        <Cord d="M-5-4C-12-2-8 4 2 1L86-30" />
       </PinchingHand>
     </Part>
   );

@@ -1,111 +1,73 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { Arrow } from '@/components/illustrations/parts/Arrow';
-import { Part, type PartProps } from '@/components/illustrations/parts/Part';
-import { Scene, type SceneProps } from '@/components/illustrations/Scene';
-import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
+import { Part } from '@/components/illustrations/parts/Part';
+import { SkinPatch } from '@/components/illustrations/parts/SkinPatch';
+import { Scene, type SceneContainerProps, type SceneProps } from '@/components/illustrations/Scene';
 import { SKIN_TONE_COLORS, type SkinTone } from '@/constants/illustrationColors';
 
-const LIMB_PATH = 'M-4 20C70 2 190 6 324 34V206C200 230 80 240-4 220Z';
-const PATCH_PATH =
-  'M-92 4C-95-26-68-56-34-62C-10-67 10-62 32-60C66-56 94-32 93-2C92 26 72 52 40 59C16 64-4 66-30 62C-62 56-89 36-92 4Z';
-/** Translucent copies of the patch at these scales add up to a soft edge. */
-const PATCH_SCALES = [1, 0.97, 0.94, 0.91, 0.88];
-const GROWTH_ARROWS = [
-  { x: 80, y: -44, rotation: -32 },
-  { x: 82, y: 40, rotation: 30 },
-  { x: -80, y: 44, rotation: 150 },
-  { x: -80, y: -44, rotation: -148 },
-];
+const ARM_PATH =
+  'M-290-70C-180-86-90-60-10-37C10-33 22-46 40-58C54-68 70-76 86-80C100-83 106-68 95-61C84-55 77-49 73-41L152-43C167-43 168-22 153-21L98-19L164-19C179-18 179 3 164 3L98 2L154 6C169 8 168 28 152 27L94 22L132 30C145 34 142 51 128 49L80 44C50 47 20 36-10 38C-90 56-180 86-290 70Z';
+const ARM_SHADE_PATH =
+  'M-290 54C-180 72-90 46-10 30C20 28 50 40 80 44C50 47 20 36-10 38C-90 56-180 86-290 70Z';
 
-interface SkinToneProps {
+interface RashSceneProps extends SceneProps {
   skinTone: SkinTone;
 }
 
-/** An ordinary bite reaction, about 1.5 cm wide at the scale of `ExpandingRashScene`. */
-export function BiteReactionScene({
+/** An ordinary bite reaction, about 2 cm wide. */
+export function BiteReactionScene(props: RashSceneProps): ReactElement {
+  const colors = SKIN_TONE_COLORS[props.skinTone];
+  return (
+    <ForearmScene {...props}>
+      <SkinPatch color={colors.reactionFill} scale={0.15} />
+    </ForearmScene>
+  );
+}
+
+/** An expanding rash, about 10 cm wide. Central clearing is slight, because it may be absent. */
+export function ExpandingRashScene(props: RashSceneProps): ReactElement {
+  const colors = SKIN_TONE_COLORS[props.skinTone];
+  return (
+    <ForearmScene {...props}>
+      <SkinPatch color={colors.rashFill} scale={0.74} />
+      <G opacity={0.3}>
+        <SkinPatch color={colors.skinFill} x={-10} y={4} scale={0.44} rotation={150} />
+      </G>
+      <Arrow x={80} length={28} color={colors.arrowStroke} />
+      <Arrow x={-80} length={28} color={colors.arrowStroke} isMirrored />
+    </ForearmScene>
+  );
+}
+
+/** A forearm with a hand for scale. The origin of `children` is the puncture. */
+function ForearmScene({
   skinTone,
+  children,
   ...props
-}: SceneProps & SkinToneProps): ReactElement {
+}: RashSceneProps & SceneContainerProps): ReactElement {
   const colors = SKIN_TONE_COLORS[skinTone];
   return (
     <Scene {...props}>
-      <Limb skinTone={skinTone} />
-      <Part x={160} y={102}>
-        <Patch skinTone={skinTone} scale={0.2} rotation={-20} />
-        <Circle r={3} fill={colors.punctureFill} stroke="none" />
-      </Part>
-      <Ruler />
-    </Scene>
-  );
-}
-
-/** An expanding rash, about 8 cm wide, with only slight clearing near its centre. */
-export function ExpandingRashScene({
-  skinTone,
-  ...props
-}: SceneProps & SkinToneProps): ReactElement {
-  const colors = SKIN_TONE_COLORS[skinTone];
-  return (
-    <Scene {...props}>
-      <Limb skinTone={skinTone} />
-      <Part x={160} y={102}>
-        <Patch skinTone={skinTone} />
-        <Patch skinTone={skinTone} scale={0.2} rotation={-20} />
-        <Circle r={3} fill={colors.punctureFill} stroke="none" />
-        {GROWTH_ARROWS.map((arrow) => (
-          <Arrow key={arrow.rotation} {...arrow} length={30} color={colors.arrowStroke} />
-        ))}
-      </Part>
-      <Ruler />
-    </Scene>
-  );
-}
-
-function Limb({ skinTone }: SkinToneProps): ReactElement {
-  const colors = SKIN_TONE_COLORS[skinTone];
-  return (
-    <>
-      <Path d={LIMB_PATH} fill={colors.skinFill} stroke="none" />
-      <Path
-        d="M-4 196C80 218 200 210 324 188V206C200 230 80 240-4 220Z"
-        fill={colors.skinShadeFill}
-        stroke="none"
-      />
-      <Path d={LIMB_PATH} />
-    </>
-  );
-}
-
-function Patch({ skinTone, ...transform }: PartProps & SkinToneProps): ReactElement {
-  return (
-    <Part {...transform}>
-      {PATCH_SCALES.map((scale) => (
+      <Part x={188} y={102} rotation={-28} scale={0.8}>
+        <Path d={ARM_PATH} fill={colors.skinFill} stroke="none" />
+        <Path d={ARM_SHADE_PATH} fill={colors.skinShadeFill} stroke="none" />
         <Path
-          key={scale}
-          d={PATCH_PATH}
-          transform={`scale(${scale})`}
-          fill={SKIN_TONE_COLORS[skinTone].rashFill}
-          fillOpacity={0.14}
-          stroke="none"
+          d="M116-36v9M122-13v10M117 9v9M106 32l-1 7M40-18L72-25M42-2L76-6M40 14L72 13"
+          stroke={colors.skinShadeFill}
         />
-      ))}
-    </Part>
-  );
-}
-
-/** A ruler with one long mark per centimetre, which is 24 view box units. */
-function Ruler(): ReactElement {
-  const colors = useIllustrationColors();
-  return (
-    <Part x={64} y={180}>
-      <Rect x={-12} width={216} height={26} rx={4} fill={colors.toolFill} />
-      <Path
-        d="M0 2v12M24 2v12M48 2v12M72 2v12M96 2v12M120 2v12M144 2v12M168 2v12M192 2v12M12 2v6M36 2v6M60 2v6M84 2v6M108 2v6M132 2v6M156 2v6M180 2v6"
-        stroke={colors.toolDetailStroke}
-        strokeWidth={2}
-      />
-    </Part>
+        <Path
+          d="M149-32h5M160-8h5M149 16l5 .5M127 39l3 .5M85-69l4-1.5"
+          stroke={colors.nailFill}
+          strokeWidth={11}
+        />
+        <Path d={ARM_PATH} />
+        <Part x={-126}>
+          {children}
+          <Circle r={2.8} fill={colors.punctureFill} stroke="none" />
+        </Part>
+      </Part>
+    </Scene>
   );
 }

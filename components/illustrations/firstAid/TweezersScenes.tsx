@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Ellipse, Path, Rect } from 'react-native-svg';
 
 import { Arrow } from '@/components/illustrations/parts/Arrow';
 import { AttachedTick } from '@/components/illustrations/parts/AttachedTick';
@@ -7,12 +7,11 @@ import { BiteMark } from '@/components/illustrations/parts/BiteMark';
 import { CheckMark } from '@/components/illustrations/parts/CheckMark';
 import { Finger } from '@/components/illustrations/parts/Finger';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
-import { PinchingHand } from '@/components/illustrations/parts/PinchingHand';
 import { ProhibitionMark } from '@/components/illustrations/parts/ProhibitionMark';
 import { PullScene } from '@/components/illustrations/parts/PullScene';
 import { SkinScene } from '@/components/illustrations/parts/SkinScene';
-import { Tick } from '@/components/illustrations/parts/Tick';
 import { Tweezers } from '@/components/illustrations/parts/Tweezers';
+import { TweezersWithTick } from '@/components/illustrations/parts/TweezersWithTick';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 
@@ -35,7 +34,7 @@ export function TweezersStretchScene(props: SceneProps): ReactElement {
     <SkinScene {...props}>
       <StretchingFingers x={160} />
       <StretchingFingers x={160} isMirrored />
-      <AttachedTick x={160} y={186} />
+      <AttachedTick x={160} y={188} scale={1.08} />
     </SkinScene>
   );
 }
@@ -43,10 +42,10 @@ export function TweezersStretchScene(props: SceneProps): ReactElement {
 export function TweezersGripScene(props: SceneProps): ReactElement {
   return (
     <SkinScene {...props}>
-      <BiteMark x={96} y={194} scale={1.2} />
-      <TweezersWithTick x={96} y={194} scale={1.12} isAttached />
-      <Arrow x={178} y={116} rotation={72} length={26} />
-      <Arrow x={211} y={213} rotation={-108} length={26} />
+      <BiteMark x={94} y={188} scale={1.3} />
+      <TweezersWithTick x={94} y={188} scale={1.3} isAttached />
+      <Arrow x={188} y={96} rotation={80} length={32} />
+      <Arrow x={208} y={229} rotation={-100} length={32} />
     </SkinScene>
   );
 }
@@ -60,17 +59,17 @@ export function TweezersPullScene(props: SceneProps): ReactElement {
 }
 
 export function TweezersLoosenScene(props: SceneProps): ReactElement {
+  const colors = useIllustrationColors();
   return (
     <SkinScene {...props}>
-      <Part x={108} y={196}>
-        <BiteMark />
-        <G opacity={0.18}>
-          <Tick rotation={-14} scale={1.1} isAttached />
-          <Tick rotation={14} scale={1.1} isAttached />
-        </G>
-        <TweezersWithTick isAttached />
-      </Part>
-      <Arrow x={62} y={60} length={92} bend={26} isDoubleHeaded />
+      <BiteMark x={106} y={200} scale={1.2} />
+      <TweezersWithTick x={106} y={200} scale={1.12} rotation={-7} isAttached />
+      <Path
+        d="M48 92Q52 76 64 66M38 84Q42 70 52 61M132 84Q126 70 114 62M141 74Q135 62 125 55"
+        stroke={colors.accent}
+        strokeOpacity={0.6}
+      />
+      <Arrow x={46} y={40} length={88} bend={26} rotation={-4} isDoubleHeaded />
     </SkinScene>
   );
 }
@@ -84,27 +83,10 @@ function StretchingFingers(transform: PartProps): ReactElement {
         stroke={colors.skinDetailStroke}
         strokeWidth={1.8}
       />
-      <Ellipse cx={102} cy={188} rx={40} ry={9} fill={colors.shadowFill} stroke="none" />
-      <Finger x={119} y={188} rotation={-68} />
-      <Finger x={76} y={188} rotation={-70} />
+      <Ellipse cx={102} cy={191} rx={40} ry={9} fill={colors.shadowFill} stroke="none" />
+      <Finger x={114} y={194} rotation={-69} />
+      <Finger x={78} y={188} rotation={-68} />
       <Arrow x={48} y={216} length={54} />
-    </Part>
-  );
-}
-
-interface TweezersWithTickProps extends PartProps {
-  isAttached?: boolean;
-}
-
-function TweezersWithTick({ isAttached, ...transform }: TweezersWithTickProps): ReactElement {
-  return (
-    <Part {...transform}>
-      <Tick scale={1.1} isAttached={isAttached} />
-      <Part y={-6} rotation={-14}>
-        <PinchingHand x={112} scale={0.85}>
-          <Tweezers x={-10} scale={0.92} openingAngle={0.3} />
-        </PinchingHand>
-      </Part>
     </Part>
   );
 }

@@ -5,7 +5,7 @@ import { useIllustrationColors } from '@/components/illustrations/useIllustratio
 
 import { Part, type PartProps } from './Part';
 
-const HEAD_PATH = 'M1 0L-11-7.5V7.5Z';
+const HEAD_PATH = 'M2 0L-8-6.5V6.5Z';
 
 interface ArrowProps extends PartProps {
   length: number;
@@ -26,10 +26,10 @@ export function Arrow({
   const colors = useIllustrationColors();
   const arrowColor = color ?? colors.accent;
   const headAngle = (Math.atan2(bend, length / 2) * 180) / Math.PI;
-  const head = <Path d={HEAD_PATH} fill={arrowColor} stroke={arrowColor} strokeWidth={4} />;
+  const head = <Path d={HEAD_PATH} fill={arrowColor} stroke={arrowColor} strokeWidth={3.5} />;
   return (
     <Part {...transform}>
-      <Path d={`M0 0Q${length / 2} ${-bend} ${length} 0`} stroke={arrowColor} strokeWidth={5} />
+      <Path d={`M0 0Q${length / 2} ${-bend} ${length} 0`} stroke={arrowColor} strokeWidth={4.5} />
       <Part x={length} rotation={headAngle}>
         {head}
       </Part>

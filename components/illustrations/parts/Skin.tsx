@@ -20,7 +20,7 @@ export function Skin({ top = 140 }: SkinProps): ReactElement {
       <Part y={top}>
         <Path d={`${CONTOUR_PATH}V280H-4Z`} fill={colors.skinFill} stroke="none" />
         <Path d={`${CONTOUR_PATH}V36Q160-20-4 36Z`} fill={colors.skinShadeFill} stroke="none" />
-        <Path d={CONTOUR_PATH} />
+        <Path d={CONTOUR_PATH} stroke={colors.skinDetailStroke} />
       </Part>
       <Path
         d="M16 204q1-8 7-12M36 229q1-8 7-12M276 231q1-8 7-12M299 208q1-8 7-12"

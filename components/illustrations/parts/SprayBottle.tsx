@@ -5,23 +5,25 @@ import { useIllustrationColors } from '@/components/illustrations/useIllustratio
 
 import { Part, type PartProps } from './Part';
 
-/** A disinfectant bottle, 150 high, that sprays to the left. The origin is its nozzle. */
+/** A disinfectant bottle, 150 high, that sprays down and to the left. The origin is its nozzle. */
 export function SprayBottle(transform: PartProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <Part {...transform}>
-      <Path
-        d="M-4 0L-128-40Q-142 0-128 40Z"
-        fill={colors.toolFill}
-        fillOpacity={0.3}
-        stroke="none"
-      />
-      <Path
-        d="M-26-7L-122-32M-44-4L-128-11M-38 3L-128 11M-20 5L-122 32"
-        stroke={colors.cordStroke}
-        strokeWidth={3.5}
-        strokeDasharray="1 13"
-      />
+      <Part rotation={-30}>
+        <Path
+          d="M-4 0L-176-46Q-204 0-176 46Z"
+          fill={colors.toolFill}
+          fillOpacity={0.22}
+          stroke="none"
+        />
+        <Path
+          d="M-34-8L-160-38M-58-4L-150-12M-50 4L-150 12M-26 6L-160 38"
+          stroke={colors.cordStroke}
+          strokeWidth={3.5}
+          strokeDasharray="1 15"
+        />
+      </Part>
       <Rect y={-5} width={10} height={10} rx={2} fill={colors.toolShadeFill} />
       <Path d="M8 16V-6Q8-12 14-12H28Q34-12 34-6V16Z" fill={colors.paperFill} />
       <Rect x={2} y={14} width={38} height={18} rx={3} fill={colors.toolShadeFill} />

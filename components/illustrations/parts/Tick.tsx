@@ -7,7 +7,7 @@ import { Part, type PartProps } from './Part';
 
 const BODY_PATH = 'M0-23C15-23 32-48 32-74C32-96 18-108 0-108S-32-96-32-74C-32-48-15-23 0-23Z';
 
-interface TickProps extends PartProps {
+export interface TickProps extends PartProps {
   /** Hides the barbed tip of the mouthparts, which is inside the skin. */
   isAttached?: boolean;
 }
@@ -28,10 +28,14 @@ export function Tick({ isAttached = false, ...transform }: TickProps): ReactElem
             ? 'M-3.5-16V0Q0 2 3.5 0V-16Z'
             : 'M-3-16V-4H-5L-2.5 3H-4L0 14L4 3H2.5L5-4H3V-16Z'
         }
-        fill={colors.tickShadeFill}
+        fill={colors.tickBodyFill}
+        strokeWidth={1.4}
+      />
+      <Path
+        d="M-9-26L-7.5-18Q-7-14 0-14T7.5-18L9-26Z"
+        fill={colors.tickShieldFill}
         strokeWidth={1.8}
       />
-      <Path d="M-9-26L-8-17Q-7-13 0-13T8-17L9-26Z" fill={colors.tickShieldFill} />
       <Path d={BODY_PATH} fill={colors.tickBodyFill} stroke="none" />
       <Path
         d="M0-23C15-23 32-48 32-74C32-96 18-108 0-108C26-98 28-58 0-23Z"
@@ -58,8 +62,8 @@ export function Tick({ isAttached = false, ...transform }: TickProps): ReactElem
 function Legs(transform: PartProps): ReactElement {
   return (
     <Part {...transform}>
-      <Path d="M12-33L27-34M18-41L37-47M24-50L42-61M27-60L42-77" strokeWidth={4.4} />
-      <Path d="M27-34L36-29M37-47L49-43M42-61L54-62M42-77L50-87" strokeWidth={3.2} />
+      <Path d="M12-33L27-34M18-41L37-47M24-50L42-61M27-60L42-77" strokeWidth={3.8} />
+      <Path d="M27-34L36-29M37-47L49-43M42-61L54-62M42-77L50-87" strokeWidth={2.9} />
       <Path d="M36-29L39-23M49-43L55-36M54-62L61-57M50-87L52-97" strokeWidth={2.1} />
     </Part>
   );
