@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
 import type { BodySite } from '@/lib/domain/entities';
@@ -49,7 +49,6 @@ export function Figure({ view, highlightedSite, strokeWidth = 1.8 }: FigureProps
         </ClipPath>
       </Defs>
       <G stroke="none">
-        {highlightedSite === 'head' && <Circle cy={28} r={33} fill={colors.highlight} />}
         <Mirrored>
           <Path d={SILHOUETTE_PATH} fill={colors.figureSkin} />
         </Mirrored>
@@ -69,7 +68,7 @@ export function Figure({ view, highlightedSite, strokeWidth = 1.8 }: FigureProps
           <Path d={OUTLINE_PATH + HEM_PATHS[view]} />
           <Path d={DETAIL_PATHS[view]} strokeWidth={strokeWidth * 0.65} opacity={0.45} />
         </Mirrored>
-        <Head view={view} />
+        <Head view={view} isHighlighted={highlightedSite === 'head'} />
       </G>
     </>
   );

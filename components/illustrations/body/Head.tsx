@@ -17,22 +17,24 @@ const BACK_CURLS_PATH = 'M-12 22q1 5 6 4M2 16q4 3 8-1M-5 35q3 3 6 0M6 29q5 1 6-4
 
 interface HeadProps {
   view: BodyView;
+  isHighlighted: boolean;
 }
 
-export function Head({ view }: HeadProps): ReactElement {
+export function Head({ view, isHighlighted }: HeadProps): ReactElement {
   const colors = useArtworkColors();
+  const skinFill = isHighlighted ? colors.highlight : colors.figureSkin;
 
   return (
     <>
-      <Path d={HAIR_PATH} fill={colors.hair} />
+      <Path d={HAIR_PATH} fill={isHighlighted ? colors.highlightShade : colors.hair} />
       {view === 'back' ? (
         <Path d={BACK_CURLS_PATH} strokeWidth={1.3} opacity={0.35} />
       ) : (
         <>
           <Mirrored>
-            <Path d={EAR_PATH} fill={colors.figureSkin} stroke="none" />
+            <Path d={EAR_PATH} fill={skinFill} stroke="none" />
           </Mirrored>
-          <Path d={FACE_PATH} fill={colors.figureSkin} />
+          <Path d={FACE_PATH} fill={skinFill} />
           <Mirrored>
             <Ellipse cx={5.8} cy={33.5} rx={1.6} ry={1.9} fill={colors.ink} stroke="none" />
           </Mirrored>

@@ -13,12 +13,12 @@ export interface Bounds {
 interface BodyRegion {
   bodySite: BodySite;
   views: BodyView[];
-  /** The half at x ≥ 0. Absent for the head, which is highlighted by a disc behind it. */
+  /** The half at x ≥ 0. Absent for the head, which lies outside the silhouette. */
   highlightPath?: string;
   touchTargets: Bounds[];
 }
 
-export const FIGURE_BOUNDS: Bounds = { x: -78, y: -6, width: 156, height: 326 };
+export const FIGURE_BOUNDS: Bounds = { x: -78, y: 0, width: 156, height: 320 };
 const NECK_BOUNDS: Bounds = { x: -29, y: 48, width: 58, height: 32 };
 
 function mirrorBounds(bounds: Bounds): Bounds[] {
@@ -48,7 +48,7 @@ const BODY_REGIONS: BodyRegion[] = [
   {
     bodySite: 'head',
     views: ['front', 'back'],
-    touchTargets: [{ x: -50, y: -6, width: 100, height: 54 }],
+    touchTargets: [{ x: -50, y: 0, width: 100, height: 48 }],
   },
   {
     bodySite: 'neck',
