@@ -21,14 +21,16 @@ export const SILHOUETTE_PATH = `${OUTLINE_PATH}H-1V42Z`;
 // The filled paths below overshoot the outline and are clipped to the silhouette.
 
 export const NECK_SHADOW_PATH = 'M-1 42H9V51Q5 55.5-1 55.5Z';
-export const TORSO_PATH =
-  'M-1 73C8 73 13 68 14 58L23 60C21.5 72 21 85 24.5 93L30 149.5Q14 153-1 153Z';
 export const SHORTS_PATH = 'M-1 153Q14 153 30 149.5L34 193.7-1 197.7Z';
 
-/** The neckline is higher at the back. */
+// The neckline is higher at the back.
+export const NECK_PATHS: Record<BodyView, string> = {
+  front: 'M-1 73C8 73 13 68 14 58V40H-1Z',
+  back: 'M-1 65Q10 65 14 59.5V40H-1Z',
+};
 export const SHIRT_PATHS: Record<BodyView, string> = {
-  front: TORSO_PATH,
-  back: `${TORSO_PATH}M-1 65Q10 65 14 59.5V76H-1Z`,
+  front: 'M-1 73C8 73 13 68 14 58L23 60C21.5 72 21 85 24.5 93L30 149.5Q14 153-1 153Z',
+  back: 'M-1 65Q10 65 14 59L23 60C21.5 72 21 85 24.5 93L30 149.5Q14 153-1 153Z',
 };
 
 const SHARED_HEMS_PATH = 'M22.8 62C21.4 73 21.2 85 24.5 93M0 153Q13 153 27 150M5.4 197L28.6 194.3';

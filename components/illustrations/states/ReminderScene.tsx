@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import { Calendar } from '@/components/illustrations/parts/Calendar';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
