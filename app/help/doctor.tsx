@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BulletList } from '@/components/firstAid/BulletList';
+import { CallButton } from '@/components/firstAid/CallButton';
 import { EmergencyCard } from '@/components/firstAid/EmergencyCard';
 import { RashComparison } from '@/components/firstAid/RashComparison';
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
@@ -20,6 +21,8 @@ export default function DoctorScreen(): ReactElement {
         <CardHeader icon="doctor" title={t('firstAid.doctor.signsTitle')} />
         <CardBody>
           <BulletList items={t('firstAid.doctor.signs', { returnObjects: true })} />
+          <CallButton service="outOfHours" variant="secondary" />
+          <Text variant="secondary">{t('firstAid.doctor.outOfHoursNote')}</Text>
         </CardBody>
       </Card>
       <Section title={t('firstAid.doctor.rash.section')}>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CallButtons } from '@/components/firstAid/CallButtons';
+import { CallButton } from '@/components/firstAid/CallButton';
 import { IllustratedCard } from '@/components/firstAid/IllustratedCard';
 import { DiggingScene, RemnantScene } from '@/components/illustrations/firstAid/RemnantScenes';
 import { TweezersLoosenScene } from '@/components/illustrations/firstAid/TweezersScenes';
@@ -31,7 +31,7 @@ export default function RemnantScreen(): ReactElement {
             title={t('firstAid.remnant.stillStuck.title')}
             message={t('firstAid.remnant.stillStuck.text')}
           >
-            <CallButtons variant="surface" />
+            <CallButton service="outOfHours" variant="surface" />
           </Notice>
         </Section>
       )}

@@ -5,7 +5,7 @@ import { Card, CardBody } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
-import { CallButtons } from './CallButtons';
+import { CallButton } from './CallButton';
 import { EmergencySigns } from './EmergencySigns';
 
 export function EmergencyCard(): ReactElement {
@@ -15,8 +15,8 @@ export function EmergencyCard(): ReactElement {
     <Card style={styles.card}>
       <CardBody>
         <EmergencySigns />
-        <CallButtons variant="surface" />
-        <Text variant="secondary">{t('firstAid.doctor.numbers')}</Text>
+        <CallButton service="emergency" variant="danger" />
+        <Text variant="secondary">{t('firstAid.doctor.emergencyNote')}</Text>
       </CardBody>
     </Card>
   );

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/layout';
+import { IconButton } from '@/components/ui/IconButton';
+import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
 import { getForwardAction, type GuideStep } from '@/lib/domain/guides';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
 interface GuideButtonsProps {
   step: GuideStep;
@@ -21,17 +23,21 @@ export function GuideButtons({
   onRecordBite,
 }: GuideButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const forwardAction = getForwardAction(step);
+  const backProps = {
+    label: t('common.back'),
+    isDisabled: stepIndex === 0,
+    onPress: () => onSelectStep(stepIndex - 1),
+  };
   return (
     <BottomBar>
       <View style={styles.row}>
-        <Button
-          variant="secondary"
-          label={t('common.back')}
-          isDisabled={stepIndex === 0}
-          onPress={() => onSelectStep(stepIndex - 1)}
-          style={styles.back}
-        />
+        {hasLargeText ? (
+          <IconButton {...backProps} icon="chevronLeft" fill="surfaceRaised" size={BUTTON_HEIGHT} />
+        ) : (
+          <Button {...backProps} variant="secondary" style={styles.back} />
+        )}
         <Button
           label={t(`guides.${forwardAction}`)}
           onPress={
@@ -45,7 +51,7 @@ export function GuideButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   back: { minWidth: '29%' },
   forward: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CardSlotScene } from '@/components/illustrations/firstAid/CardScenes';
 import { LoopPositionScene } from '@/components/illustrations/firstAid/LoopScenes';
@@ -12,10 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { REMOVAL_STEP_IDS, type ToolId } from '@/lib/domain/guides';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
-
-/** Above this font scale, the text no longer fits beside the illustration. */
-const MAX_ROW_FONT_SCALE = 1.2;
 
 const ILLUSTRATIONS: Record<ToolId, ComponentType<SceneProps>> = {
   tweezers: TweezersPullScene,
@@ -30,7 +28,7 @@ interface MethodCardProps {
 export function MethodCard({ toolId }: MethodCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
+  const isRow = !useHasLargeText();
   const Illustration = ILLUSTRATIONS[toolId];
   const title = t(`guides.titles.${toolId}`);
   const summary = t(`guides.summaries.${toolId}`);

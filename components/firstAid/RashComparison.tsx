@@ -10,6 +10,7 @@ import { Card, CardBody } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
 import { BulletList } from './BulletList';
 
@@ -23,11 +24,12 @@ const RASH_TYPES = [
 /** An ordinary bite reaction beside an expanding rash, each on light and on dark skin. */
 export function RashComparison(): ReactElement {
   const { t } = useTranslation();
+  const isRow = !useHasLargeText();
   return (
     <Card>
-      <CardBody style={styles.columns}>
+      <CardBody style={isRow && styles.row}>
         {RASH_TYPES.map(({ id, Illustration, tone, icon }) => (
-          <View key={id} style={styles.column}>
+          <View key={id} style={[styles.rashType, isRow && styles.column]}>
             {SKIN_TONES.map((skinTone) => (
               <View key={skinTone} style={styles.illustration}>
                 <Illustration
@@ -58,8 +60,9 @@ export function RashComparison(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flex: 1, gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  rashType: { gap: SPACING.sm },
   illustration: { overflow: 'hidden', borderRadius: RADIUS.thumbnail },
   texts: { flexGrow: 1, gap: 2 },
   advice: { flexDirection: 'row' },

@@ -14,17 +14,17 @@ interface SourceRowProps {
 
 export function SourceRow({ source }: SourceRowProps): ReactElement {
   const { t } = useTranslation();
-  const { openUrl, failedUrl } = useExternalLink();
   const { publisher, title, url, isSecondHand } = source;
+  const { openLink, hasFailed } = useExternalLink(url);
   return (
     <>
       <ListRow
-        title={title}
-        subtitle={isSecondHand ? t('firstAid.sources.secondHand', { publisher }) : publisher}
+        title={publisher}
+        subtitle={isSecondHand ? t('firstAid.sources.secondHand', { title }) : title}
         accessory={<Icon name="externalLink" size={18} color="textSecondary" />}
-        onPress={() => openUrl(url)}
+        onPress={openLink}
       />
-      {failedUrl !== null && (
+      {hasFailed && (
         <CardBody>
           <FieldError message={t('firstAid.sources.linkError')} />
         </CardBody>

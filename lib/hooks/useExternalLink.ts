@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 
 interface ExternalLink {
-  openUrl: (url: string) => void;
-  /** The `url` of the latest `openUrl` call, if the system refused it. */
-  failedUrl: string | null;
+  openLink: () => void;
+  /** True if the system refused the latest `openLink` call. */
+  hasFailed: boolean;
 }
 
-/** Opens a URL in another app, such as the dialler or the browser. */
-export function useExternalLink(): ExternalLink {
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+/** Opens `url` in another app, such as the dialler or the browser. */
+export function useExternalLink(url: string): ExternalLink {
+  const [hasFailed, setHasFailed] = useState(false);
 
-  function openUrl(url: string): void {
-    setFailedUrl(null);
-    Linking.openURL(url).catch(() => setFailedUrl(url));
+  function openLink(): void {
+    setHasFailed(false);
+    Linking.openURL(url).catch(() => setHasFailed(true));
   }
 
-  return { openUrl, failedUrl };
+  return { openLink, hasFailed };
 }

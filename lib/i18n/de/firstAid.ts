@@ -14,13 +14,13 @@ export const firstAid: typeof english = {
       illustration: 'Zwei Fingernägel fassen die Zecke an der Haut, unterhalb ihres Körpers.',
     },
     thread: {
-      title: 'Oder mit einem dünnen Faden',
-      text: 'Legen Sie ihn direkt an der Haut eng um die Zecke. Ziehen Sie langsam und gerade.',
+      title: 'Oder mit einem Faden',
+      text: 'Legen Sie einen dünnen Faden direkt an der Haut eng um die Zecke. Ziehen Sie langsam und gerade.',
       illustration: 'Ein Faden liegt um die Mundwerkzeuge und wird von der Haut weggezogen.',
     },
   },
   mistakes: {
-    title: 'Das bitte nicht',
+    title: 'Fehler vermeiden',
     introduction: 'Verzichten Sie auf Hausmittel. Arbeiten Sie hautnah, langsam und kontrolliert.',
     squeeze: {
       title: 'Nicht quetschen',
@@ -44,7 +44,7 @@ export const firstAid: typeof english = {
     },
   },
   remnant: {
-    title: 'Zecke oder Rest sitzt fest',
+    title: 'Steckt noch etwas?',
     partSection: 'Ein Rest steckt noch',
     dot: {
       title: 'Meist harmlos',
@@ -79,12 +79,14 @@ export const firstAid: typeof english = {
       'einer Stichstelle, die stark anschwillt, schmerzt, heiß wird oder pocht',
       'einem schmerzlosen blauroten Knoten an Ohr, Brustwarze oder Hodensack, vor allem bei Kindern',
     ],
-    numbers:
-      'Die 116\u00A0117 hilft in Deutschland, wenn es nicht bis zur nächsten Sprechstunde warten kann. Bei möglicher Lebensgefahr wählen Sie die 112. Beide sind kostenlos und brauchen Empfang.',
+    emergencyNote:
+      'Wählen Sie die 112 auch, wenn Sie Lebensgefahr nicht ausschließen können. Der Notruf braucht Empfang.',
+    outOfHoursNote:
+      'Der ärztliche Bereitschaftsdienst hilft, wenn es nicht bis zur nächsten Sprechstunde warten kann. Der Anruf ist kostenlos.',
     rash: {
       section: 'Stichreaktion oder Wanderröte?',
       reaction: {
-        title: 'Übliche Reaktion',
+        title: 'Normale Stichreaktion',
         text: 'Beginnt innerhalb eines Tages und klingt nach wenigen Tagen ab.',
         advice: 'Beobachten',
         illustration: {
@@ -108,7 +110,7 @@ export const firstAid: typeof english = {
         'Zeichnen Sie den Rand mit einem Stift nach, um zu sehen, ob er wächst.',
       ],
     },
-    laterSection: 'In den Wochen und Monaten danach',
+    laterSection: 'Wochen und Monate später',
     relapse: {
       title: 'Besserung ist keine Entwarnung',
       text: 'FSME kann nach einer beschwerdefreien Pause von etwa einer, manchmal bis zu drei Wochen zurückkehren.',
@@ -123,7 +125,7 @@ export const firstAid: typeof english = {
     reviewTitle: 'Dieser Text ist nicht ärztlich geprüft',
     reviewText:
       'Er ist in eigenen Worten nach Auszügen der folgenden Seiten verfasst und ersetzt keinen ärztlichen Rat. Die Links brauchen eine Internetverbindung.',
-    secondHand: '{{publisher}} · Bericht aus zweiter Hand',
+    secondHand: '{{title}} · Bericht aus zweiter Hand',
     linkError: 'Die Seite ließ sich nicht öffnen. Prüfen Sie, ob dieses Gerät einen Browser hat.',
     topics: {
       removal: 'Zecke entfernen',

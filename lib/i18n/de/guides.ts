@@ -33,7 +33,7 @@ export const guides: typeof english = {
     tweezersStretch: {
       title: 'Haut leicht spannen',
       text: 'Streichen Sie Haare beiseite und spannen Sie die Haut rund um die Zecke ein wenig.',
-      illustration: 'Zwei Finger spannen die Haut links und rechts der Zecke.',
+      illustration: 'Finger spannen die Haut links und rechts der Zecke.',
     },
     tweezersGrip: {
       title: 'Direkt an der Haut greifen',
@@ -48,7 +48,7 @@ export const guides: typeof english = {
     },
     tweezersLoosen: {
       title: 'Raus oder noch fest?',
-      text: 'Ist die Zecke raus, geht es mit der Stichstelle weiter. Sitzt sie fest, greifen Sie neu und bewegen Sie sie sanft hin und her.',
+      text: 'Ist die Zecke raus, geht es weiter. Sitzt sie fest, greifen Sie neu und wackeln Sie sanft hin und her.',
       illustration: 'Die Pinzette hält die Zecke an der Haut und bewegt sich sanft hin und her.',
     },
     cardChoose: {
@@ -74,7 +74,7 @@ export const guides: typeof english = {
     },
     cardSwitch: {
       title: 'Raus oder abgerutscht?',
-      text: 'Ist die Zecke raus, geht es mit der Stichstelle weiter. Rutscht sie durch, nehmen Sie eine spitze Pinzette oder die Fingernägel.',
+      text: 'Ist die Zecke raus, geht es weiter. Rutscht sie durch, nehmen Sie Pinzette oder Fingernägel.',
       illustration: 'Ein Pfeil führt von der Zeckenkarte zu einer spitzen Pinzette.',
     },
     loopOpen: {
@@ -99,12 +99,12 @@ export const guides: typeof english = {
     },
     loopRetry: {
       title: 'Raus oder abgerutscht?',
-      text: 'Ist die Zecke raus, geht es mit der Stichstelle weiter. Ist die Schlinge abgerutscht, setzen Sie neu an.',
+      text: 'Ist die Zecke raus, geht es weiter. Ist die Schlinge abgerutscht, setzen Sie neu an.',
       illustration: 'Die wieder geöffnete Schlinge wird erneut über die Zecke geführt.',
     },
     inspect: {
       title: 'Ist die Zecke vollständig?',
-      text: 'Sehen Sie sich Zecke und Stichstelle an. Ein schwarzer Punkt in der Haut ist ein Rest der Mundwerkzeuge und meist harmlos.',
+      text: 'Prüfen Sie Zecke und Stichstelle. Ein schwarzer Punkt ist ein Rest der Mundwerkzeuge und meist harmlos.',
       illustration: 'Die entfernte Zecke unter einer Lupe, ihre Mundwerkzeuge sind eingekreist.',
     },
     disinfect: {
@@ -125,18 +125,20 @@ export const guides: typeof english = {
     },
     markSite: {
       title: 'Stichstelle markieren',
-      text: 'Kreisen Sie die Stelle mit einem Stift ein, damit Sie sie wiederfinden.',
+      text: 'Kreisen Sie die Stelle mit einem Stift ein, um sie wiederzufinden. Machen Sie ein Foto zum späteren Vergleich.',
       illustration: 'Ein Stift zieht einen Kreis um die Stichstelle.',
     },
     noteDate: {
       title: 'Datum notieren',
       text: 'Halten Sie das heutige Datum und die Körperstelle fest. Beides können Sie am Ende dieser Anleitung speichern.',
-      illustration: 'Ein Kalender mit einem markierten Tag.',
+      illustration:
+        'Ein Kalender, in dem der Tag des Stichs eingekreist ist, und ein Handy mit einem Foto der Stelle.',
     },
     watch: {
       title: '4 Wochen beobachten',
       text: 'Sehen Sie nach 6 Wochen noch einmal nach. Holen Sie bei wachsender Rötung, Fieber oder Grippegefühl ärztlichen Rat.',
-      illustration: 'Ein Auge beobachtet die markierte Stichstelle über mehrere Wochen.',
+      illustration:
+        'Ein Auge beobachtet die markierte Stichstelle. Ein Kalender hebt vier Wochen und einen Tag am Ende der sechsten Woche hervor.',
     },
   },
   cautions: {

@@ -77,8 +77,10 @@ export const firstAid = {
       'A bite that swells markedly, hurts, feels hot or throbs',
       'A painless bluish-red lump on the ear, nipple or scrotum, mostly in children',
     ],
-    numbers:
-      'In Germany, 116\u00A0117 helps when it can’t wait until the practice opens. If life may be in danger, call 112. Both are free and need a phone signal.',
+    emergencyNote:
+      'Also call 112 if you are unsure whether life is in danger. It needs a phone signal.',
+    outOfHoursNote:
+      '116\u00A0117 is Germany’s free out-of-hours service, for when it can’t wait until the practice opens.',
     rash: {
       section: 'Bite reaction or expanding rash?',
       reaction: {
@@ -121,7 +123,7 @@ export const firstAid = {
     reviewTitle: 'No clinician has reviewed this text',
     reviewText:
       'It is written in our own words from excerpts of the pages below, and does not replace medical advice. The links need an internet connection.',
-    secondHand: '{{publisher}} · second-hand report',
+    secondHand: '{{title}} · second-hand report',
     linkError: 'The page could not be opened. Check that this device has a browser.',
     topics: {
       removal: 'Removing a tick',

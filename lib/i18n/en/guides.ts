@@ -26,11 +26,11 @@ export const guides = {
     tweezersStretch: {
       title: 'Stretch the skin',
       text: 'Move any hair aside and hold the skin around the tick slightly taut.',
-      illustration: 'Two fingers stretch the skin on either side of the tick.',
+      illustration: 'Fingers stretch the skin on either side of the tick.',
     },
     tweezersGrip: {
       title: 'Grip it right at the skin',
-      text: 'Close the tips around the tick’s mouthparts, as near to the skin as you can.',
+      text: 'Close the tips around the tick’s mouthparts, as near to the skin as you can get.',
       illustration: 'The tips of the tweezers close around the mouthparts, below the tick’s body.',
     },
     tweezersPull: {
@@ -115,18 +115,20 @@ export const guides = {
     },
     markSite: {
       title: 'Mark the site',
-      text: 'Draw a ring around the bite with a pen, so that you can find it again.',
+      text: 'Draw a ring around the bite with a pen, so that you can find it again. Take a photo to compare with later.',
       illustration: 'A pen draws a ring around the bite.',
     },
     noteDate: {
       title: 'Note the date',
       text: 'Keep a record of today’s date and where on the body the tick was. You can save both at the end of this guide.',
-      illustration: 'A calendar with one day marked.',
+      illustration:
+        'A calendar with the day of the bite circled, and a phone with a photo of the site.',
     },
     watch: {
       title: 'Watch for 4 weeks',
       text: 'Keep an eye on the site, and check once more at 6 weeks. See a doctor for spreading redness, fever or flu-like illness.',
-      illustration: 'An eye watches the marked bite over a row of weeks.',
+      illustration:
+        'An eye watches the marked bite. A calendar highlights four weeks and one day at the end of week six.',
     },
   },
   cautions: {
@@ -134,7 +136,7 @@ export const guides = {
     noSqueezing: 'Don’t squeeze the tick’s body.',
     noJerking: 'Don’t jerk it out.',
     noLevering: 'Don’t lift or lever the card.',
-    noDigging: 'Don’t dig for it.',
+    noDigging: 'Don’t dig in the skin.',
     noBareFingers: 'Don’t crush it with bare fingers.',
   },
   tips: {
