@@ -17,6 +17,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: COLORS.dark.background,
   icon: './assets/icons/icon.png',
   locales: { en: './locales/en.json', de: './locales/de.json' },
   experiments: { typedRoutes: true },
