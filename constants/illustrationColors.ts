@@ -61,6 +61,7 @@ const LIGHT_SKIN_COLORS = {
   rashFill: '#D6453F',
   reactionFill: '#D6453F',
   punctureFill: '#8F2A22',
+  outlineStroke: '#A9795A',
   arrowStroke: '#5B2A14',
 };
 
@@ -74,6 +75,7 @@ export const SKIN_TONE_COLORS: Record<SkinTone, typeof LIGHT_SKIN_COLORS> = {
     rashFill: '#3D1730',
     reactionFill: '#6B1A1A',
     punctureFill: '#240C14',
+    outlineStroke: '#4A2B1B',
     arrowStroke: '#FBE6D0',
   },
 };

@@ -32,7 +32,7 @@ export function InspectTickScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <Scene {...props}>
-      <Magnifier x={134} y={116} radius={94} handleAngle={32}>
+      <Magnifier x={126} y={116} radius={92} handleAngle={28}>
         <Circle
           cy={-48}
           r={25}
@@ -90,7 +90,7 @@ export function MarkSiteScene(props: SceneProps): ReactElement {
         strokeWidth={4}
       />
       <Part x={166} y={178} rotation={-58}>
-        <PinchingHand x={54} y={-11} rotation={32} scale={0.8} gap={25}>
+        <PinchingHand x={58} y={-4} rotation={36} scale={0.76} gap={16}>
           <Pen />
         </PinchingHand>
       </Part>

@@ -62,7 +62,7 @@ function ForearmScene({
           stroke={colors.nailFill}
           strokeWidth={11}
         />
-        <Path d={ARM_PATH} />
+        <Path d={ARM_PATH} stroke={colors.outlineStroke} />
         <Part x={-126}>
           {children}
           <Circle r={2.8} fill={colors.punctureFill} stroke="none" />
