@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import { Arrow } from '@/components/illustrations/parts/Arrow';
 import { Backdrop } from '@/components/illustrations/parts/Backdrop';
@@ -16,6 +16,7 @@ import { Skin } from '@/components/illustrations/parts/Skin';
 import { SkinScene } from '@/components/illustrations/parts/SkinScene';
 import { SprayBottle } from '@/components/illustrations/parts/SprayBottle';
 import { Tick } from '@/components/illustrations/parts/Tick';
+import { WeekRow } from '@/components/illustrations/parts/WeekRow';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 
@@ -23,9 +24,7 @@ const TAPE_PATH =
   'M-76-42H76l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7H-76l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7Z';
 
 const WEEK_ROW_HEIGHT = 27;
-const DAY_COLUMN_WIDTH = 21;
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
-const DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const WATCHED_WEEK_COUNT = 4;
 
 export function InspectTickScene(props: SceneProps): ReactElement {
@@ -121,8 +120,20 @@ export function NoteDateScene(props: SceneProps): ReactElement {
         <Tick x={95} y={51} rotation={180} scale={0.42} />
       </Calendar>
       <Part x={246} y={146} rotation={8}>
-        <Rect x={-46} y={-78} width={92} height={156} rx={16} fill={colors.toolShadeFill} />
-        <Rect x={-38} y={-62} width={76} height={102} rx={5} fill={colors.skinFill} />
+        <Rect
+          transform="translate(-46 -78)"
+          width={92}
+          height={156}
+          rx={16}
+          fill={colors.toolShadeFill}
+        />
+        <Rect
+          transform="translate(-38 -62)"
+          width={76}
+          height={102}
+          rx={5}
+          fill={colors.skinFill}
+        />
         <Path d="M-8-70H8" />
         <Circle cy={59} r={10} fill={colors.paperFill} />
         <MarkedSite y={-11} />
@@ -166,35 +177,6 @@ function MarkedSite(transform: PartProps): ReactElement {
         stroke={colors.cordStroke}
         strokeWidth={3.5}
       />
-    </Part>
-  );
-}
-
-interface WeekRowProps extends PartProps {
-  isWatched: boolean;
-}
-
-function WeekRow({ isWatched, ...transform }: WeekRowProps): ReactElement {
-  const colors = useIllustrationColors();
-  return (
-    <Part {...transform}>
-      {isWatched && (
-        <Rect
-          x={-14}
-          y={-11}
-          width={154}
-          height={22}
-          rx={11}
-          fill={colors.accent}
-          fillOpacity={0.2}
-          stroke="none"
-        />
-      )}
-      <G fill={isWatched ? colors.accent : colors.outline} stroke="none">
-        {DAY_INDEXES.map((dayIndex) => (
-          <Circle key={dayIndex} cx={dayIndex * DAY_COLUMN_WIDTH} r={isWatched ? 5.5 : 3} />
-        ))}
-      </G>
     </Part>
   );
 }

@@ -7,6 +7,7 @@ import { Backdrop } from '@/components/illustrations/parts/Backdrop';
 import { BiteMark } from '@/components/illustrations/parts/BiteMark';
 import { Finger } from '@/components/illustrations/parts/Finger';
 import { Part, type PartProps } from '@/components/illustrations/parts/Part';
+import { PinchingHand } from '@/components/illustrations/parts/PinchingHand';
 import { Skin } from '@/components/illustrations/parts/Skin';
 import { SkinScene } from '@/components/illustrations/parts/SkinScene';
 import { Tick } from '@/components/illustrations/parts/Tick';
@@ -15,7 +16,7 @@ import { Tweezers } from '@/components/illustrations/parts/Tweezers';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 
 const SKIN_TOP = 116;
-const SLIDE_MOTION = { from: { x: 58, y: 0 }, to: { x: 0, y: 0 } };
+const SLIDE_MOTION = { from: { x: 156, y: 0 }, to: { x: 0, y: 0 } };
 
 export function CardChooseScene(props: SceneProps): ReactElement {
   return (
@@ -63,14 +64,18 @@ export function CardPushScene(props: SceneProps): ReactElement {
       background={
         <>
           <CardBackground />
-          <BiteMark x={152} y={180} />
-          <Arrow x={222} y={36} rotation={180} length={112} scale={1.2} />
+          <BiteMark x={231} y={178} scale={1.1} />
+          <Arrow x={232} y={226} rotation={180} length={150} />
         </>
       }
     >
-      <HeldCard x={92} y={178}>
-        <Tick x={-7} y={7} rotation={-8} scale={1.12} isAttached />
-      </HeldCard>
+      <Part x={80} y={174} scale={0.8}>
+        <PinchingHand x={104} y={-26} rotation={-40} gap={12}>
+          <TickCard isFlat>
+            <Tick x={-7} y={7} rotation={-4} scale={1.25} isAttached />
+          </TickCard>
+        </PinchingHand>
+      </Part>
     </MotionScene>
   );
 }

@@ -44,7 +44,7 @@ export function OilScene(props: SceneProps): ReactElement {
           fill={colors.lensFill}
         />
         <Path d="M8-4L144-2V20Q144 30 134 30H70C52 30 50 9 36 9H8Z" fill={colors.oilFill} />
-        <Rect y={-12} width={11} height={24} rx={4} fill={colors.toolFill} />
+        <Rect transform="translate(0 -12)" width={11} height={24} rx={4} fill={colors.toolFill} />
         <Path d="M74-20H126" stroke={colors.toolFill} strokeWidth={4} />
       </Part>
     </ProhibitedScene>
@@ -67,7 +67,7 @@ export function HeatScene(props: SceneProps): ReactElement {
           stroke="none"
         />
         <Part rotation={-14}>
-          <Rect y={-5} width={130} height={10} fill={colors.woodFill} />
+          <Rect transform="translate(0 -5)" width={130} height={10} fill={colors.woodFill} />
           <Ellipse cx={4} rx={13} ry={9} fill={colors.tickShadeFill} />
         </Part>
       </Part>

@@ -13,16 +13,16 @@ import { type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 
 const HAND_PATH =
-  'M250-10C222 6 186 4 152 12Q112 22 76 44Q56 56 52 78Q46 104 48 130Q49 146 58 158C72 178 96 196 116 199C132 201 135 187 124 178Q104 160 86 136Q84 112 90 84Q122 72 156 54C200 46 226 84 216 130C208 148 190 162 177 177C167 188 171 201 186 199C212 195 240 178 256 154C266 138 284 120 296 96C304 80 314 66 330 54V-10Z';
+  'M250-10C222 6 186 4 152 12Q112 22 76 44Q56 56 52 78Q46 104 48 130Q49 146 58 158C68 180 84 202 108 207C126 210 130 190 116 180Q96 164 86 136Q84 112 90 84Q122 72 156 54C200 46 226 84 216 130C212 150 202 166 186 179C171 190 174 210 194 207C222 202 244 178 256 154C266 138 284 120 296 96C304 80 314 66 330 54V-10Z';
 
 export function FingernailScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <SkinScene {...props}>
-      <BiteMark x={150} y={202} />
+      <BiteMark x={150} y={203} scale={1.2} />
       <Path d={HAND_PATH} fill={colors.handFill} stroke="none" />
       <Path
-        d="M186 199C250 170 276 76 330 30V54C314 66 304 80 296 96C284 120 266 138 256 154C240 178 212 195 186 199ZM124 178Q104 160 86 136Q84 112 90 84Q122 72 156 54Q172 51 184 57Q172 40 150 46L82 77Q74 110 77 139Z"
+        d="M194 207C254 170 276 76 330 30V54C314 66 304 80 296 96C284 120 266 138 256 154C244 178 222 202 194 207ZM116 180Q96 164 86 136Q84 112 90 84Q122 72 156 54Q172 51 184 57Q172 40 150 46L82 77Q74 110 77 139Q90 168 116 180Z"
         fill={colors.handShadeFill}
         stroke="none"
       />
@@ -32,10 +32,15 @@ export function FingernailScene(props: SceneProps): ReactElement {
         strokeWidth={1.4}
         strokeOpacity={0.5}
       />
-      <Tick x={150} y={202} scale={0.8} isAttached />
+      <Tick x={150} y={201} scale={0.88} isAttached />
       <G fill={colors.nailFill} strokeWidth={1.8}>
-        <Path d="M96 192Q95 180 107 181Q124 191 146 196Q126 206 96 192Z" />
-        <Path d="M210 192Q210 179 197 181Q178 191 154 196Q178 206 210 192Z" />
+        <Path d="M98 190Q101 181 110 183L134 189Q146 193 146 198Q142 206 128 205L105 201Q96 198 98 190Z" />
+        <Path d="M204 190Q201 180 191 182L166 189Q154 193 154 198Q158 206 172 205L197 201Q206 198 204 190Z" />
+        <Path
+          d="M131 189Q137 197 129 205M169 189Q163 197 171 205"
+          fill="none"
+          strokeOpacity={0.4}
+        />
       </G>
       <Arrow x={24} y={122} rotation={-90} length={70} scale={1.2} />
     </SkinScene>

@@ -19,8 +19,22 @@ export function TweezersChooseScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <Scene {...props}>
-      <Rect x={10} y={10} width={145} height={220} rx={18} fill={colors.greenSoft} stroke="none" />
-      <Rect x={165} y={10} width={145} height={220} rx={18} fill={colors.redSoft} stroke="none" />
+      <Rect
+        transform="translate(10 10)"
+        width={145}
+        height={220}
+        rx={18}
+        fill={colors.greenSoft}
+        stroke="none"
+      />
+      <Rect
+        transform="translate(165 10)"
+        width={145}
+        height={220}
+        rx={18}
+        fill={colors.redSoft}
+        stroke="none"
+      />
       <Tweezers x={66} y={214} rotation={-74} scale={0.94} openingAngle={2} />
       <Tweezers x={221} y={210} rotation={-74} scale={0.92} openingAngle={2} tipShape="blunt" />
       <CheckMark x={44} y={44} scale={0.68} />

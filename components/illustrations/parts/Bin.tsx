@@ -16,7 +16,13 @@ export function Bin(transform: PartProps): ReactElement {
       </Part>
       <Path d="M-47 4L-39 92Q-38 102-28 102H28Q38 102 39 92L47 4Z" fill={colors.toolFill} />
       <Path d="M-23 24L-19 84M0 24V84M23 24L19 84" stroke={colors.toolShadeFill} strokeWidth={6} />
-      <Rect x={-52} y={-6} width={104} height={13} rx={5} fill={colors.toolShadeFill} />
+      <Rect
+        transform="translate(-52 -6)"
+        width={104}
+        height={13}
+        rx={5}
+        fill={colors.toolShadeFill}
+      />
     </Part>
   );
 }

@@ -31,10 +31,10 @@ export function Magnifier({
   return (
     <Part {...transform}>
       <Part rotation={handleAngle}>
-        <Rect x={radius} y={-7} width={26} height={14} fill={colors.toolFill} />
+        <Rect transform={`translate(${radius} -7)`} width={26} height={14} fill={colors.toolFill} />
         <Rect
-          x={radius + 21}
-          y={-12}
+          transform={`translate(${radius + 21} -12)`}
+
           width={radius}
           height={24}
           rx={10}

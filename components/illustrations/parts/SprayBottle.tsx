@@ -24,15 +24,15 @@ export function SprayBottle(transform: PartProps): ReactElement {
           strokeDasharray="1 15"
         />
       </Part>
-      <Rect y={-5} width={10} height={10} rx={2} fill={colors.toolShadeFill} />
+      <Rect transform="translate(0 -5)" width={10} height={10} rx={2} fill={colors.toolShadeFill} />
       <Path d="M8 16V-6Q8-12 14-12H28Q34-12 34-6V16Z" fill={colors.paperFill} />
-      <Rect x={2} y={14} width={38} height={18} rx={3} fill={colors.toolShadeFill} />
+      <Rect transform="translate(2 14)" width={38} height={18} rx={3} fill={colors.toolShadeFill} />
       <Path
         d="M6 32H36Q55 36 55 56V126Q55 138 43 138H-1Q-13 138-13 126V56Q-13 36 6 32Z"
         fill={colors.toolFill}
       />
       <Path d="M-4 54Q-3 44 7 41" stroke={colors.toolHighlightFill} strokeWidth={4} />
-      <Rect x={-13} y={64} width={68} height={54} fill={colors.paperFill} />
+      <Rect transform="translate(-13 64)" width={68} height={54} fill={colors.paperFill} />
       <Path d="M15 74h12v11h11v12h-11v11h-12v-11h-11v-12h11Z" fill={colors.green} stroke="none" />
     </Part>
   );
