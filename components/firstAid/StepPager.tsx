@@ -6,7 +6,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { clamp, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { GuideStep } from '@/lib/domain/guides';
 import { playLightHaptic } from '@/lib/haptics';
@@ -39,7 +39,7 @@ export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactE
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const pageOffset = nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width;
-    const nearestIndex = clamp(Math.round(pageOffset), 0, steps.length - 1);
+    const nearestIndex = Math.min(Math.max(Math.round(pageOffset), 0), steps.length - 1);
     if (!Number.isFinite(pageOffset) || nearestIndex === nearestIndexRef.current) {
       return;
     }

@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { advanceTimers, renderApp } from '@/test/support/renderApp';
+
+// expo-router/testing-library installs this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTimers();
+}
+
+function refuseNextUrl() {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+}
+
+beforeEach(() => {
+  jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true);
+});
+
+describe('First aid tab', () => {
+  it.each([
+    ['No tool with you?', 'Use your fingernails'],
+    ['Tick is out: aftercare', 'Is the tick whole?'],
+    ['When to get help', 'Call 112 for:'],
+    ['Stuck, or a part stayed in?', 'Grip again and rock gently'],
+    ['What not to do', 'Don’t squeeze it'],
+    [/^Sources/, 'No clinician has reviewed this text'],
+  ])('opens %s', async (name, expectedText) => {
+    await renderApp({ initialUrl: '/first-aid' });
+
+    await pressButton(name);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens a guide in German', async () => {
+    await renderApp({ initialUrl: '/first-aid', language: 'de' });
+
+    await pressButton(/^Zeckenkarte/);
+
+    expect(screen.getByRole('heading', { name: 'Schlitz wählen' })).toBeOnTheScreen();
+  });
+});
+
+describe('When to get help', () => {
+  beforeEach(async () => {
+    await renderApp({ initialUrl: '/help/doctor' });
+  });
+
+  it.each([/^On light skin/, /^On dark skin/])('has two drawings described as %s', (name) => {
+    expect(screen.getAllByRole('img', { name })).toHaveLength(2);
+  });
+
+  it.each([
+    ['Call 116 117', 'tel:116117'],
+    ['Call 112', 'tel:112'],
+  ])('"%s" opens %s', async (name, expectedUrl) => {
+    await pressButton(name);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it.each([
+    ['Call 116 117', /dial 116 117 on another phone/],
+    ['Call 112', /dial 112 on another phone/],
+  ])('"%s" names the number when the device cannot call', async (name, expectedMessage) => {
+    refuseNextUrl();
+
+    await pressButton(name);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('removes the message when a second call starts', async () => {
+    refuseNextUrl();
+    await pressButton('Call 112');
+
+    await pressButton('Call 112');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+});
+
+describe('A part stayed in', () => {
+  it('omits the advice for an attached tick when opened from the aftercare', async () => {
+    await renderApp({ initialUrl: '/guide/aftercare' });
+
+    await pressButton('A part stayed in');
+
+    expect(screen.getByRole('heading', { name: 'Usually harmless' })).toBeOnTheScreen();
+    expect(screen.queryByText('Grip again and rock gently')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Sources', () => {
+  beforeEach(async () => {
+    await renderApp({ initialUrl: '/help/sources' });
+  });
+
+  it('labels a second-hand report', () => {
+    expect(screen.getByRole('button', { name: /^Thieme/ })).toHaveTextContent(/second-hand report/);
+  });
+
+  it('opens a source in the browser', async () => {
+    await pressButton(/NICE NG95/);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      'https://nice.org.uk/guidance/ng95/chapter/recommendations',
+    );
+  });
+
+  it('shows a message when a source cannot be opened', async () => {
+    refuseNextUrl();
+
+    await pressButton(/NICE NG95/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be opened/);
+  });
+});
