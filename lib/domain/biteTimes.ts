@@ -1,0 +1,27 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+
+import type { Bite } from './entities';
+
+const WATCH_PERIOD_DAYS = 42;
+
+/** Day 0 is the local calendar date of `bittenAt`. */
+export function getDayOffset(bittenAt: string, time: string | Date): number {
+  return differenceInCalendarDays(time, bittenAt);
+}
+
+/** Returns the earliest `bittenAt` of a bite that is still watched at `now`. */
+export function getWatchPeriodStart(now: Date): string {
+  return startOfDay(subDays(now, WATCH_PERIOD_DAYS)).toISOString();
+}
+
+/** Returns null when the start or the end of the attachment is unknown. */
+export function getAttachmentMinutes({
+  bittenAt,
+  removedAt,
+  isBiteTimeUnknown,
+}: Pick<Bite, 'bittenAt' | 'removedAt' | 'isBiteTimeUnknown'>): number | null {
+  return isBiteTimeUnknown || removedAt === null ? null : differenceInMinutes(removedAt, bittenAt);
+}

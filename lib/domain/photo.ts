@@ -1,0 +1,41 @@
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+
+import type { AnalysisResult, Photo } from './entities';
+
+export const PHOTO_LONG_EDGE = 2048;
+export const PHOTO_JPEG_QUALITY = 0.8;
+
+/** An image in the cache directory that no record refers to yet. */
+export interface DraftPhoto {
+  uri: string;
+  takenAt: string;
+  inverted: boolean;
+}
+
+export interface DraftAnalysis extends AnalysisResult {
+  /** The analysed crop, in the cache directory. */
+  uri: string;
+}
+
+export type FormPhoto = Photo | DraftPhoto;
+
+export function isDraftPhoto(photo: FormPhoto): photo is DraftPhoto {
+  return 'uri' in photo;
+}
+
+export function findRemovedPhotos(storedPhotos: Photo[], formPhotos: FormPhoto[]): Photo[] {
+  const keptIds = formPhotos.flatMap((photo) => (isDraftPhoto(photo) ? [] : [photo.id]));
+  return storedPhotos.filter((photo) => !keptIds.includes(photo.id));
+}
+
+/** Returns the photos that count towards the limit per bite. */
+export function selectBitePhotos(photos: Photo[]): Photo[] {
+  return photos.filter((photo) => photo.checkInId === null);
+}
+
+/** Returns the EXIF capture time, or `now` when `exifDateTime` is absent, malformed or in the future. */
+export function resolveTakenAt(exifDateTime: string | null, now: Date): Date {
+  const captureTime = parse(exifDateTime ?? '', 'yyyy:MM:dd HH:mm:ss', now);
+  return isValid(captureTime) && captureTime <= now ? captureTime : now;
+}

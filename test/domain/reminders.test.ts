@@ -1,0 +1,103 @@
+import { addDays, differenceInCalendarDays, format } from 'date-fns';
+import fc from 'fast-check';
+
+import { planReminders } from '@/lib/domain/reminders';
+
+const PROPERTY_OPTIONS = { seed: 20271020, numRuns: 500 };
+const ALL_OFFSETS = [3, 7, 14, 21, 28, 42];
+const BITTEN_AT = new Date('2027-10-20T15:00');
+
+function buildBasis(now, bittenAt = BITTEN_AT) {
+  return {
+    bittenAt: bittenAt.toISOString(),
+    now: new Date(now),
+    reminderTime: { reminderHour: 19, reminderMinute: 0 },
+  };
+}
+
+function getStatuses(now, checkInDays = []) {
+  const checkInTimes = checkInDays.map((day) => addDays(BITTEN_AT, day).toISOString());
+  const reminders = planReminders(buildBasis(now), checkInTimes, ALL_OFFSETS);
+  return Object.fromEntries(reminders.map(({ dayOffset, status }) => [dayOffset, status]));
+}
+
+describe('planReminders', () => {
+  it('keeps 19:00 local time across the end of daylight saving time', () => {
+    const [, day7, day14] = planReminders(buildBasis(BITTEN_AT), [], []);
+
+    expect([day7.dueAt, day14.dueAt]).toEqual([
+      '2027-10-27T17:00:00.000Z',
+      '2027-11-03T18:00:00.000Z',
+    ]);
+  });
+
+  it.each([
+    ['2027-10-23T18:59', 3],
+    ['2027-10-23T19:00', 7],
+  ])('at %s starts with day %i', (now, expectedOffset) => {
+    expect(planReminders(buildBasis(now), [], [])[0].dayOffset).toBe(expectedOffset);
+  });
+
+  it('completes day 3 and leaves day 7 open for a check-in on day 5', () => {
+    expect(getStatuses('2027-10-25T16:00', [5])).toMatchObject({ 3: 'done', 7: 'scheduled' });
+  });
+
+  it.each([
+    [11, 'scheduled'],
+    [12, 'done'],
+    [16, 'done'],
+    [17, 'skipped'],
+  ])('after a check-in on day %i, day 14 is %s', (checkInDay, expectedStatus) => {
+    expect(getStatuses(addDays(BITTEN_AT, checkInDay), [checkInDay])[14]).toBe(expectedStatus);
+  });
+
+  it.each([
+    [3, '2027-10-27T18:59', 'scheduled'],
+    [3, '2027-10-27T19:00', 'skipped'],
+    [42, '2027-12-15T18:59', 'scheduled'],
+    [42, '2027-12-15T19:00', 'skipped'],
+  ])('an unanswered day %i at %s is %s', (dayOffset, now, expectedStatus) => {
+    expect(getStatuses(now)[dayOffset]).toBe(expectedStatus);
+  });
+
+  it('is due at 19:00 on the six calendar offsets for any bite time', () => {
+    const dateArbitrary = fc.date({
+      min: new Date('2026-01-01'),
+      max: new Date('2032-01-01'),
+      noInvalidDate: true,
+    });
+    fc.assert(
+      fc.property(dateArbitrary, (bittenAt) => {
+        const dueTimes = planReminders(buildBasis(bittenAt, bittenAt), [], []).map(({ dueAt }) => [
+          differenceInCalendarDays(dueAt, bittenAt),
+          format(dueAt, 'HH:mm:ss'),
+        ]);
+        expect(dueTimes).toEqual(ALL_OFFSETS.map((dayOffset) => [dayOffset, '19:00:00']));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('completes at most one reminder per check-in', () => {
+    fc.assert(
+      fc.property(fc.array(fc.nat(45), { maxLength: 5 }), (checkInDays) => {
+        const statuses = Object.values(getStatuses('2027-12-10T12:00', checkInDays));
+        expect(statuses.filter((status) => status === 'done').length).toBeLessThanOrEqual(
+          checkInDays.length,
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('does not depend on the order in which check-ins were entered', () => {
+    fc.assert(
+      fc.property(fc.array(fc.nat(16)), (checkInDays) => {
+        expect(getStatuses('2027-11-06T12:00', checkInDays)).toEqual(
+          getStatuses('2027-11-06T12:00', checkInDays.toReversed()),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
