@@ -92,6 +92,11 @@ module.exports = defineConfig([
     ignores: ['constants/**'],
     rules: { 'no-restricted-syntax': ['error', ASYNC_TRANSACTION, COLOR_LITERAL] },
   },
+  {
+    // A fake is async without awaiting, so that an exception becomes a rejection.
+    files: ['dev/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
   restrictImports(['index.tsx'], [DEVELOPMENT_IMPORTS]),
   restrictImports(PRODUCT_FILES, [DEVELOPMENT_IMPORTS, ADAPTER_IMPORTS, PARENT_IMPORTS]),
   ...LAYERS.map((layer, index) => restrictLayerImports(layer, LAYERS.slice(0, index))),
@@ -99,4 +104,6 @@ module.exports = defineConfig([
     'lib/{adapters,backup,i18n,report}',
     LAYERS.slice(0, LAYERS.indexOf('lib/db')),
   ),
+  // A native component is presented with the app's own UI components.
+  restrictImports(['lib/adapters/*.tsx'], [DEVELOPMENT_IMPORTS, PARENT_IMPORTS]),
 ]);

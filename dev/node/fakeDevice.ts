@@ -1,0 +1,91 @@
+// A phone under Node, for tests and benchmarks: real SQLite and real files, with fake hardware.
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { drizzle } from 'drizzle-orm/sql-js';
+import initSqlJs, { type Database as SqliteConnection } from 'sql.js';
+
+import { createFakePermission, type FakePermission } from '@/dev/fakes/fakePermission';
+import {
+  createFakePositionProvider,
+  type FakePositionProvider,
+} from '@/dev/fakes/fakePositionProvider';
+import { createFakeScheduler, type FakeScheduler } from '@/dev/fakes/fakeScheduler';
+import type { Dependencies, PickedImage } from '@/lib/dependencies';
+
+import {
+  createDirectoryPhotoStorage,
+  createDirectoryTemporaryStorage,
+  preparePath,
+} from './directoryStorage';
+import { createFakeImageProcessor } from './fakeImages';
+
+interface FakeDependencies extends Dependencies {
+  notificationScheduler: FakeScheduler;
+  positionProvider: FakePositionProvider;
+  cameraPermission: FakePermission;
+}
+
+export interface FakeDevice {
+  dependencies: FakeDependencies;
+  sqlite: SqliteConnection;
+  documentDirectory: string;
+  cacheDirectory: string;
+  now: Date;
+  /** What the user selects next in the image picker. */
+  gallerySelection: PickedImage[];
+  /** What the user selects next in the document picker. */
+  documentSelection: string | null;
+  sharedFiles: { uri: string; mimeType: string }[];
+  /** Runs before each SQL statement. It can count statements, or throw to fail one. */
+  onStatement: (statement: string) => void;
+}
+
+export async function createFakeDevice(rootDirectory: string, now: Date): Promise<FakeDevice> {
+  const sqlite = new (await initSqlJs()).Database();
+  const documentDirectory = join(rootDirectory, 'documents');
+  const cacheDirectory = join(rootDirectory, 'cache');
+
+  const device: FakeDevice = {
+    sqlite,
+    documentDirectory,
+    cacheDirectory,
+    now,
+    gallerySelection: [],
+    documentSelection: null,
+    sharedFiles: [],
+    onStatement: () => undefined,
+    dependencies: {
+      openDatabase: async () =>
+        drizzle(sqlite, { logger: { logQuery: (statement) => device.onStatement(statement) } }),
+      photoStorage: createDirectoryPhotoStorage(documentDirectory),
+      temporaryStorage: createDirectoryTemporaryStorage(cacheDirectory),
+      imagePicker: { pickImages: async (maxCount) => device.gallerySelection.splice(0, maxCount) },
+      imageProcessor: createFakeImageProcessor(cacheDirectory),
+      notificationScheduler: createFakeScheduler(createFakePermission('granted')),
+      positionProvider: createFakePositionProvider(createFakePermission('granted'), null),
+      pdfPrinter: {
+        // The file holds the HTML, so that a test can read what was printed.
+        printToFile: async (html) => {
+          const uri = preparePath(join(cacheDirectory, `${randomUUID()}.pdf`));
+          writeFileSync(uri, html);
+          return uri;
+        },
+      },
+      fileSharer: {
+        shareFile: async (uri, mimeType) => {
+          device.sharedFiles.push({ uri, mimeType });
+        },
+      },
+      documentPicker: { pickDocument: async () => device.documentSelection },
+      cameraPermission: createFakePermission('granted'),
+      openSystemSettings: async () => undefined,
+      getCurrentTime: () => device.now,
+      createId: randomUUID,
+      CameraPreview: () => null,
+      DateTimePicker: () => null,
+    },
+  };
+  return device;
+}

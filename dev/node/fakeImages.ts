@@ -1,0 +1,44 @@
+// A fake image file is a JSON description between the JPEG start and end markers.
+import { randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { ImageProcessor } from '@/lib/dependencies';
+import type { ImageEdit, ImageFile, ImageSize } from '@/lib/domain/image';
+
+import { getEditedSize } from '@/dev/fakes/editedSize';
+
+import { preparePath } from './directoryStorage';
+
+const START_MARKER = '\xff\xd8\xff';
+const END_MARKER = '\xff\xd9';
+
+export interface FakeImage extends ImageSize {
+  /** Stands for the picture and survives re-encoding. */
+  content: string;
+  /** Set by the fake image processor. */
+  encoding?: { quality: number; edits: ImageEdit[] };
+}
+
+export function writeFakeImage(directory: string, image: FakeImage): ImageFile {
+  const uri = preparePath(join(directory, `${randomUUID()}.jpg`));
+  writeFileSync(uri, START_MARKER + JSON.stringify(image) + END_MARKER, 'latin1');
+  return { uri, width: image.width, height: image.height };
+}
+
+export function readFakeImage(uri: string): FakeImage {
+  return JSON.parse(
+    readFileSync(uri, 'latin1').slice(START_MARKER.length, -END_MARKER.length),
+  ) as FakeImage;
+}
+
+export function createFakeImageProcessor(cacheDirectory: string): ImageProcessor {
+  return {
+    renderJpeg: async (uri, { planEdits, quality }) => {
+      const { width, height, content } = readFakeImage(uri);
+      const edits = planEdits({ width, height });
+      const size = edits.reduce(getEditedSize, { width, height });
+      return writeFakeImage(cacheDirectory, { ...size, content, encoding: { quality, edits } });
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import type { TFunction } from 'i18next';
+
+import type { BiteSummary, Symptom } from '@/lib/domain/entities';
+
+import type { Language } from './language';
+
+const MINUTES_PER_HOUR = 60;
+const HOURS_PER_DAY = 24;
+const MAX_DURATION_IN_HOURS = 72;
+
+const CONVENTIONS = {
+  en: { locale: enGB, dayPattern: 'd', decimalSeparator: '.' },
+  de: { locale: de, dayPattern: 'd.', decimalSeparator: ',' },
+};
+
+type Time = string | Date;
+
+export interface Formatters {
+  /** 31 May 2027 */
+  formatDate: (time: Time) => string;
+  /** 31 May, with the year unless it is the year of `now` */
+  formatRecentDate: (time: Time, now: Date) => string;
+  /** 3 Jun */
+  formatShortDate: (time: Time) => string;
+  /** 3 Jun 2027 */
+  formatMediumDate: (time: Time) => string;
+  /** 16:20 */
+  formatTime: (time: Time) => string;
+  /** 31 May 2027, 16:20 */
+  formatDateTime: (time: Time) => string;
+  /** Unrounded, so that 4.96 never reads as the threshold of 5. */
+  formatNumber: (value: number) => string;
+  /** 3.5 cm */
+  formatDiameter: (diameterCm: number) => string;
+  /** 45 min, 3 h or 4 days */
+  formatDuration: (minutes: number) => string;
+  /** Behind the knee · Mia */
+  formatBiteTitle: (bite: Pick<BiteSummary, 'bodySite' | 'personName'>) => string;
+  /** Expanding rash (mild, 3.5 cm) */
+  formatSymptom: (symptom: Symptom) => string;
+}
+
+export function createFormatters(language: Language, t: TFunction): Formatters {
+  const { locale, dayPattern, decimalSeparator } = CONVENTIONS[language];
+
+  function formatDate(time: Time): string {
+    return format(time, `${dayPattern} MMMM yyyy`, { locale });
+  }
+
+  function formatTime(time: Time): string {
+    return format(time, 'p', { locale });
+  }
+
+  function formatNumber(value: number): string {
+    return String(value).replace('.', decimalSeparator);
+  }
+
+  function formatDiameter(diameterCm: number): string {
+    return `${formatNumber(diameterCm)}\u00a0cm`;
+  }
+
+  function formatDuration(minutes: number): string {
+    if (minutes < MINUTES_PER_HOUR) {
+      return t('terms.duration.minutes', { count: minutes });
+    }
+    const hours = Math.round(minutes / MINUTES_PER_HOUR);
+    if (hours < MAX_DURATION_IN_HOURS) {
+      return t('terms.duration.hours', { count: hours });
+    }
+    return t('terms.duration.days', { count: Math.round(hours / HOURS_PER_DAY) });
+  }
+
+  function formatSymptom({ code, severity, rashDiameterCm, otherText }: Symptom): string {
+    const details: string[] = [t(`terms.severities.grade${severity}`).toLowerCase()];
+    if (code === 'expanding_rash') {
+      details.push(
+        rashDiameterCm === null ? t('terms.notMeasured') : formatDiameter(rashDiameterCm),
+      );
+    }
+    return `${otherText ?? t(`terms.symptoms.${code}`)} (${details.join(', ')})`;
+  }
+
+  return {
+    formatDate,
+    formatRecentDate: (time, now) =>
+      isSameYear(time, now) ? format(time, `${dayPattern} MMMM`, { locale }) : formatDate(time),
+    formatShortDate: (time) => format(time, `${dayPattern} MMM`, { locale }),
+    formatMediumDate: (time) => format(time, `${dayPattern} MMM yyyy`, { locale }),
+    formatTime,
+    formatDateTime: (time) => `${formatDate(time)}, ${formatTime(time)}`,
+    formatNumber,
+    formatDiameter,
+    formatDuration,
+    formatBiteTitle: ({ bodySite, personName }) =>
+      [t(`terms.bodySites.${bodySite}`), personName].filter(Boolean).join(' · '),
+    formatSymptom,
+  };
+}

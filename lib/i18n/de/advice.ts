@@ -1,0 +1,24 @@
+import type { advice as english } from '@/lib/i18n/en/advice';
+
+export const advice: typeof english = {
+  reason: 'Eingetragen am {{date}}: {{symptoms}}.',
+  monitor: {
+    title: 'Weiter beobachten',
+    message: 'Holen Sie ärztlichen Rat ein, wenn es anhält oder schlimmer wird.',
+  },
+  doctorVisit: {
+    title: 'Lassen Sie das ärztlich ansehen',
+    message:
+      'Nach einem Zeckenstich kann das ein frühes Zeichen einer Infektion sein. Vereinbaren Sie einen Termin und erwähnen Sie den Stich.',
+  },
+  doctorPromptly: {
+    title: 'Rasch ärztlich abklären lassen',
+    message:
+      'Erwähnen Sie den Zeckenstich und nehmen Sie den Bericht mit. Ist die Praxis geschlossen, wählen Sie 116\u00a0117.',
+  },
+  earlierRed: {
+    title: 'Warnzeichen am {{date}}',
+    message:
+      '{{symptoms}}. Eine Besserung ist keine Entwarnung: Lassen Sie das ärztlich abklären, falls noch nicht geschehen.',
+  },
+};

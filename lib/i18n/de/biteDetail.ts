@@ -1,0 +1,25 @@
+import type { biteDetail as english } from '@/lib/i18n/en/biteDetail';
+
+export const biteDetail: typeof english = {
+  title: 'Stich',
+  attached: 'Saugdauer',
+  cameOut: 'Entfernt',
+  whole: 'Ganz',
+  inParts: 'In Teilen',
+  unknown: 'Unklar',
+  trend: 'Verlauf',
+  plannedCheckIn: 'Kontrolle geplant',
+  checkIns: 'Kontrollen',
+  editCheckInHint: 'Öffnet diese Kontrolle zum Bearbeiten',
+  addCheckIn: 'Neue Kontrolle',
+  details: 'Angaben',
+  addAnotherTick: 'Weitere Zecke eintragen',
+  addAnotherTickHint: 'Übernimmt Person, Zeit und Ort',
+  delete: {
+    action: 'Stich löschen',
+    title: 'Diesen Stich löschen?',
+    message:
+      'Auch die Kontrollen, Fotos und Erinnerungen dazu werden gelöscht. Das lässt sich nicht rückgängig machen.',
+    error: 'Der Stich konnte nicht gelöscht werden. Bitte versuchen Sie es erneut.',
+  },
+};

@@ -1,0 +1,32 @@
+import type { form as english } from '@/lib/i18n/en/form';
+
+export const form: typeof english = {
+  date: 'Datum',
+  time: 'Uhrzeit',
+  invalid: 'Noch nicht gespeichert. Bitte prüfen Sie das markierte Feld.',
+  saveFailed:
+    'Speichern fehlgeschlagen. Ihre Eingaben sind noch da. Prüfen Sie den freien Speicher.',
+  photoUnreadable:
+    'Foto {{number}} lässt sich nicht lesen. Entfernen Sie es oder versuchen Sie es erneut.',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben sind noch nicht gespeichert.',
+    cancel: 'Weiter bearbeiten',
+  },
+  validation: {
+    bodySiteRequired: 'Wählen Sie aus, wo die Zecke saß.',
+    nameTooLong: 'Ein Name darf höchstens {{maxNameLength}} Zeichen haben.',
+    textTooLong: 'Dieser Text darf höchstens {{maxTextLength}} Zeichen haben.',
+    noteTooLong: 'Eine Notiz darf höchstens {{maxNoteLength}} Zeichen haben.',
+    timeInFuture: 'Dieser Zeitpunkt liegt in der Zukunft.',
+    biteAfterCheckIn: 'Der Stich kann nicht nach der ersten Kontrolle liegen.',
+    removalBeforeBite: 'Das Entfernen kann nicht vor dem Zeitpunkt oben liegen.',
+    removalTooLate:
+      'Das Entfernen darf höchstens {{maxAttachmentDays}} Tage nach dem Zeitpunkt oben liegen.',
+    checkInBeforeBite: 'Eine Kontrolle kann nicht vor dem Stich liegen.',
+    tooManyPhotos: 'Das sind zu viele Fotos. Entfernen Sie eines, um zu speichern.',
+    diameterNotNumeric: 'Geben Sie nur eine Zahl ein, etwa 3,5, oder lassen Sie das Feld leer.',
+    diameterOutOfRange: 'Der Durchmesser muss zwischen 0 und {{maxDiameterCm}} cm liegen.',
+    otherTextRequired: 'Beschreiben Sie die Beschwerden in wenigen Worten.',
+  },
+};

@@ -1,0 +1,16 @@
+import type { overview as english } from '@/lib/i18n/en/overview';
+
+export const overview: typeof english = {
+  title: 'Symptomverlauf',
+  chooseBite: 'Stich auswählen',
+  overall: 'Gesamt',
+  absent: 'Nicht angegeben',
+  rashChart: {
+    title: 'Durchmesser der Rötung',
+    threshold: 'Ab {{diameter}}: rasch ärztlich abklären',
+  },
+  empty: {
+    title: 'Noch keine Kontrollen',
+    message: 'Nach der ersten Kontrolle sehen Sie hier, wie sich Beschwerden entwickeln.',
+  },
+};

@@ -1,0 +1,20 @@
+import type { photos as english } from '@/lib/i18n/en/photos';
+
+export const photos: typeof english = {
+  title: 'Fotos',
+  count: '{{photoCount}} von {{maxCount}}',
+  photo: 'Foto {{number}}',
+  takenOn: 'Foto vom {{date}}',
+  remove: 'Foto {{number}} entfernen',
+  camera: 'Kamera',
+  gallery: 'Galerie',
+  hint: 'Eine Münze oder ein Lineal daneben zeigt die Größe.',
+  oversized: 'Ein Foto ist zu groß. Wählen Sie eines mit höchstens {{megapixels}} Megapixeln.',
+  pickFailed:
+    'Das Foto lässt sich nicht öffnen. Vielleicht ist es beschädigt oder nur in der Cloud gespeichert.',
+  compare: 'Vergleichen',
+  compareTitle: 'Fotos vergleichen',
+  leftPhoto: 'Linkes Foto',
+  rightPhoto: 'Rechtes Foto',
+  zoomHint: 'Zum Vergrößern aufziehen oder doppelt tippen.',
+};

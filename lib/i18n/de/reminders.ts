@@ -1,0 +1,22 @@
+import type { reminders as english } from '@/lib/i18n/en/reminders';
+
+export const reminders: typeof english = {
+  channelName: 'Erinnerungen an Kontrollen',
+  notification: { title: 'Zeit für eine Kontrolle', body: 'Es dauert nur wenige Sekunden.' },
+  banner: {
+    overdue: 'Kontrolle überfällig',
+    today: 'Kontrolle heute fällig',
+    upcoming_one: 'Nächste Kontrolle morgen',
+    upcoming_other: 'Nächste Kontrolle in {{count}} Tagen',
+    moreDue: '{{count}} weitere fällig',
+    action: 'Eintragen',
+  },
+  prompt: {
+    title: 'Möchten Sie erinnert werden?',
+    message: 'Anzeichen einer Infektion können noch Wochen nach dem Stich auftreten.',
+    schedule: 'Sechs kurze Erinnerungen in sechs Wochen',
+    privacy: 'Keine Namen oder Beschwerden auf dem Sperrbildschirm',
+    settings: 'In den Einstellungen änderbar und abschaltbar',
+    accept: 'Erinnerungen einschalten',
+  },
+};

@@ -1,0 +1,27 @@
+export const checkIn = {
+  title: 'Check-in',
+  editTitle: 'Edit check-in',
+  question: 'How are you today?',
+  questionForPerson: 'How is {{name}} today?',
+  questionForPastDay: 'How was that day?',
+  when: 'Checked',
+  noSymptomsToday: 'No symptoms today',
+  noSymptomsThatDay: 'No symptoms that day',
+  atTheBite: 'At the bite',
+  wholeBody: 'Whole body',
+  hints: {
+    redness: 'If it grows or reaches 5 cm, choose Expanding rash.',
+    facial_weakness: 'Such as a drooping corner of the mouth',
+  },
+  severity: 'Severity: {{symptom}}',
+  rashDiameter: 'Width at the widest point, in cm',
+  rashDiameterPlaceholder: 'Not measured',
+  otherText: 'What did you notice?',
+  notePlaceholder: 'For example: measured temperature',
+  delete: {
+    action: 'Delete check-in',
+    title: 'Delete this check-in?',
+    message: 'Its symptoms, photos and note are deleted. This cannot be undone.',
+    error: 'The check-in could not be deleted. Please try again.',
+  },
+};

@@ -1,0 +1,17 @@
+export const photos = {
+  title: 'Photos',
+  count: '{{photoCount}} of {{maxCount}}',
+  photo: 'Photo {{number}}',
+  takenOn: 'Photo from {{date}}',
+  remove: 'Remove photo {{number}}',
+  camera: 'Camera',
+  gallery: 'Gallery',
+  hint: 'A coin or ruler beside the spot shows its size.',
+  oversized: 'A photo is too large. Choose one with up to {{megapixels}} megapixels.',
+  pickFailed: 'That photo could not be opened. It may be damaged, or stored only in the cloud.',
+  compare: 'Compare',
+  compareTitle: 'Compare photos',
+  leftPhoto: 'Left photo',
+  rightPhoto: 'Right photo',
+  zoomHint: 'Pinch or double-tap to zoom.',
+};

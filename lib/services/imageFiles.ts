@@ -1,0 +1,82 @@
+// Invariant: a file is written before its row and deleted after it, so no row lacks its file.
+import { selectReferencedPaths } from '@/lib/db/photoQueries';
+import { planLongEdgeLimit, type ImageSize } from '@/lib/domain/image';
+import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@/lib/domain/photo';
+import { getPhotoPath } from '@/lib/domain/storagePaths';
+
+import type { ServiceContext } from './serviceContext';
+
+export interface StoredImage<Draft> extends ImageSize {
+  id: string;
+  path: string;
+  draft: Draft;
+}
+
+export class ImageRenderError extends Error {
+  constructor(
+    readonly uri: string,
+    cause: unknown,
+  ) {
+    super(`renderJpeg failed for uri ${uri}`, { cause });
+  }
+}
+
+/** A file that cannot be deleted now is unreferenced, and the next launch removes it. */
+export async function deleteStoredFiles(
+  { photoStorage }: Pick<ServiceContext, 'photoStorage'>,
+  paths: string[],
+): Promise<void> {
+  await Promise.allSettled(paths.map((path) => photoStorage.deleteFile(path)));
+}
+
+export async function deleteDraftFiles(
+  { temporaryStorage }: Pick<ServiceContext, 'temporaryStorage'>,
+  drafts: { uri: string }[],
+): Promise<void> {
+  await Promise.allSettled(drafts.map((draft) => temporaryStorage.deleteFile(draft.uri)));
+}
+
+export async function deleteUnreferencedFiles(
+  context: Pick<ServiceContext, 'database' | 'photoStorage'>,
+): Promise<void> {
+  const referencedPaths = new Set(selectReferencedPaths(context.database));
+  const storedPaths = await context.photoStorage.listPaths();
+  await deleteStoredFiles(
+    context,
+    storedPaths.filter((path) => !referencedPaths.has(path)),
+  );
+}
+
+/**
+ * Stores `drafts` one at a time, then calls `writeRows`. On failure it removes the new files and
+ * keeps the drafts for a retry; on success it removes the drafts.
+ */
+export async function storeImages<Draft extends { uri: string }>(
+  context: ServiceContext,
+  drafts: Draft[],
+  writeRows: (images: StoredImage<Draft>[]) => void | Promise<void>,
+): Promise<void> {
+  const images: StoredImage<Draft>[] = [];
+  try {
+    for (const draft of drafts) {
+      const { uri, width, height } = await context.imageProcessor
+        .renderJpeg(draft.uri, {
+          planEdits: (size) => planLongEdgeLimit(size, PHOTO_LONG_EDGE),
+          quality: PHOTO_JPEG_QUALITY,
+        })
+        .catch((error: unknown) => Promise.reject(new ImageRenderError(draft.uri, error)));
+      const id = context.createId();
+      const path = getPhotoPath(id);
+      images.push({ id, path, width, height, draft });
+      await context.photoStorage.importFile(uri, path);
+    }
+    await writeRows(images);
+  } catch (error) {
+    await deleteStoredFiles(
+      context,
+      images.map((image) => image.path),
+    );
+    throw error;
+  }
+  await deleteDraftFiles(context, drafts);
+}

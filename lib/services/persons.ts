@@ -1,0 +1,23 @@
+import { insertRows } from '@/lib/db/insertRows';
+import { selectPersons } from '@/lib/db/personQueries';
+import { personTable } from '@/lib/db/schema';
+import { isSamePersonName } from '@/lib/domain/personName';
+
+import type { ServiceContext } from './serviceContext';
+
+/** Returns the id of the person called `name`, inserting one if needed, or null for an empty `name`. */
+export function resolvePersonId(
+  { database, createId, getCurrentTime }: ServiceContext,
+  name: string,
+): string | null {
+  if (name === '') {
+    return null;
+  }
+  const knownPerson = selectPersons(database).find((person) => isSamePersonName(person.name, name));
+  if (knownPerson) {
+    return knownPerson.id;
+  }
+  const id = createId();
+  insertRows(database, personTable, [{ id, name, createdAt: getCurrentTime().toISOString() }]);
+  return id;
+}

@@ -1,0 +1,126 @@
+import { selectBiteSummaries } from '@/lib/db/biteQueries';
+import { deleteBite } from '@/lib/services/bites';
+import {
+  addBite,
+  addCheckIn,
+  createDraftPhotos,
+  editBite,
+  loadBite,
+} from '@/test/support/journalRecords';
+import {
+  countRows,
+  createTestDevice,
+  listPendingNotifications,
+  listPhotoPaths,
+} from '@/test/support/testDevice';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice('2027-06-10T12:00:45');
+});
+
+describe('createBite', () => {
+  it('stores bittenAt as UTC text, truncated to the minute', async () => {
+    const biteId = await addBite(device);
+
+    expect(loadBite(device, biteId).bittenAt).toBe('2027-06-10T10:00:00.000Z');
+  });
+
+  it.each([' jürgen ', 'JÜRGEN', 'Ju\u0308rgen'])(
+    'matches "%s" to the known person Jürgen',
+    async (personName) => {
+      await addBite(device, { personName: 'Jürgen' });
+      await addBite(device, { personName });
+
+      expect(countRows(device, 'person')).toBe(1);
+    },
+  );
+
+  it('stores SQL syntax in a note as text', async () => {
+    const note = "'); drop table bite; -- 🙂";
+
+    expect(loadBite(device, await addBite(device, { note })).note).toBe(note);
+  });
+});
+
+describe('updateBite', () => {
+  it('reschedules the reminders when bittenAt moves to another date', async () => {
+    const biteId = await addBite(device);
+
+    await editBite(device, biteId, { bittenAt: new Date('2027-05-15T09:00') });
+
+    expect(listPendingNotifications(device).map(({ date }) => date)).toEqual([
+      new Date('2027-06-12T19:00'),
+      new Date('2027-06-26T19:00'),
+    ]);
+  });
+
+  it('keeps an overdue reminder when another field changes', async () => {
+    const biteId = await addBite(device);
+    device.now = new Date('2027-06-14T12:00');
+
+    await editBite(device, biteId, { note: 'Itches' });
+
+    expect(loadBite(device, biteId).reminders[0]).toMatchObject({
+      dayOffset: 3,
+      status: 'scheduled',
+    });
+  });
+
+  it('deletes a person whose last bite was reassigned', async () => {
+    const biteId = await addBite(device, { personName: 'Mai' });
+
+    await editBite(device, biteId, { personName: 'Mia' });
+
+    expect(countRows(device, 'person')).toBe(1);
+  });
+});
+
+describe('deleteBite', () => {
+  beforeEach(async () => {
+    const biteId = await addBite(device, {
+      personName: 'Mia',
+      photos: createDraftPhotos(device, 1),
+    });
+    await addCheckIn(device, biteId, {
+      severities: { fever: 1 },
+      photos: createDraftPhotos(device, 1),
+    });
+    await deleteBite(device.context, biteId);
+  });
+
+  it.each(['bite', 'check_in', 'symptom_entry', 'photo', 'reminder', 'person'])(
+    'leaves no %s row',
+    (tableName) => {
+      expect(countRows(device, tableName)).toBe(0);
+    },
+  );
+
+  it('deletes the photo files', async () => {
+    expect(await listPhotoPaths(device)).toEqual([]);
+  });
+
+  it('cancels the notifications', () => {
+    expect(listPendingNotifications(device)).toEqual([]);
+  });
+});
+
+describe('selectBiteSummaries', () => {
+  it('sorts by bittenAt, newest first', async () => {
+    const newerId = await addBite(device);
+    const olderId = await addBite(device, { bittenAt: new Date('2027-06-01T12:00') });
+
+    expect(selectBiteSummaries(device.context.database).map(({ id }) => id)).toEqual([
+      newerId,
+      olderId,
+    ]);
+  });
+
+  it('leaves check-in photos out of bitePhotoCount', async () => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, 2) });
+    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 3) });
+
+    expect(selectBiteSummaries(device.context.database)[0].bitePhotoCount).toBe(2);
+  });
+});

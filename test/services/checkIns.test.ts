@@ -1,0 +1,101 @@
+import { getCheckInValues } from '@/lib/domain/checkInSchema';
+import { deleteCheckIn, saveCheckIn } from '@/lib/services/checkIns';
+import { addBite, addCheckIn, createDraftPhotos, loadBite } from '@/test/support/journalRecords';
+import {
+  createTestDevice,
+  listPendingNotifications,
+  listPhotoPaths,
+} from '@/test/support/testDevice';
+
+const RED_VALUES = { severities: { fever: 2 } };
+
+let device;
+let biteId;
+
+beforeEach(async () => {
+  device = await createTestDevice('2027-06-01T12:00');
+  biteId = await addBite(device);
+  device.now = new Date('2027-06-04T12:00');
+});
+
+function editFirstCheckIn(values) {
+  const [checkIn] = loadBite(device, biteId).checkIns;
+  return saveCheckIn(
+    device.context,
+    { biteId, checkInId: checkIn.id },
+    { ...getCheckInValues(checkIn), ...values },
+  );
+}
+
+describe('saveCheckIn', () => {
+  it('keeps the bite red when a green check-in is dated before the red one', async () => {
+    device.now = new Date('2027-06-15T12:00');
+    await addCheckIn(device, biteId, RED_VALUES);
+
+    await addCheckIn(device, biteId, { at: new Date('2027-06-08T12:00') });
+
+    expect(loadBite(device, biteId).currentLevel).toBe('red');
+  });
+
+  it('follows the later of two check-ins in the same minute', async () => {
+    await addCheckIn(device, biteId);
+    await addCheckIn(device, biteId, RED_VALUES);
+
+    expect(loadBite(device, biteId).currentLevel).toBe('red');
+  });
+
+  it('cancels the notification of the reminder that it completes', async () => {
+    await addCheckIn(device, biteId);
+
+    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-08T19:00'));
+  });
+
+  it('recomputes the level when a check-in is edited', async () => {
+    await addCheckIn(device, biteId, RED_VALUES);
+
+    await editFirstCheckIn({ severities: { headache: 1 } });
+
+    expect(loadBite(device, biteId)).toMatchObject({
+      currentLevel: 'yellow',
+      checkIns: [{ level: 'yellow' }],
+    });
+  });
+
+  it('reopens a reminder when its check-in moves out of the window', async () => {
+    await addCheckIn(device, biteId);
+
+    await editFirstCheckIn({ at: new Date('2027-06-01T13:00') });
+
+    expect(loadBite(device, biteId).reminders[0].status).toBe('scheduled');
+  });
+
+  it('keeps the photos of an edited check-in', async () => {
+    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 2) });
+
+    await editFirstCheckIn({ note: 'Itches' });
+
+    expect(loadBite(device, biteId).checkIns[0].photos).toHaveLength(2);
+  });
+});
+
+describe('deleteCheckIn', () => {
+  beforeEach(async () => {
+    const id = await addCheckIn(device, biteId, {
+      ...RED_VALUES,
+      photos: createDraftPhotos(device, 1),
+    });
+    await deleteCheckIn(device.context, { id, biteId });
+  });
+
+  it('recomputes the level', () => {
+    expect(loadBite(device, biteId).currentLevel).toBe('green');
+  });
+
+  it('schedules the reminder that the check-in had completed', () => {
+    expect(listPendingNotifications(device)).toHaveLength(6);
+  });
+
+  it('deletes the photo files', async () => {
+    expect(await listPhotoPaths(device)).toEqual([]);
+  });
+});

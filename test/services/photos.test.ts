@@ -1,0 +1,175 @@
+import { existsSync, renameSync } from 'node:fs';
+
+import { createDirectoryPhotoStorage } from '@/dev/node/directoryStorage';
+import { readFakeImage } from '@/dev/node/fakeImages';
+import { deleteBite } from '@/lib/services/bites';
+import { pickGalleryPhotos } from '@/lib/services/photos';
+import {
+  addBite,
+  createDraftPhoto,
+  createDraftPhotos,
+  editBite,
+  loadBite,
+  selectGalleryImage,
+} from '@/test/support/journalRecords';
+import {
+  countRows,
+  createTestDevice,
+  failNextStatement,
+  launchServices,
+  listCacheFiles,
+  listPhotoPaths,
+} from '@/test/support/testDevice';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice('2027-06-10T12:00');
+});
+
+async function storePhoto(image) {
+  const biteId = await addBite(device, { photos: [createDraftPhoto(device, image)] });
+  return loadBite(device, biteId).photos[0];
+}
+
+function failSecondImport() {
+  const { photoStorage } = device.dependencies;
+  const { importFile } = photoStorage;
+  jest
+    .spyOn(photoStorage, 'importFile')
+    .mockImplementationOnce(importFile)
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+}
+
+describe('storing a photo', () => {
+  it.each([
+    [
+      { width: 4000, height: 3000 },
+      { width: 2048, height: 1536 },
+    ],
+    [
+      { width: 3000, height: 4000 },
+      { width: 1536, height: 2048 },
+    ],
+    [
+      { width: 800, height: 600 },
+      { width: 800, height: 600 },
+    ],
+  ])('stores %j as %j', async (size, expectedSize) => {
+    expect(await storePhoto(size)).toMatchObject(expectedSize);
+  });
+
+  it('re-encodes even a small image at quality 0.8', async () => {
+    const { fileUri } = await storePhoto({ width: 10, height: 10 });
+
+    expect(readFakeImage(device.context.photoStorage.resolveUri(fileUri)).encoding.quality).toBe(
+      0.8,
+    );
+  });
+
+  it('leaves no temporary file', async () => {
+    await storePhoto();
+
+    expect(listCacheFiles(device)).toEqual([]);
+  });
+
+  it('deletes the file of a photo that an edit removes', async () => {
+    const { biteId } = await storePhoto();
+
+    await editBite(device, biteId, { photos: [] });
+
+    expect(await listPhotoPaths(device)).toEqual([]);
+  });
+});
+
+describe.each([
+  ['the second photo', failSecondImport],
+  ['the transaction', () => failNextStatement(device, 'insert into "photo"')],
+])('when %s fails', (_, injectFailure) => {
+  let values;
+
+  beforeEach(async () => {
+    values = { personName: 'Mia', photos: createDraftPhotos(device, 2) };
+    injectFailure();
+    await expect(addBite(device, values)).rejects.toThrow();
+  });
+
+  it.each(['bite', 'photo', 'reminder', 'person'])('stores no %s row', (tableName) => {
+    expect(countRows(device, tableName)).toBe(0);
+  });
+
+  it('leaves no file in the photo directory', async () => {
+    expect(await listPhotoPaths(device)).toEqual([]);
+  });
+
+  it('saves the same input on retry', async () => {
+    expect(loadBite(device, await addBite(device, values)).photos).toHaveLength(2);
+  });
+});
+
+describe('after the document directory moves', () => {
+  let photo;
+
+  beforeEach(async () => {
+    photo = await storePhoto();
+    const movedDirectory = `${device.documentDirectory}-moved`;
+    renameSync(device.documentDirectory, movedDirectory);
+    device.dependencies.photoStorage = createDirectoryPhotoStorage(movedDirectory);
+    await launchServices(device);
+  });
+
+  it('resolves the photo to an existing file', () => {
+    expect(existsSync(device.context.photoStorage.resolveUri(photo.fileUri))).toBe(true);
+  });
+
+  it('deletes the photo with its bite', async () => {
+    await deleteBite(device.context, photo.biteId);
+
+    expect(await listPhotoPaths(device)).toEqual([]);
+  });
+});
+
+describe('launch', () => {
+  it('deletes only the files that no row refers to', async () => {
+    const { fileUri } = await storePhoto();
+    await device.context.photoStorage.writeFile('journal/photos/stray.jpg', new Uint8Array(1));
+
+    await launchServices(device);
+
+    expect(await listPhotoPaths(device)).toEqual([fileUri]);
+  });
+
+  it('deletes no file when the photo rows cannot be read', async () => {
+    const { fileUri } = await storePhoto();
+    failNextStatement(device, 'select "file_uri"');
+
+    await launchServices(device);
+
+    expect(await listPhotoPaths(device)).toEqual([fileUri]);
+  });
+});
+
+describe('pickGalleryPhotos', () => {
+  it.each([
+    ['2027:06:08 09:30:00', '2027-06-08T07:30:00.000Z'],
+    ['0000:00:00 00:00:00', '2027-06-10T10:00:00.000Z'],
+    ['2030:01:01 00:00:00', '2027-06-10T10:00:00.000Z'],
+    [null, '2027-06-10T10:00:00.000Z'],
+  ])('maps the EXIF time %s to takenAt %s', async (exifDateTime, expectedTakenAt) => {
+    selectGalleryImage(device, { exifDateTime });
+
+    const { photos } = await pickGalleryPhotos(device.dependencies, 1);
+
+    expect(photos[0].takenAt).toBe(expectedTakenAt);
+  });
+
+  it('refuses an image above 65 megapixels and keeps the others', async () => {
+    selectGalleryImage(device, { width: 16320, height: 12240 });
+    selectGalleryImage(device);
+
+    expect(await pickGalleryPhotos(device.dependencies, 2)).toEqual({
+      photos: [expect.anything()],
+      hasOversizedImage: true,
+    });
+  });
+});
