@@ -2,12 +2,17 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/AppProviders';
+import type { Dependencies } from '@/lib/dependencies';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
-export function AppRoot(): ReactElement {
+interface AppRootProps {
+  dependencies: Dependencies;
+}
+
+export function AppRoot({ dependencies }: AppRootProps): ReactElement {
   return (
-    <AppProviders>
+    <AppProviders dependencies={dependencies}>
       <ExpoRoot context={routeContext} />
     </AppProviders>
   );

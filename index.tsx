@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/AppRoot';
+import { createDeviceDependencies } from '@/lib/adapters/createDeviceDependencies';
 
-registerRootComponent(AppRoot);
+const dependencies = createDeviceDependencies();
+
+registerRootComponent(() => <AppRoot dependencies={dependencies} />);

@@ -8,8 +8,10 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { AppStack } from '@/components/navigation/AppStack';
 import { NavigationTheme } from '@/components/navigation/NavigationTheme';
+import { RootStack } from '@/components/navigation/RootStack';
+
+export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
 // A deep link or notification opens above the tabs, so Back always has a target.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -38,7 +40,7 @@ export default function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <NavigationTheme>
-          <AppStack />
+          <RootStack />
         </NavigationTheme>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -27,4 +27,11 @@ export const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   '(tabs)': { headerShown: false },
   index: { headerShown: false },
   'bite/new': { presentation: 'modal' },
+  'bite/[biteId]/edit': { presentation: 'modal' },
+  'bite/[biteId]/check-in': { presentation: 'modal' },
+  'bite/[biteId]/edit-check-in': { presentation: 'modal' },
+  'guide/[guideId]': { presentation: 'fullScreenModal' },
+  // Guides link to these. Above a modal, iOS presents every screen as a modal, without a back button.
+  'help/doctor': { presentation: 'modal' },
+  'help/remnant': { presentation: 'modal' },
 };

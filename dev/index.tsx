@@ -4,4 +4,9 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/AppRoot';
 
-registerRootComponent(AppRoot);
+import { createPreviewDependencies } from './browser/createPreviewDependencies';
+import { consumePreviewOptions } from './browser/previewOptions';
+
+const dependencies = createPreviewDependencies(consumePreviewOptions());
+
+registerRootComponent(() => <AppRoot dependencies={dependencies} />);

@@ -1,63 +1,71 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
-interface SheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-  children: ReactNode;
+import { IconButton } from './IconButton';
+import { SheetModal, type SheetProps } from './SheetModal';
+import { Text } from './Text';
+
+/** A bottom sheet as tall as its content. */
+export function Sheet({ isVisible, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <SheetModal isVisible={isVisible} onClose={onClose}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.sheet}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </SheetModal>
+  );
 }
 
-/** A bottom sheet for short content. The backdrop and Android's back button close it. */
-export function Sheet({ isVisible, onClose, children }: SheetProps): ReactElement {
+interface ListSheetProps extends SheetProps {
+  title: string;
+}
+
+/** A tall bottom sheet whose child is a list that scrolls by itself. */
+export function ListSheet({ isVisible, onClose, title, children }: ListSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top }]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('common.dismiss')}
-          onPress={onClose}
-          style={styles.dismissArea}
-        />
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.sheet}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          {children}
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <SheetModal isVisible={isVisible} onClose={onClose}>
+      <View style={[styles.sheet, styles.tallSheet, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {children}
+      </View>
+    </SheetModal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  dismissArea: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET },
   sheet: {
     flexGrow: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  tallSheet: { flexGrow: 20, flexShrink: 1, flexBasis: 0 },
   content: { gap: SPACING.md, padding: SPACING.xl },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
 }));

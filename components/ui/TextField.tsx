@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -8,7 +8,8 @@ import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   errorMessage?: string;

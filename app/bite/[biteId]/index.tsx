@@ -1,0 +1,29 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BiteDetailView } from '@/components/biteDetail/BiteDetailView';
+import { NotificationPrompt } from '@/components/biteDetail/NotificationPrompt';
+import { useDeleteTask } from '@/components/form/useDeleteTask';
+import { QueryScreen } from '@/components/states/QueryScreen';
+import { useBiteDetail } from '@/lib/hooks/useJournalQueries';
+import { deleteBite } from '@/lib/services/bites';
+
+export default function BiteDetailScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const { biteId, source } = useLocalSearchParams<{ biteId: string; source?: 'new' }>();
+  const isFocused = useIsFocused();
+  const biteQuery = useBiteDetail(biteId);
+  const deleteTask = useDeleteTask((context) => deleteBite(context, biteId));
+  if (deleteTask.isSuccess) {
+    return null;
+  }
+  return (
+    <>
+      <QueryScreen title={t('biteDetail.title')} query={biteQuery}>
+        {(bite) => <BiteDetailView bite={bite} deleteTask={deleteTask} />}
+      </QueryScreen>
+      {source === 'new' && isFocused && <NotificationPrompt />}
+    </>
+  );
+}

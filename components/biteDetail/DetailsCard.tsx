@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, CardBody, CardHeader } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { Bite } from '@/lib/domain/entities';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+import { getBittenAtKey } from '@/lib/i18n/messageKeys';
+
+interface DetailsCardProps {
+  bite: Bite;
+}
+
+export function DetailsCard({ bite }: DetailsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const fields = [
+    { label: t(getBittenAtKey(bite)), value: formatDateTime(bite.bittenAt) },
+    { label: t('terms.removed'), value: bite.removedAt && formatDateTime(bite.removedAt) },
+    { label: t('biteForm.bodySiteText'), value: bite.bodySiteText },
+    { label: t('biteForm.placeText'), value: bite.placeText },
+    { label: t('terms.note'), value: bite.note },
+  ].filter(({ value }) => value);
+  return (
+    <Card>
+      <CardHeader icon="note" title={t('biteDetail.details')} />
+      <CardBody>
+        {fields.map(({ label, value }) => (
+          <View key={label}>
+            <Text variant="secondary" color="textSecondary">
+              {label}
+            </Text>
+            <Text selectable>{value}</Text>
+          </View>
+        ))}
+      </CardBody>
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DateTimeInput } from '@/components/form/DateTimeInput';
+import { FieldAnchor } from '@/components/form/FieldAnchor';
+import { LevelIcon } from '@/components/level/LevelIndicators';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { getDayOffset } from '@/lib/domain/biteTimes';
+import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
+import type { BiteDetail } from '@/lib/domain/entities';
+import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+
+interface CheckInHeaderProps {
+  bite: BiteDetail;
+  isSaving: boolean;
+  onSave: () => void;
+}
+
+/** The question, the time, and the one-tap answer, which is disabled once a symptom is on. */
+export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useCurrentTime();
+  const { formatBiteTitle } = useFormatters();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<CheckInFormValues, 'at'>({ name: 'at' });
+  const severities = useWatch<CheckInFormValues, 'severities'>({ name: 'severities' });
+  const at = value ?? now;
+  const isToday = isSameDay(at, now);
+  const todayQuestion =
+    bite.personName === null
+      ? t('checkIn.question')
+      : t('checkIn.questionForPerson', { name: bite.personName });
+  const answerLabel = isToday ? t('checkIn.noSymptomsToday') : t('checkIn.noSymptomsThatDay');
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="title">
+          {isToday ? todayQuestion : t('checkIn.questionForPastDay')}
+        </Text>
+        <Text color="textSecondary">{`${formatBiteTitle(bite)} · ${t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, at) })}`}</Text>
+      </View>
+      <FieldAnchor ref={ref}>
+        <DateTimeInput
+          label={t('checkIn.when')}
+          value={at}
+          error={fieldState.error}
+          onChange={onChange}
+        />
+      </FieldAnchor>
+      <Touchable
+        aria-label={answerLabel}
+        disabled={isSaving || Object.values(severities).some(Boolean)}
+        onPress={onSave}
+        style={styles.answer}
+      >
+        <LevelIcon level="green" size={26} />
+        <Text variant="button" style={styles.answerLabel}>
+          {answerLabel}
+        </Text>
+        <Icon name="chevronRight" size={16} color="green" />
+      </Touchable>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  answer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 64,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.greenSoft,
+  },
+  answerLabel: { flex: 1 },
+}));

@@ -1,0 +1,37 @@
+import {
+  createContext,
+  use,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+
+export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
+
+interface FieldAnchorProps {
+  ref: Ref<{ focus: () => void }>;
+  children: ReactNode;
+}
+
+/** react-hook-form focuses the first invalid field. For a field without text input, that scrolls to it. */
+export function FieldAnchor({ ref, children }: FieldAnchorProps): ReactElement {
+  const scrollToField = use(ScrollToFieldContext);
+  const viewRef = useRef<View>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      if (viewRef.current) {
+        scrollToField?.(viewRef.current);
+      }
+    },
+  }));
+
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BiteSummary } from '@/lib/domain/entities';
+
+import { BitePickerSheet } from './BitePickerSheet';
+import { BiteRow } from './BiteRow';
+
+interface BitePickerProps {
+  bites: BiteSummary[];
+  selectedBite: BiteSummary;
+  onSelect: (biteId: string) => void;
+}
+
+/** Shows `selectedBite`; a tap opens the list of all bites. */
+export function BitePicker({ bites, selectedBite, onSelect }: BitePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectBite(bite: BiteSummary): void {
+    setIsOpen(false);
+    onSelect(bite.id);
+  }
+
+  return (
+    <>
+      <BiteRow
+        bite={selectedBite}
+        trailingIcon="chevronDown"
+        accessibilityHint={t('overview.chooseBite')}
+        onPress={() => setIsOpen(true)}
+      />
+      <BitePickerSheet
+        isVisible={isOpen}
+        title={t('overview.chooseBite')}
+        bites={bites}
+        onSelect={selectBite}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

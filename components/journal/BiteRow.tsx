@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BodySiteThumbnail } from '@/components/illustrations/body/BodySiteThumbnail';
+import { LevelPill } from '@/components/level/LevelIndicators';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { getDayOffset, getWatchPeriodStart } from '@/lib/domain/biteTimes';
+import type { BiteSummary } from '@/lib/domain/entities';
+import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+import { getLevelKey } from '@/lib/i18n/messageKeys';
+
+const THUMBNAIL_SIZE = 68;
+
+interface BiteRowProps {
+  bite: BiteSummary;
+  onPress: () => void;
+  trailingIcon?: IconName;
+  accessibilityHint?: string;
+}
+
+export function BiteRow({
+  bite,
+  onPress,
+  trailingIcon = 'chevronRight',
+  accessibilityHint,
+}: BiteRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useCurrentTime();
+  const { formatBiteTitle, formatRecentDate } = useFormatters();
+  const title = formatBiteTitle(bite);
+  const date = formatRecentDate(bite.bittenAt, now);
+  const isWatched = bite.bittenAt >= getWatchPeriodStart(now);
+  const subtitle = [
+    bite.isBiteTimeUnknown ? t('journal.foundOn', { date }) : date,
+    isWatched && t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, now) }),
+    bite.bodySiteText,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}, ${t(getLevelKey(bite.currentLevel, bite.checkInCount))}`}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.thumbnail}>
+        {bite.thumbnailFileUri === null ? (
+          <BodySiteThumbnail bodySite={bite.bodySite} size={THUMBNAIL_SIZE} />
+        ) : (
+          <PhotoImage photo={{ fileUri: bite.thumbnailFileUri }} style={styles.photo} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
+          {subtitle}
+        </Text>
+        <LevelPill level={bite.currentLevel} checkInCount={bite.checkInCount} />
+      </View>
+      <Icon name={trailingIcon} size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+  },
+  thumbnail: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.surfaceRaised,
+  },
+  photo: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  texts: { flex: 1, alignItems: 'flex-start', marginLeft: SPACING.md, marginRight: SPACING.xs },
+  subtitle: { marginBottom: SPACING.xs },
+}));

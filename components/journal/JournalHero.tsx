@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ForestArtwork } from '@/components/illustrations/hero/ForestArtwork';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { getDayOffset } from '@/lib/domain/biteTimes';
+import { getDayPeriod } from '@/lib/domain/dayPeriod';
+import type { BiteSummary } from '@/lib/domain/entities';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+interface JournalHeroProps {
+  latestBite: BiteSummary | undefined;
+  isLoading: boolean;
+  now: Date;
+}
+
+/** Shows the days since `latestBite`, or today's date when there is none. */
+export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const insets = useSafeAreaInsets();
+  const { formatShortDate } = useFormatters();
+  const biteCaption = latestBite?.isBiteTimeUnknown
+    ? t('journal.sinceFound')
+    : t('journal.sinceBite');
+  return (
+    <View style={[styles.hero, { paddingTop: insets.top + SPACING.md }]}>
+      <ForestArtwork dayPeriod={getDayPeriod(now)} />
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="heading">
+          {t('common.tabs.journal')}
+        </Text>
+        <IconButton
+          icon="add"
+          size={52}
+          color="onAccent"
+          fill="accent"
+          label={t('biteForm.newTitle')}
+          onPress={() => router.navigate('/bite/new')}
+        />
+      </View>
+      <View aria-hidden={isLoading} style={[styles.headline, isLoading && styles.hidden]}>
+        <Text variant="hero">
+          {latestBite
+            ? t('terms.day', { dayOffset: getDayOffset(latestBite.bittenAt, now) })
+            : formatShortDate(now)}
+        </Text>
+        <Text>{latestBite ? biteCaption : t('journal.noBiteCaption')}</Text>
+      </View>
+      <Button
+        isCompact
+        variant="surface"
+        icon="firstAidFilled"
+        label={t('journal.removeTick')}
+        onPress={() => openTab('/first-aid')}
+        style={styles.firstAidButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { padding: SPACING.lg },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  headline: { marginTop: -SPACING.md, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
+  firstAidButton: {
+    alignSelf: 'flex-start',
+    minHeight: 48,
+    marginTop: 40,
+    borderRadius: RADIUS.sheet,
+  },
+});

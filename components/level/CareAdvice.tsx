@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { findEarlierRedCheckIn, getCareAdvice } from '@/lib/domain/careAdvice';
+import type { CheckInDetail } from '@/lib/domain/entities';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+
+import { DoctorPanel } from './DoctorPanel';
+
+interface CheckInAdviceProps {
+  checkIn: CheckInDetail;
+}
+
+function LatestAdvice({ checkIn }: CheckInAdviceProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate, formatSymptom } = useFormatters();
+  const { urgency, reasons } = getCareAdvice(checkIn.symptoms);
+  const reason = t('advice.reason', {
+    date: formatDate(checkIn.at),
+    symptoms: reasons.map(formatSymptom).join(', '),
+  });
+
+  switch (urgency) {
+    case 'none':
+      return null;
+    case 'monitor':
+    case 'doctorVisit':
+      return (
+        <Notice
+          tone="yellow"
+          icon={urgency === 'monitor' ? 'eyeFilled' : 'firstAidFilled'}
+          title={t(`advice.${urgency}.title`)}
+          message={`${reason} ${t(`advice.${urgency}.message`)}`}
+        />
+      );
+    case 'doctorPromptly':
+    case 'possibleEmergency':
+      return <DoctorPanel reason={reason} isPossibleEmergency={urgency === 'possibleEmergency'} />;
+  }
+}
+
+function EarlierRedNotice({ checkIn }: CheckInAdviceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatSymptom } = useFormatters();
+  const symptoms = getCareAdvice(checkIn.symptoms).reasons.map(formatSymptom).join(', ');
+  return (
+    <Notice
+      tone="red"
+      icon="warningFilled"
+      title={t('advice.earlierRed.title', { date: formatDate(checkIn.at) })}
+      message={t('advice.earlierRed.message', { symptoms })}
+    />
+  );
+}
+
+interface CareAdviceProps {
+  checkIns: CheckInDetail[];
+}
+
+export function CareAdvice({ checkIns }: CareAdviceProps): ReactElement {
+  const latestCheckIn = checkIns.at(-1);
+  const earlierRedCheckIn = findEarlierRedCheckIn(checkIns);
+  return (
+    <>
+      {latestCheckIn && <LatestAdvice checkIn={latestCheckIn} />}
+      {earlierRedCheckIn && <EarlierRedNotice checkIn={earlierRedCheckIn} />}
+    </>
+  );
+}

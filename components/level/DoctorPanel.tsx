@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CallButtons } from '@/components/firstAid/CallButtons';
+import { EmergencySigns } from '@/components/firstAid/EmergencySigns';
+import { Card, CardBody } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+
+import { LevelIcon } from './LevelIndicators';
+
+interface DoctorPanelProps {
+  reason: string;
+  isPossibleEmergency: boolean;
+}
+
+export function DoctorPanel({ reason, isPossibleEmergency }: DoctorPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const emergencySection = (
+    <CardBody>
+      <EmergencySigns />
+      <CallButtons variant="surface" />
+    </CardBody>
+  );
+  return (
+    <Card style={styles.panel}>
+      <CardBody>
+        <View style={styles.title}>
+          <LevelIcon level="red" />
+          <Text role="heading" variant="heading">
+            {t('advice.doctorPromptly.title')}
+          </Text>
+        </View>
+        <Text variant="bodyStrong">{reason}</Text>
+      </CardBody>
+      {isPossibleEmergency && emergencySection}
+      <CardBody>
+        <Text>{t('advice.doctorPromptly.message')}</Text>
+      </CardBody>
+      {!isPossibleEmergency && emergencySection}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { backgroundColor: colors.redSoft },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+}));

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { getDayOffset } from '@/lib/domain/biteTimes';
+import type { Photo } from '@/lib/domain/entities';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+interface DatedPhotoProps {
+  photo: Photo;
+  bittenAt: string;
+}
+
+export function DatedPhoto({ photo, bittenAt }: DatedPhotoProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMediumDate, formatTime } = useFormatters();
+  const date = `${formatMediumDate(photo.takenAt)}, ${formatTime(photo.takenAt)}`;
+  return (
+    <View style={styles.container}>
+      <ZoomablePhoto
+        key={photo.id}
+        photo={photo}
+        description={t('photos.takenOn', { date })}
+        style={styles.photo}
+      />
+      <Text variant="heading" align="center">
+        {t('terms.day', { dayOffset: getDayOffset(bittenAt, photo.takenAt) })}
+      </Text>
+      <Text variant="secondary" color="textSecondary" align="center">
+        {date}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  photo: { flexGrow: 1, minHeight: 200, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MissingRecordScene } from '@/components/illustrations/states/MissingRecordScene';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+export function MissingRecordState(): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <EmptyState
+      illustration={<MissingRecordScene />}
+      title={t('states.missingRecord.title')}
+      message={t('states.missingRecord.message')}
+    >
+      <Button label={t('states.missingRecord.action')} onPress={() => openTab('/')} />
+    </EmptyState>
+  );
+}

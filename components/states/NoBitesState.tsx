@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyJournalScene } from '@/components/illustrations/states/EmptyJournalScene';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+export function NoBitesState(): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <EmptyState
+      illustration={<EmptyJournalScene />}
+      title={t('journal.empty.title')}
+      message={t('journal.empty.message')}
+    >
+      <Button
+        icon="firstAid"
+        label={t('states.openFirstAid')}
+        onPress={() => openTab('/first-aid')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,67 @@
+import { createFakePermission, type FakePermission } from '@/dev/fakes/fakePermission';
+import { createFakePositionProvider } from '@/dev/fakes/fakePositionProvider';
+import { createFakeScheduler } from '@/dev/fakes/fakeScheduler';
+import type { Dependencies } from '@/lib/dependencies';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserImageProcessor } from './browserImageProcessor';
+import { browserPhotoStorage } from './browserPhotoStorage';
+import { browserDocumentPicker, browserImagePicker } from './browserPickers';
+import { browserFileSharer, browserPdfPrinter } from './browserSharing';
+import { browserTemporaryStorage } from './browserTemporaryStorage';
+import { openPreviewDatabase } from './openPreviewDatabase';
+import type { PreviewOptions } from './previewOptions';
+import { createWebcamPreview } from './webcamPreview';
+
+function rejectWithFault(): Promise<never> {
+  return Promise.reject(new Error('injectedFaults includes this dependency'));
+}
+
+export function createPreviewDependencies(options: PreviewOptions): Dependencies {
+  const { deniedPermissions, injectedFaults, position } = options;
+  const permissions: FakePermission[] = [];
+
+  function createPermission(name: PreviewOptions['deniedPermissions'][number]): FakePermission {
+    const permission = createFakePermission(
+      deniedPermissions.includes(name) ? 'denied' : 'requestable',
+    );
+    permissions.push(permission);
+    return permission;
+  }
+
+  /** Acts as a user who grants every permission and returns to the app. */
+  async function openSystemSettings(): Promise<void> {
+    for (const permission of permissions) {
+      permission.status = 'granted';
+    }
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+
+  const positionProvider = createFakePositionProvider(
+    createPermission('location'),
+    injectedFaults.includes('location') ? null : position,
+  );
+  positionProvider.isServiceEnabled = !injectedFaults.includes('locationServices');
+
+  const dependencies: Dependencies = {
+    openDatabase: () => openPreviewDatabase(dependencies, options),
+    photoStorage: browserPhotoStorage,
+    temporaryStorage: browserTemporaryStorage,
+    imagePicker: browserImagePicker,
+    imageProcessor: browserImageProcessor,
+    notificationScheduler: createFakeScheduler(createPermission('notifications')),
+    positionProvider,
+    pdfPrinter: injectedFaults.includes('print')
+      ? { printToFile: rejectWithFault }
+      : browserPdfPrinter,
+    fileSharer: browserFileSharer,
+    documentPicker: browserDocumentPicker,
+    cameraPermission: createPermission('camera'),
+    openSystemSettings,
+    getCurrentTime: () => new Date(),
+    createId: () => crypto.randomUUID(),
+    CameraPreview: createWebcamPreview(options),
+    DateTimePicker: BrowserDateTimePicker,
+  };
+  return dependencies;
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+/** Gengenbach, in the designated Ortenaukreis. */
+const DEFAULT_POSITION = '48.4044,8.0152,12';
+
+const commaListSchema = z
+  .string()
+  .default('')
+  .transform((text) => text.split(',').filter(Boolean));
+
+const optionsSchema = z.object({
+  scenario: z.enum(['empty', 'sample', 'large']).optional(),
+  position: z
+    .string()
+    .default(DEFAULT_POSITION)
+    .transform((text) => text.split(',').map(Number) as unknown)
+    .pipe(z.tuple([z.number(), z.number(), z.number().optional()]))
+    .transform(([lat, lon, accuracyMeters]) => ({
+      lat,
+      lon,
+      accuracyMeters: accuracyMeters ?? null,
+      isApproximate: false,
+    })),
+  deniedPermissions: commaListSchema.pipe(z.array(z.enum(['camera', 'location', 'notifications']))),
+  injectedFaults: commaListSchema.pipe(
+    z.array(
+      z.enum([
+        'database',
+        'newerDatabase',
+        'slowDatabase',
+        'write',
+        'classifier',
+        'location',
+        'locationServices',
+        'geometry',
+        'camera',
+        'capture',
+        'print',
+      ]),
+    ),
+  ),
+});
+
+export type PreviewOptions = z.output<typeof optionsSchema>;
+
+/** Reads the query string, and removes `scenario` from it so that a reload keeps the stored journal. */
+export function consumePreviewOptions(): PreviewOptions {
+  const url = new URL(location.href);
+  const options = optionsSchema.parse(Object.fromEntries(url.searchParams));
+  url.searchParams.delete('scenario');
+  history.replaceState(null, '', url);
+  return options;
+}

@@ -1,0 +1,115 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { subDays } from 'date-fns/subDays';
+
+import { insertRows } from '@/lib/db/insertRows';
+import { biteTable, checkInTable, symptomEntryTable } from '@/lib/db/schema';
+import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
+import {
+  BODY_SITES,
+  REMOVAL_METHODS,
+  type Bite,
+  type CheckIn,
+  type Symptom,
+  type SymptomEntry,
+} from '@/lib/domain/entities';
+import { computeLevel } from '@/lib/domain/level';
+import { resolvePersonId } from '@/lib/services/persons';
+import { rewriteOpenReminders, writeReminders } from '@/lib/services/reminders';
+import type { ServiceContext } from '@/lib/services/serviceContext';
+
+const CHECK_IN_COUNT = 6;
+const PERSON_NAMES = ['Mia', 'Jonas', 'Lena', ''];
+const NO_DETAILS = { rashDiameterCm: null, otherText: null };
+const SYMPTOM_SETS: Symptom[][] = [
+  [],
+  [{ ...NO_DETAILS, code: 'redness', severity: 1 }],
+  [],
+  [
+    { ...NO_DETAILS, code: 'fever', severity: 2 },
+    { ...NO_DETAILS, code: 'headache', severity: 1 },
+  ],
+  [],
+  [],
+  [{ ...NO_DETAILS, code: 'swelling', severity: 2 }],
+];
+
+interface BiteRows extends Bite {
+  checkIns: (CheckIn & { symptoms: SymptomEntry[] })[];
+}
+
+function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  return items[index % items.length] as Item;
+}
+
+function buildBiteRows(
+  { createId, getCurrentTime }: ServiceContext,
+  biteIndex: number,
+  personId: string | null,
+): BiteRows {
+  const biteId = createId();
+  const bittenAt = startOfMinute(
+    subDays(getCurrentTime(), CHECK_IN_COUNT + biteIndex),
+  ).toISOString();
+  const checkIns = Array.from({ length: CHECK_IN_COUNT }, (_, checkInIndex) => {
+    const id = createId();
+    const symptoms = getCyclicItem(SYMPTOM_SETS, biteIndex + checkInIndex).map((symptom) => ({
+      ...symptom,
+      id: createId(),
+      checkInId: id,
+    }));
+    const at = addDays(bittenAt, checkInIndex + 1).toISOString();
+    return {
+      id,
+      biteId,
+      at,
+      level: computeLevel(symptoms),
+      note: '',
+      fromReminder: false,
+      symptoms,
+    };
+  });
+  return {
+    ...UNKNOWN_LOCATION,
+    id: biteId,
+    personId,
+    bittenAt,
+    isBiteTimeUnknown: true,
+    removedAt: bittenAt,
+    bodySite: getCyclicItem(BODY_SITES, biteIndex),
+    bodySiteText: null,
+    removalMethod: getCyclicItem(REMOVAL_METHODS, biteIndex),
+    tickIntact: true,
+    placeText: null,
+    note: '',
+    currentLevel: checkIns.at(-1)?.level ?? 'green',
+    createdAt: bittenAt,
+    updatedAt: bittenAt,
+    checkIns,
+  };
+}
+
+/** Inserts one bite per past day, each with six check-ins and six reminders. */
+export function seedLargeJournal(context: ServiceContext, biteCount: number): void {
+  const { database } = context;
+  database.transaction(() => {
+    const personIds = PERSON_NAMES.map((name) => resolvePersonId(context, name));
+    const bites = Array.from({ length: biteCount }, (_, index) =>
+      buildBiteRows(context, index, getCyclicItem(personIds, index)),
+    );
+    const checkIns = bites.flatMap((bite) => bite.checkIns);
+    insertRows(database, biteTable, bites);
+    insertRows(database, checkInTable, checkIns);
+    insertRows(
+      database,
+      symptomEntryTable,
+      checkIns.flatMap((checkIn) => checkIn.symptoms),
+    );
+    // Planned from a time before every bite, so that past offsets get their rows too.
+    writeReminders(
+      { ...context, getCurrentTime: () => new Date(0) },
+      bites.map((bite) => ({ ...bite, reminders: [] })),
+    );
+    rewriteOpenReminders(context);
+  });
+}
