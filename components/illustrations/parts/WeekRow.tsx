@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 
@@ -18,16 +18,7 @@ export function WeekRow({ isWatched, ...transform }: WeekRowProps): ReactElement
   return (
     <Part {...transform}>
       {isWatched && (
-        <Rect
-          x={-14}
-          y={-11}
-          width={154}
-          height={22}
-          rx={11}
-          fill={colors.accent}
-          fillOpacity={0.2}
-          stroke="none"
-        />
+        <Path d="M-3 0H129" stroke={colors.accent} strokeOpacity={0.2} strokeWidth={22} />
       )}
       <G fill={isWatched ? colors.accent : colors.outline} stroke="none">
         {DAY_INDEXES.map((dayIndex) => (
