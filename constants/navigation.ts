@@ -30,6 +30,8 @@ export const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   'bite/[biteId]/edit': { presentation: 'modal' },
   'bite/[biteId]/check-in': { presentation: 'modal' },
   'bite/[biteId]/edit-check-in': { presentation: 'modal' },
+  camera: { presentation: 'fullScreenModal', headerShown: false },
+  analyse: { presentation: 'fullScreenModal' },
   'guide/[guideId]': { presentation: 'fullScreenModal' },
   // Guides link to these. Above a modal, iOS presents every screen as a modal, without a back button.
   'help/doctor': { presentation: 'modal' },

@@ -40,9 +40,9 @@ export function BiteRow({
   const date = formatRecentDate(bite.bittenAt, now);
   const isWatched = bite.bittenAt >= getWatchPeriodStart(now);
   const subtitle = [
+    bite.bodySiteText,
     bite.isBiteTimeUnknown ? t('journal.foundOn', { date }) : date,
     isWatched && t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, now) }),
-    bite.bodySiteText,
   ]
     .filter(Boolean)
     .join(' · ');

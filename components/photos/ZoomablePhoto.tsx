@@ -32,7 +32,11 @@ export function ZoomablePhoto({ photo, description, style }: ZoomablePhotoProps)
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  viewport: { overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  viewport: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceRaised,
+  },
   content: { pointerEvents: 'none' },
   photo: { flex: 1 },
 }));

@@ -53,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   track: { gap: 0, padding: 3, borderRadius: RADIUS.button, backgroundColor: colors.surfaceRaised },
   chip: {
+    flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,

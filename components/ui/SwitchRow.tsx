@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { IconName } from '@/constants/icons';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { RADIUS } from '@/constants/layout';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
+const TRANSITION_MS = 150;
 
 interface SwitchRowProps {
   title: string;
@@ -15,7 +22,7 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control; the native switch only displays `value`. */
+/** The whole row is the control; the drawn switch only displays `value`. */
 export function SwitchRow({
   title,
   subtitle,
@@ -23,7 +30,10 @@ export function SwitchRow({
   value,
   onChange,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
+  }));
   return (
     <Touchable
       role="switch"
@@ -37,13 +47,8 @@ export function SwitchRow({
         subtitle={subtitle}
         icon={icon}
         accessory={
-          <View aria-hidden style={styles.indicator}>
-            <Switch
-              value={value}
-              trackColor={{ false: colors.outline, true: colors.accent }}
-              ios_backgroundColor={colors.outline}
-              thumbColor={colors.switchThumb}
-            />
+          <View style={[styles.track, value && styles.activeTrack]}>
+            <Animated.View style={[styles.thumb, thumbStyle]} />
           </View>
         }
       />
@@ -51,6 +56,18 @@ export function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  activeTrack: { backgroundColor: colors.accent },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.switchThumb,
+  },
+}));

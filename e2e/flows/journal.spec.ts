@@ -9,7 +9,9 @@ async function advanceSteps(page, stepCount) {
   }
 }
 
-test('a guide, its aftercare and "Record this bite" end in a Journal row that survives a restart', async ({ page }) => {
+test('a guide, its aftercare and "Record this bite" end in a Journal row that survives a restart', async ({
+  page,
+}) => {
   await page.goto('/?scenario=empty');
   await clickButton(page, 'Remove a tick');
   await clickButton(page, /^Tweezers/);

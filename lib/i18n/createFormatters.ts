@@ -22,7 +22,7 @@ type Time = string | Date;
 export interface Formatters {
   /** 31 May 2027 */
   formatDate: (time: Time) => string;
-  /** 31 May, with the year unless it is the year of `now` */
+  /** 3 June in the year of `now`, otherwise 3 Jun 2026 */
   formatRecentDate: (time: Time, now: Date) => string;
   /** 3 Jun */
   formatShortDate: (time: Time) => string;
@@ -49,6 +49,10 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 
   function formatDate(time: Time): string {
     return format(time, `${dayPattern} MMMM yyyy`, { locale });
+  }
+
+  function formatMediumDate(time: Time): string {
+    return format(time, `${dayPattern} MMM yyyy`, { locale });
   }
 
   function formatTime(time: Time): string {
@@ -87,9 +91,11 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
   return {
     formatDate,
     formatRecentDate: (time, now) =>
-      isSameYear(time, now) ? format(time, `${dayPattern} MMMM`, { locale }) : formatDate(time),
+      isSameYear(time, now)
+        ? format(time, `${dayPattern} MMMM`, { locale })
+        : formatMediumDate(time),
     formatShortDate: (time) => format(time, `${dayPattern} MMM`, { locale }),
-    formatMediumDate: (time) => format(time, `${dayPattern} MMM yyyy`, { locale }),
+    formatMediumDate,
     formatTime,
     formatDateTime: (time) => `${formatDate(time)}, ${formatTime(time)}`,
     formatNumber,

@@ -1,6 +1,10 @@
+import { about } from './de/about';
 import { advice } from './de/advice';
+import { analysis } from './de/analysis';
+import { backup } from './de/backup';
 import { biteDetail } from './de/biteDetail';
 import { biteForm } from './de/biteForm';
+import { camera } from './de/camera';
 import { checkIn } from './de/checkIn';
 import { common } from './de/common';
 import { firstAid } from './de/firstAid';
@@ -10,13 +14,21 @@ import { journal } from './de/journal';
 import { overview } from './de/overview';
 import { photos } from './de/photos';
 import { reminders } from './de/reminders';
+import { report } from './de/report';
+import { risk } from './de/risk';
+import { settings } from './de/settings';
 import { states } from './de/states';
 import { terms } from './de/terms';
+import { tools } from './de/tools';
 
 export const GERMAN_MESSAGES = {
+  about,
   advice,
+  analysis,
+  backup,
   biteDetail,
   biteForm,
+  camera,
   checkIn,
   common,
   firstAid,
@@ -26,6 +38,10 @@ export const GERMAN_MESSAGES = {
   overview,
   photos,
   reminders,
+  report,
+  risk,
+  settings,
   states,
   terms,
+  tools,
 };

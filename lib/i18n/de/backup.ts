@@ -1,0 +1,3 @@
+import type { backup as english } from '@/lib/i18n/en/backup';
+
+export const backup: typeof english = {};

@@ -1,0 +1,3 @@
+import type { camera as english } from '@/lib/i18n/en/camera';
+
+export const camera: typeof english = {};

@@ -1,0 +1,3 @@
+import type { report as english } from '@/lib/i18n/en/report';
+
+export const report: typeof english = {};
