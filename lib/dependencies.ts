@@ -167,6 +167,7 @@ export interface Dependencies {
   imageProcessor: ImageProcessor;
   notificationScheduler: NotificationScheduler;
   positionProvider: PositionProvider;
+  classifier: Classifier;
   pdfPrinter: PdfPrinter;
   fileSharer: FileSharer;
   documentPicker: DocumentPicker;

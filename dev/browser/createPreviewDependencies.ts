@@ -1,7 +1,8 @@
+import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
 import { createFakePermission, type FakePermission } from '@/dev/fakes/fakePermission';
 import { createFakePositionProvider } from '@/dev/fakes/fakePositionProvider';
 import { createFakeScheduler } from '@/dev/fakes/fakeScheduler';
-import type { Dependencies } from '@/lib/dependencies';
+import type { Classifier, Dependencies } from '@/lib/dependencies';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserImageProcessor } from './browserImageProcessor';
@@ -15,6 +16,13 @@ import { createWebcamPreview } from './webcamPreview';
 
 function rejectWithFault(): Promise<never> {
   return Promise.reject(new Error('injectedFaults includes this dependency'));
+}
+
+function createPreviewClassifier({ injectedFaults, analysisLabel }: PreviewOptions): Classifier {
+  if (injectedFaults.includes('classifier')) {
+    return { loadModel: rejectWithFault, classifyImage: rejectWithFault };
+  }
+  return createFakeClassifier(analysisLabel ?? 'uncertain');
 }
 
 export function createPreviewDependencies(options: PreviewOptions): Dependencies {
@@ -51,6 +59,7 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
     imageProcessor: browserImageProcessor,
     notificationScheduler: createFakeScheduler(createPermission('notifications')),
     positionProvider,
+    classifier: createPreviewClassifier(options),
     pdfPrinter: injectedFaults.includes('print')
       ? { printToFile: rejectWithFault }
       : browserPdfPrinter,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { ANALYSIS_LABELS } from '@/lib/domain/entities';
+
 /** Gengenbach, in the designated Ortenaukreis. */
 const DEFAULT_POSITION = '48.4044,8.0152,12';
 
@@ -21,6 +23,8 @@ const optionsSchema = z.object({
       accuracyMeters: accuracyMeters ?? null,
       isApproximate: false,
     })),
+  /** Replaces the model with a fake that returns this label. */
+  analysisLabel: z.enum(ANALYSIS_LABELS).optional(),
   deniedPermissions: commaListSchema.pipe(z.array(z.enum(['camera', 'location', 'notifications']))),
   injectedFaults: commaListSchema.pipe(
     z.array(

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs, { type Database as SqliteConnection } from 'sql.js';
 
+import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
 import { createFakePermission, type FakePermission } from '@/dev/fakes/fakePermission';
 import {
   createFakePositionProvider,
@@ -65,6 +66,7 @@ export async function createFakeDevice(rootDirectory: string, now: Date): Promis
       imageProcessor: createFakeImageProcessor(cacheDirectory),
       notificationScheduler: createFakeScheduler(createFakePermission('granted')),
       positionProvider: createFakePositionProvider(createFakePermission('granted'), null),
+      classifier: createFakeClassifier('adult_tick'),
       pdfPrinter: {
         // The file holds the HTML, so that a test can read what was printed.
         printToFile: async (html) => {
