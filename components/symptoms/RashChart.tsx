@@ -98,15 +98,19 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
               <Circle key={index} cx={x} cy={y} r={4.5} fill={colors.accent} />
             ))}
             {endPoints.map(({ x, y, diameterCm }, index) => (
-              <SvgText key={index} x={x} y={y - 12} fill={colors.text} {...LABEL_STYLE}>
+              <SvgText
+                key={index}
+                transform={`translate(${x} ${y - 12})`}
+                fill={colors.text}
+                {...LABEL_STYLE}
+              >
                 {formatDiameter(diameterCm)}
               </SvgText>
             ))}
             {endPoints.map(({ x, at }, index) => (
               <SvgText
                 key={index}
-                x={x}
-                y={CHART_HEIGHT - 6}
+                transform={`translate(${x} ${CHART_HEIGHT - 6})`}
                 fill={colors.textSecondary}
                 {...LABEL_STYLE}
               >

@@ -16,7 +16,7 @@ export function useServiceContext(): () => Promise<ServiceContext> {
   const { t } = useTranslation();
 
   return useCallback(async () => {
-    const database = await queryClient.fetchQuery({
+    const database = await queryClient.query({
       queryKey: ['database'],
       queryFn: () => openJournal(dependencies),
       // A static query ignores invalidation.
