@@ -1,7 +1,10 @@
+import { deleteUnreferencedPersons } from '@/lib/db/personQueries';
 import { upsertSettings } from '@/lib/db/settingQueries';
 import type { Settings } from '@/lib/domain/settings';
+import { personNameSchema } from '@/lib/domain/validation';
 
 import { reconcileNotifications } from './notifications';
+import { resolvePersonId } from './persons';
 import { rewriteOpenReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
@@ -14,4 +17,14 @@ export async function updateSettings(
     rewriteOpenReminders(context);
   });
   await reconcileNotifications(context);
+}
+
+/** An empty `personName` clears the default person. */
+export function updateDefaultPerson(context: ServiceContext, personName: string): void {
+  const { database } = context;
+  const name = personNameSchema.parse(personName);
+  database.transaction(() => {
+    upsertSettings(database, { defaultPersonId: resolvePersonId(context, name) });
+    deleteUnreferencedPersons(database);
+  });
 }

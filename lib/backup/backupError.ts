@@ -1,0 +1,19 @@
+export type BackupErrorCode =
+  | 'foreignFile'
+  | 'truncated'
+  | 'corrupted'
+  | 'newerVersion'
+  | 'oversized'
+  | 'unsafePath'
+  | 'unsupportedZip';
+
+/** A fault in the backup's content, which a retry cannot fix. `code` selects the user's message. */
+export class BackupError extends Error {
+  constructor(
+    readonly code: BackupErrorCode,
+    message: string,
+    cause?: unknown,
+  ) {
+    super(message, { cause });
+  }
+}

@@ -1,0 +1,82 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+import { addImageEntry, addManifestEntry, isJpeg } from '@/lib/backup/backupArchive';
+import { createZipWriter, type ZipWriter } from '@/lib/backup/zipWriter';
+import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
+import { selectPersons } from '@/lib/db/personQueries';
+import { selectSettings } from '@/lib/db/settingQueries';
+import type { BiteDetail } from '@/lib/domain/entities';
+
+import { forEachWithProgress, type ProgressListener } from './forEachWithProgress';
+import { ignoreFailure } from './ignoreFailure';
+import type { ServiceContext } from './serviceContext';
+
+interface CreatedBackup {
+  uri: string;
+  /** Images that were left out, with their records, because their file is missing or unreadable. */
+  missingPhotoCount: number;
+}
+
+function listImages({ photos, analyses }: BiteDetail): { id: string; path: string }[] {
+  return [
+    ...photos.map(({ id, fileUri }) => ({ id, path: fileUri })),
+    ...analyses.map(({ id, imageUri }) => ({ id, path: imageUri })),
+  ];
+}
+
+function omitImages(bite: BiteDetail, imageIds: Set<string>): BiteDetail {
+  return {
+    ...bite,
+    photos: bite.photos.filter(({ id }) => !imageIds.has(id)),
+    analyses: bite.analyses.filter(({ id }) => !imageIds.has(id)),
+  };
+}
+
+/** Returns the number of missing images. */
+async function writeArchive(
+  { database, photoStorage, getCurrentTime }: ServiceContext,
+  zipWriter: ZipWriter,
+  onProgress?: ProgressListener,
+): Promise<number> {
+  const bites = selectBiteDetails(database);
+  const persons = selectPersons(database);
+  const settings = selectSettings(database);
+  const missingIds = new Set<string>();
+
+  await forEachWithProgress(bites.flatMap(listImages), onProgress, async ({ id, path }) => {
+    const bytes = await photoStorage.readFile(path).catch(() => null);
+    if (bytes && isJpeg(bytes)) {
+      addImageEntry(zipWriter, id, bytes);
+    } else {
+      missingIds.add(id);
+    }
+  });
+  addManifestEntry(zipWriter, {
+    createdAt: getCurrentTime().toISOString(),
+    settings,
+    persons,
+    bites: bites.map((bite) => omitImages(bite, missingIds)),
+  });
+  zipWriter.finishArchive();
+  return missingIds.size;
+}
+
+/** Writes the whole journal to a zip file that replaces the earlier exports. */
+export async function createBackup(
+  context: ServiceContext,
+  onProgress?: ProgressListener,
+): Promise<CreatedBackup> {
+  const { temporaryStorage, getCurrentTime } = context;
+  await temporaryStorage.deleteExports();
+  const file = temporaryStorage.createExportFile(
+    `tickmark-backup-${lightFormat(getCurrentTime(), 'yyyy-MM-dd')}.zip`,
+  );
+  let missingPhotoCount: number;
+  try {
+    missingPhotoCount = await writeArchive(context, createZipWriter(file.appendBytes), onProgress);
+  } catch (error) {
+    await ignoreFailure(temporaryStorage.deleteFile(file.closeFile()));
+    throw error;
+  }
+  return { uri: file.closeFile(), missingPhotoCount };
+}

@@ -1,0 +1,148 @@
+import { readBackupArchive, type BackupArchive } from '@/lib/backup/backupArchive';
+import { BackupError } from '@/lib/backup/backupError';
+import { buildJournalRows } from '@/lib/backup/buildJournalRows';
+import { listImageIds, type Manifest, type ManifestBite } from '@/lib/backup/manifest';
+import type { Database } from '@/lib/db/database';
+import { insertRows } from '@/lib/db/insertRows';
+import { selectBiteIds } from '@/lib/db/journalQueries';
+import { deleteUnreferencedPersons, selectPersons } from '@/lib/db/personQueries';
+import { selectReferencedPaths } from '@/lib/db/photoQueries';
+import {
+  analysisTable,
+  biteTable,
+  checkInTable,
+  personTable,
+  photoTable,
+  symptomEntryTable,
+} from '@/lib/db/schema';
+import { upsertSettings } from '@/lib/db/settingQueries';
+import type { Person } from '@/lib/domain/entities';
+import { isSamePersonName } from '@/lib/domain/personName';
+import { getPhotoPath } from '@/lib/domain/storagePaths';
+
+import { forEachWithProgress, type ProgressListener } from './forEachWithProgress';
+import { deleteStoredFiles } from './imageFiles';
+import { reconcileNotifications } from './notifications';
+import { writeReminders } from './reminders';
+import type { ServiceContext } from './serviceContext';
+
+export interface BackupSummary {
+  createdAt: string;
+  biteCount: number;
+  checkInCount: number;
+  photoCount: number;
+  /** The bites that a restore would add. */
+  missingBiteCount: number;
+  willRestoreSettings: boolean;
+}
+
+async function readArchiveFile<Result>(
+  { temporaryStorage }: ServiceContext,
+  uri: string,
+  processArchive: (archive: BackupArchive) => Promise<Result>,
+): Promise<Result> {
+  const reader = temporaryStorage.openReader(uri);
+  try {
+    return await processArchive(await readBackupArchive(reader));
+  } finally {
+    reader.closeFile();
+  }
+}
+
+/** A journal without bites is a new phone. A journal in use keeps its own settings. */
+function shouldRestoreSettings(database: Database): boolean {
+  return selectBiteIds(database).length === 0;
+}
+
+/** Throws when an image of a missing bite would overwrite the file of a stored record. */
+function findMissingBites(database: Database, { bites }: Manifest): ManifestBite[] {
+  const storedIds = new Set(selectBiteIds(database));
+  const storedPaths = new Set(selectReferencedPaths(database));
+  const missingBites = bites.filter(({ id }) => !storedIds.has(id));
+  const conflictingId = listImageIds(missingBites).find((id) => storedPaths.has(getPhotoPath(id)));
+  if (conflictingId !== undefined) {
+    throw new BackupError('corrupted', `imageId ${conflictingId} belongs to another bite`);
+  }
+  return missingBites;
+}
+
+/** Inserts the `persons` whose name is new, and maps the ids of the others to the stored ids. */
+function mergePersons(database: Database, persons: Person[]): Map<string | null, string> {
+  const storedPersons = selectPersons(database);
+  const storedIdsById = new Map<string | null, string>();
+  for (const { id, name } of persons) {
+    const storedPerson = storedPersons.find((person) => isSamePersonName(person.name, name));
+    if (storedPerson) {
+      storedIdsById.set(id, storedPerson.id);
+    }
+  }
+  insertRows(
+    database,
+    personTable,
+    persons.filter(({ id }) => !storedIdsById.has(id)),
+  );
+  return storedIdsById;
+}
+
+function insertRecords(context: ServiceContext, { settings, persons, bites }: Manifest): void {
+  const { database } = context;
+  const personIds = mergePersons(database, persons);
+  if (shouldRestoreSettings(database)) {
+    const defaultPersonId = personIds.get(settings.defaultPersonId) ?? settings.defaultPersonId;
+    upsertSettings(database, { ...settings, defaultPersonId });
+  }
+  const rows = buildJournalRows(
+    bites.map((bite) => ({ ...bite, personId: personIds.get(bite.personId) ?? bite.personId })),
+  );
+  insertRows(database, biteTable, rows.bites);
+  insertRows(database, checkInTable, rows.checkIns);
+  insertRows(database, symptomEntryTable, rows.symptoms);
+  insertRows(database, photoTable, rows.photos);
+  insertRows(database, analysisTable, rows.analyses);
+  writeReminders(context, bites);
+  deleteUnreferencedPersons(database);
+}
+
+/** Validates the whole file at `uri`, including every image, and changes nothing. */
+export function inspectBackup(
+  context: ServiceContext,
+  uri: string,
+  onProgress?: ProgressListener,
+): Promise<BackupSummary> {
+  return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
+    const imageIds = listImageIds(manifest.bites);
+    await forEachWithProgress(imageIds, onProgress, readImage);
+    return {
+      createdAt: manifest.createdAt,
+      biteCount: manifest.bites.length,
+      checkInCount: manifest.bites.flatMap((bite) => bite.checkIns).length,
+      photoCount: imageIds.length,
+      missingBiteCount: findMissingBites(context.database, manifest).length,
+      willRestoreSettings: shouldRestoreSettings(context.database),
+    };
+  });
+}
+
+/** Adds the bites that the journal lacks, all or none, and returns their number. */
+export function restoreBackup(
+  context: ServiceContext,
+  uri: string,
+  onProgress?: ProgressListener,
+): Promise<number> {
+  const { database, photoStorage } = context;
+  return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
+    const bites = findMissingBites(database, manifest);
+    const imageIds = listImageIds(bites);
+    try {
+      await forEachWithProgress(imageIds, onProgress, async (imageId) =>
+        photoStorage.writeFile(getPhotoPath(imageId), await readImage(imageId)),
+      );
+      database.transaction(() => insertRecords(context, { ...manifest, bites }));
+    } catch (error) {
+      await deleteStoredFiles(context, imageIds.map(getPhotoPath));
+      throw error;
+    }
+    await reconcileNotifications(context);
+    return bites.length;
+  });
+}

@@ -1,0 +1,261 @@
+import { rmSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
+
+import { unzipSync } from 'fflate';
+
+import { selectDefaultPersonName, selectPersons } from '@/lib/db/personQueries';
+import { selectSettings } from '@/lib/db/settingQueries';
+import { deleteBite } from '@/lib/services/bites';
+import { createBackup } from '@/lib/services/createBackup';
+import { deleteAllData } from '@/lib/services/deleteAllData';
+import { inspectBackup } from '@/lib/services/restoreBackup';
+import { updateDefaultPerson, updateSettings } from '@/lib/services/settings';
+import {
+  addSampleRecords,
+  createBackupBytes,
+  readJournalState,
+  restoreBytes,
+  selectDocument,
+} from '@/test/support/backupFiles';
+import { addBite, editBite, loadBite, loadBites } from '@/test/support/journalRecords';
+import {
+  createTestDevice,
+  failNextStatement,
+  listCacheFiles,
+  listPendingNotifications,
+} from '@/test/support/testDevice';
+
+let device;
+let newDevice;
+let biteId;
+
+function getFirstPhotoUri() {
+  return device.context.photoStorage.resolveUri(loadBite(device, biteId).photos[0].fileUri);
+}
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  newDevice = await createTestDevice();
+  biteId = await addSampleRecords(device);
+});
+
+describe('createBackup', () => {
+  it('names the file after the local date', async () => {
+    device.now = new Date('2027-06-11T00:30');
+
+    const { uri } = await createBackup(device.context);
+
+    expect(basename(uri)).toBe('tickmark-backup-2027-06-11.zip');
+  });
+
+  it('writes a zip of the manifest and every image', async () => {
+    const { photos, analyses } = loadBite(device, biteId);
+
+    expect(Object.keys(unzipSync(await createBackupBytes(device)))).toEqual([
+      ...[...photos, ...analyses].map(({ id }) => `photos/${id}.jpg`),
+      'journal.json',
+    ]);
+  });
+
+  it('reports progress after each image', async () => {
+    const onProgress = jest.fn();
+
+    await createBackup(device.context, onProgress);
+
+    expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
+  });
+
+  describe.each([
+    ['is missing', (uri) => rmSync(uri)],
+    ['is empty', (uri) => writeFileSync(uri, '')],
+  ])('when a photo file %s', (_, damageFile) => {
+    beforeEach(() => damageFile(getFirstPhotoUri()));
+
+    it('counts it as missing', async () => {
+      expect(await createBackup(device.context)).toMatchObject({ missingPhotoCount: 1 });
+    });
+
+    it('writes a backup that restores the other photos', async () => {
+      await restoreBytes(newDevice, await createBackupBytes(device));
+
+      expect(loadBite(newDevice, biteId).photos).toEqual(loadBite(device, biteId).photos.slice(1));
+    });
+  });
+
+  describe('when a photo exceeds the size that a restore accepts', () => {
+    beforeEach(() => writeFileSync(getFirstPhotoUri(), Buffer.alloc(32_000_001, 'ffd8ff', 'hex')));
+
+    it('rejects as oversized', async () => {
+      await expect(createBackup(device.context)).rejects.toMatchObject({ code: 'oversized' });
+    });
+
+    it('leaves no partial file', async () => {
+      await expect(createBackup(device.context)).rejects.toThrow();
+
+      expect(listCacheFiles(device)).toEqual([]);
+    });
+  });
+});
+
+describe('inspectBackup', () => {
+  it('counts the content and the bites that the journal lacks', async () => {
+    const uri = selectDocument(device, await createBackupBytes(device));
+    await deleteBite(device.context, biteId);
+
+    expect(await inspectBackup(device.context, uri)).toEqual({
+      createdAt: device.now.toISOString(),
+      biteCount: 2,
+      checkInCount: 2,
+      photoCount: 3,
+      missingBiteCount: 1,
+      willRestoreSettings: false,
+    });
+  });
+
+  it('changes nothing', async () => {
+    const expectedState = await readJournalState(newDevice);
+    const uri = selectDocument(newDevice, await createBackupBytes(device));
+
+    await inspectBackup(newDevice.context, uri);
+
+    expect(await readJournalState(newDevice)).toEqual(expectedState);
+  });
+});
+
+describe('restoreBackup', () => {
+  it('gives equal records and photo bytes when run twice after deleting all data', async () => {
+    const expectedState = await readJournalState(device);
+    const bytes = await createBackupBytes(device);
+    await deleteAllData(device.context);
+
+    await restoreBytes(device, bytes);
+    await restoreBytes(device, bytes);
+
+    expect(await readJournalState(device)).toEqual(expectedState);
+  });
+
+  it('restores a photo whose bytes contain zip signatures', async () => {
+    const content = '\xff\xd8\xff PK\x07\x08 PK\x03\x04 PK\x01\x02 PK\x05\x06 \xff\xd9';
+    writeFileSync(getFirstPhotoUri(), content, 'latin1');
+
+    await restoreBytes(newDevice, await createBackupBytes(device));
+
+    expect(Object.values((await readJournalState(newDevice)).files)).toContain(content);
+  });
+
+  it('schedules only the notifications that are still in the future', async () => {
+    newDevice.now = new Date('2027-07-07T12:00');
+
+    await restoreBytes(newDevice, await createBackupBytes(device));
+
+    expect(listPendingNotifications(newDevice).map(({ date }) => date)).toEqual([
+      new Date('2027-07-11T19:00'),
+      new Date('2027-07-20T19:00'),
+    ]);
+  });
+
+  it('returns the number of added bites', async () => {
+    const bytes = await createBackupBytes(device);
+    await deleteBite(device.context, biteId);
+
+    expect(await restoreBytes(device, bytes)).toBe(1);
+  });
+
+  it('keeps a bite that was edited after the backup', async () => {
+    const bytes = await createBackupBytes(device);
+    await editBite(device, biteId, { note: 'Newer note', personName: 'Lena', photos: [] });
+    const expectedState = await readJournalState(device);
+
+    await restoreBytes(device, bytes);
+
+    expect(await readJournalState(device)).toEqual(expectedState);
+  });
+
+  it('merges a person with the stored person of the same name', async () => {
+    await addBite(newDevice, { personName: 'MIA' });
+    const [storedPerson] = selectPersons(newDevice.context.database);
+
+    await restoreBytes(newDevice, await createBackupBytes(device));
+
+    expect(loadBite(newDevice, biteId).personId).toBe(storedPerson.id);
+    expect(selectPersons(newDevice.context.database)).toEqual([storedPerson]);
+  });
+
+  it.each([
+    ['the last insert', () => failNextStatement(newDevice, 'insert into "reminder"')],
+    [
+      'the second photo',
+      () => {
+        const { photoStorage } = newDevice.context;
+        const { writeFile } = photoStorage;
+        jest
+          .spyOn(photoStorage, 'writeFile')
+          .mockImplementationOnce(writeFile)
+          .mockRejectedValueOnce(new Error('disk is full'));
+      },
+    ],
+  ])('changes nothing when writing %s fails', async (_, injectFault) => {
+    await updateSettings(device.context, { reminderHour: 8 });
+    const expectedState = await readJournalState(newDevice);
+    injectFault();
+
+    await expect(restoreBytes(newDevice, await createBackupBytes(device))).rejects.toThrow('full');
+
+    expect(await readJournalState(newDevice)).toEqual(expectedState);
+  });
+
+  it('succeeds when repeated after a failure', async () => {
+    const bytes = await createBackupBytes(device);
+    failNextStatement(newDevice, 'insert into "photo"');
+    await expect(restoreBytes(newDevice, bytes)).rejects.toThrow();
+
+    await restoreBytes(newDevice, bytes);
+
+    expect(loadBites(newDevice)).toEqual(loadBites(device));
+  });
+});
+
+describe('the settings in a backup', () => {
+  const reminderSettings = { remindersOn: false, reminderHour: 7, reminderMinute: 30 };
+  let bytes;
+
+  beforeEach(async () => {
+    await updateSettings(device.context, {
+      ...reminderSettings,
+      crashReportsOn: true,
+      notificationPromptAt: device.now.toISOString(),
+    });
+    updateDefaultPerson(device.context, 'Jonas');
+    bytes = await createBackupBytes(device);
+  });
+
+  it('set the reminders of an empty journal', async () => {
+    await restoreBytes(newDevice, bytes);
+
+    expect(selectSettings(newDevice.context.database)).toMatchObject(reminderSettings);
+  });
+
+  it('set the default person of an empty journal', async () => {
+    await restoreBytes(newDevice, bytes);
+
+    expect(selectDefaultPersonName(newDevice.context.database)).toBe('Jonas');
+  });
+
+  it('exclude the crash report consent and the state of the permission prompt', async () => {
+    await restoreBytes(newDevice, bytes);
+
+    expect(selectSettings(newDevice.context.database)).toMatchObject({
+      crashReportsOn: false,
+      notificationPromptAt: null,
+    });
+  });
+
+  it('do not replace those of a journal that has bites', async () => {
+    await addBite(newDevice);
+    const expectedSettings = selectSettings(newDevice.context.database);
+
+    await restoreBytes(newDevice, bytes);
+
+    expect(selectSettings(newDevice.context.database)).toEqual(expectedSettings);
+  });
+});

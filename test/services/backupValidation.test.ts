@@ -1,0 +1,222 @@
+import { truncateSync } from 'node:fs';
+
+import fc from 'fast-check';
+import { Inflate, strToU8, zipSync } from 'fflate';
+
+import { BackupError } from '@/lib/backup/backupError';
+import { inspectBackup } from '@/lib/services/restoreBackup';
+import {
+  addSampleRecords,
+  createBackupBytes,
+  editManifest,
+  readJournalState,
+  repackArchive,
+  restoreBytes,
+  selectDocument,
+} from '@/test/support/backupFiles';
+import { createTestDevice } from '@/test/support/testDevice';
+
+const CENTRAL_HEADER_OFFSETS = { flags: 8, compressionMethod: 10, size: 24 };
+const METADATA = strToU8('metadata');
+
+let sourceDevice;
+let backupBytes;
+let device;
+
+function addFiles(addedFiles) {
+  return repackArchive(backupBytes, (files) => ({ ...addedFiles, ...files }));
+}
+
+function mapEntries(mapEntry) {
+  return repackArchive(backupBytes, (files) =>
+    Object.fromEntries(Object.entries(files).flatMap(mapEntry)),
+  );
+}
+
+function replaceManifest(bytes) {
+  return repackArchive(backupBytes, (files) => ({ ...files, 'journal.json': bytes }));
+}
+
+function replacePhotos(photoBytes) {
+  return mapEntries(([name, bytes]) => [[name, name.endsWith('.jpg') ? photoBytes : bytes]]);
+}
+
+function editFirstBite(mutateBite) {
+  return editManifest(backupBytes, (manifest) => mutateBite(manifest.bites[0]));
+}
+
+function overwriteBytes(bytes, offset, values) {
+  const copy = Buffer.from(bytes);
+  copy.set(values, offset);
+  return copy;
+}
+
+/** The manifest has the last header of the central directory. */
+function editManifestHeader(bytes, fieldName, values) {
+  const offset = bytes.lastIndexOf('PK\x01\x02') + CENTRAL_HEADER_OFFSETS[fieldName];
+  return overwriteBytes(bytes, offset, values);
+}
+
+function inspectBytes(bytes) {
+  return inspectBackup(device.context, selectDocument(device, bytes));
+}
+
+beforeAll(async () => {
+  sourceDevice = await createTestDevice();
+  await addSampleRecords(sourceDevice);
+  backupBytes = await createBackupBytes(sourceDevice);
+});
+
+beforeEach(async () => {
+  jest.restoreAllMocks();
+  device = await createTestDevice();
+});
+
+describe.each([
+  ['an empty file', 'foreignFile', () => Buffer.alloc(0)],
+  ['a PDF', 'foreignFile', () => Buffer.from('%PDF-1.7'.padEnd(200))],
+  ['a zip without a manifest', 'foreignFile', () => zipSync({ 'notes.txt': METADATA })],
+  ['the manifest of another app', 'foreignFile', () => replaceManifest(strToU8('{"version":1}'))],
+  ['half of a backup', 'truncated', () => backupBytes.subarray(0, backupBytes.length / 2)],
+  ['a backup without its last byte', 'truncated', () => backupBytes.subarray(0, -1)],
+  [
+    'a backup of version 2',
+    'newerVersion',
+    () => replaceManifest(strToU8('{"format":"tickmark-backup","version":2}')),
+  ],
+  [
+    'a photo with one changed byte',
+    'corrupted',
+    () => overwriteBytes(backupBytes, backupBytes.indexOf('rash photo'), [0]),
+  ],
+  ['a photo that is not a JPEG', 'corrupted', () => replacePhotos(METADATA)],
+  [
+    'a backup without its photos',
+    'corrupted',
+    () => repackArchive(backupBytes, (files) => ({ 'journal.json': files['journal.json'] })),
+  ],
+  ['a manifest that is not JSON', 'corrupted', () => replaceManifest(strToU8('{"format":'))],
+  ['an unknown body site', 'corrupted', () => editFirstBite((bite) => (bite.bodySite = 'tail'))],
+  ['an invalid time', 'corrupted', () => editFirstBite((bite) => (bite.createdAt = 'yesterday'))],
+  ['an unknown person', 'corrupted', () => editFirstBite((bite) => (bite.personId = 'unknown'))],
+  [
+    'a photo of an unknown check-in',
+    'corrupted',
+    () => editFirstBite((bite) => bite.checkIns.pop()),
+  ],
+  [
+    'a photo and an analysis with the same id',
+    'corrupted',
+    () => editFirstBite((bite) => (bite.analyses[0].id = bite.photos[0].id)),
+  ],
+  [
+    'a photo id that is a path',
+    'corrupted',
+    () =>
+      editManifest(
+        addFiles({ 'photos/a/b.jpg': Uint8Array.of(0xff, 0xd8, 0xff) }),
+        ({ bites }) => (bites[0].photos[0].id = 'a/b'),
+      ),
+  ],
+  ['a parent directory path', 'unsafePath', () => addFiles({ 'photos/../tickmark.db': METADATA })],
+  ['a Windows parent directory path', 'unsafePath', () => addFiles({ 'photos\\..\\a': METADATA })],
+  ['an absolute path', 'unsafePath', () => addFiles({ '/photos/a.jpg': METADATA })],
+  ['an encrypted zip', 'unsupportedZip', () => editManifestHeader(backupBytes, 'flags', [1])],
+  [
+    'an LZMA-compressed zip',
+    'unsupportedZip',
+    () => editManifestHeader(backupBytes, 'compressionMethod', [14]),
+  ],
+  [
+    'a Zip64 archive',
+    'unsupportedZip',
+    () => editManifestHeader(backupBytes, 'size', [0xff, 0xff, 0xff, 0xff]),
+  ],
+  [
+    'an entry that declares 1 GB',
+    'oversized',
+    () => editManifestHeader(backupBytes, 'size', [0, 0, 0, 0x40]),
+  ],
+])('%s', (_, expectedCode, createBytes) => {
+  it(`fails inspection as ${expectedCode}`, async () => {
+    await expect(inspectBytes(createBytes())).rejects.toMatchObject({ code: expectedCode });
+  });
+
+  it('changes nothing when restored', async () => {
+    const expectedState = await readJournalState(device);
+
+    await expect(restoreBytes(device, createBytes())).rejects.toThrow(BackupError);
+
+    expect(await readJournalState(device)).toEqual(expectedState);
+  });
+});
+
+describe('limits', () => {
+  it('rejects a file above 2 GB', async () => {
+    const uri = selectDocument(device, backupBytes);
+    truncateSync(uri, 2_000_000_001);
+
+    await expect(inspectBackup(device.context, uri)).rejects.toMatchObject({ code: 'oversized' });
+  });
+
+  it('rejects photos that expand far beyond the file size without inflating anything', async () => {
+    const bytes = replacePhotos(Buffer.alloc(11_000_000, 'ffd8ff', 'hex'));
+    const pushChunk = jest.spyOn(Inflate.prototype, 'push');
+
+    await expect(inspectBytes(bytes)).rejects.toMatchObject({ code: 'oversized' });
+
+    expect(pushChunk).not.toHaveBeenCalled();
+  });
+
+  it('stops inflating an entry at the first chunk that exceeds its declared size', async () => {
+    const bytes = editManifestHeader(replaceManifest(new Uint8Array(4e7)), 'size', [9, 0, 0, 0]);
+    const pushChunk = jest.spyOn(Inflate.prototype, 'push');
+
+    await expect(inspectBytes(bytes)).rejects.toMatchObject({ code: 'corrupted' });
+
+    expect(pushChunk).toHaveBeenCalledTimes(1);
+  });
+});
+
+it('keeps a stored photo whose id another bite in the backup claims', async () => {
+  await restoreBytes(device, backupBytes);
+  const expectedState = await readJournalState(device);
+  const bytes = editFirstBite((bite) => (bite.id = 'another-bite'));
+
+  await expect(restoreBytes(device, bytes)).rejects.toMatchObject({ code: 'corrupted' });
+
+  expect(await readJournalState(device)).toEqual(expectedState);
+});
+
+it('either ignores a changed byte or reports a BackupError', async () => {
+  const expectedSummary = await inspectBytes(backupBytes);
+
+  await fc.assert(
+    fc.asyncProperty(fc.nat(backupBytes.length - 1), fc.nat(255), async (offset, value) => {
+      const bytes = overwriteBytes(backupBytes, offset, [value]);
+      const outcome = await inspectBytes(bytes).catch((error) => error.constructor);
+      expect([expectedSummary, BackupError]).toContainEqual(outcome);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+describe('a backup that was extracted and zipped again', () => {
+  it.each([
+    ['deflated photos and a directory entry', () => addFiles({ 'photos/': new Uint8Array(0) })],
+    [
+      'an enclosing directory and macOS metadata',
+      () =>
+        mapEntries(([name, bytes]) => [
+          [`__MACOSX/Sicherung März/${name.replace(/[^/]+$/, '._$&')}`, METADATA],
+          ['Sicherung März/.DS_Store', METADATA],
+          [`Sicherung März/${name}`, bytes],
+        ]),
+    ],
+    ['backslashes', () => mapEntries(([name, bytes]) => [[name.replace('/', '\\'), bytes]])],
+  ])('restores with %s', async (_, createBytes) => {
+    await restoreBytes(device, createBytes());
+
+    expect(await readJournalState(device)).toEqual(await readJournalState(sourceDevice));
+  });
+});

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { preparePath } from '@/dev/node/directoryStorage';
+import { insertRows } from '@/lib/db/insertRows';
+import { selectPersons } from '@/lib/db/personQueries';
+import { analysisTable } from '@/lib/db/schema';
+import { selectSettings } from '@/lib/db/settingQueries';
+import { createBackup } from '@/lib/services/createBackup';
+import { storeImages } from '@/lib/services/imageFiles';
+import { restoreBackup } from '@/lib/services/restoreBackup';
+
+import { addBite, addCheckIn, createDraftPhoto, loadBites } from './journalRecords';
+import { listPhotoPaths } from './testDevice';
+
+export const SAMPLE_NOTE = 'Rötung <b>3,5 cm & "warm" 🙂\nzweite Zeile';
+
+function addAnalysis(device, biteId) {
+  const draft = createDraftPhoto(device, { content: 'analysed crop' });
+  const result = { label: 'nymph', confidence: 0.8, modelVersion: '1' };
+  return storeImages(device.context, [draft], ([{ id, path }]) =>
+    insertRows(device.context.database, analysisTable, [
+      { ...result, id, biteId, imageUri: path, at: device.now.toISOString() },
+    ]),
+  );
+}
+
+/** Adds two bites, two check-ins and three images, with a row in every record table. */
+export async function addSampleRecords(device) {
+  const biteId = await addBite(device, {
+    personName: 'Mia',
+    bittenAt: new Date('2027-06-08T09:00'),
+    removedAt: new Date('2027-06-08T18:30'),
+    bodySite: 'knee-back',
+    bodySiteText: 'Left',
+    removalMethod: 'card',
+    tickIntact: true,
+    location: {
+      lat: 48.4044,
+      lon: 8.0152,
+      riskDistrictId: '08317',
+      riskStatus: 'risk',
+      riskDatasetYear: 2026,
+    },
+    placeText: 'Garden',
+    note: SAMPLE_NOTE,
+    photos: [{ ...createDraftPhoto(device, { content: 'bite photo' }), inverted: true }],
+  });
+  await addCheckIn(device, biteId, {
+    severities: { expanding_rash: 1, other: 2 },
+    rashDiameter: '5,5',
+    otherText: 'Dizziness',
+    photos: [createDraftPhoto(device, { content: 'rash photo' })],
+  });
+  await addCheckIn(device, biteId, { at: new Date('2027-06-09T08:00') });
+  await addAnalysis(device, biteId);
+  await addBite(device, { bittenAt: new Date('2027-05-30T12:00'), removedAt: null });
+  return biteId;
+}
+
+/** Returns every record, setting and photo byte of the journal. */
+export async function readJournalState(device) {
+  const { database, photoStorage } = device.context;
+  const paths = await listPhotoPaths(device);
+  return {
+    bites: loadBites(device),
+    persons: selectPersons(database),
+    settings: selectSettings(database),
+    files: Object.fromEntries(
+      paths.map((path) => [path, readFileSync(photoStorage.resolveUri(path), 'latin1')]),
+    ),
+  };
+}
+
+export async function createBackupBytes(device) {
+  return readFileSync((await createBackup(device.context)).uri);
+}
+
+/** Puts `bytes` into the cache as the document picker's next selection, and returns the URI. */
+export function selectDocument(device, bytes) {
+  device.documentSelection = preparePath(join(device.cacheDirectory, `${randomUUID()}.zip`));
+  writeFileSync(device.documentSelection, bytes);
+  return device.documentSelection;
+}
+
+export function restoreBytes(device, bytes) {
+  return restoreBackup(device.context, selectDocument(device, bytes));
+}
+
+/** Extracts `bytes`, and deflates the files that `editFiles` returns into a new zip. */
+export function repackArchive(bytes, editFiles) {
+  return Buffer.from(zipSync(editFiles({ ...unzipSync(bytes) })));
+}
+
+export function editManifest(bytes, mutateManifest) {
+  return repackArchive(bytes, (files) => {
+    const manifest = JSON.parse(strFromU8(files['journal.json']));
+    mutateManifest(manifest);
+    return { ...files, 'journal.json': strToU8(JSON.stringify(manifest)) };
+  });
+}
