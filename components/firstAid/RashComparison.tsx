@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   BiteReactionScene,
@@ -11,6 +11,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { BulletList } from './BulletList';
 
@@ -24,6 +25,7 @@ const RASH_TYPES = [
 /** An ordinary bite reaction beside an expanding rash, each on light and on dark skin. */
 export function RashComparison(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isRow = !useHasLargeText();
   return (
     <Card>
@@ -59,11 +61,15 @@ export function RashComparison(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   rashType: { gap: SPACING.sm },
-  illustration: { overflow: 'hidden', borderRadius: RADIUS.thumbnail },
+  illustration: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.surfaceRaised,
+  },
   texts: { flexGrow: 1, gap: 2 },
   advice: { flexDirection: 'row' },
-});
+}));

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { GuideStep } from '@/lib/domain/guides';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { STEP_CONTENT } from './stepContent';
@@ -21,6 +22,7 @@ interface StepListEntryProps {
 export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isRow = !useHasLargeText();
   const { title, text, caution, announcement } = translateStep(step, t);
   const { Illustration } = STEP_CONTENT[step.id];
   return (
@@ -31,11 +33,11 @@ export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps):
       onPress={onPress}
       style={styles.entry}
     >
-      <View style={styles.row}>
-        <View style={styles.thumbnail}>
+      <View style={[styles.header, isRow && styles.rowHeader]}>
+        <View style={[styles.thumbnail, isRow && styles.rowThumbnail]}>
           <Illustration />
         </View>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isRow && styles.rowTitles]}>
           <View style={[styles.number, isCurrent && styles.currentNumber]}>
             <Text variant="secondaryStrong" color={isCurrent ? 'onAccent' : 'accent'}>
               {step.number}
@@ -52,14 +54,16 @@ export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps):
 
 const useStyles = createThemedStyles((colors) => ({
   entry: { gap: SPACING.sm, paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  header: { gap: SPACING.md },
+  rowHeader: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: {
-    width: '38%',
     overflow: 'hidden',
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.surfaceRaised,
   },
-  titles: { flex: 1, gap: SPACING.xs },
+  rowThumbnail: { width: '38%' },
+  titles: { gap: SPACING.xs },
+  rowTitles: { flex: 1 },
   number: {
     alignSelf: 'flex-start',
     alignItems: 'center',

@@ -6,7 +6,6 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { GuideStep } from '@/lib/domain/guides';
 import { playLightHaptic } from '@/lib/haptics';
@@ -23,24 +22,24 @@ interface StepPagerProps {
 /** Horizontal pages that follow `stepIndex`. Only that page and its neighbours are mounted. */
 export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
-  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   // The page nearest to the scroll offset. It lags behind `stepIndex` during `scrollTo`.
   const nearestIndexRef = useRef(stepIndex);
 
   useEffect(() => {
-    const pageDistance = Math.abs(stepIndex - nearestIndexRef.current);
-    if (pageDistance > 0) {
-      // An animation across several pages would report each of them as a swipe.
-      const animated = pageDistance === 1 && !isMotionReduced;
-      scrollRef.current?.scrollTo({ x: stepIndex * width, animated });
+    if (stepIndex !== nearestIndexRef.current) {
+      // An animated scroll that a second press interrupts can end between two pages.
+      scrollRef.current?.scrollTo({ x: stepIndex * width, animated: false });
     }
-  }, [stepIndex, width, isMotionReduced]);
+  }, [stepIndex, width]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const pageOffset = nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width;
+    if (width === 0) {
+      return;
+    }
+    const pageOffset = nativeEvent.contentOffset.x / width;
     const nearestIndex = Math.min(Math.max(Math.round(pageOffset), 0), steps.length - 1);
-    if (!Number.isFinite(pageOffset) || nearestIndex === nearestIndexRef.current) {
+    if (nearestIndex === nearestIndexRef.current) {
       return;
     }
     nearestIndexRef.current = nearestIndex;

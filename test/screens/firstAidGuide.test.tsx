@@ -7,12 +7,6 @@ import { TweezersPullScene } from '@/components/illustrations/firstAid/TweezersS
 import { playLightHaptic } from '@/lib/haptics';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
 
-// expo-router/testing-library installs this mock, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
-
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('@/lib/haptics');
 
@@ -30,10 +24,7 @@ async function selectListedStep(name) {
 
 function scrollPager(pageOffset) {
   fireEvent.scroll(screen.getByTestId('step-pager'), {
-    nativeEvent: {
-      contentOffset: { x: pageOffset * PAGE_WIDTH },
-      layoutMeasurement: { width: PAGE_WIDTH },
-    },
+    nativeEvent: { contentOffset: { x: pageOffset * PAGE_WIDTH } },
   });
 }
 
@@ -54,6 +45,7 @@ beforeEach(() => {
 describe('guide', () => {
   beforeEach(async () => {
     await renderApp({ initialUrl: '/guide/tweezers' });
+    layOutPager();
   });
 
   it('disables Back on the first step', () => {
@@ -79,13 +71,11 @@ describe('guide', () => {
   });
 
   it('scrolls one page on Next step', async () => {
-    layOutPager();
-
     await pressButton('Next step');
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
       x: PAGE_WIDTH,
-      animated: true,
+      animated: false,
     });
   });
 

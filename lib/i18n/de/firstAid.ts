@@ -86,21 +86,22 @@ export const firstAid: typeof english = {
     rash: {
       section: 'Stichreaktion oder Wanderröte?',
       reaction: {
-        title: 'Normale Stichreaktion',
+        title: 'Stichreaktion',
         text: 'Beginnt innerhalb eines Tages und klingt nach wenigen Tagen ab.',
         advice: 'Beobachten',
         illustration: {
-          light: 'Auf heller Haut: ein kleiner roter Fleck an der Stichstelle.',
-          dark: 'Auf dunkler Haut: ein kleiner, dunklerer Fleck an der Stichstelle.',
+          light: 'Auf heller Haut: ein kleiner roter Fleck an der Stichstelle am Unterarm.',
+          dark: 'Auf dunkler Haut: ein kleiner, dunklerer Fleck an der Stichstelle am Unterarm.',
         },
       },
       expanding: {
         title: 'Wachsende Rötung',
         text: 'Beginnt meist nach 3 bis 30 Tagen und wird immer größer.',
-        advice: 'Zur Arztpraxis',
+        advice: 'Zum Arzt',
         illustration: {
-          light: 'Auf heller Haut: ein großer roter Fleck, der sich um die Stichstelle ausbreitet.',
-          dark: 'Auf dunkler Haut: ein großer Fleck wie ein Bluterguss, der sich um die Stichstelle ausbreitet.',
+          light:
+            'Auf heller Haut: ein großer roter Fleck, der sich am Unterarm um die Stichstelle ausbreitet.',
+          dark: 'Auf dunkler Haut: ein großer Fleck wie ein Bluterguss, der sich am Unterarm um die Stichstelle ausbreitet.',
         },
       },
       notes: [
@@ -125,7 +126,7 @@ export const firstAid: typeof english = {
     reviewTitle: 'Dieser Text ist nicht ärztlich geprüft',
     reviewText:
       'Er ist in eigenen Worten nach Auszügen der folgenden Seiten verfasst und ersetzt keinen ärztlichen Rat. Die Links brauchen eine Internetverbindung.',
-    secondHand: '{{title}} · Bericht aus zweiter Hand',
+    secondHand: '{{title}} · Sekundärquelle',
     linkError: 'Die Seite ließ sich nicht öffnen. Prüfen Sie, ob dieses Gerät einen Browser hat.',
     topics: {
       removal: 'Zecke entfernen',

@@ -109,7 +109,7 @@ export const guides: typeof english = {
     },
     disinfect: {
       title: 'Stichstelle desinfizieren',
-      text: 'Nehmen Sie ein Desinfektionsmittel für die Haut oder Wasser und Seife. Reinigen Sie danach Ihre Hände.',
+      text: 'Nehmen Sie ein Desinfektions\u00ADmittel für die Haut oder Wasser und Seife. Reinigen Sie danach Ihre Hände.',
       illustration: 'Desinfektionsmittel wird auf die Stichstelle gesprüht.',
     },
     dispose: {

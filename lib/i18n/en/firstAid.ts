@@ -88,8 +88,8 @@ export const firstAid = {
         text: 'Starts within a day and fades within a few days.',
         advice: 'Keep watching',
         illustration: {
-          light: 'On light skin: a small red spot at the bite.',
-          dark: 'On dark skin: a small, darker spot at the bite.',
+          light: 'On light skin: a small red spot at a bite on the forearm.',
+          dark: 'On dark skin: a small, darker spot at a bite on the forearm.',
         },
       },
       expanding: {
@@ -97,8 +97,9 @@ export const firstAid = {
         text: 'Usually starts after 3 to 30 days and keeps growing.',
         advice: 'See a doctor',
         illustration: {
-          light: 'On light skin: a wide red patch that spreads outwards from the bite.',
-          dark: 'On dark skin: a wide, bruise-like patch that spreads outwards from the bite.',
+          light:
+            'On light skin: a wide red patch that spreads outwards from a bite on the forearm.',
+          dark: 'On dark skin: a wide, bruise-like patch that spreads outwards from a bite on the forearm.',
         },
       },
       notes: [
