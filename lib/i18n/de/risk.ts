@@ -1,3 +1,136 @@
 import type { risk as english } from '@/lib/i18n/en/risk';
 
-export const risk: typeof english = {};
+export const risk: typeof english = {
+  title: 'Risiko-Check',
+  statuses: {
+    risk: 'Im ausgewiesenen FSME-Risikogebiet',
+    no_risk: 'Kein ausgewiesenes Risikogebiet',
+    outside: 'Außerhalb Deutschlands – keine Daten',
+    unknown: 'Risikostatus unbekannt',
+  },
+  district: {
+    city: 'Kreisfreie Stadt',
+    rural: 'Landkreis',
+    cityName: '{{name}} (Stadt)',
+    ruralName: '{{name}} (Landkreis)',
+  },
+  accuracy: {
+    meters: 'Standort auf {{meters}}\u00A0m genau',
+    kilometers: 'Standort auf {{kilometers}}\u00A0km genau',
+  },
+  stored: {
+    position: 'Erfasster Standort',
+    statusWithYear: '{{status}} (RKI-Liste {{year}})',
+    remove: 'Standort entfernen',
+  },
+  actions: {
+    locate: 'Standort verwenden',
+    locateAgain: 'Standort aktualisieren',
+    pick: 'Kreis auswählen',
+    pickAnother: 'Anderen Kreis suchen',
+  },
+  intro: {
+    title: 'Sind Sie in einem FSME-Risikogebiet?',
+    message: 'Die Frühsommer-Meningoenzephalitis (FSME) tritt in manchen Kreisen häufiger auf.',
+    once: 'Fragt den Standort einmal ab, nie im Hintergrund',
+    private: 'Ihr Standort bleibt auf diesem Gerät',
+    offline: 'Funktioniert ohne Empfang',
+  },
+  formHint:
+    'Verwenden Sie Ihren Standort nur, wenn der Stich hier passiert ist. Er bleibt auf diesem Gerät.',
+  locating: {
+    title: 'Standort wird ermittelt …',
+    message: 'Das dauert bis zu 15 Sekunden.',
+  },
+  failures: {
+    denied: {
+      title: 'Kein Zugriff auf Ihren Standort',
+      message:
+        'Wählen Sie einen Kreis aus der Liste oder erlauben Sie den Zugriff in den Systemeinstellungen.',
+    },
+    servicesOff: {
+      title: 'Die Ortungsdienste sind aus',
+      message:
+        'Schalten Sie sie in den Einstellungen Ihres Geräts ein und versuchen Sie es erneut, oder wählen Sie einen Kreis.',
+    },
+    timeout: {
+      title: 'Kein Standort nach 15 Sekunden',
+      message:
+        'Ohne Empfang kann es länger dauern. Versuchen Sie es unter freiem Himmel erneut oder wählen Sie einen Kreis.',
+    },
+    unavailable: {
+      title: 'Ihr Standort ist nicht verfügbar',
+      message: 'Versuchen Sie es erneut oder wählen Sie einen Kreis aus der Liste.',
+    },
+    geometry: {
+      title: 'Die Kreisgrenzen sind nicht lesbar',
+      message:
+        'Ihr Standort lässt sich keinem Kreis zuordnen. Sie können den Kreis aber selbst auswählen.',
+    },
+  },
+  notes: {
+    unreliableTitle: 'Das Ergebnis ist möglicherweise unzuverlässig',
+    lowAccuracy:
+      'Ihr Standort kann um mehr als 5 km abweichen. Versuchen Sie es unter freiem Himmel erneut.',
+    unknownAccuracy: 'Ihr Gerät hat nicht gemeldet, wie genau der Standort ist.',
+    approximate: 'Tickmark sieht nur Ihren ungefähren Standort. Er kann um Kilometer abweichen.',
+    nearbyTitle: 'Ganz in der Nähe: {{name}}',
+    nearbyDesignated:
+      'Möglicherweise sind Sie schon dort. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
+    nearbyUndesignated:
+      'Möglicherweise sind Sie schon dort. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
+    inherited:
+      '{{name}} gehörte zum Risikogebiet {{parentName}}. Die RKI-Liste hat dafür keinen eigenen Eintrag, daher übernimmt Tickmark den Status.',
+    outdatedTitle: 'Möglicherweise gibt es eine neuere Liste',
+    outdated:
+      'Dies ist die Liste für {{year}}. Das RKI überarbeitet sie jedes Frühjahr. Suchen Sie nach einem App-Update.',
+  },
+  caveats: {
+    risk: 'Borreliose können Zecken überall in Deutschland übertragen, unabhängig von dieser Karte.',
+    no_risk:
+      'FSME kommt auch außerhalb der Risikogebiete vor, und Borreliose können Zecken überall in Deutschland übertragen.',
+    outside:
+      'Die Liste gilt nur für Deutschland. FSME und Borreliose gibt es auch in vielen anderen Ländern. Beachten Sie die Hinweise vor Ort.',
+  },
+  map: {
+    description: 'Karte der ausgewiesenen FSME-Risikogebiete in Deutschland, die meisten im Süden',
+    selection: '{{name}} ist umrandet',
+    riskDistricts: '{{designatedCount}} Risikogebiete',
+    position: 'Ihr Standort',
+    source: 'RKI {{year}}',
+  },
+  region: {
+    title: 'Diese Region',
+    type: 'Kreisart',
+    state: 'Bundesland',
+    since: 'Ausgewiesen seit',
+    stateCount: 'Risikogebiete im Land',
+    stateCountValue: '{{designatedCount}} von {{totalCount}}',
+  },
+  vaccination: {
+    title: 'FSME-Impfung',
+    recommendation:
+      'Die Ständige Impfkommission (STIKO) empfiehlt sie allen, die in Risikogebieten im In- oder Ausland mit Zecken in Kontakt kommen können, und beruflich Gefährdeten, etwa in der Forst- oder Landwirtschaft. Lassen Sie sich ärztlich beraten.',
+    afterBite: 'Eine Impfung nach einem Stich kommt für diesen Stich in der Regel zu spät.',
+  },
+  meaning: {
+    title: 'Was „Risikogebiet“ bedeutet',
+    definition:
+      'Das Robert Koch-Institut (RKI) weist einen Kreis aus, wenn die Zahl der FSME-Fälle dort, allein oder mit den Nachbarkreisen, innerhalb von fünf Jahren signifikant über 1 pro 100.000 Einwohner lag.',
+    limits:
+      'Das beruht auf früheren Erkrankungen. Es sagt nicht, wie viele Zecken es gibt oder ob die Zecke, die Sie gestochen hat, infiziert war.',
+  },
+  dataset: {
+    version: 'Datenstand {{year}}: Robert Koch-Institut, {{version}}',
+    borders: 'Grenzen: © GeoBasis-DE / BKG 2017 (Daten verändert)',
+  },
+  picker: {
+    search: 'Kreis, Stadt oder Bundesland',
+    placeholder: 'Zum Beispiel: München',
+    designated: 'Risikogebiet',
+    noMatchTitle: 'Kein Kreis gefunden',
+    noMatch:
+      'Kleinere Orte gehören zu einem Landkreis. Suchen Sie nach ihm oder nach dem Bundesland.',
+    showAll: 'Alle Kreise anzeigen',
+  },
+};

@@ -1,1 +1,126 @@
-export const risk = {};
+export const risk = {
+  title: 'Risk check',
+  statuses: {
+    risk: 'Inside designated TBE risk district',
+    no_risk: 'Not in a designated risk district',
+    outside: 'Outside Germany – no data',
+    unknown: 'Risk status unknown',
+  },
+  district: {
+    city: 'City',
+    rural: 'Rural district',
+    cityName: '{{name}} (city)',
+    ruralName: '{{name}} (rural district)',
+  },
+  accuracy: {
+    meters: 'Position accurate to {{meters}}\u00A0m',
+    kilometers: 'Position accurate to {{kilometers}}\u00A0km',
+  },
+  stored: {
+    position: 'Recorded location',
+    statusWithYear: '{{status}} (RKI list {{year}})',
+    remove: 'Remove location',
+  },
+  actions: {
+    locate: 'Use my position',
+    locateAgain: 'Update my position',
+    pick: 'Choose a district',
+    pickAnother: 'Look up another district',
+  },
+  intro: {
+    title: 'Are you in a TBE risk area?',
+    message: 'Tick-borne encephalitis (TBE, in German FSME) is more common in some districts.',
+    once: 'Reads your position once, never in the background',
+    private: 'Your position stays on this phone',
+    offline: 'Works without a signal',
+  },
+  formHint: 'Use your position only if the bite happened here. It stays on this phone.',
+  locating: {
+    title: 'Finding your position…',
+    message: 'This takes up to 15 seconds.',
+  },
+  failures: {
+    denied: {
+      title: 'No access to your location',
+      message: 'Choose a district from the list, or allow location access in the system settings.',
+    },
+    servicesOff: {
+      title: 'Location services are off',
+      message: 'Turn them on in your phone’s settings and try again, or choose a district.',
+    },
+    timeout: {
+      title: 'No position after 15 seconds',
+      message:
+        'It can take longer without a signal. Try again under open sky, or choose a district.',
+    },
+    unavailable: {
+      title: 'Your position is not available',
+      message: 'Try again, or choose a district from the list.',
+    },
+    geometry: {
+      title: 'The district borders could not be read',
+      message: 'Your position cannot be matched to a district. You can still choose one yourself.',
+    },
+  },
+  notes: {
+    unreliableTitle: 'This result may be unreliable',
+    lowAccuracy: 'Your position may be off by more than 5 km. Try again under open sky.',
+    unknownAccuracy: 'Your phone did not say how accurate the position is.',
+    approximate: 'Tickmark can only see your approximate location, which may be kilometres off.',
+    nearbyTitle: 'Close to {{name}}',
+    nearbyDesignated: 'You may be in that district. It is a designated TBE risk district.',
+    nearbyUndesignated: 'You may be in that district. It is not a designated risk district.',
+    inherited:
+      '{{name}} was part of the designated {{parentName}}. The RKI list does not name it separately, so Tickmark carries the status over.',
+    outdatedTitle: 'A newer list may exist',
+    outdated:
+      'This is the list for {{year}}. The RKI revises it every spring, so look for an app update.',
+  },
+  caveats: {
+    risk: 'Ticks can carry Lyme disease everywhere in Germany, whatever this map shows.',
+    no_risk:
+      'TBE also occurs outside the risk districts, and ticks can carry Lyme disease everywhere in Germany.',
+    outside:
+      'The list covers Germany only. TBE and Lyme disease occur in many other countries too, so follow the local health advice.',
+  },
+  map: {
+    description: 'Map of Germany with the designated TBE risk districts, most of them in the south',
+    selection: '{{name}} is outlined',
+    riskDistricts: '{{designatedCount}} risk districts',
+    position: 'Your position',
+    source: 'RKI {{year}}',
+  },
+  region: {
+    title: 'This region',
+    type: 'District type',
+    state: 'State',
+    since: 'Designated since',
+    stateCount: 'Risk districts in this state',
+    stateCountValue: '{{designatedCount}} of {{totalCount}}',
+  },
+  vaccination: {
+    title: 'TBE vaccination',
+    recommendation:
+      'Germany’s Standing Committee on Vaccination (STIKO) recommends it for anyone exposed to ticks in a risk area, at home or abroad, and for people at risk through work such as forestry or farming. Ask your doctor.',
+    afterBite: 'A vaccination after a bite generally comes too late for that bite.',
+  },
+  meaning: {
+    title: 'What a designation means',
+    definition:
+      'The Robert Koch Institute (RKI) designates a district when the TBE (FSME) cases there, alone or together with its neighbours, were significantly above 1 per 100,000 residents within five years.',
+    limits:
+      'It reflects past cases in people. It does not say how many ticks there are, or whether a tick that bit you was infected.',
+  },
+  dataset: {
+    version: 'Dataset {{year}}: Robert Koch-Institut, {{version}}',
+    borders: 'Borders: © GeoBasis-DE / BKG 2017 (Daten verändert)',
+  },
+  picker: {
+    search: 'District, city or state',
+    placeholder: 'For example: München',
+    designated: 'Risk district',
+    noMatchTitle: 'No district found',
+    noMatch: 'Smaller towns belong to a rural district (Landkreis). Search for that or the state.',
+    showAll: 'Show all districts',
+  },
+};
