@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ReportScene } from '@/components/illustrations/states/ReportScene';
+import { BitePicker } from '@/components/journal/BitePicker';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import type { BiteSummary } from '@/lib/domain/entities';
+import { useReportExport } from '@/lib/hooks/useReportExport';
+
+import { ExportFailureSheet } from './ExportFailureSheet';
+import { ExportProgress } from './ExportProgress';
+import { JournalTotals } from './JournalTotals';
+import { PersonPicker } from './PersonPicker';
+
+const SCOPES = ['bite', 'person', 'all'] as const;
+
+type Scope = (typeof SCOPES)[number];
+
+interface ExportViewProps {
+  bites: BiteSummary[];
+  defaultBite: BiteSummary;
+}
+
+export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElement {
+  const { t } = useTranslation();
+  const [scope, setScope] = useState<Scope>('bite');
+  const [biteId, setBiteId] = useState(defaultBite.id);
+  const [personName, setPersonName] = useState(defaultBite.personName);
+  const selectedBite = bites.find(({ id }) => id === biteId) ?? defaultBite;
+  const bitesByScope: Record<Scope, BiteSummary[]> = {
+    bite: [selectedBite],
+    person: bites.filter((bite) => bite.personName === personName),
+    all: bites,
+  };
+  const biteIds = bitesByScope[scope].map(({ id }) => id);
+  const reportExport = useReportExport(biteIds);
+
+  return (
+    <Screen
+      title={t('report.export.title')}
+      footer={
+        <>
+          {reportExport.progress && <ExportProgress progress={reportExport.progress} />}
+          <Button
+            icon="share"
+            label={t('report.export.generatePdf')}
+            isBusy={reportExport.isBusy}
+            onPress={reportExport.startExport}
+          />
+        </>
+      }
+    >
+      <View style={styles.introduction}>
+        <View style={styles.illustration}>
+          <ReportScene />
+        </View>
+        <Text role="heading" variant="heading" align="center">
+          {t('report.export.heading')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('report.export.introduction')}
+        </Text>
+      </View>
+      <Section title={t('report.export.scope')}>
+        <ChipGroup
+          variant="segments"
+          label={t('report.export.scope')}
+          options={SCOPES.map((value) => ({ value, label: t(`report.export.scopes.${value}`) }))}
+          value={scope}
+          onChange={setScope}
+        />
+        {scope === 'bite' && (
+          <BitePicker bites={bites} selectedBite={selectedBite} onSelect={setBiteId} />
+        )}
+        {scope === 'person' && (
+          <PersonPicker bites={bites} selectedName={personName} onSelect={setPersonName} />
+        )}
+        {scope === 'all' && <JournalTotals bites={bites} />}
+      </Section>
+      <View style={styles.privacy}>
+        <Icon name="lock" size={18} color="textSecondary" />
+        <Text variant="secondary" color="textSecondary">
+          {t('report.export.privacy')}
+        </Text>
+      </View>
+      <ExportFailureSheet reportExport={reportExport} biteCount={biteIds.length} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: SPACING.xs },
+  illustration: { width: '52%', maxWidth: 216 },
+  privacy: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.xs },
+});

@@ -1,0 +1,55 @@
+import type { Analysis, BiteDetail } from '@/lib/domain/entities';
+import { getBittenAtKey } from '@/lib/i18n/messageKeys';
+
+import { renderHeadedBlocks } from './fragments';
+import { html, type Html } from './html';
+import type { ReportContext } from './reportData';
+
+function formatTickCondition({ t }: ReportContext, tickIntact: boolean | null): string {
+  if (tickIntact === null) {
+    return t('biteDetail.unknown');
+  }
+  return t(tickIntact ? 'biteForm.yes' : 'biteForm.no');
+}
+
+function renderAnalysis({ t, formatMediumDate }: ReportContext, analysis: Analysis): Html {
+  const text = t('report.fields.analysisResult', {
+    label: t(`analysis.labels.${analysis.label}`),
+    percent: Math.floor(analysis.confidence * 100),
+    date: formatMediumDate(analysis.at),
+  });
+  return html`<p>${text}</p>`;
+}
+
+export function renderFields(context: ReportContext, bite: BiteDetail): Html {
+  const { t, formatMediumDate, formatTime } = context;
+
+  function formatTimestamp(time: string): string {
+    return `${formatMediumDate(time)}, ${formatTime(time)}`;
+  }
+
+  function renderField(label: string, value: string | null): Html {
+    return html`<div>
+      <p class="label">${label}</p>
+      <p>${value ?? t('report.notRecorded')}</p>
+    </div>`;
+  }
+
+  const removalFields = [
+    renderField(t(getBittenAtKey(bite)), formatTimestamp(bite.bittenAt)),
+    renderField(t('terms.removed'), bite.removedAt && formatTimestamp(bite.removedAt)),
+    renderField(t('biteForm.removalMethod'), t(`terms.removalMethods.${bite.removalMethod}`)),
+    renderField(t('report.fields.tickIntact'), formatTickCondition(context, bite.tickIntact)),
+  ];
+  const analysisField =
+    bite.analyses.length > 0 &&
+    html`<div>
+      <p class="label">${t('report.fields.analysis')}</p>
+      ${bite.analyses.map((analysis) => renderAnalysis(context, analysis))}
+    </div>`;
+  const placeField = renderField(t('biteForm.placeText'), bite.placeText);
+  return renderHeadedBlocks(t('report.fields.title'), [
+    html`<div class="fields">${removalFields}</div>`,
+    html`<div class="fields">${placeField}${analysisField}</div>`,
+  ]);
+}

@@ -1,0 +1,36 @@
+// The small parts that several sections of the report share.
+import { getDayOffset } from '@/lib/domain/biteTimes';
+import { SEVERITIES, type Bite, type Symptom } from '@/lib/domain/entities';
+
+import { html, type Html, type HtmlContent } from './html';
+import type { ReportContext } from './reportData';
+
+export function formatDay({ t }: ReportContext, bite: Bite, time: string | Date): string {
+  return t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, time) });
+}
+
+function renderSymptom({ t, formatSymptom }: ReportContext, symptom: Symptom): Html {
+  const dots = SEVERITIES.map((grade) =>
+    grade <= symptom.severity ? html`<i class="filled"></i>` : html`<i></i>`,
+  );
+  // `otherText` replaces the symptom's name, here with the clinical term.
+  const otherText = symptom.code === 'stiff_neck' ? t('report.neckStiffness') : symptom.otherText;
+  return html`<li>
+    <span class="severity">${dots}</span>${formatSymptom({ ...symptom, otherText })}
+  </li>`;
+}
+
+export function renderSymptomList(context: ReportContext, symptoms: Symptom[]): Html {
+  return html`<ul class="symptoms">
+    ${symptoms.map((symptom) => renderSymptom(context, symptom))}
+  </ul>`;
+}
+
+/** WebKit ignores `break-after: avoid`, so the heading shares an unbreakable box with the first block. */
+export function renderHeadedBlocks(heading: HtmlContent, blocks: Html[]): Html {
+  return html`<div class="unbreakable">
+      <h3>${heading}</h3>
+      ${blocks.slice(0, 1)}
+    </div>
+    ${blocks.slice(1)}`;
+}

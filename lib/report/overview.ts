@@ -1,0 +1,70 @@
+import { getDayOffset } from '@/lib/domain/biteTimes';
+import type { BiteDetail, Level } from '@/lib/domain/entities';
+import { findLevelPeak } from '@/lib/domain/levelPeak';
+import type { PersonGroup } from '@/lib/domain/personGroups';
+import { getBittenAtKey } from '@/lib/i18n/messageKeys';
+
+import { html, type Html } from './html';
+import { renderLevelBadge } from './levelBadge';
+import type { ReportContext } from './reportData';
+
+function renderDatedLevel(context: ReportContext, level: Level, time: string): Html {
+  return html`${renderLevelBadge(context, level)}
+    <p class="level-date secondary">${context.formatMediumDate(time)}</p>`;
+}
+
+function renderRow(context: ReportContext, bite: BiteDetail, biteNumber: number): Html {
+  const { t, formatMediumDate, generatedAt } = context;
+  const latestCheckIn = bite.checkIns.at(-1);
+  const peak = findLevelPeak(bite.checkIns);
+  const elapsedText = t('report.overview.daysAgo', {
+    count: getDayOffset(bite.bittenAt, generatedAt),
+  });
+  return html`<tr>
+    <td class="secondary">${biteNumber}</td>
+    <td>
+      <strong>${formatMediumDate(bite.bittenAt)}</strong>
+      <p class="secondary">${t(getBittenAtKey(bite))} ${elapsedText}</p>
+    </td>
+    <td>
+      <strong>${t(`terms.bodySites.${bite.bodySite}`)}</strong>
+      <p class="secondary">${bite.bodySiteText}</p>
+    </td>
+    <td>
+      ${latestCheckIn ? renderDatedLevel(context, latestCheckIn.level, latestCheckIn.at) : t('terms.noCheckIn')}
+    </td>
+    <td>${peak ? renderDatedLevel(context, peak.level, peak.lastAt) : '–'}</td>
+  </tr>`;
+}
+
+function renderPersonTable(
+  context: ReportContext,
+  { personName, bites }: PersonGroup<BiteDetail>,
+): Html {
+  const { t } = context;
+  return html`<h3 class="person-heading">
+      ${personName ?? t('report.unnamedPerson')}
+      <span class="heading-note">${t('report.biteCount', { count: bites.length })}</span>
+    </h3>
+    <table>
+      <thead>
+        <tr>
+          <th class="day-column">${t('report.columns.number')}</th>
+          <th class="elapsed-column">${t('report.columns.date')}</th>
+          <th>${t('biteForm.bodySite')}</th>
+          <th class="level-column">${t('report.columns.latestCheckIn')}</th>
+          <th class="level-column">${t('report.highestLevel')}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${bites.map((bite, index) => renderRow(context, bite, index + 1))}
+      </tbody>
+    </table>`;
+}
+
+export function renderOverview(context: ReportContext, groups: PersonGroup<BiteDetail>[]): Html {
+  const { t } = context;
+  return html`<h2>${t('report.overview.title')}</h2>
+    <p class="subtitle secondary">${t('report.overview.subtitle')}</p>
+    ${groups.map((group) => renderPersonTable(context, group))}`;
+}

@@ -1,0 +1,98 @@
+import { format } from 'date-fns/format';
+
+import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
+import { buildReportHtml } from '@/lib/report/buildReportHtml';
+import type { ReportBite } from '@/lib/report/reportData';
+
+import { embedPhotos } from './reportPhotos';
+import type { ServiceContext } from './serviceContext';
+
+const BASE_PRINT_TIMEOUT_MS = 45_000;
+const PRINT_TIMEOUT_PER_BITE_MS = 500;
+
+export type ReportProgress =
+  { phase: 'photos'; photoNumber: number; photoCount: number } | { phase: 'printing' };
+
+interface ExportOptions {
+  /** After an abort, the export resolves without opening the share sheet. */
+  signal?: AbortSignal;
+  /** Receives null once the PDF is finished, has failed or is aborted. */
+  onProgress?: (progress: ReportProgress | null) => void;
+}
+
+let isCreatingPdf = false;
+
+/** The printer's promise never settles when the system ends its web view, hence the timeout. */
+function printReport(context: ServiceContext, bites: ReportBite[]): Promise<string> {
+  const { language, t, pdfPrinter } = context;
+  const html = buildReportHtml(bites, { language, t, generatedAt: context.getCurrentTime() });
+  const timeoutMs = BASE_PRINT_TIMEOUT_MS + PRINT_TIMEOUT_PER_BITE_MS * bites.length;
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`printToFile exceeded timeoutMs ${timeoutMs}`)),
+      timeoutMs,
+    );
+    void pdfPrinter
+      .printToFile(html)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** An export outlives its share sheet, since the receiving app may read it later. */
+async function replaceExports(context: ServiceContext, printedUri: string): Promise<string> {
+  const { t, temporaryStorage } = context;
+  const fileName = `${t('report.fileName')}-${format(context.getCurrentTime(), 'yyyy-MM-dd')}.pdf`;
+  await temporaryStorage.deleteExports();
+  return temporaryStorage.moveToExports(printedUri, fileName);
+}
+
+/** Returns the URI of the PDF, or null after an abort. */
+async function createPdf(
+  context: ServiceContext,
+  biteIds: string[],
+  { signal, onProgress }: ExportOptions,
+): Promise<string | null> {
+  const bites = selectBiteDetails(context.database, biteIds);
+  if (bites.length === 0) {
+    throw new Error(`No bite row has one of biteIds [${biteIds.join(', ')}]`);
+  }
+  const reportBites = await embedPhotos(context, bites, {
+    signal,
+    onPhoto: (photoNumber, photoCount) =>
+      onProgress?.({ phase: 'photos', photoNumber, photoCount }),
+  });
+  if (signal?.aborted) {
+    return null;
+  }
+
+  onProgress?.({ phase: 'printing' });
+  const printedUri = await printReport(context, reportBites);
+  if (signal?.aborted) {
+    await context.temporaryStorage.deleteFile(printedUri);
+    return null;
+  }
+  return replaceExports(context, printedUri);
+}
+
+/**
+ * Prints the bites with `biteIds` to a PDF and opens the share sheet. It does nothing while another
+ * PDF is being created, because concurrent print calls hang on Android.
+ */
+export async function exportReport(
+  context: ServiceContext,
+  biteIds: string[],
+  options: ExportOptions = {},
+): Promise<void> {
+  if (isCreatingPdf) {
+    return;
+  }
+  isCreatingPdf = true;
+  const uri = await createPdf(context, biteIds, options).finally(() => {
+    isCreatingPdf = false;
+    options.onProgress?.(null);
+  });
+  if (uri !== null) {
+    await context.fileSharer.shareFile(uri, 'application/pdf');
+  }
+}

@@ -1,0 +1,71 @@
+import type { BiteDetail, Photo } from '@/lib/domain/entities';
+import { groupBy } from '@/lib/domain/groupBy';
+import { planLongEdgeLimit } from '@/lib/domain/image';
+import {
+  getReportLongEdge,
+  REPORT_JPEG_QUALITY,
+  REPORT_PHOTO_BUDGET_BYTES,
+  selectReportPhotos,
+} from '@/lib/domain/reportPhotos';
+import type { EmbeddedPhoto, ReportBite } from '@/lib/report/reportData';
+
+import { deleteDraftFiles } from './imageFiles';
+import type { ServiceContext } from './serviceContext';
+
+interface EmbedOptions {
+  signal?: AbortSignal;
+  /** Called before each photo. `photoNumber` starts at 1. */
+  onPhoto: (photoNumber: number, photoCount: number) => void;
+}
+
+/** Returns null when the file of `photo` is missing or cannot be decoded. */
+async function encodePhoto(
+  context: ServiceContext,
+  photo: Photo,
+  longEdge: number,
+): Promise<string | null> {
+  const image = await context.imageProcessor
+    .renderJpeg(context.photoStorage.resolveUri(photo.fileUri), {
+      planEdits: (size) => planLongEdgeLimit(size, longEdge),
+      quality: REPORT_JPEG_QUALITY,
+    })
+    .catch(() => null);
+  if (image === null) {
+    return null;
+  }
+  try {
+    return await context.temporaryStorage.readBase64(image.uri);
+  } finally {
+    await deleteDraftFiles(context, [image]);
+  }
+}
+
+/**
+ * Scales one photo at a time until the budget is spent. `bites` is newest first, so the oldest
+ * bites lose their photos first.
+ */
+export async function embedPhotos(
+  context: ServiceContext,
+  bites: BiteDetail[],
+  { signal, onPhoto }: EmbedOptions,
+): Promise<ReportBite[]> {
+  const photos = bites.flatMap((bite) => selectReportPhotos(bite.photos));
+  const longEdge = getReportLongEdge(photos.length);
+  const embeddedPhotos: EmbeddedPhoto[] = [];
+  let byteCount = 0;
+
+  for (const [index, photo] of photos.entries()) {
+    onPhoto(index + 1, photos.length);
+    const jpegBase64 = await encodePhoto(context, photo, longEdge);
+    byteCount += jpegBase64?.length ?? 0;
+    if (signal?.aborted || byteCount > REPORT_PHOTO_BUDGET_BYTES) {
+      break;
+    }
+    if (jpegBase64 !== null) {
+      embeddedPhotos.push({ ...photo, jpegBase64 });
+    }
+  }
+
+  const photosByBite = groupBy(embeddedPhotos, (photo) => photo.biteId);
+  return bites.map((bite) => ({ ...bite, embeddedPhotos: photosByBite.get(bite.id) ?? [] }));
+}

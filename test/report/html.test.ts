@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+
+import { html, quoteCssString } from '@/lib/report/html';
+
+const markupText = fc.string({ unit: fc.constantFrom(...'<>&"\'\\/\n ab') });
+
+describe('html', () => {
+  it('escapes an interpolated string', () => {
+    expect(html`<p>${'<b> & "warm"'}</p>`.markup).toBe('<p>&lt;b&gt; &amp; &quot;warm&quot;</p>');
+  });
+
+  it('escapes the strings of a list', () => {
+    expect(html`${['<', '>']}`.markup).toBe('&lt;&gt;');
+  });
+
+  it('does not escape a nested fragment again', () => {
+    expect(html`<p>${html`<i>${'&'}</i>`}</p>`.markup).toBe('<p><i>&amp;</i></p>');
+  });
+
+  it.each([
+    [null, ''],
+    [false, ''],
+    [0, '0'],
+  ])('renders %j as "%s"', (value, expectedMarkup) => {
+    expect(html`${value}`.markup).toBe(expectedMarkup);
+  });
+
+  it('lets no text open a tag or close an attribute', () => {
+    fc.assert(
+      fc.property(markupText, (text) => !/[<>"']/.test(html`${text}`.markup)),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('quoteCssString', () => {
+  it('uses CSS escapes instead of HTML entities', () => {
+    expect(quoteCssString("O'Brien & Söhne").markup).toBe('"O\\27 Brien \\26  Söhne"');
+  });
+
+  it('lets no text close the string or the style element', () => {
+    const safeString = /^"([^"<\\\n]|\\[0-9a-f]+ )*"$/;
+
+    fc.assert(
+      fc.property(markupText, (text) => safeString.test(quoteCssString(text).markup)),
+      { seed: 1 },
+    );
+  });
+});
