@@ -1,0 +1,76 @@
+import { DISTRICTS, type RiskDistrict } from './districts';
+
+const ENGLISH_NAMES: Record<string, string> = {
+  Köln: 'Cologne',
+  München: 'Munich',
+  Nürnberg: 'Nuremberg',
+  'Region Hannover': 'Hanover',
+  Bayern: 'Bavaria',
+  Niedersachsen: 'Lower Saxony',
+  'Nordrhein-Westfalen': 'North Rhine-Westphalia',
+  'Rheinland-Pfalz': 'Rhineland-Palatinate',
+  Sachsen: 'Saxony',
+  'Sachsen-Anhalt': 'Saxony-Anhalt',
+  Thüringen: 'Thuringia',
+};
+
+const CITY_KEYWORDS = 'kreisfreie stadtkreis sk city';
+const RURAL_KEYWORDS = 'landkreis kreis lk rural district';
+
+/** Lower case without accents, with one space between words: `Groß-Gerau` gives `gross gerau`. */
+function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss')
+    .replace(/[\s.,()/–-]+/g, ' ')
+    .trim();
+}
+
+/** `München` gives `munchen muenchen munich`. */
+function joinSpellings(name: string): string {
+  const transliteratedName = name.replace(/[äöü]/gi, '$&e');
+  return normalizeText([name, transliteratedName, ENGLISH_NAMES[name]].join(' '));
+}
+
+function hasWordPrefix(text: string, prefix: string): boolean {
+  return ` ${text}`.includes(` ${prefix}`);
+}
+
+interface SearchEntry {
+  district: RiskDistrict;
+  nameText: string;
+  /** The name, the state and the district type. */
+  fullText: string;
+}
+
+/** Returns 0 for the best kind of match, and -1 for none. */
+function rankMatch({ nameText, fullText }: SearchEntry, query: string): number {
+  const words = query.split(' ');
+  return [
+    nameText.startsWith(query),
+    words.every((word) => hasWordPrefix(nameText, word)),
+    words.every((word) => nameText.includes(word)),
+    words.every((word) => hasWordPrefix(fullText, word)),
+  ].indexOf(true);
+}
+
+/** Normalises all names once. The returned function lists the matches of a query, best first. */
+export function createDistrictSearch(): (query: string) => RiskDistrict[] {
+  const entries = DISTRICTS.map((district): SearchEntry => {
+    const nameText = joinSpellings(district.name);
+    const typeKeywords = district.isCity ? CITY_KEYWORDS : RURAL_KEYWORDS;
+    const fullText = [nameText, joinSpellings(district.state), typeKeywords].join(' ');
+    return { district, nameText, fullText };
+  });
+
+  return function searchDistricts(query) {
+    const normalizedQuery = normalizeText(query);
+    return entries
+      .map((entry, index) => ({ ...entry, index, rank: rankMatch(entry, normalizedQuery) }))
+      .filter(({ rank }) => rank >= 0)
+      .sort((first, second) => first.rank - second.rank || first.index - second.index)
+      .map(({ district }) => district);
+  };
+}
