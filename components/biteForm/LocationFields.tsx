@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormTextField';
+import { RiskLocationField } from '@/components/risk/RiskLocationField';
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 
 export function LocationFields(): ReactElement {
@@ -15,6 +16,7 @@ export function LocationFields(): ReactElement {
           label={t('biteForm.placeText')}
           placeholder={t('biteForm.placeTextPlaceholder')}
         />
+        <RiskLocationField />
       </CardBody>
     </Card>
   );

@@ -15,16 +15,16 @@ export const risk: typeof english = {
     ruralName: '{{name}} (Landkreis)',
   },
   accuracy: {
-    meters: 'Standort auf {{meters}}\u00A0m genau',
-    kilometers: 'Standort auf {{kilometers}}\u00A0km genau',
+    meters: 'auf {{meters}}\u00A0m genau',
+    kilometers: 'auf {{kilometers}}\u00A0km genau',
   },
   stored: {
     position: 'Erfasster Standort',
     statusWithYear: '{{status}} (RKI-Liste {{year}})',
-    remove: 'Standort entfernen',
   },
   actions: {
     locate: 'Standort verwenden',
+    locating: 'Ortung …',
     locateAgain: 'Standort aktualisieren',
     pick: 'Kreis auswählen',
     pickAnother: 'Anderen Kreis suchen',
@@ -36,13 +36,16 @@ export const risk: typeof english = {
     private: 'Ihr Standort bleibt auf diesem Gerät',
     offline: 'Funktioniert ohne Empfang',
   },
-  formHint:
-    'Verwenden Sie Ihren Standort nur, wenn der Stich hier passiert ist. Er bleibt auf diesem Gerät.',
-  locating: {
-    title: 'Standort wird ermittelt …',
-    message: 'Das dauert bis zu 15 Sekunden.',
+  form: {
+    label: 'FSME-Risikogebiet',
+    hint: 'Verwenden Sie Ihren Standort nur, wenn der Stich hier passiert ist. Er bleibt auf diesem Gerät.',
+    remove: 'Standort entfernen',
   },
-  failures: {
+  lookupStates: {
+    locating: {
+      title: 'Standort wird ermittelt …',
+      message: 'Das dauert bis zu 15 Sekunden.',
+    },
     denied: {
       title: 'Kein Zugriff auf Ihren Standort',
       message:
@@ -79,6 +82,7 @@ export const risk: typeof english = {
       'Möglicherweise sind Sie schon dort. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
     nearbyUndesignated:
       'Möglicherweise sind Sie schon dort. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
+    inheritedTitle: 'Status übernommen',
     inherited:
       '{{name}} gehörte zum Risikogebiet {{parentName}}. Die RKI-Liste hat dafür keinen eigenen Eintrag, daher übernimmt Tickmark den Status.',
     outdatedTitle: 'Möglicherweise gibt es eine neuere Liste',
@@ -95,8 +99,10 @@ export const risk: typeof english = {
   map: {
     description: 'Karte der ausgewiesenen FSME-Risikogebiete in Deutschland, die meisten im Süden',
     selection: '{{name}} ist umrandet',
+    zoomIn: 'Karte vergrößern',
+    zoomOut: 'Ganz Deutschland zeigen',
     riskDistricts: '{{designatedCount}} Risikogebiete',
-    position: 'Ihr Standort',
+    position: 'Sie',
     source: 'RKI {{year}}',
   },
   region: {

@@ -1,3 +1,24 @@
 import type { tools as english } from '@/lib/i18n/en/tools';
 
-export const tools: typeof english = {};
+export const tools: typeof english = {
+  subtitle: 'Vor und nach der Zeit im Grünen.',
+  risk: {
+    title: 'Risiko-Check',
+    summary: 'Prüfen Sie, ob Sie in einem deutschen FSME-Risikogebiet sind.',
+    action: 'Gebiet prüfen',
+  },
+  camera: {
+    title: 'Lupenkamera',
+    summary: 'Finden Sie winzige Zecken mit Zoom und invertierten Farben.',
+    action: 'Kamera öffnen',
+  },
+  analyse: {
+    title: 'Analyse',
+    summary: 'Lassen Sie einschätzen, ob ein Foto eine Zecke zeigt.',
+    action: 'Foto auswählen',
+  },
+  privacy: {
+    title: 'Alles funktioniert offline',
+    message: 'Fotos und Standort bleiben auf diesem Gerät.',
+  },
+};

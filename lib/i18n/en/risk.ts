@@ -13,16 +13,16 @@ export const risk = {
     ruralName: '{{name}} (rural district)',
   },
   accuracy: {
-    meters: 'Position accurate to {{meters}}\u00A0m',
-    kilometers: 'Position accurate to {{kilometers}}\u00A0km',
+    meters: 'accurate to {{meters}}\u00A0m',
+    kilometers: 'accurate to {{kilometers}}\u00A0km',
   },
   stored: {
     position: 'Recorded location',
     statusWithYear: '{{status}} (RKI list {{year}})',
-    remove: 'Remove location',
   },
   actions: {
     locate: 'Use my position',
+    locating: 'Locating…',
     locateAgain: 'Update my position',
     pick: 'Choose a district',
     pickAnother: 'Look up another district',
@@ -34,12 +34,16 @@ export const risk = {
     private: 'Your position stays on this phone',
     offline: 'Works without a signal',
   },
-  formHint: 'Use your position only if the bite happened here. It stays on this phone.',
-  locating: {
-    title: 'Finding your position…',
-    message: 'This takes up to 15 seconds.',
+  form: {
+    label: 'TBE risk district',
+    hint: 'Use your position only if the bite happened here. It stays on this phone.',
+    remove: 'Remove location',
   },
-  failures: {
+  lookupStates: {
+    locating: {
+      title: 'Finding your position…',
+      message: 'This takes up to 15 seconds.',
+    },
     denied: {
       title: 'No access to your location',
       message: 'Choose a district from the list, or allow location access in the system settings.',
@@ -70,6 +74,7 @@ export const risk = {
     nearbyTitle: 'Close to {{name}}',
     nearbyDesignated: 'You may be in that district. It is a designated TBE risk district.',
     nearbyUndesignated: 'You may be in that district. It is not a designated risk district.',
+    inheritedTitle: 'Status carried over',
     inherited:
       '{{name}} was part of the designated {{parentName}}. The RKI list does not name it separately, so Tickmark carries the status over.',
     outdatedTitle: 'A newer list may exist',
@@ -86,8 +91,10 @@ export const risk = {
   map: {
     description: 'Map of Germany with the designated TBE risk districts, most of them in the south',
     selection: '{{name}} is outlined',
+    zoomIn: 'Zoom in on the map',
+    zoomOut: 'Show all of Germany',
     riskDistricts: '{{designatedCount}} risk districts',
-    position: 'Your position',
+    position: 'You',
     source: 'RKI {{year}}',
   },
   region: {

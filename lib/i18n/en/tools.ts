@@ -1,1 +1,22 @@
-export const tools = {};
+export const tools = {
+  subtitle: 'For before and after time outdoors.',
+  risk: {
+    title: 'Risk check',
+    summary: 'See whether you are in a designated TBE risk district in Germany.',
+    action: 'Check an area',
+  },
+  camera: {
+    title: 'Inspect camera',
+    summary: 'Zoom in and invert the colours to spot tiny ticks on the skin.',
+    action: 'Open camera',
+  },
+  analyse: {
+    title: 'Analyse',
+    summary: 'Get an estimate of whether a photo shows a tick, and what kind.',
+    action: 'Choose a photo',
+  },
+  privacy: {
+    title: 'All tools work offline',
+    message: 'Photos and position stay on this phone.',
+  },
+};

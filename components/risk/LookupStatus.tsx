@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import type { IconName } from '@/constants/icons';
+import type { LookupState } from '@/lib/hooks/useRiskLookup';
+
+const STATE_ICONS: Record<Exclude<LookupState, 'idle'>, IconName> = {
+  locating: 'locate',
+  denied: 'lock',
+  servicesOff: 'settings',
+  timeout: 'clock',
+  unavailable: 'help',
+  geometry: 'map',
+};
+
+interface LookupStatusProps {
+  state: LookupState;
+}
+
+export function LookupStatus({ state }: LookupStatusProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (state === 'idle') {
+    return null;
+  }
+  return (
+    <Notice
+      tone={state === 'locating' ? 'neutral' : 'accent'}
+      icon={STATE_ICONS[state]}
+      title={t(`risk.lookupStates.${state}.title`)}
+      message={t(`risk.lookupStates.${state}.message`)}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, CardBody } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import type { RiskDistrict } from '@/lib/domain/risk/districts';
+import { getKnownAccuracy } from '@/lib/domain/risk/position';
+import type { RiskResult } from '@/lib/domain/risk/riskResult';
+import { formatAccuracy, formatDistrictName } from '@/lib/i18n/formatRisk';
+
+const STATUS_ICONS = {
+  risk: { name: 'alertFilled', color: 'accent' },
+  no_risk: { name: 'info', color: 'textSecondary' },
+  outside: { name: 'globe', color: 'textSecondary' },
+} as const;
+
+interface ResultHeadingProps {
+  district: RiskDistrict | null;
+}
+
+function ResultHeading({ district }: ResultHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  if (district === null) {
+    return (
+      <Text role="heading" variant="heading">
+        {t('risk.statuses.outside')}
+      </Text>
+    );
+  }
+  const name = (
+    <Text variant="title" style={styles.name}>
+      {formatDistrictName(t, district)}
+    </Text>
+  );
+  if (district.designated) {
+    // Nested, so that a screen reader reads the status and the name as one sentence.
+    return (
+      <Text role="heading" variant="bodyStrong" color="accent">
+        {`${t('risk.statuses.risk')}:\n`}
+        {name}
+      </Text>
+    );
+  }
+  return (
+    <View>
+      <Text role="heading" variant="bodyStrong">
+        {t('risk.statuses.no_risk')}
+      </Text>
+      {name}
+    </View>
+  );
+}
+
+interface ResultCardProps {
+  result: RiskResult;
+}
+
+export function ResultCard({ result }: ResultCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, district, position } = result;
+  if (status === 'unknown') {
+    return null;
+  }
+  const accuracyMeters = position && getKnownAccuracy(position);
+  const details = [
+    district?.state,
+    accuracyMeters !== null && formatAccuracy(t, accuracyMeters),
+  ].filter(Boolean);
+  return (
+    <Card>
+      <CardBody style={styles.summary}>
+        <Icon size={22} {...STATUS_ICONS[status]} />
+        <View aria-live="polite" style={styles.texts}>
+          <ResultHeading district={district} />
+          {details.length > 0 && (
+            <Text variant="secondary" color="textSecondary">
+              {details.join(' · ')}
+            </Text>
+          )}
+        </View>
+      </CardBody>
+      <Text variant="secondary" style={styles.caveat}>
+        {t(`risk.caveats.${status}`)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACING.sm },
+  texts: { flex: 1, gap: 2 },
+  // The longest word of any district name fits a 320-point screen at this size.
+  name: { fontSize: 24, lineHeight: 32 },
+  caveat: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

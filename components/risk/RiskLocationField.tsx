@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
+import type { BiteFormValues } from '@/lib/domain/biteSchema';
+import { toBiteLocation, type RiskResult } from '@/lib/domain/risk/riskResult';
+import { useRiskLookup } from '@/lib/hooks/useRiskLookup';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
+import { describeStoredRisk } from '@/lib/i18n/formatRisk';
+
+import { DistrictPickerSheet } from './DistrictPickerSheet';
+import { LocateButton } from './LocateButton';
+import { LookupStatus } from './LookupStatus';
+import { ResultNotes } from './ResultNotes';
+
+/** Sets the bite form's `location` from the device position or from a picked district. */
+export function RiskLocationField(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const {
+    field: { value: location, onChange },
+  } = useController<BiteFormValues, 'location'>({ name: 'location' });
+  // A bite does not store the accuracy, so the notes exist only for a result of this form.
+  const [result, setResult] = useState<RiskResult | null>(null);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const description = describeStoredRisk(t, location);
+
+  function changeResult(newResult: RiskResult | null): void {
+    setResult(newResult);
+    onChange(newResult ? toBiteLocation(newResult) : UNKNOWN_LOCATION);
+  }
+
+  const lookup = useRiskLookup(changeResult);
+  return (
+    <View style={styles.field}>
+      <Text variant="secondaryStrong">{t('risk.form.label')}</Text>
+      {description && (
+        <View style={styles.selection}>
+          <ListRow
+            {...description}
+            accessory={
+              <IconButton
+                icon="close"
+                label={t('risk.form.remove')}
+                onPress={() => changeResult(null)}
+              />
+            }
+          />
+        </View>
+      )}
+      <LookupStatus state={lookup.state} />
+      {result && <ResultNotes result={result} />}
+      {location.riskStatus === 'unknown' && (
+        <>
+          <LocateButton isCompact lookup={lookup} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon="search"
+            label={t('risk.actions.pick')}
+            onPress={() => setIsPickerVisible(true)}
+          />
+          <Text variant="caption" color="textSecondary">
+            {t('risk.form.hint')}
+          </Text>
+        </>
+      )}
+      <DistrictPickerSheet
+        isVisible={isPickerVisible}
+        onSelect={lookup.selectDistrict}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.sm },
+  selection: { borderRadius: RADIUS.thumbnail, backgroundColor: colors.surfaceRaised },
+}));
