@@ -43,8 +43,12 @@ export interface FakeDevice {
   onStatement: (statement: string) => void;
 }
 
-export async function createFakeDevice(rootDirectory: string, now: Date): Promise<FakeDevice> {
-  const sqlite = new (await initSqlJs()).Database();
+export async function createFakeDevice(
+  rootDirectory: string,
+  now: Date,
+  databaseFile?: Uint8Array,
+): Promise<FakeDevice> {
+  const sqlite = new (await initSqlJs()).Database(databaseFile);
   const documentDirectory = join(rootDirectory, 'documents');
   const cacheDirectory = join(rootDirectory, 'cache');
 

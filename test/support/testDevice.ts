@@ -1,4 +1,4 @@
-import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -18,12 +18,25 @@ export async function launchServices(device, language = 'en') {
   await refreshReminders(device.context);
 }
 
+function createDeviceDirectory() {
+  return mkdtempSync(join(suiteDirectory, 'device-'));
+}
+
 /** Returns a launched fake device with an empty journal. `now` is local time in Europe/Berlin. */
 export async function createTestDevice(now = '2027-06-10T12:00') {
+  const device = await createFakeDevice(createDeviceDirectory(), new Date(now));
+  await launchServices(device);
+  return device;
+}
+
+/** Returns a launched device with a copy of the database and documents of `source`. */
+export async function cloneDevice(source) {
   const device = await createFakeDevice(
-    mkdtempSync(join(suiteDirectory, 'device-')),
-    new Date(now),
+    createDeviceDirectory(),
+    source.now,
+    source.sqlite.export(),
   );
+  cpSync(source.documentDirectory, device.documentDirectory, { recursive: true });
   await launchServices(device);
   return device;
 }
