@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { ExportPdfButton } from '@/components/export/ExportPdfButton';
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
 import { CareAdvice } from '@/components/level/CareAdvice';
 import { Button } from '@/components/ui/Button';
@@ -56,6 +57,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       }
       footer={
         <ButtonRow>
+          <ExportPdfButton biteId={bite.id} variant="secondary" />
           <Button
             label={t('biteDetail.addCheckIn')}
             onPress={() => router.navigate({ pathname: '/bite/[biteId]/check-in', params })}

@@ -36,7 +36,13 @@ function LatestAdvice({ checkIn }: CheckInAdviceProps): ReactElement | null {
       );
     case 'doctorPromptly':
     case 'possibleEmergency':
-      return <DoctorPanel reason={reason} isPossibleEmergency={urgency === 'possibleEmergency'} />;
+      return (
+        <DoctorPanel
+          biteId={checkIn.biteId}
+          reason={reason}
+          isPossibleEmergency={urgency === 'possibleEmergency'}
+        />
+      );
   }
 }
 

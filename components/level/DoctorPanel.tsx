@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExportPdfButton } from '@/components/export/ExportPdfButton';
 import { CallButtons } from '@/components/firstAid/CallButtons';
 import { EmergencySigns } from '@/components/firstAid/EmergencySigns';
 import { Card, CardBody } from '@/components/ui/Card';
@@ -12,11 +13,16 @@ import { createThemedStyles } from '@/lib/hooks/useTheme';
 import { LevelIcon } from './LevelIndicators';
 
 interface DoctorPanelProps {
+  biteId: string;
   reason: string;
   isPossibleEmergency: boolean;
 }
 
-export function DoctorPanel({ reason, isPossibleEmergency }: DoctorPanelProps): ReactElement {
+export function DoctorPanel({
+  biteId,
+  reason,
+  isPossibleEmergency,
+}: DoctorPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const emergencySection = (
@@ -39,6 +45,7 @@ export function DoctorPanel({ reason, isPossibleEmergency }: DoctorPanelProps): 
       {isPossibleEmergency && emergencySection}
       <CardBody>
         <Text>{t('advice.doctorPromptly.message')}</Text>
+        <ExportPdfButton biteId={biteId} variant="primary" />
       </CardBody>
       {!isPossibleEmergency && emergencySection}
     </Card>

@@ -26,10 +26,14 @@ export function writeFakeImage(directory: string, image: FakeImage): ImageFile {
   return { uri, width: image.width, height: image.height };
 }
 
-export function readFakeImage(uri: string): FakeImage {
+export function parseFakeImage(bytes: Buffer): FakeImage {
   return JSON.parse(
-    readFileSync(uri, 'latin1').slice(START_MARKER.length, -END_MARKER.length),
+    bytes.toString('latin1').slice(START_MARKER.length, -END_MARKER.length),
   ) as FakeImage;
+}
+
+export function readFakeImage(uri: string): FakeImage {
+  return parseFakeImage(readFileSync(uri));
 }
 
 export function createFakeImageProcessor(cacheDirectory: string): ImageProcessor {
