@@ -4,6 +4,8 @@ import type { ComponentType, Ref } from 'react';
 import type { Database } from '@/lib/db/database';
 import type { AnalysisResult } from '@/lib/domain/entities';
 import type { ImageEdit, ImageFile, ImageSize } from '@/lib/domain/image';
+import type { GeometryLoader } from '@/lib/domain/risk/districtLookup';
+import type { Position } from '@/lib/domain/risk/position';
 
 /** `requestable`: the system prompt can be shown. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';
@@ -95,14 +97,6 @@ export interface NotificationScheduler {
   subscribeToTaps: (listener: (notificationId: string) => void) => () => void;
 }
 
-export interface Position {
-  lat: number;
-  lon: number;
-  accuracyMeters: number | null;
-  /** The user granted approximate location only. */
-  isApproximate: boolean;
-}
-
 export interface PositionProvider {
   permission: Permission;
   areServicesEnabled: () => Promise<boolean>;
@@ -167,6 +161,7 @@ export interface Dependencies {
   imageProcessor: ImageProcessor;
   notificationScheduler: NotificationScheduler;
   positionProvider: PositionProvider;
+  loadDistrictGeometry: GeometryLoader;
   classifier: Classifier;
   pdfPrinter: PdfPrinter;
   fileSharer: FileSharer;

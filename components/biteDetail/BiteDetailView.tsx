@@ -7,6 +7,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { ExportPdfButton } from '@/components/export/ExportPdfButton';
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
 import { CareAdvice } from '@/components/level/CareAdvice';
+import { StoredRiskCard } from '@/components/risk/StoredRiskCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -75,6 +76,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       <BiteStats bite={bite} />
       <TrendCard bite={bite} />
       {bite.photos.length > 0 && <PhotosCard bite={bite} />}
+      <StoredRiskCard location={bite} />
       {bite.checkIns.length > 0 && <TimelineCard bite={bite} />}
       <DetailsCard bite={bite} />
       <Card>

@@ -2,6 +2,7 @@ import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
 import { createFakePermission, type FakePermission } from '@/dev/fakes/fakePermission';
 import { createFakePositionProvider } from '@/dev/fakes/fakePositionProvider';
 import { createFakeScheduler } from '@/dev/fakes/fakeScheduler';
+import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import type { Classifier, Dependencies } from '@/lib/dependencies';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -14,8 +15,12 @@ import { openPreviewDatabase } from './openPreviewDatabase';
 import type { PreviewOptions } from './previewOptions';
 import { createWebcamPreview } from './webcamPreview';
 
-function rejectWithFault(): Promise<never> {
-  return Promise.reject(new Error('injectedFaults includes this dependency'));
+function throwFault(): never {
+  throw new Error('injectedFaults includes this dependency');
+}
+
+async function rejectWithFault(): Promise<never> {
+  return throwFault();
 }
 
 function createPreviewClassifier({ injectedFaults, analysisLabel }: PreviewOptions): Classifier {
@@ -59,6 +64,7 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
     imageProcessor: browserImageProcessor,
     notificationScheduler: createFakeScheduler(createPermission('notifications')),
     positionProvider,
+    loadDistrictGeometry: injectedFaults.includes('geometry') ? throwFault : loadDistrictGeometry,
     classifier: createPreviewClassifier(options),
     pdfPrinter: injectedFaults.includes('print')
       ? { printToFile: rejectWithFault }

@@ -1,4 +1,5 @@
-import type { Position, PositionProvider } from '@/lib/dependencies';
+import type { PositionProvider } from '@/lib/dependencies';
+import type { Position } from '@/lib/domain/risk/position';
 
 import type { FakePermission } from './fakePermission';
 

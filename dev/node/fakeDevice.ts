@@ -13,6 +13,7 @@ import {
   type FakePositionProvider,
 } from '@/dev/fakes/fakePositionProvider';
 import { createFakeScheduler, type FakeScheduler } from '@/dev/fakes/fakeScheduler';
+import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import type { Dependencies, PickedImage } from '@/lib/dependencies';
 
 import {
@@ -70,6 +71,7 @@ export async function createFakeDevice(
       imageProcessor: createFakeImageProcessor(cacheDirectory),
       notificationScheduler: createFakeScheduler(createFakePermission('granted')),
       positionProvider: createFakePositionProvider(createFakePermission('granted'), null),
+      loadDistrictGeometry,
       classifier: createFakeClassifier('adult_tick'),
       pdfPrinter: {
         // The file holds the HTML, so that a test can read what was printed.

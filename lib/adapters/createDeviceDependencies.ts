@@ -6,6 +6,7 @@ import type { Dependencies } from '@/lib/dependencies';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { cameraPermission } from './cameraPermission';
 import { CameraPreview } from './CameraPreview';
+import { loadDistrictGeometry } from './districtGeometry';
 import { documentPicker } from './documentPicker';
 import { fileSharer } from './fileSharer';
 import { imagePicker } from './imagePicker';
@@ -28,6 +29,7 @@ export function createDeviceDependencies(): Dependencies {
     imageProcessor,
     notificationScheduler: createNotificationScheduler(),
     positionProvider,
+    loadDistrictGeometry,
     pdfPrinter,
     fileSharer,
     documentPicker,

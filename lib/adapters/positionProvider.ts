@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
-import type { Position, PositionProvider } from '@/lib/dependencies';
+import type { PositionProvider } from '@/lib/dependencies';
+import type { Position } from '@/lib/domain/risk/position';
 
 import { createPermission } from './createPermission';
 
