@@ -7,3 +7,8 @@ declare module '*.tflite' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
