@@ -1,5 +1,5 @@
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { isDraftPhoto, type DraftPhoto, type FormPhoto } from '@/lib/domain/photo';
-import { useCapturedPhotoStore } from '@/lib/hooks/useCapturedPhotoStore';
+import { useReceivedDraft } from '@/lib/hooks/useCapturedPhotoStore';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useGalleryPicker } from '@/lib/hooks/useGalleryPicker';
 import { useValidationMessage } from '@/lib/hooks/useValidationMessage';
@@ -34,7 +34,6 @@ export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
   } = useController({ control, name: 'photos' });
   const validationMessage = useValidationMessage(fieldState.error);
   const galleryPicker = useGalleryPicker();
-  const isFocused = useIsFocused();
   const remainingCount = maxCount - photos.length;
 
   function addPhotos(addedPhotos: DraftPhoto[]): void {
@@ -49,18 +48,7 @@ export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
     );
   }
 
-  const takeCapturedPhoto = useEffectEvent(() => {
-    const { capturedPhoto } = useCapturedPhotoStore.getState();
-    if (capturedPhoto) {
-      useCapturedPhotoStore.setState({ capturedPhoto: null });
-      addPhotos([capturedPhoto]);
-    }
-  });
-  useEffect(() => {
-    if (isFocused) {
-      takeCapturedPhoto();
-    }
-  }, [isFocused]);
+  useReceivedDraft('capturedPhoto', (photo) => addPhotos([photo]));
 
   return (
     <Card>

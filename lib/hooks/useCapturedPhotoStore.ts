@@ -1,10 +1,53 @@
+import { useIsFocused, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
-import type { DraftPhoto } from '@/lib/domain/photo';
+import type { DraftAnalysis, DraftPhoto } from '@/lib/domain/photo';
+import { deleteDraftFiles } from '@/lib/services/imageFiles';
+
+import { useDependencies } from './useDependencies';
 
 interface CapturedPhotoState {
   capturedPhoto: DraftPhoto | null;
+  draftAnalysis: DraftAnalysis | null;
 }
 
-/** Passes a capture to a form: the photo field that next gains focus takes `capturedPhoto`. */
-export const useCapturedPhotoStore = create<CapturedPhotoState>(() => ({ capturedPhoto: null }));
+const EMPTY_STATE: CapturedPhotoState = { capturedPhoto: null, draftAnalysis: null };
+
+/** Passes a draft, and the ownership of its file, to the screen that gains focus next. */
+export const useCapturedPhotoStore = create<CapturedPhotoState>(() => EMPTY_STATE);
+
+/** Takes the draft under `key` out of the store whenever the calling screen gains focus. */
+export function useReceivedDraft<Key extends keyof CapturedPhotoState>(
+  key: Key,
+  onReceive: (draft: NonNullable<CapturedPhotoState[Key]>) => void,
+): void {
+  const isFocused = useIsFocused();
+  const handleReceive = useEffectEvent(onReceive);
+
+  useEffect(() => {
+    const draft = useCapturedPhotoStore.getState()[key];
+    if (isFocused && draft) {
+      useCapturedPhotoStore.setState({ [key]: null });
+      handleReceive(draft);
+    }
+  }, [isFocused, key]);
+}
+
+/** Discards a draft that its route never took, such as a form that failed to load. */
+export function useUnclaimedDraftCleanup(): void {
+  const dependencies = useDependencies();
+  const pathname = usePathname();
+
+  useEffect(() => {
+    const stateOnEntry = useCapturedPhotoStore.getState();
+    return () => {
+      if (useCapturedPhotoStore.getState() === stateOnEntry) {
+        const { capturedPhoto, draftAnalysis } = stateOnEntry;
+        const drafts = [capturedPhoto, draftAnalysis].filter((draft) => draft !== null);
+        useCapturedPhotoStore.setState(EMPTY_STATE);
+        void deleteDraftFiles(dependencies, drafts);
+      }
+    };
+  }, [dependencies, pathname]);
+}

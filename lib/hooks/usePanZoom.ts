@@ -8,16 +8,17 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import type { PanZoomTransform } from '@/lib/domain/crop';
 import type { ImageSize } from '@/lib/domain/image';
 
 const MAX_SCALE = 12;
 const DOUBLE_TAP_SCALE = 3;
+const IDENTITY_TRANSFORM: PanZoomTransform = { scale: 1, offsetX: 0, offsetY: 0 };
 
-/** The offsets move the content's centre away from the viewport's centre, in points. */
-export interface PanZoomTransform {
-  scale: number;
-  offsetX: number;
-  offsetY: number;
+interface PanZoomOptions {
+  /** The centred area that panning keeps covered. It defaults to the viewport. */
+  frame?: ImageSize;
+  initialTransform?: PanZoomTransform;
 }
 
 interface PanZoom {
@@ -29,13 +30,17 @@ interface PanZoom {
 }
 
 /** Pinch, pan and double tap for `content` that is centred in `viewport`. Panning stops at its edges. */
-export function usePanZoom(viewport: ImageSize, content: ImageSize): PanZoom {
-  const transform = useSharedValue<PanZoomTransform>({ scale: 1, offsetX: 0, offsetY: 0 });
+export function usePanZoom(
+  viewport: ImageSize,
+  content: ImageSize,
+  { frame = viewport, initialTransform = IDENTITY_TRANSFORM }: PanZoomOptions = {},
+): PanZoom {
+  const transform = useSharedValue(initialTransform);
 
   function setTransform(scale: number, offsetX: number, offsetY: number): void {
     'worklet';
-    const maxOffsetX = Math.max(0, content.width * scale - viewport.width) / 2;
-    const maxOffsetY = Math.max(0, content.height * scale - viewport.height) / 2;
+    const maxOffsetX = Math.max(0, content.width * scale - frame.width) / 2;
+    const maxOffsetY = Math.max(0, content.height * scale - frame.height) / 2;
     transform.set({
       scale,
       offsetX: clamp(offsetX, -maxOffsetX, maxOffsetX),

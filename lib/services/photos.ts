@@ -1,57 +1,91 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
+import { requireBiteDetail } from '@/lib/db/biteDetailQueries';
 import { insertRows } from '@/lib/db/insertRows';
 import { deletePhotoRows } from '@/lib/db/photoQueries';
 import { photoTable } from '@/lib/db/schema';
 import type { Dependencies } from '@/lib/dependencies';
 import type { Photo } from '@/lib/domain/entities';
 import { isImageOversized } from '@/lib/domain/image';
+import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
 import {
   findRemovedPhotos,
   isDraftPhoto,
   resolveTakenAt,
+  selectBitePhotos,
+  type DraftAnalysis,
   type DraftPhoto,
   type FormPhoto,
 } from '@/lib/domain/photo';
 
-import { deleteDraftFiles, deleteStoredFiles, storeImages } from './imageFiles';
+import { insertAnalyses } from './analyses';
+import { deleteDraftFiles, deleteStoredFiles, storeImages, type StoredImage } from './imageFiles';
 import type { ServiceContext } from './serviceContext';
 
-interface PhotoChanges extends Pick<Photo, 'biteId' | 'checkInId'> {
+type PhotoOwner = Pick<Photo, 'biteId' | 'checkInId'>;
+
+interface PhotoChanges extends PhotoOwner {
   storedPhotos: Photo[];
   formPhotos: FormPhoto[];
+  analysis?: DraftAnalysis | null;
 }
 
-/** Replaces `storedPhotos` with `formPhotos` in the same transaction as `writeRecord`. */
+function insertPhotos(
+  { database }: ServiceContext,
+  owner: PhotoOwner,
+  images: StoredImage<DraftPhoto>[],
+): void {
+  const photos = images.map(({ id, path, width, height, draft }) => ({
+    ...owner,
+    id,
+    fileUri: path,
+    takenAt: startOfMinute(draft.takenAt).toISOString(),
+    inverted: draft.inverted,
+    width,
+    height,
+  }));
+  insertRows(database, photoTable, photos);
+}
+
+/** Replaces `storedPhotos` with `formPhotos`, and adds `analysis`, in the transaction of `writeRecord`. */
 export async function commitWithPhotos(
   context: ServiceContext,
-  { biteId, checkInId, storedPhotos, formPhotos }: PhotoChanges,
+  { storedPhotos, formPhotos, analysis, ...owner }: PhotoChanges,
   writeRecord: () => void,
 ): Promise<void> {
   const { database } = context;
   const removedPhotos = findRemovedPhotos(storedPhotos, formPhotos);
 
-  await storeImages(context, formPhotos.filter(isDraftPhoto), (images) => {
-    const addedPhotos = images.map(({ id, path, width, height, draft }) => ({
-      id,
-      biteId,
-      checkInId,
-      fileUri: path,
-      takenAt: startOfMinute(draft.takenAt).toISOString(),
-      inverted: draft.inverted,
-      width,
-      height,
-    }));
-    database.transaction(() => {
-      writeRecord();
-      deletePhotoRows(database, removedPhotos);
-      insertRows(database, photoTable, addedPhotos);
-    });
-  });
+  await storeImages(context, analysis ? [analysis] : [], (analysisImages) =>
+    storeImages(context, formPhotos.filter(isDraftPhoto), (photoImages) => {
+      database.transaction(() => {
+        writeRecord();
+        deletePhotoRows(database, removedPhotos);
+        insertPhotos(context, owner, photoImages);
+        insertAnalyses(context, owner.biteId, analysisImages);
+      });
+    }),
+  );
   await deleteStoredFiles(
     context,
     removedPhotos.map((photo) => photo.fileUri),
   );
+}
+
+/** On `biteFull`, nothing is stored and the file of `photo` is kept. */
+export async function addBitePhoto(
+  context: ServiceContext,
+  biteId: string,
+  photo: DraftPhoto,
+): Promise<'saved' | 'biteFull'> {
+  const bite = requireBiteDetail(context.database, biteId);
+  if (selectBitePhotos(bite.photos).length >= MAX_BITE_PHOTO_COUNT) {
+    return 'biteFull';
+  }
+  await storeImages(context, [photo], (images) =>
+    insertPhotos(context, { biteId, checkInId: null }, images),
+  );
+  return 'saved';
 }
 
 interface GallerySelection {

@@ -3,9 +3,10 @@ import { existsSync, renameSync } from 'node:fs';
 import { createDirectoryPhotoStorage } from '@/dev/node/directoryStorage';
 import { readFakeImage } from '@/dev/node/fakeImages';
 import { deleteBite } from '@/lib/services/bites';
-import { pickGalleryPhotos } from '@/lib/services/photos';
+import { addBitePhoto, pickGalleryPhotos } from '@/lib/services/photos';
 import {
   addBite,
+  addCheckIn,
   createDraftPhoto,
   createDraftPhotos,
   editBite,
@@ -171,5 +172,26 @@ describe('pickGalleryPhotos', () => {
       photos: [expect.anything()],
       hasOversizedImage: true,
     });
+  });
+});
+
+describe('addBitePhoto', () => {
+  it.each([
+    [5, 'saved'],
+    [6, 'biteFull'],
+  ])('with %d stored photos returns %s and leaves six', async (photoCount, expectedOutcome) => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, photoCount) });
+
+    const outcome = await addBitePhoto(device.context, biteId, createDraftPhoto(device));
+
+    expect(outcome).toBe(expectedOutcome);
+    expect(loadBite(device, biteId).photos).toHaveLength(6);
+  });
+
+  it('does not count the photos of check-ins', async () => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, 5) });
+    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 4) });
+
+    expect(await addBitePhoto(device.context, biteId, createDraftPhoto(device))).toBe('saved');
   });
 });

@@ -1,11 +1,109 @@
 import type { analysis as english } from '@/lib/i18n/en/analysis';
 
 export const analysis: typeof english = {
+  title: 'Analyse',
+  source: {
+    title: 'Ist das eine Zecke?',
+    message: 'Eine scharfe, helle Nahaufnahme gibt einen ersten Anhaltspunkt.',
+    crop: 'Foto eng um die Stelle zuschneiden',
+    privacy: 'Analyse auf diesem Handy, auch offline',
+    limits: 'Schließt keine Zecke aus und beurteilt keine Rötung',
+    gallery: 'Aus der Galerie wählen',
+    camera: 'Kamera öffnen',
+  },
+  crop: {
+    title: 'Ausschnitt',
+    message: 'Verschieben und zoomen Sie, bis die Stelle den Kreis ausfüllt.',
+    photo: 'Das Foto zum Zuschneiden',
+    action: 'Ausschnitt analysieren',
+  },
+  progress: {
+    title: 'Analyse läuft …',
+    message: 'Das Foto verlässt Ihr Handy nicht.',
+  },
   labels: {
     adult_tick: 'Erwachsene Zecke',
     nymph: 'Zeckennymphe',
     engorged_tick: 'Vollgesogene Zecke',
     not_tick: 'Keine Zecke erkannt',
     uncertain: 'Unsicher',
+  },
+  insights: {
+    adult_tick:
+      'Das sieht nach einer erwachsenen Zecke aus. Ein Foto zeigt aber keine Größe: Eine Zecke von 1–2\u00a0mm ist eine Nymphe. Entfernen Sie sie in jedem Fall so bald wie möglich.',
+    nymph:
+      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Nymphen sind mit etwa 1–2\u00a0mm winzig und leicht zu übersehen. Entfernen Sie sie so bald wie möglich und suchen Sie die Haut nach weiteren ab.',
+    engorged_tick:
+      'Das sieht nach einer Zecke aus, die schon gesogen hat. Sie saß dann wohl länger fest; notieren Sie das beim Stich. Sitzt sie noch in der Haut, entfernen Sie sie, ohne den Körper zu quetschen.',
+    not_tick:
+      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der invertierten Kamera.',
+    uncertain:
+      'Es kann trotzdem eine Zecke sein. Versuchen Sie einen engeren Ausschnitt oder ein schärferes Foto bei gutem Licht. Sitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
+  },
+  image: 'Der analysierte Ausschnitt',
+  confidence: {
+    title: 'Übereinstimmung',
+    percent: '{{percent}}\u00a0%',
+    summary: '{{percent}}\u00a0% Übereinstimmung',
+    tooLow: 'Zu gering',
+    tooLowDetail: 'Der beste Treffer liegt bei {{percent}}\u00a0%. Das reicht für keine Aussage.',
+    tooLowSummary: 'Kann trotzdem eine Zecke sein',
+  },
+  disclaimer: 'Keine Diagnose',
+  limits: {
+    title: 'Die Analyse kann sich irren',
+    message:
+      'Sie beurteilt keine Rötung und erkennt keine Krankheitserreger. Wenn Sie sich krank fühlen oder eine Rötung größer wird, holen Sie ärztlichen Rat ein.',
+  },
+  nextSteps: {
+    firstAidHint: 'Zecke Schritt für Schritt entfernen',
+    inspect: 'Mit der Kamera prüfen',
+    inspectHint: 'Invertieren erhöht den Kontrast',
+    adjustCrop: 'Ausschnitt ändern',
+  },
+  sizes: {
+    title: 'Größenvergleich',
+    trueSize: 'Etwa 1:1',
+    drawing:
+      'Eine Nymphe, eine erwachsene und eine vollgesogene Zecke etwa in Originalgröße an einer Millimeterskala. Nymphe und erwachsene Zecke sind zusätzlich vergrößert.',
+    hint: 'Ein Foto hat keinen Maßstab. Vergleichen Sie deshalb die echte Zecke mit dieser Zeichnung. Die Kreise zeigen die kleinen vergrößert.',
+    nymph: { name: 'Nymphe', length: '1–2\u00a0mm' },
+    adult: { name: 'Erwachsen', length: '2,5–4\u00a0mm' },
+    engorged: { name: 'Vollgesogen', length: 'etwa 11\u00a0mm' },
+  },
+  attach: {
+    action: 'Stich zuordnen',
+    newBiteHint: 'Tragen Sie einen neuen Stich mit diesem Ergebnis ein.',
+    failed:
+      'Nicht gespeichert. Das Ergebnis ist noch da. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  },
+  discard: {
+    title: 'Ergebnis verwerfen?',
+    message: 'Ein Ergebnis bleibt nur erhalten, wenn Sie es einem Stich zuordnen.',
+    cancel: 'Zurück zum Ergebnis',
+  },
+  failures: {
+    unavailable: {
+      title: 'Analyse auf diesem Gerät nicht verfügbar',
+      message: 'Sie können das Foto trotzdem speichern und in der Arztpraxis zeigen.',
+    },
+    failed: {
+      title: 'Die Analyse wurde nicht abgeschlossen',
+      message: 'Ihr Foto ist noch da. Versuchen Sie es erneut oder speichern Sie es.',
+    },
+    unreadable: {
+      title: 'Das Foto lässt sich nicht lesen',
+      message: 'Vielleicht ist es beschädigt oder hat ein Format, das dieses Handy nicht kennt.',
+      action: 'Anderes Foto wählen',
+    },
+  },
+  attached: {
+    title: 'Fotoanalyse',
+    remove: 'Analyse entfernen: {{label}}',
+    removeTitle: 'Diese Analyse entfernen?',
+    removeMessage:
+      'Das Ergebnis und sein Bild werden gelöscht. Der Stich und seine Fotos bleiben erhalten.',
+    removeAction: 'Entfernen',
+    removeFailed: 'Die Analyse ließ sich nicht entfernen. Bitte versuchen Sie es erneut.',
   },
 };

@@ -1,3 +1,52 @@
 import type { camera as english } from '@/lib/i18n/en/camera';
 
-export const camera: typeof english = {};
+export const camera: typeof english = {
+  title: 'Lupenkamera',
+  invert: 'Invertieren',
+  torch: 'Licht',
+  shutter: 'Foto aufnehmen',
+  zoom: 'Zoom',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  distanceHint: 'Etwa 20\u00a0cm Abstand halten und zoomen',
+  trueColorsHint: 'Fotos bleiben farbgetreu',
+  captureFailed: 'Die Aufnahme hat nicht geklappt. Bitte versuchen Sie es erneut.',
+  permission: {
+    title: 'Kleine Zecken besser sehen',
+    message: 'Tickmark braucht die Kamera, um die Haut aus der Nähe zu zeigen.',
+    contrast: 'Umgekehrte Farben heben winzige Nymphen hervor',
+    zoom: 'Zoom und Licht für versteckte Stellen',
+    privacy: 'Fotos bleiben auf diesem Handy',
+    action: 'Weiter',
+  },
+  denied: {
+    title: 'Kein Zugriff auf die Kamera',
+    message:
+      'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den Systemeinstellungen erlauben.',
+  },
+  unavailable: {
+    title: 'Die Kamera startet nicht',
+    message:
+      'Vielleicht nutzt eine andere App sie gerade. Schließen Sie diese und versuchen Sie es erneut.',
+  },
+  review: {
+    title: 'Ihr Foto',
+    photo: 'Das eben aufgenommene Foto',
+    trueColors: 'In den echten Farben',
+    usePhoto: 'Verwenden',
+    retake: 'Wiederholen',
+    analyse: 'Analysieren',
+  },
+  save: {
+    action: 'Zu einem Stich speichern',
+    newBiteHint: 'Tragen Sie einen neuen Stich mit diesem Foto ein.',
+    failed:
+      'Nicht gespeichert. Das Foto ist noch da. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  },
+  biteFull: {
+    title: 'Dieser Stich hat schon {{maxCount}} Fotos',
+    message:
+      'Ihr Foto ist noch da. In einer neuen Kontrolle zeigt es, wie sich die Stelle verändert.',
+    addCheckIn: 'Neue Kontrolle mit Foto',
+  },
+};

@@ -1,9 +1,105 @@
 export const analysis = {
+  title: 'Analyse',
+  source: {
+    title: 'Is it a tick?',
+    message: 'Get a first impression from a sharp, well-lit close-up.',
+    crop: 'Crop the photo tightly around the spot',
+    privacy: 'Analysed on this phone, even offline',
+    limits: 'It cannot rule out a tick or judge a rash',
+    gallery: 'Choose from gallery',
+    camera: 'Take a photo',
+  },
+  crop: {
+    title: 'Crop',
+    message: 'Crop tightly: drag and zoom until the spot fills the circle.',
+    photo: 'The photo to crop',
+    action: 'Analyse this area',
+  },
+  progress: {
+    title: 'Analysing…',
+    message: 'The photo never leaves your phone.',
+  },
   labels: {
     adult_tick: 'Adult tick',
     nymph: 'Tick nymph',
     engorged_tick: 'Engorged tick',
     not_tick: 'No tick recognised',
     uncertain: 'Uncertain',
+  },
+  insights: {
+    adult_tick:
+      'This looks like an adult tick. A photo does not show size, though: a tick of 1–2\u00a0mm is a nymph. Either way, remove it as soon as you can.',
+    nymph:
+      'This looks like a nymph, a young tick. Nymphs are tiny, about 1–2\u00a0mm, and easy to miss. Remove it as soon as you can and check the skin for more.',
+    engorged_tick:
+      'This looks like a tick that has fed. That suggests a longer attachment time, so note it with the bite. If it is still attached, remove it without squeezing its body.',
+    not_tick:
+      'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.',
+    uncertain:
+      'This may still be a tick. Try a tighter crop or a sharper photo in good light. If something is attached to the skin, treat it as a tick.',
+  },
+  image: 'The analysed area',
+  confidence: {
+    title: 'Confidence',
+    percent: '{{percent}}%',
+    summary: '{{percent}}% confidence',
+    tooLow: 'Too low',
+    tooLowDetail: 'The closest match reached {{percent}}%, which is not enough for an answer.',
+    tooLowSummary: 'May still be a tick',
+  },
+  disclaimer: 'Not a diagnosis',
+  limits: {
+    title: 'The analysis can be wrong',
+    message:
+      'It cannot judge a rash or tell whether a tick carries disease. If you feel unwell or a rash spreads, see a doctor.',
+  },
+  nextSteps: {
+    firstAidHint: 'Remove a tick step by step',
+    inspect: 'Check again with the camera',
+    inspectHint: 'Turn on Invert for more contrast',
+    adjustCrop: 'Adjust the crop',
+  },
+  sizes: {
+    title: 'Compare the size',
+    trueSize: 'About life-size',
+    drawing:
+      'A nymph, an adult and an engorged tick at about life size on a millimetre scale. The nymph and the adult are also shown enlarged.',
+    hint: 'A photo has no scale, so compare the real tick with this drawing. The circles show the small ones enlarged.',
+    nymph: { name: 'Nymph', length: '1–2\u00a0mm' },
+    adult: { name: 'Adult', length: '2.5–4\u00a0mm' },
+    engorged: { name: 'Engorged', length: 'about 11\u00a0mm' },
+  },
+  attach: {
+    action: 'Attach to a bite',
+    newBiteHint: 'Record a new bite with this result.',
+    failed: 'Could not save. The result is still here. Check your free storage and try again.',
+  },
+  discard: {
+    title: 'Discard this result?',
+    message: 'A result is only kept when you attach it to a bite.',
+    cancel: 'Back to the result',
+  },
+  failures: {
+    unavailable: {
+      title: 'Analysis unavailable on this device',
+      message: 'You can still save the photo to a bite and show it to a doctor.',
+    },
+    failed: {
+      title: 'The analysis did not finish',
+      message: 'Your photo is still here. Try again, or save it to a bite.',
+    },
+    unreadable: {
+      title: 'This photo could not be read',
+      message: 'It may be damaged, or in a format that this phone cannot open.',
+      action: 'Choose another photo',
+    },
+  },
+  attached: {
+    title: 'Photo analysis',
+    remove: 'Remove analysis: {{label}}',
+    removeTitle: 'Remove this analysis?',
+    removeMessage: 'The result and its picture are deleted. The bite and its photos stay.',
+    removeAction: 'Remove',
+    removeFailed: 'The analysis could not be removed. Please try again.',
   },
 };

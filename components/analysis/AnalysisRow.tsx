@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoImage, type PhotoSource } from '@/components/photos/PhotoImage';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { getConfidencePercent } from '@/lib/domain/analysisResult';
+import type { AnalysisResult } from '@/lib/domain/entities';
+
+interface AnalysisRowProps {
+  result: AnalysisResult;
+  image: PhotoSource;
+  date?: string;
+  onRemove: () => void;
+}
+
+export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t(`analysis.labels.${result.label}`);
+  const confidence =
+    result.label === 'uncertain'
+      ? t('analysis.confidence.tooLowSummary')
+      : t('analysis.confidence.summary', { percent: getConfidencePercent(result.confidence) });
+  return (
+    <View style={styles.row}>
+      <PhotoImage photo={image} description={t('analysis.image')} style={styles.image} />
+      <View accessible style={styles.texts}>
+        <Text variant="bodyStrong">{label}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {confidence}
+        </Text>
+        {date !== undefined && (
+          <Text variant="secondary" color="textSecondary">
+            {date}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon="delete"
+        color="textSecondary"
+        label={t('analysis.attached.remove', { label })}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  image: { width: 64, height: 64, borderRadius: RADIUS.thumbnail },
+  texts: { flex: 1, marginLeft: SPACING.md },
+});

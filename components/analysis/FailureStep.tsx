@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ErrorScene } from '@/components/illustrations/states/ErrorScene';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { RADIUS } from '@/constants/layout';
+import type { DraftPhoto } from '@/lib/domain/photo';
+
+interface FailureStepProps {
+  messageGroup: 'unavailable' | 'failed' | 'unreadable';
+  /** Present when the photo can still be saved. */
+  photo?: DraftPhoto;
+  /** The actions that lead out of this state. */
+  children: ReactNode;
+}
+
+export function FailureStep({ messageGroup, photo, children }: FailureStepProps): ReactElement {
+  const { t } = useTranslation();
+  const illustration = photo ? (
+    <PhotoImage photo={photo} description={t('camera.review.title')} style={styles.photo} />
+  ) : (
+    <ErrorScene />
+  );
+  return (
+    <Screen title={t('analysis.title')} footer={children}>
+      <EmptyState
+        illustration={illustration}
+        title={t(`analysis.failures.${messageGroup}.title`)}
+        message={t(`analysis.failures.${messageGroup}.message`)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.sheet },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CameraScene } from '@/components/illustrations/states/CameraScene';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+import { CameraLayout } from './CameraLayout';
+
+interface CameraMessageProps {
+  messageGroup: 'permission' | 'denied' | 'unavailable';
+  actionLabel: string;
+  onAction: () => void;
+  children?: ReactNode;
+}
+
+/** A state without a preview: why there is none, and the action that leads to it. */
+export function CameraMessage({
+  messageGroup,
+  actionLabel,
+  onAction,
+  children,
+}: CameraMessageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CameraLayout footer={<Button label={actionLabel} onPress={onAction} />}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          illustration={<CameraScene />}
+          title={t(`camera.${messageGroup}.title`)}
+          message={t(`camera.${messageGroup}.message`)}
+        >
+          {children}
+        </EmptyState>
+      </ScrollView>
+    </CameraLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: '4%' },
+});

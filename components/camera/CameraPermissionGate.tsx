@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BenefitList } from '@/components/ui/BenefitList';
+import { useDependencies } from '@/lib/hooks/useDependencies';
+import { usePermission } from '@/lib/hooks/usePermission';
+
+import { CameraLayout } from './CameraLayout';
+import { CameraMessage } from './CameraMessage';
+
+interface CameraPermissionGateProps {
+  /** Rendered once the permission is granted. */
+  children: ReactElement;
+}
+
+export function CameraPermissionGate({ children }: CameraPermissionGateProps): ReactElement {
+  const { t } = useTranslation();
+  const { cameraPermission, openSystemSettings } = useDependencies();
+  const { status, requestAccess } = usePermission('camera', cameraPermission);
+
+  switch (status) {
+    case undefined:
+      return <CameraLayout />;
+    case 'granted':
+      return children;
+    case 'denied':
+      return (
+        <CameraMessage
+          messageGroup="denied"
+          actionLabel={t('common.openSystemSettings')}
+          onAction={() => void openSystemSettings()}
+        />
+      );
+    case 'requestable':
+      return (
+        <CameraMessage
+          messageGroup="permission"
+          actionLabel={t('camera.permission.action')}
+          onAction={requestAccess}
+        >
+          <BenefitList
+            benefits={[
+              { icon: 'invert', text: t('camera.permission.contrast') },
+              { icon: 'search', text: t('camera.permission.zoom') },
+              { icon: 'lock', text: t('camera.permission.privacy') },
+            ]}
+          />
+        </CameraMessage>
+      );
+  }
+}

@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+
+import type { CropSelection } from '@/lib/domain/crop';
+import type { ImageFile } from '@/lib/domain/image';
+import type { DraftAnalysis } from '@/lib/domain/photo';
+import {
+  classifyCrop,
+  ModelLoadError,
+  renderCrop,
+  renderCropPreview,
+} from '@/lib/services/imageAnalysis';
+
+import { useCapturedPhotoStore } from './useCapturedPhotoStore';
+import { useDependencies } from './useDependencies';
+import { useDraftFile } from './useDraftFile';
+import { useTask } from './useTask';
+
+type AnalysisState =
+  | { step: 'crop'; preview: ImageFile | null; selection: CropSelection | null }
+  | { step: 'progress'; crop: ImageFile | null; progress: number }
+  | { step: 'result'; analysis: DraftAnalysis }
+  | { step: 'unreadable' | 'unavailable' | 'failed' };
+
+interface PhotoAnalysis {
+  state: AnalysisState;
+  analyseSelection: (selection: CropSelection) => void;
+  returnToCrop: () => void;
+  /** Passes the result to the screen that gains focus next. */
+  transferAnalysis: () => void;
+}
+
+/** Leads one photo from cropping to a result, and owns the temporary files between them. */
+export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
+  const dependencies = useDependencies();
+  const [preview, setPreview] = useDraftFile<ImageFile>();
+  const [crop, setCrop, releaseCrop] = useDraftFile<ImageFile>();
+  const [selection, setSelection] = useState<CropSelection | null>(null);
+  const [progress, setProgress] = useState(0);
+
+  const { runTask: loadPreview, error: previewError } = useTask((uri: string) =>
+    renderCropPreview(dependencies, uri),
+  );
+  useEffect(() => loadPreview(photoUri, setPreview), [loadPreview, photoUri, setPreview]);
+
+  const analysisTask = useTask(async (nextSelection: CropSelection) => {
+    setSelection(nextSelection);
+    const image = await renderCrop(dependencies, photoUri, nextSelection);
+    setCrop(image);
+    return classifyCrop(dependencies, image.uri, setProgress);
+  });
+
+  function returnToCrop(): void {
+    analysisTask.resetTask();
+    setCrop(null);
+    setProgress(0);
+  }
+
+  function transferAnalysis(): void {
+    releaseCrop();
+    useCapturedPhotoStore.setState({ draftAnalysis: analysisTask.result ?? null });
+  }
+
+  function getState(): AnalysisState {
+    const { error, result, isPending } = analysisTask;
+    if (previewError) {
+      return { step: 'unreadable' };
+    }
+    if (error) {
+      return { step: error instanceof ModelLoadError ? 'unavailable' : 'failed' };
+    }
+    if (result) {
+      return { step: 'result', analysis: result };
+    }
+    return isPending ? { step: 'progress', crop, progress } : { step: 'crop', preview, selection };
+  }
+
+  return {
+    state: getState(),
+    analyseSelection: analysisTask.runTask,
+    returnToCrop,
+    transferAnalysis,
+  };
+}
