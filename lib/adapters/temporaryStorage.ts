@@ -6,15 +6,16 @@ import type { ExportFileWriter, RandomAccessReader, TemporaryStorage } from '@/l
 import { deleteIfExists, moveFile, runAsPromise } from './fileOperations';
 
 const EXPORT_DIRECTORY = 'Exports';
+export const PICKED_DOCUMENT_DIRECTORY = 'DocumentPicker';
 
 // The cache root is left alone: expo-asset keeps the fonts and the model there while the app runs.
 const USER_DATA_DIRECTORIES = [
   'Camera',
-  'DocumentPicker',
   'ImageManipulator',
   'ImagePicker',
   'Print',
   EXPORT_DIRECTORY,
+  PICKED_DOCUMENT_DIRECTORY,
 ];
 
 function resolveExportFile(fileName: string): File {
