@@ -1,14 +1,16 @@
 import { BackupError } from './backupError';
 
 // These limits also keep an archive within the zip format without Zip64.
-export const MAX_ARCHIVE_GIGABYTES = 2;
-export const MAX_ENTRY_MEGABYTES = 32;
+const MAX_ARCHIVE_BYTES = 2e9;
+const MAX_ENTRY_BYTES = 32e6;
 const MAX_ENTRY_COUNT = 60_000;
 /** JPEG data barely compresses, so only the manifest may expand further than this. */
 const MAX_EXPANSION_RATIO = 2;
 
-const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_GIGABYTES * 1e9;
-const MAX_ENTRY_BYTES = MAX_ENTRY_MEGABYTES * 1e6;
+export const DISPLAYED_LIMITS = {
+  gigabytes: MAX_ARCHIVE_BYTES / 1e9,
+  megabytes: MAX_ENTRY_BYTES / 1e6,
+};
 
 function assertAtMost(name: string, value: number, limit: number): void {
   if (value > limit) {

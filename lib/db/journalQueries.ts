@@ -1,7 +1,34 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
-import { analysisTable, biteTable, personTable, settingTable } from './schema';
+import {
+  analysisTable,
+  biteTable,
+  checkInTable,
+  personTable,
+  photoTable,
+  settingTable,
+} from './schema';
+
+export interface RecordCounts {
+  biteCount: number;
+  checkInCount: number;
+  /** Includes the images of analyses. */
+  photoCount: number;
+}
+
+function countRows(database: Database, table: SQLiteTable): number {
+  return database.select({ rowCount: count() }).from(table).all()[0]?.rowCount ?? 0;
+}
+
+export function selectRecordCounts(database: Database): RecordCounts {
+  return {
+    biteCount: countRows(database, biteTable),
+    checkInCount: countRows(database, checkInTable),
+    photoCount: countRows(database, photoTable) + countRows(database, analysisTable),
+  };
+}
 
 export function selectBiteIds(database: Database): string[] {
   return database

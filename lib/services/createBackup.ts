@@ -11,6 +11,8 @@ import { forEachWithProgress, type ProgressListener } from './forEachWithProgres
 import { ignoreFailure } from './ignoreFailure';
 import type { ServiceContext } from './serviceContext';
 
+export const BACKUP_MIME_TYPE = 'application/zip';
+
 interface CreatedBackup {
   uri: string;
   /** Images that were left out, with their records, because their file is missing or unreadable. */

@@ -4,7 +4,7 @@ import { buildJournalRows } from '@/lib/backup/buildJournalRows';
 import { listImageIds, type Manifest, type ManifestBite } from '@/lib/backup/manifest';
 import type { Database } from '@/lib/db/database';
 import { insertRows } from '@/lib/db/insertRows';
-import { selectBiteIds } from '@/lib/db/journalQueries';
+import { selectBiteIds, type RecordCounts } from '@/lib/db/journalQueries';
 import { deleteUnreferencedPersons, selectPersons } from '@/lib/db/personQueries';
 import { selectReferencedPaths } from '@/lib/db/photoQueries';
 import {
@@ -26,11 +26,8 @@ import { reconcileNotifications } from './notifications';
 import { writeReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
-export interface BackupSummary {
+export interface BackupSummary extends RecordCounts {
   createdAt: string;
-  biteCount: number;
-  checkInCount: number;
-  photoCount: number;
   /** The bites that a restore would add. */
   missingBiteCount: number;
   willRestoreSettings: boolean;

@@ -1,3 +1,99 @@
 import type { backup as english } from '@/lib/i18n/en/backup';
 
-export const backup: typeof english = {};
+export const backup: typeof english = {
+  save: {
+    title: 'Sicherung erstellen',
+    subtitle: 'Ihr Tagebuch in einer Datei',
+    heading: 'Ihr Tagebuch zieht mit um',
+    message:
+      'Das Cloud-Backup lässt Tickmark aus. Diese Datei bringt alles zurück, wenn Sie Ihr Gerät wechseln oder verlieren.',
+    unencryptedTitle: 'Die Datei ist unverschlüsselt',
+    unencryptedMessage: 'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie sie sicher auf.',
+    action: 'Sicherung speichern',
+    emptyTitle: 'Noch nichts zu sichern',
+    emptyMessage:
+      'Ihr Tagebuch enthält keine Stiche. Eine Sicherung von einem anderen Gerät können Sie wiederherstellen.',
+    failed:
+      'Die Sicherung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+    oversized:
+      'Ihr Tagebuch ist zu groß für eine Sicherung. Die Grenze liegt bei {{gigabytes}} GB, für den Text oder ein einzelnes Foto bei {{megabytes}} MB.',
+    missingPhotos_one:
+      '1 Foto ließ sich auf diesem Gerät nicht lesen. Die Sicherung enthält alles andere.',
+    missingPhotos_other:
+      '{{count}} Fotos ließen sich auf diesem Gerät nicht lesen. Die Sicherung enthält alles andere.',
+  },
+  restore: {
+    title: 'Wiederherstellen',
+    subtitle: 'Stiche aus einer Sicherung',
+    heading: 'Tagebuch zurückholen',
+    message: 'Wählen Sie Ihre Sicherungsdatei. Ihr Name beginnt mit „tickmark-backup“.',
+    previewFirst: 'Sie sehen zuerst den Inhalt',
+    addsMissing: 'Nur fehlende Stiche kommen hinzu',
+    keepsExisting: 'Ihre Einträge bleiben erhalten',
+    pick: 'Sicherung auswählen',
+    pickAnother: 'Andere Datei auswählen',
+  },
+  preview: {
+    heading: 'Sicherung vom {{time}}',
+    nothingMissing: 'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch.',
+    withSettings:
+      'Alles wird übernommen, auch Ihre Einstellungen für Erinnerungen und die Standardperson.',
+    bitesOnly_one: '1 Stich fehlt in Ihrem Tagebuch. Ihre anderen Einträge bleiben, wie sie sind.',
+    bitesOnly_other:
+      '{{count}} Stiche fehlen in Ihrem Tagebuch. Ihre anderen Einträge bleiben, wie sie sind.',
+    action_one: '1 Stich wiederherstellen',
+    action_other: '{{count}} Stiche wiederherstellen',
+    failed:
+      'Es wurde nichts wiederhergestellt. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  },
+  restored: {
+    heading_one: '1 Stich wiederhergestellt',
+    heading_other: '{{count}} Stiche wiederhergestellt',
+    message: 'Auch Kontrollen, Fotos und Erinnerungen sind wieder da.',
+  },
+  progress: {
+    saving: 'Sicherung wird erstellt …',
+    checking: 'Datei wird geprüft …',
+    restoring: 'Wird wiederhergestellt …',
+    hint: 'Das Verlassen der Seite bricht den Vorgang ab.',
+  },
+  unchanged: 'Ihr Tagebuch ist unverändert.',
+  fileErrors: {
+    foreignFile: {
+      title: 'Das ist keine Tickmark-Sicherung',
+      message: 'Suchen Sie eine ZIP-Datei, deren Name mit „tickmark-backup“ beginnt.',
+    },
+    truncated: {
+      title: 'Die Datei ist unvollständig',
+      message: 'Das Ende fehlt. Kopieren Sie die Datei erneut oder laden Sie sie neu herunter.',
+    },
+    corrupted: {
+      title: 'Die Sicherung ist beschädigt',
+      message:
+        'Ein Foto oder Eintrag darin fehlt oder wurde verändert. Versuchen Sie eine andere Kopie.',
+    },
+    newerVersion: {
+      title: 'Bitte aktualisieren Sie Tickmark',
+      message: 'Diese Sicherung stammt aus einer neueren Version der App.',
+    },
+    oversized: {
+      title: 'Die Datei ist zu groß',
+      message:
+        'Entpackt umfasst eine Sicherung höchstens {{gigabytes}} GB, der Text oder ein einzelnes Foto höchstens {{megabytes}} MB.',
+    },
+    unsafePath: {
+      title: 'Die Datei ist nicht sicher',
+      message:
+        'Ein Teil verweist auf einen Ort außerhalb des Fotoordners der Sicherung. Verwenden Sie die Originaldatei.',
+    },
+    unsupportedZip: {
+      title: 'Diese ZIP-Datei ist nicht lesbar',
+      message:
+        'Sie hat ein Passwort oder ein ungewöhnliches Format. Entpacken Sie sie und packen Sie sie mit den Standardeinstellungen neu.',
+    },
+    unreadable: {
+      title: 'Die Datei lässt sich nicht öffnen',
+      message: 'Prüfen Sie, ob sie vollständig geladen ist und Ihr Gerät freien Speicher hat.',
+    },
+  },
+};

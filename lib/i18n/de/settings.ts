@@ -1,3 +1,63 @@
 import type { settings as english } from '@/lib/i18n/en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  subtitle: 'Kein Konto. Ihr Tagebuch bleibt auf diesem Gerät.',
+  journalSection: 'Ihr Tagebuch',
+  privacySection: 'Datenschutz',
+  saveFailed:
+    'Die Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+  reminders: {
+    section: 'Erinnerungen',
+    title: 'An Kontrollen erinnern',
+    subtitle: 'Sechs Wochen lang nach einem Stich',
+    time: 'Uhrzeit',
+  },
+  notifications: {
+    requestable: {
+      title: 'Mitteilungen sind noch aus',
+      message: 'Bis Sie sie erlauben, erscheinen Erinnerungen nur im Tagebuch.',
+    },
+    denied: {
+      title: 'Mitteilungen sind blockiert',
+      message:
+        'Erinnerungen erscheinen nur im Tagebuch, bis Sie sie in den Systemeinstellungen erlauben.',
+    },
+    allow: 'Mitteilungen erlauben',
+  },
+  defaultPerson: {
+    title: 'Standardperson',
+    none: 'Keine',
+    message:
+      'Dieser Name ist bei jedem neuen Stich vorausgefüllt. Lassen Sie das Feld leer, um jedes Mal zu wählen.',
+  },
+  export: { title: 'PDF exportieren', subtitle: 'Bericht für die Arztpraxis' },
+  crashReports: {
+    title: 'Absturzberichte',
+    subtitle: 'Diese Version sendet auch eingeschaltet nichts',
+  },
+  counts: {
+    biteCount_one: 'Stich',
+    biteCount_other: 'Stiche',
+    checkInCount_one: 'Kontrolle',
+    checkInCount_other: 'Kontrollen',
+    photoCount_one: 'Foto',
+    photoCount_other: 'Fotos',
+  },
+  deleteAll: {
+    title: 'Alle Daten löschen',
+    warningTitle: 'Das Löschen ist endgültig',
+    warningMessage:
+      'Alle Stiche, Kontrollen, Fotos, Namen, Erinnerungen und Einstellungen werden entfernt.',
+    backupFirst: 'Vorher Sicherung erstellen',
+    confirmationWord: 'LÖSCHEN',
+    confirmationLabel: 'Zum Bestätigen {{word}} eingeben',
+    sharedFiles:
+      'Sicherungen und PDFs, die Sie anderswo abgelegt oder verschickt haben, bleiben erhalten.',
+    action: 'Alles löschen',
+    failed: 'Es wurde nichts gelöscht. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+    partial:
+      'Ihre Einträge sind gelöscht, aber es können Dateien oder Mitteilungen übrig sein. Versuchen Sie es erneut.',
+    doneTitle: 'Alle Daten gelöscht',
+    doneMessage: 'Tickmark enthält keine Angaben mehr über Sie oder Ihre Familie.',
+  },
+};

@@ -1,1 +1,51 @@
-export const about = {};
+export const about = {
+  title: 'About',
+  subtitle: 'Disclaimer, privacy and sources',
+  tagline: 'Tick bite journal',
+  version: 'Version {{version}}',
+  disclaimer: {
+    title: 'Not a diagnosis',
+    text: 'Tickmark keeps your own observations and gives general information. Its colours and photo analysis cannot detect or rule out an illness. If you feel unwell, see a doctor. In an emergency, call 112.',
+  },
+  privacy: {
+    local: {
+      title: 'Nothing is sent anywhere',
+      text: 'No account, no adverts, no tracking. Photos are analysed on this phone.',
+    },
+    cloud: {
+      title: 'Not in your cloud backup',
+      text: 'iCloud and Google backups leave the journal out. Save a backup before you change phones.',
+    },
+    sensors: {
+      title: 'Location only when you ask',
+      text: 'A position is stored only if you add it to a bite. Photos are saved without location data.',
+    },
+    sharing: {
+      title: 'You decide what to share',
+      text: 'A PDF or backup goes only where you send it. Neither is encrypted.',
+    },
+  },
+  sourcesSection: 'Sources and licences',
+  sources: {
+    medical: { title: 'Medical sources', text: 'Behind first aid and the advice' },
+    riskAreas: {
+      title: 'TBE (FSME) risk areas',
+      text: 'As designated by the Robert Koch-Institut (RKI)',
+    },
+    boundaries: {
+      title: 'District boundaries',
+      text: '© GeoBasis-DE / BKG 2017 (Daten verändert)',
+    },
+    model: {
+      title: 'Photo analysis',
+      text: 'Inception V3, adapted with openly licensed photos from Wikimedia Commons, PAD-UFES-20 and Flickr',
+    },
+  },
+  licences: {
+    title: 'Licences',
+    subtitle: 'Font, icons, libraries and photos',
+    introduction:
+      'Tickmark is built on the open work of others. The links need an internet connection.',
+    readText: 'Read the licence',
+  },
+};

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppIdentity } from '@/components/settings/AppIdentity';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+
+const PRIVACY_TOPICS = [
+  { icon: 'device', name: 'local' },
+  { icon: 'offline', name: 'cloud' },
+  { icon: 'locate', name: 'sensors' },
+  { icon: 'share', name: 'sharing' },
+] as const;
+
+const DATA_SOURCES = [
+  { icon: 'pin', name: 'riskAreas' },
+  { icon: 'map', name: 'boundaries' },
+  { icon: 'scan', name: 'model' },
+] as const;
+
+export default function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('about.title')}>
+      <AppIdentity />
+      <Notice
+        tone="accent"
+        title={t('about.disclaimer.title')}
+        message={t('about.disclaimer.text')}
+      />
+      <Section title={t('settings.privacySection')}>
+        <Card>
+          {PRIVACY_TOPICS.map(({ icon, name }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`about.privacy.${name}.title`)}
+              subtitle={t(`about.privacy.${name}.text`)}
+            />
+          ))}
+        </Card>
+      </Section>
+      <Section title={t('about.sourcesSection')}>
+        <Card>
+          <ListRow
+            icon="sources"
+            title={t('about.sources.medical.title')}
+            subtitle={t('about.sources.medical.text')}
+            onPress={() => router.navigate('/help/sources')}
+          />
+          {DATA_SOURCES.map(({ icon, name }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`about.sources.${name}.title`)}
+              subtitle={t(`about.sources.${name}.text`)}
+            />
+          ))}
+          <ListRow
+            icon="document"
+            title={t('about.licences.title')}
+            subtitle={t('about.licences.subtitle')}
+            onPress={() => router.navigate('/settings/licences')}
+          />
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackupScene } from '@/components/illustrations/states/BackupScene';
+import { ErrorScene } from '@/components/illustrations/states/ErrorScene';
+import { BenefitList } from '@/components/ui/BenefitList';
+import { Button } from '@/components/ui/Button';
+import { Card, CardBody } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
+import { BackupError } from '@/lib/backup/backupError';
+import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
+
+import { BackupProgress } from './BackupProgress';
+
+function RestoreIntroduction(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <EmptyState
+        illustration={<BackupScene />}
+        title={t('backup.restore.heading')}
+        message={t('backup.restore.message')}
+      />
+      <Card>
+        <CardBody>
+          <BenefitList
+            benefits={[
+              { icon: 'eye', text: t('backup.restore.previewFirst') },
+              { icon: 'add', text: t('backup.restore.addsMissing') },
+              { icon: 'shield', text: t('backup.restore.keepsExisting') },
+            ]}
+          />
+        </CardBody>
+      </Card>
+    </>
+  );
+}
+
+interface FileErrorProps {
+  error: Error;
+}
+
+function FileError({ error }: FileErrorProps): ReactElement {
+  const { t } = useTranslation();
+  const code = error instanceof BackupError ? error.code : 'unreadable';
+  return (
+    <EmptyState
+      illustration={<ErrorScene />}
+      title={t(`backup.fileErrors.${code}.title`)}
+      message={`${t(`backup.fileErrors.${code}.message`, DISPLAYED_LIMITS)} ${t('backup.unchanged')}`}
+    />
+  );
+}
+
+interface RestoreStartProps {
+  restore: BackupRestore;
+}
+
+/** The Restore screen until a valid file has been picked. */
+export function RestoreStart({ restore }: RestoreStartProps): ReactElement {
+  const { t } = useTranslation();
+  const { pickFile, progress, error } = restore;
+  const footer =
+    progress === null ? (
+      <Button
+        label={error ? t('backup.restore.pickAnother') : t('backup.restore.pick')}
+        onPress={pickFile}
+      />
+    ) : (
+      <BackupProgress step="checking" progress={progress} />
+    );
+  return (
+    <Screen title={t('backup.restore.title')} footer={footer}>
+      {error ? <FileError error={error} /> : <RestoreIntroduction />}
+    </Screen>
+  );
+}
