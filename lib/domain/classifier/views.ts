@@ -1,0 +1,62 @@
+import { CHANNEL_COUNT, INPUT_BYTE_LENGTH, INPUT_SIZE } from './modelShape';
+
+export interface View {
+  /** The edge of the central square that fills the view, as a fraction of the image's edge. */
+  cropFraction: number;
+  isTransposed: boolean;
+  /** Rotated by 180°. */
+  isRotated: boolean;
+}
+
+/** The model runs once per view, and the heads read the mean of the features. */
+export const VIEWS: View[] = [
+  { cropFraction: 1, isTransposed: false, isRotated: false },
+  { cropFraction: 1, isTransposed: true, isRotated: false },
+  { cropFraction: 0.6, isTransposed: false, isRotated: true },
+];
+
+const ROW_STRIDE = INPUT_SIZE * CHANNEL_COUNT;
+
+/** The byte offsets of two neighbouring source rows or columns, and the weight of the second. */
+interface AxisSample {
+  firstOffset: number;
+  secondOffset: number;
+  weight: number;
+}
+
+function listAxisSamples({ cropFraction, isRotated }: View, stride: number): AxisSample[] {
+  const center = (INPUT_SIZE - 1) / 2;
+  const step = isRotated ? -cropFraction : cropFraction;
+  return Array.from({ length: INPUT_SIZE }, (_, index) => {
+    const position = center + (index - center) * step;
+    return {
+      firstOffset: Math.floor(position) * stride,
+      secondOffset: Math.ceil(position) * stride,
+      weight: position % 1,
+    };
+  });
+}
+
+/** Resamples the packed RGB `pixels` bilinearly. The loop makes no calls, since Hermes has no JIT. */
+export function renderView(pixels: Uint8Array, view: View): Uint8Array<ArrayBuffer> {
+  const rows = listAxisSamples(view, view.isTransposed ? CHANNEL_COUNT : ROW_STRIDE);
+  const columns = listAxisSamples(view, view.isTransposed ? ROW_STRIDE : CHANNEL_COUNT);
+  // A clamped array rounds on assignment.
+  const output = new Uint8ClampedArray(INPUT_BYTE_LENGTH);
+  let outputOffset = 0;
+  for (const { firstOffset: top, secondOffset: bottom, weight: bottomWeight } of rows) {
+    for (const { firstOffset: left, secondOffset: right, weight: rightWeight } of columns) {
+      for (let channel = 0; channel < CHANNEL_COUNT; channel += 1) {
+        const topLeft = pixels[top + left + channel] ?? 0;
+        const topRight = pixels[top + right + channel] ?? 0;
+        const bottomLeft = pixels[bottom + left + channel] ?? 0;
+        const bottomRight = pixels[bottom + right + channel] ?? 0;
+        const topValue = topLeft + (topRight - topLeft) * rightWeight;
+        const bottomValue = bottomLeft + (bottomRight - bottomLeft) * rightWeight;
+        output[outputOffset] = topValue + (bottomValue - topValue) * bottomWeight;
+        outputOffset += 1;
+      }
+    }
+  }
+  return new Uint8Array(output.buffer);
+}
