@@ -1,16 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ReportScene } from '@/components/illustrations/states/ReportScene';
 import { BitePicker } from '@/components/journal/BitePicker';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { useReportExport } from '@/lib/hooks/useReportExport';
 
@@ -18,6 +13,8 @@ import { ExportFailureSheet } from './ExportFailureSheet';
 import { ExportProgress } from './ExportProgress';
 import { JournalTotals } from './JournalTotals';
 import { PersonPicker } from './PersonPicker';
+import { ReportContents } from './ReportContents';
+import { ReportIntroduction } from './ReportIntroduction';
 
 const SCOPES = ['bite', 'person', 'all'] as const;
 
@@ -57,17 +54,7 @@ export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElemen
         </>
       }
     >
-      <View style={styles.introduction}>
-        <View style={styles.illustration}>
-          <ReportScene />
-        </View>
-        <Text role="heading" variant="heading" align="center">
-          {t('report.export.heading')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('report.export.introduction')}
-        </Text>
-      </View>
+      <ReportIntroduction />
       <Section title={t('report.export.scope')}>
         <ChipGroup
           variant="segments"
@@ -84,19 +71,8 @@ export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElemen
         )}
         {scope === 'all' && <JournalTotals bites={bites} />}
       </Section>
-      <View style={styles.privacy}>
-        <Icon name="lock" size={18} color="textSecondary" />
-        <Text variant="secondary" color="textSecondary">
-          {t('report.export.privacy')}
-        </Text>
-      </View>
+      <ReportContents />
       <ExportFailureSheet reportExport={reportExport} biteCount={biteIds.length} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: SPACING.xs },
-  illustration: { width: '52%', maxWidth: 216 },
-  privacy: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.xs },
-});

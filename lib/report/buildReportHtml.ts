@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { RED_RASH_DIAMETER_CM } from '@/lib/domain/level';
-import { groupBitesByPerson, type PersonGroup } from '@/lib/domain/personGroups';
+import { groupBitesByPerson } from '@/lib/domain/personGroups';
 import { createFormatters } from '@/lib/i18n/createFormatters';
 import type { Language } from '@/lib/i18n/language';
 
 import { renderCheckInTable } from './checkInTable';
 import { renderFields } from './fields';
-import { html, quoteCssString, type Html } from './html';
+import { html, quoteCssString, type Html, type HtmlContent } from './html';
 import { renderNotes } from './notes';
 import { renderOverview } from './overview';
 import { PAGE_STYLES } from './pageStyles';
@@ -26,25 +26,37 @@ interface ReportOptions {
 interface Chapter {
   /** Identifies the chapter in the footer of each of its pages. */
   footerLabel: string;
-  content: Html;
+  content: HtmlContent;
 }
 
-function buildBiteChapters(context: ReportContext, group: PersonGroup<ReportBite>): Chapter[] {
-  const { t, formatBiteTitle } = context;
-  const biteCount = group.bites.length;
-  return group.bites.map((bite, index) => {
-    const position = t('report.bitePosition', { number: index + 1, total: biteCount });
-    const content = html`<h2>
-        ${group.personName ?? t('report.unnamedPerson')}
-        ${biteCount > 1 && html`<span class="heading-note">${position}</span>`}
-      </h2>
-      <p class="subtitle">
-        <span class="secondary">${t('report.biteSite')}</span>
-        <strong>${t(`terms.bodySites.${bite.bodySite}`)}</strong>
-        ${bite.bodySiteText !== null && `· ${bite.bodySiteText}`}
-      </p>
-      ${[renderSummary(context, bite), renderFields(context, bite), renderCheckInTable(context, bite), renderPhotos(context, bite), renderNotes(context, bite)]}`;
-    return { footerLabel: formatBiteTitle(bite), content };
+function renderBiteHeadline({ t }: ReportContext, bite: ReportBite, position: string | null): Html {
+  return html`<div class="headline">
+    <h2>${bite.personName ?? t('report.unnamedPerson')}</h2>
+    <p class="body-site">
+      <span class="secondary">${t('report.biteSite')}</span>
+      <strong>${t(`terms.bodySites.${bite.bodySite}`)}</strong>
+      ${bite.bodySiteText !== null && `· ${bite.bodySiteText}`}
+    </p>
+    ${position !== null && html`<p class="bite-position secondary">${position}</p>`}
+  </div>`;
+}
+
+function buildBiteChapters(context: ReportContext, personBites: ReportBite[]): Chapter[] {
+  const total = personBites.length;
+  return personBites.map((bite, index) => {
+    const position =
+      total > 1 ? context.t('report.bitePosition', { number: index + 1, total }) : null;
+    return {
+      footerLabel: context.formatBiteTitle(bite),
+      content: [
+        renderBiteHeadline(context, bite, position),
+        renderSummary(context, bite),
+        renderFields(context, bite),
+        renderCheckInTable(context, bite),
+        renderPhotos(context, bite),
+        renderNotes(context, bite),
+      ],
+    };
   });
 }
 
@@ -92,7 +104,7 @@ export function buildReportHtml(
 ): string {
   const context: ReportContext = { ...createFormatters(language, t), t, generatedAt };
   const groups = groupBitesByPerson(bites);
-  const chapters = groups.flatMap((group) => buildBiteChapters(context, group));
+  const chapters = groups.flatMap((group) => buildBiteChapters(context, group.bites));
   if (bites.length > 1) {
     chapters.unshift({
       footerLabel: t('report.overview.title'),

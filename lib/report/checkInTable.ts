@@ -11,7 +11,7 @@ import type { ReportContext } from './reportData';
 /** The bars of a table share the scale `fullBarCm`, so that growth shows down the column. */
 function renderDiameter(context: ReportContext, diameterCm: number, fullBarCm: number): Html {
   const widthPercent = Math.round((diameterCm / fullBarCm) * 100);
-  return html`<strong>${context.formatDiameter(diameterCm)}</strong>
+  return html`<p class="diameter">${context.formatDiameter(diameterCm)}</p>
     <div class="diameter-bar" style="width: ${widthPercent}%"></div>`;
 }
 

@@ -1,7 +1,6 @@
 import type { Analysis, BiteDetail } from '@/lib/domain/entities';
 import { getBittenAtKey } from '@/lib/i18n/messageKeys';
 
-import { renderHeadedBlocks } from './fragments';
 import { html, type Html } from './html';
 import type { ReportContext } from './reportData';
 
@@ -48,8 +47,6 @@ export function renderFields(context: ReportContext, bite: BiteDetail): Html {
       ${bite.analyses.map((analysis) => renderAnalysis(context, analysis))}
     </div>`;
   const placeField = renderField(t('biteForm.placeText'), bite.placeText);
-  return renderHeadedBlocks(t('report.fields.title'), [
-    html`<div class="fields">${removalFields}</div>`,
-    html`<div class="fields">${placeField}${analysisField}</div>`,
-  ]);
+  return html`<div class="fields">${removalFields}</div>
+    <div class="fields">${placeField}${analysisField}</div>`;
 }

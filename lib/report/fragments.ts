@@ -5,8 +5,15 @@ import { SEVERITIES, type Bite, type Symptom } from '@/lib/domain/entities';
 import { html, type Html, type HtmlContent } from './html';
 import type { ReportContext } from './reportData';
 
-export function formatDay({ t }: ReportContext, bite: Bite, time: string | Date): string {
+export function formatDay({ t }: ReportContext, bite: Bite, time: string): string {
   return t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, time) });
+}
+
+/** A time before the bite, such as that of an old gallery photo, gets no day number. */
+export function renderDayAndDate(context: ReportContext, bite: Bite, time: string): Html {
+  const hasDay = getDayOffset(bite.bittenAt, time) >= 0;
+  return html`${hasDay && html`<strong class="day-number">${formatDay(context, bite, time)}</strong>`}
+    <span class="day-date secondary">${context.formatMediumDate(time)}</span>`;
 }
 
 function renderSymptom({ t, formatSymptom }: ReportContext, symptom: Symptom): Html {

@@ -1,39 +1,19 @@
 import type { BiteDetail } from '@/lib/domain/entities';
 
-import { formatDay, renderHeadedBlocks } from './fragments';
+import { renderDayAndDate, renderHeadedBlocks } from './fragments';
 import { html, type Html } from './html';
 import type { ReportContext } from './reportData';
 
-interface Note {
-  title: string;
-  at: string;
-  text: string;
-}
-
-function renderNote({ formatMediumDate }: ReportContext, { title, at, text }: Note): Html {
-  return html`<div class="note unbreakable">
-    <p class="note-date">
-      <strong>${title}</strong> <span class="secondary">${formatMediumDate(at)}</span>
-    </p>
-    <p class="note-text">${text}</p>
-  </div>`;
-}
-
+/** The bite's own note, then those of its check-ins. */
 export function renderNotes(context: ReportContext, bite: BiteDetail): Html | null {
-  const { t } = context;
-  const notes: Note[] = [
-    { title: formatDay(context, bite, bite.bittenAt), at: bite.bittenAt, text: bite.note },
-    ...bite.checkIns.map(({ at, note }) => ({
-      title: formatDay(context, bite, at),
-      at,
-      text: note,
-    })),
-  ].filter(({ text }) => text !== '');
-  if (notes.length === 0) {
-    return null;
-  }
-  return renderHeadedBlocks(
-    t('report.notes'),
-    notes.map((note) => renderNote(context, note)),
-  );
+  const blocks = [{ at: bite.bittenAt, note: bite.note }, ...bite.checkIns]
+    .filter(({ note }) => note !== '')
+    .map(
+      ({ at, note }) =>
+        html`<div class="note">
+          <p class="note-date">${renderDayAndDate(context, bite, at)}</p>
+          <p class="note-text">${note}</p>
+        </div>`,
+    );
+  return blocks.length > 0 ? renderHeadedBlocks(context.t('report.notes'), blocks) : null;
 }

@@ -2,7 +2,6 @@ import { getDayOffset } from '@/lib/domain/biteTimes';
 import type { BiteDetail, Level } from '@/lib/domain/entities';
 import { findLevelPeak } from '@/lib/domain/levelPeak';
 import type { PersonGroup } from '@/lib/domain/personGroups';
-import { getBittenAtKey } from '@/lib/i18n/messageKeys';
 
 import { html, type Html } from './html';
 import { renderLevelBadge } from './levelBadge';
@@ -17,14 +16,17 @@ function renderRow(context: ReportContext, bite: BiteDetail, biteNumber: number)
   const { t, formatMediumDate, generatedAt } = context;
   const latestCheckIn = bite.checkIns.at(-1);
   const peak = findLevelPeak(bite.checkIns);
-  const elapsedText = t('report.overview.daysAgo', {
-    count: getDayOffset(bite.bittenAt, generatedAt),
-  });
+  const elapsedText = t(
+    bite.isBiteTimeUnknown ? 'report.overview.found' : 'report.overview.bitten',
+    {
+      count: getDayOffset(bite.bittenAt, generatedAt),
+    },
+  );
   return html`<tr>
     <td class="secondary">${biteNumber}</td>
     <td>
       <strong>${formatMediumDate(bite.bittenAt)}</strong>
-      <p class="secondary">${t(getBittenAtKey(bite))} ${elapsedText}</p>
+      <p class="secondary">${elapsedText}</p>
     </td>
     <td>
       <strong>${t(`terms.bodySites.${bite.bodySite}`)}</strong>
@@ -46,7 +48,7 @@ function renderPersonTable(
       ${personName ?? t('report.unnamedPerson')}
       <span class="heading-note">${t('report.biteCount', { count: bites.length })}</span>
     </h3>
-    <table>
+    <table class="overview">
       <thead>
         <tr>
           <th class="day-column">${t('report.columns.number')}</th>
@@ -64,7 +66,9 @@ function renderPersonTable(
 
 export function renderOverview(context: ReportContext, groups: PersonGroup<BiteDetail>[]): Html {
   const { t } = context;
-  return html`<h2>${t('report.overview.title')}</h2>
-    <p class="subtitle secondary">${t('report.overview.subtitle')}</p>
+  return html`<div class="headline">
+      <h2>${t('report.overview.title')}</h2>
+      <p class="secondary">${t('report.overview.subtitle')}</p>
+    </div>
     ${groups.map((group) => renderPersonTable(context, group))}`;
 }

@@ -27,7 +27,9 @@ export const PAGE_STYLES = html`<style>
     padding: 0;
   }
   body {
-    font: 9.5pt/1.35 ${FONT_STACK};
+    /* Chromium clips a border that touches the edge of the page area. */
+    padding: 0 0.75pt;
+    font: 9.5pt/1.3 ${FONT_STACK};
     color: ${text};
     background: ${paper};
     overflow-wrap: anywhere;
@@ -56,7 +58,7 @@ export const PAGE_STYLES = html`<style>
     text-align: right;
   }
   footer {
-    margin-top: 14pt;
+    margin-top: 12pt;
     font-size: 7.5pt;
     color: ${textSecondary};
     break-before: avoid;
@@ -67,16 +69,22 @@ export const PAGE_STYLES = html`<style>
     white-space: nowrap;
   }
   h2 {
-    margin-top: 12pt;
     font-size: 22pt;
     line-height: 1.2;
   }
   h3 {
-    margin-top: 14pt;
-    padding-bottom: 3pt;
+    margin-top: 12pt;
+    padding-bottom: 2pt;
     border-bottom: 0.75pt solid ${text};
     font-size: 11pt;
     break-after: avoid;
+  }
+  .headline {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    column-gap: 14pt;
+    margin-top: 11pt;
   }
   .person-heading {
     margin-top: 20pt;
@@ -89,7 +97,10 @@ export const PAGE_STYLES = html`<style>
     color: ${textSecondary};
     white-space: nowrap;
   }
-  .subtitle {
+  .bite-position {
+    margin-left: auto;
+  }
+  .body-site {
     font-size: 12pt;
   }
   .secondary {
@@ -108,13 +119,17 @@ export const PAGE_STYLES = html`<style>
   }
   th,
   td {
-    padding: 3.5pt 6pt 3.5pt 0;
+    padding: 2.5pt 6pt 2.5pt 0;
     border-bottom: 0.5pt solid ${rule};
     text-align: left;
     vertical-align: top;
   }
   td {
     line-height: 13.5pt;
+  }
+  .overview td {
+    padding-top: 4.5pt;
+    padding-bottom: 4.5pt;
   }
   .day-column {
     width: 28pt;
@@ -123,7 +138,7 @@ export const PAGE_STYLES = html`<style>
     width: 102pt;
   }
   .elapsed-column {
-    width: 126pt;
+    width: 130pt;
   }
   .level-column {
     width: 116pt;

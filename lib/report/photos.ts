@@ -1,7 +1,6 @@
-import { getDayOffset } from '@/lib/domain/biteTimes';
 import type { Photo } from '@/lib/domain/entities';
 
-import { formatDay, renderHeadedBlocks } from './fragments';
+import { renderDayAndDate, renderHeadedBlocks } from './fragments';
 import { html, type Html } from './html';
 import type { EmbeddedPhoto, ReportBite, ReportContext } from './reportData';
 
@@ -9,7 +8,7 @@ const MAX_SINGLE_ROW_COUNT = 4;
 const SPLIT_ROW_COUNT = 3;
 const GAP_PERCENT = 1.5;
 /** Limits the height of a row that its photos do not fill. */
-const MIN_ROW_ASPECT_RATIO = 3.2;
+const MIN_ROW_ASPECT_RATIO = 3;
 /** A figure keeps room for its caption, and a panorama does not shrink its neighbours. */
 const FIGURE_ASPECT_RATIOS = { min: 0.7, max: 1.5 };
 
@@ -23,25 +22,20 @@ function splitIntoRows(photos: EmbeddedPhoto[]): EmbeddedPhoto[][] {
     : [photos.slice(0, SPLIT_ROW_COUNT), photos.slice(SPLIT_ROW_COUNT)];
 }
 
-function renderCaption(context: ReportContext, bite: ReportBite, { takenAt }: Photo): Html {
-  // A gallery photo can be older than the bite.
-  const hasDay = getDayOffset(bite.bittenAt, takenAt) >= 0;
-  return html`<figcaption>
-    ${hasDay && html`<strong>${formatDay(context, bite, takenAt)}</strong>`}
-    <span class="secondary">${context.formatMediumDate(takenAt)}</span>
-  </figcaption>`;
-}
-
 /** Widths are proportional to the aspect ratios, which gives one height without cropping a rash. */
 function renderRow(context: ReportContext, bite: ReportBite, photos: EmbeddedPhoto[]): Html {
   const rowAspectRatio = photos.reduce((sum, photo) => sum + getFigureAspectRatio(photo), 0);
   const availablePercent = 100 - GAP_PERCENT * (photos.length - 1);
   const scale = availablePercent / Math.max(rowAspectRatio, MIN_ROW_ASPECT_RATIO);
   const figures = photos.map((photo) => {
-    const widthPercent = (getFigureAspectRatio(photo) * scale).toFixed(2);
-    return html`<figure style="width: ${widthPercent}%">
-      <img alt="" src="data:image/jpeg;base64,${photo.jpegBase64}" />
-      ${renderCaption(context, bite, photo)}
+    const aspectRatio = getFigureAspectRatio(photo);
+    return html`<figure style="width: ${aspectRatio * scale}%">
+      <img
+        alt=""
+        style="aspect-ratio: ${aspectRatio}"
+        src="data:image/jpeg;base64,${photo.jpegBase64}"
+      />
+      <figcaption>${renderDayAndDate(context, bite, photo.takenAt)}</figcaption>
     </figure>`;
   });
   return html`<div class="unbreakable">

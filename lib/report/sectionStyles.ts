@@ -7,7 +7,7 @@ const { accent, green, panel, paper, red, rule, text, yellow, yellowSoft } = REP
 /** The summary, levels, symptoms, fields, photos and notes. */
 export const SECTION_STYLES = html`<style>
   .summary {
-    margin-top: 10pt;
+    margin-top: 8pt;
     border: 0.75pt solid ${rule};
     border-radius: 8pt;
     overflow: hidden;
@@ -20,7 +20,7 @@ export const SECTION_STYLES = html`<style>
   }
   .summary-row > div {
     display: table-cell;
-    padding: 8pt 11pt;
+    padding: 7pt 11pt;
   }
   .summary-row > div + div {
     border-left: 0.75pt solid ${rule};
@@ -42,6 +42,9 @@ export const SECTION_STYLES = html`<style>
   .risk-district {
     margin-top: 1pt;
     font-weight: bold;
+  }
+  .risk-status {
+    font-size: 9pt;
   }
   .status-level {
     margin: 3pt 0 4pt;
@@ -112,13 +115,17 @@ export const SECTION_STYLES = html`<style>
   .severity .filled {
     background: ${text};
   }
+  .diameter {
+    font-weight: bold;
+    margin-bottom: -1.5pt;
+  }
   .diameter-bar {
-    border-top: 3pt solid ${accent};
+    border-top: 2.25pt solid ${accent};
   }
 
   .fields > div {
     display: table-cell;
-    padding: 5pt 8pt 0 0;
+    padding: 7pt 0 0 12pt;
   }
 
   .photo-row {
@@ -128,7 +135,7 @@ export const SECTION_STYLES = html`<style>
   img {
     display: block;
     width: 100%;
-    max-height: 162pt;
+    background: ${panel};
     border-radius: 4pt;
     object-fit: contain;
   }
@@ -136,16 +143,19 @@ export const SECTION_STYLES = html`<style>
     margin-top: 3pt;
     font-size: 8.5pt;
   }
-  figcaption span {
-    white-space: nowrap;
+  .day-date {
+    display: inline-block;
+  }
+  .day-number {
+    margin-right: 3pt;
   }
 
   .note {
-    padding-top: 5pt;
-    clear: left;
+    position: relative;
+    margin-top: 4pt;
   }
   .note-date {
-    float: left;
+    position: absolute;
     width: 124pt;
   }
   .note-text {

@@ -28,7 +28,7 @@ function renderRisk({ t }: ReportContext, bite: BiteDetail): Html {
     return html`<p class="fact-absent">${t('report.notRecorded')}</p>`;
   }
   return html`<p class="risk-district">${risk.title}</p>
-    <p>${risk.subtitle}</p>
+    <p class="risk-status">${risk.subtitle}</p>
     ${bite.riskStatus === 'no_risk' && html`<p class="label">${t('risk.caveats.no_risk')}</p>`}`;
 }
 

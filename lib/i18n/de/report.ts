@@ -5,9 +5,9 @@ export const report: typeof english = {
   fileName: 'Zeckenstich-Bericht',
   generatedOn: 'Erstellt am {{date}}',
   disclaimer: 'Eigene Angaben, keine Diagnose',
-  origin: 'Dieser Bericht enthält eigene Angaben aus der App Tickmark und ist keine Diagnose.',
+  origin: 'Eigene Angaben aus der App Tickmark. Keine Diagnose.',
   levelRule:
-    'Die Stufen folgen einer festen Regel. „Ärztlich abklären“: mindestens mittleres Fieber, eine größer werdende Rötung ab {{diameter}}, Nackensteifigkeit, Gesichtslähmung oder starke Beschwerden jeder Art. „Beschwerden“: alle übrigen. Die Stärke ist selbst eingeschätzt.',
+    'Die Stärke ist selbst eingeschätzt. „Ärztlich abklären“ steht für mindestens mittleres Fieber, eine größer werdende Rötung ab {{diameter}}, Nackensteifigkeit, Gesichtslähmung oder starke Beschwerden jeder Art.',
   page: 'Seite',
   unnamedPerson: 'Ohne Namen',
   biteCount_one: '{{count}} Stich',
@@ -21,9 +21,12 @@ export const report: typeof english = {
   overview: {
     title: 'Übersicht',
     subtitle: 'Jeder Stich folgt in dieser Reihenfolge auf einer neuen Seite.',
-    daysAgo_zero: 'heute',
-    daysAgo_one: 'gestern',
-    daysAgo_other: 'vor {{count}} Tagen',
+    bitten_zero: 'Heute gestochen',
+    bitten_one: 'Gestern gestochen',
+    bitten_other: 'Vor {{count}} Tagen gestochen',
+    found_zero: 'Heute entdeckt',
+    found_one: 'Gestern entdeckt',
+    found_other: 'Vor {{count}} Tagen entdeckt',
   },
   summary: {
     sinceBite: 'Seit dem Stich',
@@ -37,7 +40,6 @@ export const report: typeof english = {
     peakIsLatest: 'Erstmals bei der letzten Kontrolle erreicht.',
   },
   fields: {
-    title: 'Stich und Entfernung',
     tickIntact: 'Vollständig entfernt',
     analysis: 'Bildanalyse (automatische Schätzung)',
     analysisResult: '{{label}}, Konfidenz {{percent}}\u00a0%, {{date}}',
@@ -59,10 +61,16 @@ export const report: typeof english = {
   export: {
     title: 'Export',
     heading: 'Ein Bericht für die Arztpraxis',
-    introduction: 'Jeder Stich auf einen Blick, mit Kontrollen, Notizen und bis zu sechs Fotos.',
+    introduction: 'Ein PDF zum Drucken oder Versenden.',
+    contents: {
+      title: 'Das steht im PDF',
+      summary: 'Jeder Stich auf einen Blick',
+      checkIns: 'Alle Kontrollen und Notizen',
+      photos: 'Bis zu sechs Fotos je Stich',
+    },
     exportPdf: 'PDF teilen',
     generatePdf: 'PDF erstellen',
-    scope: 'Umfang',
+    scope: 'Welche Stiche',
     scopes: { bite: 'Ein Stich', person: 'Eine Person', all: 'Alle Stiche' },
     totals: {
       bites_one: 'Stich',

@@ -3,9 +3,9 @@ export const report = {
   fileName: 'Tick-bite-report',
   generatedOn: 'Generated on {{date}}',
   disclaimer: 'User-recorded, not a diagnosis',
-  origin: 'This report is user-recorded in the Tickmark app and is not a diagnosis.',
+  origin: 'User-recorded in the Tickmark app. Not a diagnosis.',
   levelRule:
-    'Levels follow a fixed rule. “See a doctor”: at least moderate fever, an expanding rash of {{diameter}} or more, neck stiffness, facial weakness or any severe symptom. “Symptoms noted”: any other symptom. Severity is the user’s own rating.',
+    'Severity is self-rated. The app shows “See a doctor” for at least moderate fever, an expanding rash of {{diameter}} or more, neck stiffness, facial weakness or any severe symptom.',
   page: 'Page',
   unnamedPerson: 'No name given',
   biteCount_one: '{{count}} bite',
@@ -19,9 +19,12 @@ export const report = {
   overview: {
     title: 'Overview',
     subtitle: 'Each bite follows on a new page, in this order.',
-    daysAgo_zero: 'today',
-    daysAgo_one: 'yesterday',
-    daysAgo_other: '{{count}} days ago',
+    bitten_zero: 'Bitten today',
+    bitten_one: 'Bitten yesterday',
+    bitten_other: 'Bitten {{count}} days ago',
+    found_zero: 'Found today',
+    found_one: 'Found yesterday',
+    found_other: 'Found {{count}} days ago',
   },
   summary: {
     sinceBite: 'Since the bite',
@@ -35,7 +38,6 @@ export const report = {
     peakIsLatest: 'First reached at the latest check-in.',
   },
   fields: {
-    title: 'Bite and removal',
     tickIntact: 'Came out whole',
     analysis: 'Image analysis (automatic estimate)',
     analysisResult: '{{label}}, {{percent}}% confidence, {{date}}',
@@ -57,10 +59,16 @@ export const report = {
   export: {
     title: 'Export',
     heading: 'A report for your doctor',
-    introduction: 'A summary of each bite, with its check-ins, notes and up to six photos.',
+    introduction: 'A PDF to print or send.',
+    contents: {
+      title: 'In the PDF',
+      summary: 'A summary of each bite',
+      checkIns: 'All check-ins and notes',
+      photos: 'Up to six dated photos per bite',
+    },
     exportPdf: 'Export PDF',
     generatePdf: 'Generate PDF',
-    scope: 'What to include',
+    scope: 'Which bites',
     scopes: { bite: 'One bite', person: 'One person', all: 'All bites' },
     totals: {
       bites_one: 'Bite',
