@@ -24,7 +24,10 @@ async function selectListedStep(name) {
 
 function scrollPager(pageOffset) {
   fireEvent.scroll(screen.getByTestId('step-pager'), {
-    nativeEvent: { contentOffset: { x: pageOffset * PAGE_WIDTH } },
+    nativeEvent: {
+      contentOffset: { x: pageOffset * PAGE_WIDTH },
+      layoutMeasurement: { width: PAGE_WIDTH },
+    },
   });
 }
 
