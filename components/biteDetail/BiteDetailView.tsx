@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { AnalysesCard } from '@/components/analysis/AnalysesCard';
 import { ExportPdfButton } from '@/components/export/ExportPdfButton';
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
 import { CareAdvice } from '@/components/level/CareAdvice';
@@ -76,6 +77,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       <BiteStats bite={bite} />
       <TrendCard bite={bite} />
       {bite.photos.length > 0 && <PhotosCard bite={bite} />}
+      <AnalysesCard analyses={bite.analyses} />
       <StoredRiskCard location={bite} />
       {bite.checkIns.length > 0 && <TimelineCard bite={bite} />}
       <DetailsCard bite={bite} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnalysisField } from '@/components/analysis/AnalysisField';
 import { NoteField } from '@/components/form/NoteField';
 import { PersonField } from '@/components/form/PersonField';
 import { PhotoField } from '@/components/form/PhotoField';
@@ -37,6 +38,7 @@ export function BiteForm({
   );
   return (
     <RecordForm title={title} form={form} saveTask={saveTask} onSaved={onSaved}>
+      <AnalysisField />
       <BodySiteField />
       <Card>
         <CardHeader icon="person" title={t('biteForm.who')} />

@@ -37,6 +37,7 @@ export function Viewfinder({
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
   const pinch = Gesture.Pinch()
+    .withTestId('camera-pinch')
     .runOnJS(true)
     .onChange(({ scaleChange }) => onZoom(scaleChange));
   return (

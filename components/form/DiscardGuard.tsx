@@ -9,11 +9,16 @@ import { runAfterSheetCloses } from '@/components/ui/SheetModal';
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
-  onDiscard: () => void;
+  messageGroup?: 'form' | 'analysis';
+  onDiscard?: () => void;
 }
 
-/** Asks before the close button, a swipe or Android's back button leaves a changed form. */
-export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps): ReactElement {
+/** Asks before the close button, a swipe or Android's back button leaves unsaved input. */
+export function DiscardGuard({
+  hasUnsavedChanges,
+  messageGroup = 'form',
+  onDiscard,
+}: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -26,7 +31,7 @@ export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps
   function discardChanges(): void {
     if (blockedAction) {
       setBlockedAction(null);
-      onDiscard();
+      onDiscard?.();
       runAfterSheetCloses(() => navigation.dispatch(blockedAction));
     }
   }
@@ -34,10 +39,10 @@ export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps
   return (
     <ConfirmationDialog
       isVisible={blockedAction !== null}
-      title={t('form.discard.title')}
-      message={t('form.discard.message')}
+      title={t(`${messageGroup}.discard.title`)}
+      message={t(`${messageGroup}.discard.message`)}
       confirmLabel={t('common.discard')}
-      cancelLabel={t('form.discard.cancel')}
+      cancelLabel={t(`${messageGroup}.discard.cancel`)}
       onConfirm={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import { isDraftPhoto, type FormPhoto } from '@/lib/domain/photo';
+import { isDraftPhoto, type DraftAnalysis, type FormPhoto } from '@/lib/domain/photo';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import type { Task } from '@/lib/hooks/useTask';
 import { deleteDraftFiles, ImageRenderError } from '@/lib/services/imageFiles';
@@ -16,7 +16,12 @@ import { deleteDraftFiles, ImageRenderError } from '@/lib/services/imageFiles';
 import { DiscardGuard } from './DiscardGuard';
 import { ScrollToFieldContext } from './FieldAnchor';
 
-interface RecordFormProps<Values extends { photos: FormPhoto[] }> {
+interface ImageValues {
+  photos: FormPhoto[];
+  analysis?: DraftAnalysis | null;
+}
+
+interface RecordFormProps<Values extends ImageValues> {
   title: string;
   form: UseFormReturn<Values>;
   /** Its result is the id of the saved record. */
@@ -28,7 +33,7 @@ interface RecordFormProps<Values extends { photos: FormPhoto[] }> {
 }
 
 /** The frame of the bite and check-in forms: Save, its errors, and the question before discarding. */
-export function RecordForm<Values extends { photos: FormPhoto[] }>({
+export function RecordForm<Values extends ImageValues>({
   title,
   form,
   saveTask,
@@ -61,13 +66,19 @@ export function RecordForm<Values extends { photos: FormPhoto[] }>({
     if (Object.keys(errors).length > 0) {
       return t('form.invalid');
     }
-    if (error instanceof ImageRenderError) {
+    if (error instanceof ImageRenderError && error.uri !== form.getValues().analysis?.uri) {
       const photoIndex = form
         .getValues()
         .photos.findIndex((photo) => isDraftPhoto(photo) && photo.uri === error.uri);
       return photoIndex < 0 ? undefined : t('form.photoUnreadable', { number: photoIndex + 1 });
     }
     return error ? t('form.saveFailed') : undefined;
+  }
+
+  function deleteDrafts(): void {
+    const { photos, analysis } = form.getValues();
+    const draftPhotos = photos.filter(isDraftPhoto);
+    void deleteDraftFiles(dependencies, analysis ? [...draftPhotos, analysis] : draftPhotos);
   }
 
   const footer = (
@@ -91,9 +102,7 @@ export function RecordForm<Values extends { photos: FormPhoto[] }>({
       </Screen>
       <DiscardGuard
         hasUnsavedChanges={isDirty && !saveTask.isSuccess && !isDeleted}
-        onDiscard={() =>
-          void deleteDraftFiles(dependencies, form.getValues().photos.filter(isDraftPhoto))
-        }
+        onDiscard={deleteDrafts}
       />
     </FormProvider>
   );

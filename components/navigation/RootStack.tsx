@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppLifecycle } from '@/lib/hooks/useAppLifecycle';
+import { useUnclaimedDraftCleanup } from '@/lib/hooks/useCapturedPhotoStore';
 import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps';
 
 import { AppStack } from './AppStack';
@@ -9,5 +10,6 @@ import { AppStack } from './AppStack';
 export function RootStack(): ReactElement {
   useAppLifecycle();
   useNotificationTaps();
+  useUnclaimedDraftCleanup();
   return <AppStack />;
 }

@@ -24,6 +24,7 @@ export function getNewBiteValues(now: Date, personName: string): BiteFormValues 
     location: UNKNOWN_LOCATION,
     placeText: '',
     photos: [],
+    analysis: null,
     note: '',
   };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { BODY_SITES, REMOVAL_METHODS, type BiteLocation } from './entities';
 import { MAX_ATTACHMENT_DAYS, MAX_BITE_PHOTO_COUNT } from './limits';
-import type { FormPhoto } from './photo';
+import type { DraftAnalysis, FormPhoto } from './photo';
 import {
   addFieldIssues,
   minuteSchema,
@@ -25,6 +25,7 @@ const biteFieldsSchema = z.object({
   location: z.custom<BiteLocation>(),
   placeText: shortTextSchema,
   photos: z.array(z.custom<FormPhoto>()).max(MAX_BITE_PHOTO_COUNT, 'tooManyPhotos'),
+  analysis: z.custom<DraftAnalysis>().nullable(),
   note: noteSchema,
 });
 

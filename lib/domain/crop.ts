@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { CropRectangle, ImageSize } from './image';
 
 /** The offsets move the content's centre away from the viewport's centre, in points. */
@@ -31,7 +32,7 @@ export function computeCropRectangle(
   function computeOrigin(imageEdge: number, offset: number): number {
     const maxOrigin = imageEdge - cropEdge;
     const origin = Math.round(maxOrigin / 2 - offset * pixelsPerPoint);
-    return Math.min(Math.max(origin, 0), maxOrigin);
+    return clamp(origin, 0, maxOrigin);
   }
 
   return {

@@ -1,13 +1,13 @@
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
-  clamp,
   useAnimatedStyle,
   useSharedValue,
   type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { clamp } from '@/lib/domain/clamp';
 import type { PanZoomTransform } from '@/lib/domain/crop';
 import type { ImageSize } from '@/lib/domain/image';
 

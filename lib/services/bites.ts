@@ -46,7 +46,13 @@ export async function createBite(
   const now = context.getCurrentTime();
   const values = createBiteSchema(now).parse(formValues);
   const biteId = context.createId();
-  const photoChanges = { biteId, checkInId: null, storedPhotos: [], formPhotos: values.photos };
+  const photoChanges = {
+    biteId,
+    checkInId: null,
+    storedPhotos: [],
+    formPhotos: values.photos,
+    analysis: values.analysis,
+  };
 
   await commitWithPhotos(context, photoChanges, () => {
     const bite: Bite = {

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { needsReinspection } from '@/lib/domain/analysisResult';
+import type { DraftAnalysis } from '@/lib/domain/photo';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
+
+import { ResultActions } from './ResultActions';
+import { ResultCard } from './ResultCard';
+import { SizeCard } from './SizeCard';
+
+interface ResultStepProps {
+  analysis: DraftAnalysis;
+  onAdjustCrop: () => void;
+  onTransfer: () => void;
+  onDiscard: () => void;
+}
+
+export function ResultStep({
+  analysis,
+  onAdjustCrop,
+  onTransfer,
+  onDiscard,
+}: ResultStepProps): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <Screen
+      title={t('analysis.title')}
+      footer={<ResultActions analysis={analysis} onTransfer={onTransfer} onDiscard={onDiscard} />}
+    >
+      <ResultCard analysis={analysis} />
+      <Card>
+        <ListRow
+          icon="firstAid"
+          title={t('states.openFirstAid')}
+          subtitle={t('analysis.nextSteps.firstAidHint')}
+          onPress={() => openTab('/first-aid')}
+        />
+        {needsReinspection(analysis.label) && (
+          <ListRow
+            icon="invert"
+            title={t('analysis.nextSteps.inspect')}
+            subtitle={t('analysis.nextSteps.inspectHint')}
+            onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'form' } })}
+          />
+        )}
+        <ListRow icon="crop" title={t('analysis.nextSteps.adjustCrop')} onPress={onAdjustCrop} />
+      </Card>
+      {analysis.label !== 'not_tick' && <SizeCard />}
+      <Notice title={t('analysis.limits.title')} message={t('analysis.limits.message')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { generateTickImage, pickImage } from '@/e2e/support/generatedImages';
+import { clickButton, clickControl } from '@/e2e/support/pageActions';
+import { test } from '@/e2e/support/screenshotFixtures';
+
+const FULL_HEIGHT = { isFullHeight: true };
+
+async function cropTickImage(page, t) {
+  await pickImage(page, t('analysis.source.gallery'), await generateTickImage());
+  await page.getByRole('img', { name: t('analysis.crop.photo') }).waitFor();
+  await clickButton(page, t('camera.zoomIn'));
+  await clickButton(page, t('camera.zoomIn'));
+  await clickButton(page, t('camera.zoomIn'));
+}
+
+test('analysis for a new bite', async ({ page, t, captureScreen }) => {
+  await page.goto('/analyse?scenario=empty&analysisLabel=adult_tick');
+  await page.getByText(t('analysis.source.title')).waitFor();
+  await captureScreen('analyse');
+  await cropTickImage(page, t);
+  await captureScreen('analyse-crop');
+  await clickButton(page, t('analysis.crop.action'));
+  await captureScreen('analyse-progress');
+  await page.getByText(t('analysis.disclaimer')).waitFor();
+  await captureScreen('analyse-adult_tick', FULL_HEIGHT);
+  await clickButton(page, t('common.close'));
+  await captureScreen('analyse-discard');
+  await clickButton(page, t('analysis.discard.cancel'));
+  await clickButton(page, t('analysis.attach.action'));
+  await clickButton(page, t('biteForm.newTitle'));
+  await page.getByText(t('analysis.attached.title')).waitFor();
+  await captureScreen('analyse-new-bite');
+  await clickControl(page, 'radio', t('terms.bodySites.leg'));
+  await clickButton(page, t('common.save'));
+  await clickButton(page, t('common.notNow'));
+  await captureScreen('analyse-attached', FULL_HEIGHT);
+});
+
+for (const label of ['nymph', 'engorged_tick', 'not_tick', 'uncertain']) {
+  test(`result ${label}`, async ({ page, t, captureScreen }) => {
+    await page.goto(`/analyse?scenario=empty&analysisLabel=${label}`);
+    await cropTickImage(page, t);
+    await clickButton(page, t('analysis.crop.action'));
+    await page.getByText(t('analysis.disclaimer')).waitFor();
+    await captureScreen(`analyse-${label}`, FULL_HEIGHT);
+  });
+}
+
+test('model failure', async ({ page, t, captureScreen }) => {
+  await page.goto('/analyse?scenario=empty&injectedFaults=classifier');
+  await cropTickImage(page, t);
+  await clickButton(page, t('analysis.crop.action'));
+  await page.getByText(t('analysis.failures.unavailable.title')).waitFor();
+  await captureScreen('analyse-unavailable');
+});

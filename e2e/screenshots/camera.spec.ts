@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+
+import { generateTickImage, pickImage, setWebcamImage } from '@/e2e/support/generatedImages';
+import { clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
+import { test } from '@/e2e/support/screenshotFixtures';
+import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
+
+async function startCamera(page, t) {
+  await clickButton(page, t('camera.permission.action'));
+  await expect(findControl(page, 'button', t('camera.shutter'))).toBeEnabled();
+}
+
+async function addFullBite(page, t) {
+  const image = await generateTickImage();
+  await page.goto('/bite/new?scenario=empty');
+  await clickControl(page, 'radio', t('terms.bodySites.leg'));
+  for (let index = 0; index < MAX_BITE_PHOTO_COUNT; index += 1) {
+    await pickImage(page, t('photos.gallery'), image);
+    await findControl(page, 'button', t('photos.remove', { number: index + 1 })).waitFor();
+  }
+  await clickButton(page, t('common.save'));
+  await clickButton(page, t('common.notNow'));
+}
+
+test.beforeEach(async ({ page }) => {
+  await setWebcamImage(page, await generateTickImage());
+});
+
+test('capture without a bite', async ({ page, t, captureScreen }) => {
+  await page.goto('/camera?scenario=empty');
+  await page.getByText(t('camera.permission.title')).waitFor();
+  await captureScreen('camera-permission');
+  await startCamera(page, t);
+  await captureScreen('camera');
+  await clickControl(page, 'switch', t('camera.invert'));
+  await clickButton(page, t('camera.zoomIn'));
+  await clickButton(page, t('camera.zoomIn'));
+  await captureScreen('camera-inverted');
+  await clickButton(page, t('camera.shutter'));
+  await page.getByText(t('camera.review.trueColors')).waitFor();
+  await captureScreen('camera-review');
+  await clickButton(page, t('camera.save.action'));
+  await captureScreen('camera-no-bites');
+  await clickButton(page, t('biteForm.newTitle'));
+  await clickButton(page, t('photos.camera'));
+  await clickButton(page, t('camera.shutter'));
+  await page.getByText(t('camera.review.usePhoto')).waitFor();
+  await captureScreen('camera-review-form');
+});
+
+test('full bite', async ({ page, t, captureScreen }) => {
+  await addFullBite(page, t);
+  await page.goto('/camera');
+  await startCamera(page, t);
+  await clickButton(page, t('camera.shutter'));
+  await clickButton(page, t('camera.save.action'));
+  await captureScreen('camera-choose-bite');
+  await clickButton(page, new RegExp(`^${t('terms.bodySites.leg')},`));
+  await page.getByText(t('camera.biteFull.message')).waitFor();
+  await captureScreen('camera-bite-full');
+});
+
+test('failures', async ({ page, t, captureScreen }) => {
+  await page.goto('/camera?deniedPermissions=camera&injectedFaults=camera');
+  await page.getByText(t('camera.denied.title')).waitFor();
+  await captureScreen('camera-denied');
+  await clickButton(page, t('common.openSystemSettings'));
+  await page.getByText(t('camera.unavailable.title')).waitFor();
+  await captureScreen('camera-unavailable');
+  await page.goto('/camera?injectedFaults=capture');
+  await startCamera(page, t);
+  await clickButton(page, t('camera.shutter'));
+  await captureScreen('camera-capture-failed');
+});

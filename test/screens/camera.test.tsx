@@ -1,0 +1,222 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { addBite, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
+import { navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
+import { createTestDevice, failNextStatement, listCacheFiles } from '@/test/support/testDevice';
+import {
+  doubleTapButton,
+  pressButton,
+  pressControl,
+  pressSheetButton,
+} from '@/test/support/userActions';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+function openCamera() {
+  return renderApp({ device, initialUrl: '/camera' });
+}
+
+function queryPreview() {
+  return screen.queryByTestId('camera-preview', { includeHiddenElements: true });
+}
+
+async function captureAndSaveTo(buttonName) {
+  await pressButton('Take photo');
+  await pressButton('Save to a bite');
+  await pressSheetButton(buttonName);
+}
+
+describe('camera permission', () => {
+  it('is explained before the system prompt', async () => {
+    device.dependencies.cameraPermission.status = 'requestable';
+
+    await openCamera();
+
+    expect(screen.getByText('See small ticks more clearly')).toBeOnTheScreen();
+    expect(device.dependencies.cameraPermission.promptCount).toBe(0);
+  });
+
+  it('starts the preview once granted', async () => {
+    device.dependencies.cameraPermission.status = 'requestable';
+    await openCamera();
+
+    await pressButton('Continue');
+
+    expect(queryPreview()).toBeOnTheScreen();
+  });
+
+  it('leads to the system settings when denied', async () => {
+    device.dependencies.cameraPermission.status = 'denied';
+    device.dependencies.openSystemSettings = jest.fn();
+    await openCamera();
+
+    await pressButton('Open system settings');
+
+    expect(device.dependencies.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('live camera', () => {
+  beforeEach(openCamera);
+
+  it('zooms with the buttons', async () => {
+    await pressButton('Zoom in');
+    await pressButton('Zoom in');
+    await pressButton('Zoom out');
+
+    expect(queryPreview().props.zoom).toBeCloseTo(1 / 6);
+  });
+
+  it('turns the torch on', async () => {
+    await pressControl('switch', 'Torch');
+
+    expect(queryPreview()).toHaveProp('isTorchOn', true);
+  });
+
+  it('unmounts the preview when the screen loses focus', async () => {
+    await navigateTo('/help/doctor');
+
+    expect(queryPreview()).toBeNull();
+  });
+
+  it('regains focus with the torch off', async () => {
+    await pressControl('switch', 'Torch');
+
+    await navigateTo('/help/doctor');
+    await navigateBack();
+
+    expect(queryPreview()).toHaveProp('isTorchOn', false);
+  });
+
+  it('restarts a camera that reported an error', async () => {
+    fireEvent(queryPreview(), 'error');
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('zooms with a pinch', () => {
+    act(() => fireGestureHandler(getByGestureTestId('camera-pinch'), [{ scale: 1 }, { scale: 2 }]));
+
+    expect(queryPreview().props.zoom).toBeCloseTo(1 / 3);
+  });
+
+  it('captures once on a double tap', async () => {
+    await doubleTapButton('Take photo');
+
+    expect(device.capturePhoto).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a failed capture', async () => {
+    device.capturePhoto.mockRejectedValueOnce(new Error('ERR_CAMERA_IMAGE_CAPTURE'));
+
+    await pressButton('Take photo');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/could not be taken/);
+  });
+});
+
+describe('a capture', () => {
+  it.each([
+    ['Discard', () => pressButton('Discard')],
+    ['Back', navigateBack],
+  ])('is deleted on %s', async (_, leaveReview) => {
+    await openCamera();
+    await pressButton('Take photo');
+
+    await leaveReview();
+
+    expect(listCacheFiles(device)).toEqual([]);
+  });
+
+  it('opens in the crop step of Analyse', async () => {
+    await openCamera();
+    await pressButton('Take photo');
+
+    await pressButton('Analyse');
+
+    expect(screen.getByRole('button', { name: 'Analyse this area' })).toBeEnabled();
+  });
+
+  it('is stored with a new bite when there is none', async () => {
+    await openCamera();
+
+    await captureAndSaveTo('New bite');
+    await pressControl('radio', 'Leg');
+    await pressButton('Save');
+
+    expect(loadBites(device)[0].photos).toHaveLength(1);
+  });
+
+  it('is stored with a new check-in when the bite is full', async () => {
+    await addBite(device, { photos: createDraftPhotos(device, 6) });
+    await openCamera();
+
+    await captureAndSaveTo(/^Leg,/);
+    await pressSheetButton('Add to a new check-in');
+    await pressButton('Save');
+
+    expect(loadBites(device)[0].checkIns[0].photos).toHaveLength(1);
+  });
+
+  it('can be saved again after a failed save', async () => {
+    await addBite(device);
+    await openCamera();
+    failNextStatement(device, 'insert into "photo"');
+    await captureAndSaveTo(/^Leg,/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/The photo is still here/);
+
+    await pressButton('Save to a bite');
+    await pressSheetButton(/^Leg,/);
+
+    expect(loadBites(device)[0].photos).toHaveLength(1);
+  });
+
+  it('does not reach a later form when its own form failed to load', async () => {
+    await openCamera();
+    await pressButton('Take photo');
+    await pressButton('Save to a bite');
+    failNextStatement(device, 'select');
+    await pressSheetButton('New bite');
+    expect(screen.getByText('Your journal could not be opened')).toBeOnTheScreen();
+
+    await navigateBack();
+    await navigateTo('/bite/new');
+
+    expect(screen.getByText('0 of 6')).toBeOnTheScreen();
+  });
+});
+
+describe('the camera of a form', () => {
+  beforeEach(async () => {
+    await renderApp({ device, initialUrl: '/bite/new' });
+    await pressButton('Camera');
+    await pressButton('Take photo');
+  });
+
+  it('adds one photo on a double tap of "Use photo"', async () => {
+    await doubleTapButton('Use photo');
+    await pressControl('radio', 'Leg');
+    await pressButton('Save');
+
+    expect(loadBites(device)[0].photos).toHaveLength(1);
+  });
+
+  it('returns to the preview on "Retake"', async () => {
+    await pressButton('Retake');
+
+    expect(queryPreview()).toBeOnTheScreen();
+  });
+
+  it('adds no photo when it is closed', async () => {
+    await navigateBack();
+
+    expect(screen.getByText('0 of 6')).toBeOnTheScreen();
+  });
+});
