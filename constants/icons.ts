@@ -35,7 +35,7 @@ export const ICONS = {
   delete: { sfSymbol: 'trash', ionicon: 'trash-outline' },
   device: { sfSymbol: 'iphone', ionicon: 'phone-portrait-outline' },
   diameter: { sfSymbol: 'arrow.up.left.and.arrow.down.right', ionicon: 'resize' },
-  doctor: { sfSymbol: 'stethoscope', ionicon: 'medical-outline' },
+  doctor: { sfSymbol: 'stethoscope', ionicon: 'medkit-outline' },
   document: { sfSymbol: 'doc.text', ionicon: 'document-text-outline' },
   edit: { sfSymbol: 'pencil', ionicon: 'create-outline' },
   externalLink: { sfSymbol: 'arrow.up.right.square', ionicon: 'open-outline' },
