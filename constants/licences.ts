@@ -23,6 +23,15 @@ export const LICENCES: Licence[] = [
     ],
   },
   {
+    name: 'Creative Commons BY, BY-SA',
+    url: 'https://creativecommons.org/licenses/',
+    works: [
+      { title: 'PAD-UFES-20', credit: 'Pacheco et al. 2020, doi:10.17632/zr7vgbcyr2.1, CC BY 4.0' },
+      { title: 'Wikimedia Commons', credit: 'CC BY 2.0–4.0, CC BY-SA 2.0–4.0' },
+      { title: 'Flickr', credit: 'CC BY 2.0' },
+    ],
+  },
+  {
     name: 'MIT License',
     url: 'https://spdx.org/licenses/MIT.html',
     works: [

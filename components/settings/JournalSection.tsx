@@ -10,7 +10,7 @@ import { DefaultPersonSheet } from './DefaultPersonSheet';
 
 const LINKS = [
   { icon: 'document', messageGroup: 'settings.export', href: '/export' },
-  { icon: 'archive', messageGroup: 'backup.save', href: '/data/backup' },
+  { icon: 'share', messageGroup: 'backup.save', href: '/data/backup' },
   { icon: 'restore', messageGroup: 'backup.restore', href: '/data/restore' },
 ] as const;
 

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { BackupScene } from '@/components/illustrations/states/BackupScene';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import type { BackupSummary } from '@/lib/services/restoreBackup';
 
 import { BackupProgress } from './BackupProgress';
+import { MissingBiteList } from './MissingBiteList';
 import { RecordCountTiles } from './RecordCountTiles';
 
 interface RestorePreviewProps {
@@ -19,7 +21,7 @@ interface RestorePreviewProps {
 }
 
 function getOutcome(summary: BackupSummary): 'nothingMissing' | 'withSettings' | 'bitesOnly' {
-  if (summary.missingBiteCount === 0) {
+  if (summary.missingBites.length === 0) {
     return 'nothingMissing';
   }
   return summary.willRestoreSettings ? 'withSettings' : 'bitesOnly';
@@ -30,7 +32,7 @@ export function RestorePreview({ restore, summary }: RestorePreviewProps): React
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { pickFile, restoreFile, progress, error } = restore;
-  const count = summary.missingBiteCount;
+  const count = summary.missingBites.length;
 
   const actions = (
     <>
@@ -47,13 +49,15 @@ export function RestorePreview({ restore, summary }: RestorePreviewProps): React
       title={t('backup.restore.title')}
       footer={progress === null ? actions : <BackupProgress step="restoring" progress={progress} />}
     >
-      <EmptyState
-        illustration={<BackupScene />}
-        title={t('backup.preview.heading', { time: formatDateTime(summary.createdAt) })}
-        message={t(`backup.preview.${getOutcome(summary)}`, { count })}
-      >
-        <RecordCountTiles counts={summary} />
-      </EmptyState>
+      <View>
+        <Text role="heading" variant="title">
+          {t('backup.preview.heading')}
+        </Text>
+        <Text color="textSecondary">{formatDateTime(summary.createdAt)}</Text>
+      </View>
+      <RecordCountTiles counts={summary} />
+      <Notice message={t(`backup.preview.${getOutcome(summary)}`)} />
+      {count > 0 && <MissingBiteList bites={summary.missingBites} />}
     </Screen>
   );
 }

@@ -61,19 +61,18 @@ export function SaveBackupView({ counts }: SaveBackupViewProps): ReactElement {
       title={t('backup.save.title')}
       footer={progress === null ? actions : <BackupProgress step="saving" progress={progress} />}
     >
+      <EmptyState
+        illustration={<BackupScene />}
+        title={t('backup.save.heading')}
+        message={t('backup.save.message')}
+      />
+      <RecordCountTiles counts={counts} />
       <Notice
         tone="yellow"
         icon="warningFilled"
         title={t('backup.save.unencryptedTitle')}
         message={t('backup.save.unencryptedMessage')}
       />
-      <EmptyState
-        illustration={<BackupScene />}
-        title={t('backup.save.heading')}
-        message={t('backup.save.message')}
-      >
-        <RecordCountTiles counts={counts} />
-      </EmptyState>
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import {
   symptomEntryTable,
 } from '@/lib/db/schema';
 import { upsertSettings } from '@/lib/db/settingQueries';
-import type { Person } from '@/lib/domain/entities';
+import type { BiteSummary, Person } from '@/lib/domain/entities';
 import { isSamePersonName } from '@/lib/domain/personName';
 import { getPhotoPath } from '@/lib/domain/storagePaths';
 
@@ -29,7 +29,7 @@ import type { ServiceContext } from './serviceContext';
 export interface BackupSummary extends RecordCounts {
   createdAt: string;
   /** The bites that a restore would add. */
-  missingBiteCount: number;
+  missingBites: Pick<BiteSummary, 'id' | 'bittenAt' | 'bodySite' | 'personName'>[];
   willRestoreSettings: boolean;
 }
 
@@ -114,7 +114,12 @@ export function inspectBackup(
       biteCount: manifest.bites.length,
       checkInCount: manifest.bites.flatMap((bite) => bite.checkIns).length,
       photoCount: imageIds.length,
-      missingBiteCount: findMissingBites(context.database, manifest).length,
+      missingBites: findMissingBites(context.database, manifest).map((bite) => ({
+        id: bite.id,
+        bittenAt: bite.bittenAt,
+        bodySite: bite.bodySite,
+        personName: manifest.persons.find(({ id }) => id === bite.personId)?.name ?? null,
+      })),
       willRestoreSettings: shouldRestoreSettings(context.database),
     };
   });

@@ -98,7 +98,7 @@ describe('createBackup', () => {
 });
 
 describe('inspectBackup', () => {
-  it('counts the content and the bites that the journal lacks', async () => {
+  it('counts the content and lists the bites that the journal lacks', async () => {
     const uri = selectDocument(device, await createBackupBytes(device));
     await deleteBite(device.context, biteId);
 
@@ -107,7 +107,14 @@ describe('inspectBackup', () => {
       biteCount: 2,
       checkInCount: 2,
       photoCount: 3,
-      missingBiteCount: 1,
+      missingBites: [
+        {
+          id: biteId,
+          bittenAt: '2027-06-08T07:00:00.000Z',
+          bodySite: 'knee-back',
+          personName: 'Mia',
+        },
+      ],
       willRestoreSettings: false,
     });
   });

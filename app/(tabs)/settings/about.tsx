@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 
 const PRIVACY_TOPICS = [
   { icon: 'device', name: 'local' },
@@ -57,7 +58,7 @@ export default function AboutScreen(): ReactElement {
               key={name}
               icon={icon}
               title={t(`about.sources.${name}.title`)}
-              subtitle={t(`about.sources.${name}.text`)}
+              subtitle={t(`about.sources.${name}.text`, { year: DATASET_YEAR })}
             />
           ))}
           <ListRow

@@ -30,7 +30,10 @@ export const about: typeof english = {
   sourcesSection: 'Quellen und Lizenzen',
   sources: {
     medical: { title: 'Medizinische Quellen', text: 'Für Erste Hilfe und Hinweise' },
-    riskAreas: { title: 'FSME-Risikogebiete', text: 'Ausgewiesen vom Robert Koch-Institut (RKI)' },
+    riskAreas: {
+      title: 'FSME-Risikogebiete',
+      text: 'Ausgewiesen vom Robert Koch-Institut (RKI), Stand {{year}}',
+    },
     boundaries: { title: 'Kreisgrenzen', text: '© GeoBasis-DE / BKG 2017 (Daten verändert)' },
     model: {
       title: 'Fotoanalyse',

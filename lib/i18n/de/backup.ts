@@ -6,9 +6,10 @@ export const backup: typeof english = {
     subtitle: 'Ihr Tagebuch in einer Datei',
     heading: 'Ihr Tagebuch zieht mit um',
     message:
-      'Das Cloud-Backup lässt Tickmark aus. Diese Datei bringt alles zurück, wenn Sie Ihr Gerät wechseln oder verlieren.',
+      'Cloud-Backups lassen Tickmark aus. Diese unverschlüsselte Datei bringt alles auf ein neues Gerät.',
     unencryptedTitle: 'Die Datei ist unverschlüsselt',
-    unencryptedMessage: 'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie sie sicher auf.',
+    unencryptedMessage:
+      'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie sie sicher und nicht nur auf diesem Gerät auf.',
     action: 'Sicherung speichern',
     emptyTitle: 'Noch nichts zu sichern',
     emptyMessage:
@@ -34,13 +35,13 @@ export const backup: typeof english = {
     pickAnother: 'Andere Datei auswählen',
   },
   preview: {
-    heading: 'Sicherung vom {{time}}',
+    heading: 'Ihre Sicherung',
     nothingMissing: 'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch.',
     withSettings:
       'Alles wird übernommen, auch Ihre Einstellungen für Erinnerungen und die Standardperson.',
-    bitesOnly_one: '1 Stich fehlt in Ihrem Tagebuch. Ihre anderen Einträge bleiben, wie sie sind.',
-    bitesOnly_other:
-      '{{count}} Stiche fehlen in Ihrem Tagebuch. Ihre anderen Einträge bleiben, wie sie sind.',
+    bitesOnly: 'Ihre jetzigen Einträge und Einstellungen bleiben, wie sie sind.',
+    missingBites: 'Kommt hinzu',
+    moreBites: 'und {{count}} mehr',
     action_one: '1 Stich wiederherstellen',
     action_other: '{{count}} Stiche wiederherstellen',
     failed:

@@ -7,8 +7,8 @@ export const settings: typeof english = {
   saveFailed:
     'Die Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
   reminders: {
-    section: 'Erinnerungen',
-    title: 'An Kontrollen erinnern',
+    section: 'Kontrollen',
+    title: 'Erinnerungen',
     subtitle: 'Sechs Wochen lang nach einem Stich',
     time: 'Uhrzeit',
   },
@@ -33,7 +33,7 @@ export const settings: typeof english = {
   export: { title: 'PDF exportieren', subtitle: 'Bericht für die Arztpraxis' },
   crashReports: {
     title: 'Absturzberichte',
-    subtitle: 'Diese Version sendet auch eingeschaltet nichts',
+    subtitle: 'Diese Version sendet in keinem Fall etwas',
   },
   counts: {
     biteCount_one: 'Stich',

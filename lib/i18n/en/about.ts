@@ -30,7 +30,7 @@ export const about = {
     medical: { title: 'Medical sources', text: 'Behind first aid and the advice' },
     riskAreas: {
       title: 'TBE (FSME) risk areas',
-      text: 'As designated by the Robert Koch-Institut (RKI)',
+      text: 'As designated by the Robert Koch-Institut (RKI) in {{year}}',
     },
     boundaries: {
       title: 'District boundaries',

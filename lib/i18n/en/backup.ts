@@ -4,9 +4,10 @@ export const backup = {
     subtitle: 'Your journal in one file',
     heading: 'Take your journal with you',
     message:
-      'Your phone’s cloud backup leaves Tickmark out. This file brings everything back if you change or lose your phone.',
+      'Cloud backups leave Tickmark out. This unencrypted file brings everything back on a new phone.',
     unencryptedTitle: 'The file is not encrypted',
-    unencryptedMessage: 'Anyone who has it can read your journal. Keep it somewhere private.',
+    unencryptedMessage:
+      'Anyone who has it can read your journal. Keep it somewhere private, and not only on this phone.',
     action: 'Save backup file',
     emptyTitle: 'Nothing to back up yet',
     emptyMessage: 'Your journal has no bites. If you have a backup from another phone, restore it.',
@@ -29,12 +30,12 @@ export const backup = {
     pickAnother: 'Choose another file',
   },
   preview: {
-    heading: 'Backup of {{time}}',
+    heading: 'Your backup',
     nothingMissing: 'Every bite in this backup is already in your journal.',
     withSettings: 'All of it will be restored, with your reminder settings and default person.',
-    bitesOnly_one: '1 bite is missing from your journal. Your other entries stay as they are.',
-    bitesOnly_other:
-      '{{count}} bites are missing from your journal. Your other entries stay as they are.',
+    bitesOnly: 'Your current entries and settings stay as they are.',
+    missingBites: 'Will be added',
+    moreBites: 'and {{count}} more',
     action_one: 'Restore 1 bite',
     action_other: 'Restore {{count}} bites',
     failed: 'Nothing was restored. Check your phone’s free storage and try again.',

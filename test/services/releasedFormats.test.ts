@@ -1,0 +1,43 @@
+// The binary fixtures were written by version 1.0.0 and must never be regenerated.
+import { readFileSync } from 'node:fs';
+
+import { drizzle } from 'drizzle-orm/sql-js';
+import initSqlJs from 'sql.js';
+
+import { selectSettings } from '@/lib/db/settingQueries';
+import expectedBites from '@/test/fixtures/bites-v1.json';
+import { restoreBytes } from '@/test/support/backupFiles';
+import { loadBites } from '@/test/support/journalRecords';
+import { createTestDevice, launchServices } from '@/test/support/testDevice';
+
+async function openDatabaseBytes(device, bytes) {
+  const { Database } = await initSqlJs();
+  device.dependencies.openDatabase = async () => drizzle(new Database(bytes));
+  await launchServices(device);
+}
+
+describe.each([
+  ['database-v1.sqlite', openDatabaseBytes],
+  ['backup-v1.zip', restoreBytes],
+  // Extracted into a directory and zipped again with Info-ZIP.
+  ['backup-v1-rezipped.zip', restoreBytes],
+])('%s', (fileName, loadFixture) => {
+  let device;
+
+  beforeEach(async () => {
+    device = await createTestDevice('2027-06-10T12:00');
+    await loadFixture(device, readFileSync(`test/fixtures/${fileName}`));
+  });
+
+  it('yields its bites with all their records', () => {
+    expect(loadBites(device)).toEqual(expectedBites);
+  });
+
+  it('yields its settings', () => {
+    expect(selectSettings(device.context.database)).toMatchObject({
+      reminderHour: 7,
+      reminderMinute: 30,
+      defaultPersonId: expectedBites[0].personId,
+    });
+  });
+});
