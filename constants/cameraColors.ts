@@ -1,7 +1,7 @@
 /** Colours over a camera preview or a photo. They are the same in both colour schemes. */
 export const OVERLAY_COLORS = {
   /** Keeps the dark scheme's text above 4.5:1 over a white picture. */
-  controlFill: '#140D08C7',
+  controlFill: '#140D08D9',
   maskFill: '#140D0899',
   guideStroke: '#FFFFFF',
   guideShadowStroke: '#140D0840',

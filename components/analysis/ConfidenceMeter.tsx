@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ValueBar } from '@/components/camera/ValueBar';
 import { CardBody } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { ValueBar } from '@/components/ui/ValueBar';
 import { SPACING } from '@/constants/layout';
 import { getConfidencePercent } from '@/lib/domain/analysisResult';
+import { isBelowNotTickThreshold } from '@/lib/domain/classifier/prediction';
 import type { AnalysisResult } from '@/lib/domain/entities';
 
 interface ConfidenceMeterProps {
@@ -14,12 +15,10 @@ interface ConfidenceMeterProps {
 }
 
 /** `uncertain` has no bar: its confidence can be high, and a full bar would read as reassurance. */
-export function ConfidenceMeter({
-  result: { label, confidence },
-}: ConfidenceMeterProps): ReactElement {
+export function ConfidenceMeter({ result }: ConfidenceMeterProps): ReactElement {
   const { t } = useTranslation();
-  const percent = getConfidencePercent(confidence);
-  const isUncertain = label === 'uncertain';
+  const percent = getConfidencePercent(result.confidence);
+  const isUncertain = result.label === 'uncertain';
   return (
     <CardBody style={styles.body}>
       <View style={styles.row}>
@@ -32,13 +31,15 @@ export function ConfidenceMeter({
       </View>
       {isUncertain ? (
         <Text variant="secondary" color="textSecondary">
-          {t('analysis.confidence.tooLowDetail', { percent })}
+          {isBelowNotTickThreshold(result)
+            ? t('analysis.confidence.cannotRuleOut')
+            : t('analysis.confidence.tooLowDetail', { percent })}
         </Text>
       ) : (
         <ValueBar
           label={t('analysis.confidence.title')}
           value={percent / 100}
-          color={label === 'not_tick' ? 'outline' : 'accent'}
+          color={result.label === 'not_tick' ? 'outline' : 'accent'}
         />
       )}
     </CardBody>

@@ -20,8 +20,8 @@ import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 
 import { CropMask } from './CropMask';
 
-/** The frame's share of the viewport's short edge. */
-const FRAME_RATIO = 0.9;
+/** The frame's largest share of the viewport. The height leaves room for the zoom buttons. */
+const MAX_FRAME_RATIOS = { width: 0.9, height: 0.66 };
 
 interface CropStepProps {
   /** Null while the photo is being decoded. */
@@ -42,7 +42,10 @@ export function CropStep({
   const styles = useStyles();
   const { colors } = useTheme();
   const { onLayout, ...viewport } = useLayoutSize();
-  const frameEdge = Math.min(viewport.width, viewport.height) * FRAME_RATIO;
+  const frameEdge = Math.min(
+    viewport.width * MAX_FRAME_RATIOS.width,
+    viewport.height * MAX_FRAME_RATIOS.height,
+  );
   const frame = { width: frameEdge, height: frameEdge };
   const contentSize = preview ? computeCoverSize(preview, frameEdge) : frame;
   const { gesture, contentStyle, transform, multiplyScale } = usePanZoom(viewport, contentSize, {
@@ -98,9 +101,9 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minHeight: 240,
+    minHeight: 300,
     overflow: 'hidden',
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surfaceRaised,
   },

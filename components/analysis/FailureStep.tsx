@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorScene } from '@/components/illustrations/states/ErrorScene';
+import { TornPhotoScene } from '@/components/illustrations/states/TornPhotoScene';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -22,7 +22,7 @@ export function FailureStep({ messageGroup, photo, children }: FailureStepProps)
   const illustration = photo ? (
     <PhotoImage photo={photo} description={t('camera.review.title')} style={styles.photo} />
   ) : (
-    <ErrorScene />
+    <TornPhotoScene />
   );
   return (
     <Screen title={t('analysis.title')} footer={children}>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ValueBar } from '@/components/camera/ValueBar';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
+import { ValueBar } from '@/components/ui/ValueBar';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { ImageFile } from '@/lib/domain/image';
 import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
@@ -22,6 +23,7 @@ export function ProgressStep({ crop, progress }: ProgressStepProps): ReactElemen
   const { colors } = useTheme();
   const illustration = (
     <View style={styles.frame}>
+      <Icon name="scan" size={56} />
       {crop && (
         <PhotoImage
           photo={crop}
@@ -49,6 +51,8 @@ export function ProgressStep({ crop, progress }: ProgressStepProps): ReactElemen
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
     width: '100%',
     aspectRatio: 1,
     overflow: 'hidden',

@@ -6,7 +6,8 @@ import { CropCorners } from '@/components/illustrations/states/CropCorners';
 import { OVERLAY_COLORS } from '@/constants/cameraColors';
 
 const SHADOW_WIDTH = 6;
-const CIRCLE_RADIUS_RATIO = 0.38;
+/** The classifier works best when a tick, legs included, spans about half of the square. */
+const CIRCLE_RADIUS_RATIO = 0.3;
 
 interface FrameGuideProps {
   edgeLength: number;

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
+import { ValueBar } from '@/components/ui/ValueBar';
 import { OVERLAY_COLORS } from '@/constants/cameraColors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
@@ -12,7 +13,6 @@ import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { CameraFrame } from './CameraFrame';
 import { FrameGuide } from './FrameGuide';
-import { ValueBar } from './ValueBar';
 import { ZoomButtons } from './ZoomButtons';
 
 const GUIDE_WIDTH_RATIO = 0.5;

@@ -9,7 +9,6 @@ async function cropTickImage(page, t) {
   await page.getByRole('img', { name: t('analysis.crop.photo') }).waitFor();
   await clickButton(page, t('camera.zoomIn'));
   await clickButton(page, t('camera.zoomIn'));
-  await clickButton(page, t('camera.zoomIn'));
 }
 
 test('analysis for a new bite', async ({ page, t, captureScreen }) => {
@@ -44,6 +43,16 @@ for (const label of ['nymph', 'engorged_tick', 'not_tick', 'uncertain']) {
     await captureScreen(`analyse-${label}`, FULL_HEIGHT);
   });
 }
+
+test('unreadable photo', async ({ page, t, captureScreen }) => {
+  await page.addInitScript(() => {
+    OffscreenCanvas.prototype.convertToBlob = () => Promise.reject(new Error('EncodingError'));
+  });
+  await page.goto('/analyse?scenario=empty');
+  await pickImage(page, t('analysis.source.gallery'), await generateTickImage());
+  await page.getByText(t('analysis.failures.unreadable.title')).waitFor();
+  await captureScreen('analyse-unreadable');
+});
 
 test('model failure', async ({ page, t, captureScreen }) => {
   await page.goto('/analyse?scenario=empty&injectedFaults=classifier');

@@ -44,7 +44,7 @@ test('capture without a bite', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('biteForm.newTitle'));
   await clickButton(page, t('photos.camera'));
   await clickButton(page, t('camera.shutter'));
-  await page.getByText(t('camera.review.usePhoto')).waitFor();
+  await findControl(page, 'button', t('camera.review.usePhoto')).waitFor();
   await captureScreen('camera-review-form');
 });
 

@@ -2,9 +2,9 @@ import type { AnalysisLabel } from './entities';
 
 const MAX_CONFIDENCE_PERCENT = 99;
 
-/** Returns a whole percentage. It never reaches 100, because no result is certain. */
+/** Rounds down to a whole percentage. It never reaches 100, because no result is certain. */
 export function getConfidencePercent(confidence: number): number {
-  return Math.min(Math.round(confidence * 100), MAX_CONFIDENCE_PERCENT);
+  return Math.min(Math.floor(confidence * 100), MAX_CONFIDENCE_PERCENT);
 }
 
 /** True for the labels that name no tick. Neither of them rules one out. */

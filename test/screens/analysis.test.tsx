@@ -164,6 +164,17 @@ describe('a result', () => {
     expect(screen.queryByRole('progressbar', { name: 'Confidence' })).toBeNull();
   });
 
+  it('shows no percentage when uncertain has a high confidence', async () => {
+    jest
+      .spyOn(device.dependencies.classifier, 'classifyImage')
+      .mockResolvedValue({ label: 'uncertain', confidence: 0.9, modelVersion: 'fake' });
+
+    await analyseGalleryImage();
+
+    expect(screen.getByText(/A tick is not ruled out/)).toBeOnTheScreen();
+    expect(screen.queryByText(/%/)).toBeNull();
+  });
+
   it('opens First aid after a confirmation', async () => {
     const view = await analyseGalleryImage();
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import * as fakeComponents from '@/test/support/fakeComponents';
 import { addBite, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
 import { navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
 import { createTestDevice, failNextStatement, listCacheFiles } from '@/test/support/testDevice';
@@ -58,6 +59,16 @@ describe('camera permission', () => {
     await pressButton('Open system settings');
 
     expect(device.dependencies.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('starting camera', () => {
+  it('disables the shutter until the preview reports onReady', async () => {
+    jest.spyOn(fakeComponents, 'createFakeCameraPreview').mockReturnValueOnce(() => null);
+
+    await openCamera();
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
   });
 });
 

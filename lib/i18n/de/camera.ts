@@ -15,8 +15,8 @@ export const camera: typeof english = {
     title: 'Kleine Zecken besser sehen',
     message: 'Tickmark braucht die Kamera, um die Haut aus der Nähe zu zeigen.',
     contrast: 'Umgekehrte Farben heben winzige Nymphen hervor',
-    zoom: 'Zoom und Licht für versteckte Stellen',
-    privacy: 'Fotos bleiben auf diesem Handy',
+    zoom: 'Mit Zoom und Licht',
+    privacy: 'Fotos bleiben auf dem Handy',
     action: 'Weiter',
   },
   denied: {
