@@ -19,7 +19,7 @@ export const LICENCES: Licence[] = [
     works: [
       { title: 'Inception V3, TensorFlow Lite, LiteRT', credit: 'Google, The TensorFlow Authors' },
       { title: 'drizzle-orm', credit: 'Drizzle Team' },
-      { title: 'jpeg-js/lib/decoder.js', credit: '© 2011 notmasteryet' },
+      { title: 'jpeg-js (decoder)', credit: '© 2011 notmasteryet' },
     ],
   },
   {

@@ -1,11 +1,11 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ValueBar } from '@/components/camera/ValueBar';
 import { Text } from '@/components/ui/Text';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/lib/hooks/useTheme';
+import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
 
 interface BackupProgressProps {
   step: 'saving' | 'checking' | 'restoring';
@@ -16,26 +16,14 @@ interface BackupProgressProps {
 /** Keeps the screen on, because the system suspends the work when the phone locks. */
 export function BackupProgress({ step, progress }: BackupProgressProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const label = t(`backup.progress.${step}`);
-  const percent = Math.round(progress * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.container}
-    >
-      <Text variant="secondaryStrong" align="center">
+    <View style={styles.container}>
+      <Text aria-hidden variant="secondaryStrong" align="center">
         {label}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ValueBar label={label} value={progress} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('backup.progress.hint')}
       </Text>
@@ -43,8 +31,6 @@ export function BackupProgress({ step, progress }: BackupProgressProps): ReactEl
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { justifyContent: 'space-between', gap: SPACING.xs, minHeight: BUTTON_HEIGHT },
-  track: { borderRadius: RADIUS.pill, backgroundColor: colors.separator },
-  bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
-}));
+});

@@ -5,7 +5,7 @@ export type ProgressListener = (progress: number) => Promise<void>;
 export async function forEachWithProgress<Item>(
   items: Item[],
   onProgress: ProgressListener | undefined,
-  processItem: (item: Item) => Promise<unknown>,
+  processItem: (item: Item) => Promise<void>,
 ): Promise<void> {
   for (const [index, item] of items.entries()) {
     await processItem(item);

@@ -108,7 +108,9 @@ export function inspectBackup(
 ): Promise<BackupSummary> {
   return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
     const imageIds = listImageIds(manifest.bites);
-    await forEachWithProgress(imageIds, onProgress, readImage);
+    await forEachWithProgress(imageIds, onProgress, async (imageId) => {
+      await readImage(imageId);
+    });
     return {
       createdAt: manifest.createdAt,
       biteCount: manifest.bites.length,
