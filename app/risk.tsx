@@ -17,23 +17,25 @@ export default function RiskCheckScreen(): ReactElement {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  // The result is at the top, and the actions that change it are below the map.
+  // The result is at the top, and must be in view when it changes.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [result]);
-
-  function openPicker(): void {
-    setIsPickerVisible(true);
-  }
 
   return (
     <Screen
       title={t('risk.title')}
       scrollRef={scrollRef}
-      footer={!result && <RiskActions lookup={lookup} onOpenPicker={openPicker} />}
+      footer={
+        <RiskActions
+          lookup={lookup}
+          hasResult={result !== null}
+          onOpenPicker={() => setIsPickerVisible(true)}
+        />
+      }
     >
       {needsExplanation && <RiskIntro />}
-      {hasStarted && <RiskOverview lookup={lookup} result={result} onOpenPicker={openPicker} />}
+      {hasStarted && <RiskOverview lookupState={lookup.state} result={result} />}
       <DistrictPickerSheet
         isVisible={isPickerVisible}
         onSelect={lookup.selectDistrict}

@@ -35,12 +35,14 @@ export function DistrictRow({ district, onPress }: DistrictRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    // The height of a pill, so that all rows are equally high.
+    minHeight: 26,
   },
 });

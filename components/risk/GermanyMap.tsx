@@ -59,7 +59,10 @@ export function GermanyMap({ result, isZoomed }: GermanyMapProps): ReactElement 
             cy={focus.y}
             r={22 * unitsPerPoint}
             fill={colors.text}
-            opacity={0.16}
+            fillOpacity={0.14}
+            stroke={colors.text}
+            strokeOpacity={0.55}
+            strokeWidth={unitsPerPoint}
           />
         )}
         {result?.district && (

@@ -6,48 +6,37 @@ import { useDependencies } from '@/lib/hooks/useDependencies';
 import type { RiskLookup } from '@/lib/hooks/useRiskLookup';
 import { ignoreFailure } from '@/lib/services/ignoreFailure';
 
+const RETRY_ACTION = { icon: 'retry', labelKey: 'common.retry' } as const;
+const ACTIONS_BY_STATE = {
+  idle: { icon: 'locate', labelKey: 'risk.actions.locate' },
+  locating: { icon: 'locate', labelKey: 'risk.actions.locating' },
+  denied: { icon: 'settings', labelKey: 'common.openSystemSettings' },
+  servicesOff: RETRY_ACTION,
+  timeout: RETRY_ACTION,
+  unavailable: RETRY_ACTION,
+} as const;
+
 interface LocateButtonProps {
   lookup: RiskLookup;
-  isCompact?: boolean;
 }
 
-/** The next step towards a position: locate, retry or open the system settings. */
-export function LocateButton({ lookup, isCompact }: LocateButtonProps): ReactElement | null {
+/** The next step towards a position. There is none when the geometry is unreadable. */
+export function LocateButton({ lookup }: LocateButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { openSystemSettings } = useDependencies();
   const { state, startLocating } = lookup;
-  const appearance = { variant: 'secondary', isCompact } as const;
-
-  switch (state) {
-    case 'idle':
-      return (
-        <Button
-          {...appearance}
-          icon="locate"
-          label={t('risk.actions.locate')}
-          onPress={startLocating}
-        />
-      );
-    case 'locating':
-      return (
-        <Button {...appearance} isBusy label={t('risk.actions.locating')} onPress={startLocating} />
-      );
-    case 'servicesOff':
-    case 'timeout':
-    case 'unavailable':
-      return (
-        <Button {...appearance} icon="retry" label={t('common.retry')} onPress={startLocating} />
-      );
-    case 'denied':
-      return (
-        <Button
-          {...appearance}
-          icon="settings"
-          label={t('common.openSystemSettings')}
-          onPress={() => void ignoreFailure(openSystemSettings())}
-        />
-      );
-    case 'geometry':
-      return null;
+  if (state === 'geometry') {
+    return null;
   }
+  const { icon, labelKey } = ACTIONS_BY_STATE[state];
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={icon}
+      label={t(labelKey)}
+      isBusy={state === 'locating'}
+      onPress={state === 'denied' ? () => void ignoreFailure(openSystemSettings()) : startLocating}
+    />
+  );
 }

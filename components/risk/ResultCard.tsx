@@ -65,19 +65,20 @@ export function ResultCard({ result }: ResultCardProps): ReactElement | null {
     return null;
   }
   const accuracyMeters = position && getKnownAccuracy(position);
-  const details = [
-    district?.state,
-    accuracyMeters !== null && formatAccuracy(t, accuracyMeters),
-  ].filter(Boolean);
   return (
     <Card>
       <CardBody style={styles.summary}>
         <Icon size={22} {...STATUS_ICONS[status]} />
         <View aria-live="polite" style={styles.texts}>
           <ResultHeading district={district} />
-          {details.length > 0 && (
+          {district && district.state !== district.name && (
             <Text variant="secondary" color="textSecondary">
-              {details.join(' · ')}
+              {district.state}
+            </Text>
+          )}
+          {accuracyMeters !== null && (
+            <Text variant="secondary" color="textSecondary">
+              {formatAccuracy(t, accuracyMeters)}
             </Text>
           )}
         </View>

@@ -59,7 +59,7 @@ export function RiskLocationField(): ReactElement {
       {result && <ResultNotes result={result} />}
       {location.riskStatus === 'unknown' && (
         <>
-          <LocateButton isCompact lookup={lookup} />
+          <LocateButton lookup={lookup} />
           <Button
             isCompact
             variant="secondary"

@@ -50,10 +50,10 @@ export function ToolCard({
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: 164, padding: SPACING.lg },
+  content: { padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 0 },
-  illustration: { width: '48%' },
-  texts: { gap: SPACING.xs },
+  illustration: { width: '46%' },
+  texts: { gap: SPACING.xs, padding: SPACING.xs },
   rowTexts: { flex: 1 },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: SPACING.xs },
 });

@@ -9,8 +9,11 @@ export type Designation = Pick<RiskDistrict, 'sinceYear' | 'inheritedFromId'>;
 const REQUIRED_COLUMNS = ['district_key', 'name', 'since_year', 'inherited_from'];
 const NAME_COLLATOR = new Intl.Collator('de', { sensitivity: 'base', ignorePunctuation: true });
 
+/** Some tools write every number of a column with gaps as a decimal, such as 2025.0. */
+const integerTextSchema = z.string().overwrite((text) => text.replace(/\.0$/, ''));
+
 /** Spreadsheets drop the leading zero of a key. */
-const keySchema = z.string().transform((key) => (key === '' ? null : key.padStart(5, '0')));
+const keySchema = integerTextSchema.transform((key) => (key === '' ? null : key.padStart(5, '0')));
 
 /** Returns the designations by district id. `name` guards against a mistyped but valid key. */
 export function readDesignations(
@@ -23,8 +26,7 @@ export function readDesignations(
     .object({
       district_key: keySchema,
       name: z.string(),
-      since_year: z
-        .string()
+      since_year: integerTextSchema
         .refine(
           (year) => /^(\d{4})?$/.test(year) && Number(year) <= datasetYear,
           `expected no value or a year up to ${datasetYear}, the year in edition.json`,

@@ -14,8 +14,8 @@ const ENGLISH_NAMES: Record<string, string> = {
   Thüringen: 'Thuringia',
 };
 
-const CITY_KEYWORDS = 'kreisfreie stadtkreis sk city';
-const RURAL_KEYWORDS = 'landkreis kreis lk rural district';
+const CITY_KEYWORDS = ['kreisfreie', 'stadt', 'stadtkreis', 'sk', 'city'];
+const RURAL_KEYWORDS = ['landkreis', 'land', 'kreis', 'lk', 'rural', 'district'];
 
 /** Lower case without accents, with one space between words: `Groß-Gerau` gives `gross gerau`. */
 function normalizeText(text: string): string {
@@ -41,29 +41,31 @@ function hasWordPrefix(text: string, prefix: string): boolean {
 interface SearchEntry {
   district: RiskDistrict;
   nameText: string;
-  /** The name, the state and the district type. */
-  fullText: string;
+  stateText: string;
+  typeKeywords: string[];
 }
 
 /** Returns 0 for the best kind of match, and -1 for none. */
-function rankMatch({ nameText, fullText }: SearchEntry, query: string): number {
+function rankMatch({ nameText, stateText, typeKeywords }: SearchEntry, query: string): number {
   const words = query.split(' ');
   return [
     nameText.startsWith(query),
     words.every((word) => hasWordPrefix(nameText, word)),
     words.every((word) => nameText.includes(word)),
-    words.every((word) => hasWordPrefix(fullText, word)),
+    words.every(
+      (word) => typeKeywords.includes(word) || hasWordPrefix(`${nameText} ${stateText}`, word),
+    ),
   ].indexOf(true);
 }
 
 /** Normalises all names once. The returned function lists the matches of a query, best first. */
 export function createDistrictSearch(): (query: string) => RiskDistrict[] {
-  const entries = DISTRICTS.map((district): SearchEntry => {
-    const nameText = joinSpellings(district.name);
-    const typeKeywords = district.isCity ? CITY_KEYWORDS : RURAL_KEYWORDS;
-    const fullText = [nameText, joinSpellings(district.state), typeKeywords].join(' ');
-    return { district, nameText, fullText };
-  });
+  const entries = DISTRICTS.map((district): SearchEntry => ({
+    district,
+    nameText: joinSpellings(district.name),
+    stateText: joinSpellings(district.state),
+    typeKeywords: district.isCity ? CITY_KEYWORDS : RURAL_KEYWORDS,
+  }));
 
   return function searchDistricts(query) {
     const normalizedQuery = normalizeText(query);

@@ -15,8 +15,8 @@ export const risk: typeof english = {
     ruralName: '{{name}} (Landkreis)',
   },
   accuracy: {
-    meters: 'auf {{meters}}\u00A0m genau',
-    kilometers: 'auf {{kilometers}}\u00A0km genau',
+    meters: 'Standort auf {{meters}}\u00A0m genau',
+    kilometers: 'Standort auf {{kilometers}}\u00A0km genau',
   },
   stored: {
     position: 'Erfasster Standort',
@@ -25,7 +25,6 @@ export const risk: typeof english = {
   actions: {
     locate: 'Standort verwenden',
     locating: 'Ortung …',
-    locateAgain: 'Standort aktualisieren',
     pick: 'Kreis auswählen',
     pickAnother: 'Anderen Kreis suchen',
   },
@@ -37,7 +36,7 @@ export const risk: typeof english = {
     offline: 'Funktioniert ohne Empfang',
   },
   form: {
-    label: 'FSME-Risikogebiet',
+    label: 'Kreis, für das FSME-Risiko',
     hint: 'Verwenden Sie Ihren Standort nur, wenn der Stich hier passiert ist. Er bleibt auf diesem Gerät.',
     remove: 'Standort entfernen',
   },
@@ -57,7 +56,7 @@ export const risk: typeof english = {
         'Schalten Sie sie in den Einstellungen Ihres Geräts ein und versuchen Sie es erneut, oder wählen Sie einen Kreis.',
     },
     timeout: {
-      title: 'Kein Standort nach 15 Sekunden',
+      title: 'Kein Standort nach 15\u00A0Sekunden',
       message:
         'Ohne Empfang kann es länger dauern. Versuchen Sie es unter freiem Himmel erneut oder wählen Sie einen Kreis.',
     },

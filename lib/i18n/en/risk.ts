@@ -13,8 +13,8 @@ export const risk = {
     ruralName: '{{name}} (rural district)',
   },
   accuracy: {
-    meters: 'accurate to {{meters}}\u00A0m',
-    kilometers: 'accurate to {{kilometers}}\u00A0km',
+    meters: 'Position accurate to {{meters}}\u00A0m',
+    kilometers: 'Position accurate to {{kilometers}}\u00A0km',
   },
   stored: {
     position: 'Recorded location',
@@ -23,7 +23,6 @@ export const risk = {
   actions: {
     locate: 'Use my position',
     locating: 'Locating…',
-    locateAgain: 'Update my position',
     pick: 'Choose a district',
     pickAnother: 'Look up another district',
   },
@@ -35,7 +34,7 @@ export const risk = {
     offline: 'Works without a signal',
   },
   form: {
-    label: 'TBE risk district',
+    label: 'District, for the TBE risk',
     hint: 'Use your position only if the bite happened here. It stays on this phone.',
     remove: 'Remove location',
   },
