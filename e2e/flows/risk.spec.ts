@@ -1,0 +1,21 @@
+import { expect } from '@playwright/test';
+
+import { test } from '@/e2e/support/fixtures';
+import { clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
+
+test('a position captured in the bite form leads from Bite detail to its Risk check', async ({
+  page,
+}) => {
+  await page.goto('/bite/new?scenario=empty&position=48.1374,11.5755,15');
+  await clickControl(page, 'radio', 'Leg');
+  await clickButton(page, 'Use my position');
+  await expect(page.getByText('München (city)')).toBeVisible();
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Not now');
+
+  await clickButton(page, /^München \(city\), Inside designated TBE risk district/);
+
+  await expect(
+    findControl(page, 'heading', 'Inside designated TBE risk district: München (city)'),
+  ).toBeVisible();
+});
