@@ -1,4 +1,5 @@
 import type { Analysis, BiteDetail } from '@/lib/domain/entities';
+import { formatConfidence } from '@/lib/i18n/formatConfidence';
 import { getBittenAtKey } from '@/lib/i18n/messageKeys';
 
 import { html, type Html } from './html';
@@ -11,13 +12,13 @@ function formatTickCondition({ t }: ReportContext, tickIntact: boolean | null): 
   return t(tickIntact ? 'biteForm.yes' : 'biteForm.no');
 }
 
-function renderAnalysis({ t, formatMediumDate }: ReportContext, analysis: Analysis): Html {
-  const text = t('report.fields.analysisResult', {
-    label: t(`analysis.labels.${analysis.label}`),
-    percent: Math.floor(analysis.confidence * 100),
-    date: formatMediumDate(analysis.at),
-  });
-  return html`<p>${text}</p>`;
+function renderAnalysis({ t, formatShortDate }: ReportContext, analysis: Analysis): Html {
+  const parts = [
+    t(`analysis.labels.${analysis.label}`),
+    formatConfidence(t, analysis),
+    formatShortDate(analysis.at),
+  ];
+  return html`<p>${parts.join(' · ')}</p>`;
 }
 
 export function renderFields(context: ReportContext, bite: BiteDetail): Html {

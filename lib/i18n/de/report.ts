@@ -42,7 +42,6 @@ export const report: typeof english = {
   fields: {
     tickIntact: 'Vollständig entfernt',
     analysis: 'Bildanalyse (automatische Schätzung)',
-    analysisResult: '{{label}}, Konfidenz {{percent}}\u00a0%, {{date}}',
   },
   columns: {
     number: 'Nr.',

@@ -40,7 +40,6 @@ export const report = {
   fields: {
     tickIntact: 'Came out whole',
     analysis: 'Image analysis (automatic estimate)',
-    analysisResult: '{{label}}, {{percent}}% confidence, {{date}}',
   },
   columns: {
     number: 'No.',
