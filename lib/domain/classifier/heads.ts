@@ -5,7 +5,7 @@ import { FEATURE_COUNT } from './modelShape';
 export type ClassLabel = Exclude<AnalysisLabel, 'uncertain'>;
 export type ClassProbabilities = Record<ClassLabel, number>;
 
-/** A logistic regression on the model's 8-bit features. */
+/** A logistic regression on the pooled features. */
 export interface Head {
   weights: number[];
   bias: number;
@@ -20,15 +20,17 @@ export interface Heads {
   nymph: Head;
 }
 
-export function averageFeatures(viewFeatures: Uint8Array[]): number[] {
+/** Returns the mean square root of each feature. The root keeps a few strong features from dominating. */
+export function poolFeatures(viewFeatures: Uint8Array[]): number[] {
   return Array.from(
     { length: FEATURE_COUNT },
     (_, index) =>
-      viewFeatures.reduce((sum, features) => sum + (features[index] ?? 0), 0) / viewFeatures.length,
+      viewFeatures.reduce((sum, features) => sum + Math.sqrt(features[index] ?? 0), 0) /
+      viewFeatures.length,
   );
 }
 
-export function computeLogit({ weights, bias }: Head, features: ArrayLike<number>): number {
+export function computeLogit({ weights, bias }: Head, features: number[]): number {
   return weights.reduce((sum, weight, index) => sum + weight * (features[index] ?? 0), bias);
 }
 

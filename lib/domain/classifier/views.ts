@@ -8,11 +8,11 @@ export interface View {
   isRotated: boolean;
 }
 
-/** The model runs once per view, and the heads read the mean of the features. */
+/** The model runs once per view. The magnified views find a tick that is small in the image. */
 export const VIEWS: View[] = [
   { cropFraction: 1, isTransposed: false, isRotated: false },
-  { cropFraction: 1, isTransposed: true, isRotated: false },
   { cropFraction: 0.6, isTransposed: false, isRotated: true },
+  { cropFraction: 0.4, isTransposed: true, isRotated: false },
 ];
 
 const ROW_STRIDE = INPUT_SIZE * CHANNEL_COUNT;

@@ -1,0 +1,55 @@
+import parameters from '@/assets/model/heads.json';
+import type { Classifier } from '@/lib/dependencies';
+import { isBlankImage } from '@/lib/domain/classifier/blankCheck';
+import { computeProbabilities } from '@/lib/domain/classifier/heads';
+import {
+  BLANK_PREDICTION,
+  selectPrediction,
+  type Prediction,
+} from '@/lib/domain/classifier/prediction';
+
+import { extractFeatures, type ProgressListener, type RunInference } from './extractFeatures';
+import { readInputPixels, type ImageDependencies } from './readInputPixels';
+
+interface ClassifierDependencies extends ImageDependencies {
+  loadModel: () => Promise<RunInference>;
+}
+
+export function createClassifier(dependencies: ClassifierDependencies): Classifier {
+  let modelPromise: Promise<RunInference> | null = null;
+  let previousAnalysis: Promise<unknown> = Promise.resolve();
+
+  /** A failed load is not cached, so the next call tries again. */
+  function loadModelOnce(): Promise<RunInference> {
+    modelPromise ??= dependencies.loadModel().catch((error: unknown) => {
+      modelPromise = null;
+      throw error;
+    });
+    return modelPromise;
+  }
+
+  async function predictLabel(uri: string, onProgress?: ProgressListener): Promise<Prediction> {
+    const runInference = await loadModelOnce();
+    const pixels = await readInputPixels(dependencies, uri);
+    if (isBlankImage(pixels)) {
+      return BLANK_PREDICTION;
+    }
+    const features = await extractFeatures(runInference, pixels, onProgress);
+    return selectPrediction(
+      computeProbabilities(parameters.heads, features),
+      parameters.minNotTickConfidence,
+    );
+  }
+
+  return {
+    loadModel: async () => {
+      await loadModelOnce();
+    },
+    classifyImage: async (uri, onProgress) => {
+      // The runtime does not serialise inferences, and a cancelled analysis may still be running.
+      const analysis = previousAnalysis.then(() => predictLabel(uri, onProgress));
+      previousAnalysis = Promise.allSettled([analysis]);
+      return { ...(await analysis), modelVersion: parameters.modelVersion };
+    },
+  };
+}

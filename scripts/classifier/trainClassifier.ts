@@ -1,0 +1,59 @@
+// Fits the heads on one manifest, calibrates them on another and writes them to assets/model.
+import { writeFile } from 'node:fs/promises';
+
+import { stringify } from 'csv-stringify/sync';
+
+import { sharpImageDependencies } from '@/dev/node/sharpImages';
+import { extractFeatures } from '@/lib/classifier/extractFeatures';
+import { readInputPixels } from '@/lib/classifier/readInputPixels';
+import { poolFeatures } from '@/lib/domain/classifier/heads';
+
+import { runCommand } from './command';
+import { formatFigures } from './figures';
+import { mapWithInference } from './inferencePool';
+import { readLabelledManifest, type ManifestRow } from './manifest';
+import { computeSha256, CREDITS_PATH, HEADS_PATH } from './modelFile';
+import { calibrateHeads, crossValidateCalibration } from './training/calibration';
+import { fitHeads } from './training/fitHeads';
+import { listSamples } from './training/samples';
+
+function roundNumber(_key: string, value: unknown): unknown {
+  return typeof value === 'number' ? Number(value.toFixed(6)) : value;
+}
+
+/** `modelVersion` is derived from the content, so a stored analysis identifies its heads. */
+function formatParameters(parameters: object): string {
+  const hash = computeSha256(JSON.stringify(parameters, roundNumber));
+  const modelVersion = `inception-v3-${hash.slice(0, 8)}`;
+  return `${JSON.stringify({ modelVersion, ...parameters }, roundNumber)}\n`;
+}
+
+function formatCredits(rows: ManifestRow[]): string {
+  const lines = rows.map(({ source, licence, credit }) => stringify([[source, licence, credit]]));
+  return ['source,licence,credit\n', ...new Set(lines.sort())].join('');
+}
+
+async function trainClassifier(trainingPath: string, calibrationPath: string): Promise<void> {
+  const trainingRows = readLabelledManifest(trainingPath);
+  const calibrationRows = readLabelledManifest(calibrationPath);
+
+  const samples = await mapWithInference(
+    await listSamples(trainingRows),
+    async ({ label, renderPixels }, runInference) => ({
+      label,
+      features: poolFeatures([await runInference(await renderPixels())]),
+    }),
+  );
+  const photos = await mapWithInference(calibrationRows, async (row, runInference) => {
+    const pixels = await readInputPixels(sharpImageDependencies, row.path);
+    return { ...row, features: await extractFeatures(runInference, pixels) };
+  });
+
+  const heads = fitHeads(samples);
+  await writeFile(HEADS_PATH, formatParameters(calibrateHeads(heads, photos)));
+  await writeFile(CREDITS_PATH, formatCredits(trainingRows));
+  console.log(`Wrote ${HEADS_PATH}. Figures with the calibration cross-validated by group_id:`);
+  console.log(formatFigures(crossValidateCalibration(heads, photos)));
+}
+
+runCommand('npm run train:classifier -- TRAINING.csv CALIBRATION.csv', trainClassifier);

@@ -1,0 +1,115 @@
+import { encode } from 'jpeg-js';
+
+import parameters from '@/assets/model/heads.json';
+import { createClassifier } from '@/lib/classifier/createClassifier';
+import { FEATURE_COUNT, INPUT_BYTE_LENGTH, INPUT_SIZE } from '@/lib/domain/classifier/modelShape';
+
+function encodeJpeg(size, getValue) {
+  const data = Uint8Array.from({ length: size * size * 4 }, (_, offset) => getValue(offset));
+  return encode({ width: size, height: size, data }, 95).data;
+}
+
+const STRIPED_JPEG = encodeJpeg(INPUT_SIZE, (offset) => offset % 200);
+
+function createSubject(jpeg = STRIPED_JPEG) {
+  const runInference = jest.fn(async () => new Uint8Array(FEATURE_COUNT).fill(1));
+  const loadModel = jest.fn(async () => runInference);
+  const renderJpeg = jest.fn(async () => ({ uri: 'resized.jpg' }));
+  const deleteFile = jest.fn();
+  const classifier = createClassifier({
+    loadModel,
+    imageProcessor: { renderJpeg },
+    temporaryStorage: { readFile: async () => jpeg, deleteFile },
+  });
+  return { classifier, runInference, loadModel, renderJpeg, deleteFile };
+}
+
+describe('createClassifier', () => {
+  it('does not load the model before its first use', () => {
+    expect(createSubject().loadModel).not.toHaveBeenCalled();
+  });
+
+  it('loads the model once', async () => {
+    const { classifier, loadModel } = createSubject();
+
+    await Promise.all([classifier.loadModel(), classifier.classifyImage('crop.jpg')]);
+
+    expect(loadModel).toHaveBeenCalledTimes(1);
+  });
+
+  it('retries a failed load', async () => {
+    const { classifier, loadModel } = createSubject();
+    loadModel.mockRejectedValueOnce(new Error('Out of memory'));
+
+    await expect(classifier.loadModel()).rejects.toThrow('Out of memory');
+    await expect(classifier.loadModel()).resolves.toBeUndefined();
+  });
+
+  it('passes one full input for each view', async () => {
+    const { classifier, runInference } = createSubject();
+
+    await classifier.classifyImage('crop.jpg');
+
+    const byteLengths = runInference.mock.calls.map(([pixels]) => pixels.buffer.byteLength);
+    expect(byteLengths).toEqual(Array(3).fill(INPUT_BYTE_LENGTH));
+  });
+
+  it('reports progress after each step', async () => {
+    const onProgress = jest.fn();
+
+    await createSubject().classifier.classifyImage('crop.jpg', onProgress);
+
+    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+  });
+
+  it('returns the version of the heads', async () => {
+    const { modelVersion } = await createSubject().classifier.classifyImage('crop.jpg');
+
+    expect(modelVersion).toBe(parameters.modelVersion);
+  });
+
+  it('returns uncertain for a blank image', async () => {
+    const { classifier } = createSubject(encodeJpeg(INPUT_SIZE, () => 180));
+
+    expect(await classifier.classifyImage('crop.jpg')).toMatchObject({
+      label: 'uncertain',
+      confidence: 0,
+    });
+  });
+
+  it('rejects a resized image of the wrong size', async () => {
+    const { classifier } = createSubject(encodeJpeg(8, () => 0));
+
+    await expect(classifier.classifyImage('crop.jpg')).rejects.toThrow('8 × 8, expected 299 × 299');
+  });
+
+  it.each([
+    ['succeeds', STRIPED_JPEG],
+    ['fails', new Uint8Array(4)],
+  ])('deletes only the resized copy when decoding %s', async (_outcome, jpeg) => {
+    const { classifier, deleteFile } = createSubject(jpeg);
+
+    await Promise.allSettled([classifier.classifyImage('crop.jpg')]);
+
+    expect(deleteFile.mock.calls).toEqual([['resized.jpg']]);
+  });
+
+  it('runs concurrent analyses one after the other', async () => {
+    const { classifier } = createSubject();
+    const events = [];
+
+    await Promise.all(
+      ['a', 'b'].map((uri) => classifier.classifyImage(uri, () => events.push(uri))),
+    );
+
+    expect(events.join('')).toBe('aaaabbbb');
+  });
+
+  it('analyses the next image after an unreadable one', async () => {
+    const { classifier, renderJpeg } = createSubject();
+    renderJpeg.mockRejectedValueOnce(new Error('Cannot decode'));
+
+    await expect(classifier.classifyImage('broken.jpg')).rejects.toThrow('Cannot decode');
+    await expect(classifier.classifyImage('crop.jpg')).resolves.toHaveProperty('label');
+  });
+});
