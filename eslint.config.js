@@ -101,7 +101,7 @@ module.exports = defineConfig([
   restrictImports(PRODUCT_FILES, [DEVELOPMENT_IMPORTS, ADAPTER_IMPORTS, PARENT_IMPORTS]),
   ...LAYERS.map((layer, index) => restrictLayerImports(layer, LAYERS.slice(0, index))),
   restrictLayerImports(
-    'lib/{adapters,backup,i18n,report}',
+    'lib/{adapters,backup,classifier,i18n,report}',
     LAYERS.slice(0, LAYERS.indexOf('lib/db')),
   ),
   // A native component is presented with the app's own UI components.

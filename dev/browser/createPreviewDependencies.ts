@@ -5,6 +5,7 @@ import { createFakeScheduler } from '@/dev/fakes/fakeScheduler';
 import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import type { Classifier, Dependencies } from '@/lib/dependencies';
 
+import { browserClassifier } from './browserClassifier';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserImageProcessor } from './browserImageProcessor';
 import { browserPhotoStorage } from './browserPhotoStorage';
@@ -27,7 +28,7 @@ function createPreviewClassifier({ injectedFaults, analysisLabel }: PreviewOptio
   if (injectedFaults.includes('classifier')) {
     return { loadModel: rejectWithFault, classifyImage: rejectWithFault };
   }
-  return createFakeClassifier(analysisLabel ?? 'uncertain');
+  return analysisLabel ? createFakeClassifier(analysisLabel) : browserClassifier;
 }
 
 export function createPreviewDependencies(options: PreviewOptions): Dependencies {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 
+import { createClassifier } from '@/lib/classifier/createClassifier';
 import type { Dependencies } from '@/lib/dependencies';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
@@ -18,6 +19,7 @@ import { pdfPrinter } from './pdfPrinter';
 import { photoStorage } from './photoStorage';
 import { positionProvider } from './positionProvider';
 import { temporaryStorage } from './temporaryStorage';
+import { loadTfliteModel } from './tfliteModel';
 
 /** Touches no storage, so that First aid opens even when storage fails. */
 export function createDeviceDependencies(): Dependencies {
@@ -29,6 +31,7 @@ export function createDeviceDependencies(): Dependencies {
     imageProcessor,
     notificationScheduler: createNotificationScheduler(),
     positionProvider,
+    classifier: createClassifier({ imageProcessor, temporaryStorage, loadModel: loadTfliteModel }),
     loadDistrictGeometry,
     pdfPrinter,
     fileSharer,
