@@ -6,8 +6,8 @@ import { PhotoImage, type PhotoSource } from '@/components/photos/PhotoImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { getConfidencePercent } from '@/lib/domain/analysisResult';
 import type { AnalysisResult } from '@/lib/domain/entities';
+import { formatConfidence } from '@/lib/i18n/formatConfidence';
 
 interface AnalysisRowProps {
   result: AnalysisResult;
@@ -19,17 +19,13 @@ interface AnalysisRowProps {
 export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`analysis.labels.${result.label}`);
-  const confidence =
-    result.label === 'uncertain'
-      ? t('analysis.confidence.tooLowSummary')
-      : t('analysis.confidence.summary', { percent: getConfidencePercent(result.confidence) });
   return (
     <View style={styles.row}>
       <PhotoImage photo={image} description={t('analysis.image')} style={styles.image} />
       <View accessible style={styles.texts}>
         <Text variant="bodyStrong">{label}</Text>
         <Text variant="secondary" color="textSecondary">
-          {confidence}
+          {formatConfidence(t, result)}
         </Text>
         {date !== undefined && (
           <Text variant="secondary" color="textSecondary">

@@ -44,6 +44,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = VARIANT_COLORS[variant];
+  // Without an icon to replace, a spinner beside the label would widen the button and wrap its row.
+  const isLabelHidden = isBusy && !icon;
   return (
     <Touchable
       aria-label={label}
@@ -57,9 +59,20 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isBusy && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[content]}
+          style={isLabelHidden && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 20} color={content} />}
-      <Text variant={isCompact ? 'bodyStrong' : 'button'} color={content} align="center">
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'button'}
+        color={content}
+        align="center"
+        style={isLabelHidden && styles.hiddenLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -78,5 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     borderCurve: 'continuous',
   },
+  hiddenLabel: { opacity: 0 },
   large: { minHeight: BUTTON_HEIGHT },
 });
