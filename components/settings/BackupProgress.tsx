@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ValueBar } from '@/components/camera/ValueBar';
+import { ValueBar } from '@/components/ui/ValueBar';
 import { Text } from '@/components/ui/Text';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
 
