@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ValueBar } from '@/components/camera/ValueBar';
 import { Text } from '@/components/ui/Text';
+import { ValueBar } from '@/components/ui/ValueBar';
 import { SPACING } from '@/constants/layout';
 import type { ReportProgress } from '@/lib/services/report';
 
