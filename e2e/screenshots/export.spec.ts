@@ -3,6 +3,13 @@ import { test } from '@/e2e/support/screenshotFixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
+/** Holds the next export at its first photo. */
+function suspendImageDecoding(page) {
+  return page.evaluate(() => {
+    window.createImageBitmap = () => new Promise(() => undefined);
+  });
+}
+
 test('export', async ({ page, t, captureScreen }) => {
   await page.goto('/export?scenario=sample&injectedFaults=print');
   await page.getByText(t('report.export.heading')).waitFor();
@@ -14,10 +21,7 @@ test('export', async ({ page, t, captureScreen }) => {
   await findControl(page, 'button', t('common.retry')).waitFor();
   await captureScreen('export-failure');
 
-  // A decoder that never resolves holds the export at its first photo.
-  await page.evaluate(() => {
-    window.createImageBitmap = () => new Promise(() => undefined);
-  });
+  await suspendImageDecoding(page);
   await clickButton(page, t('common.retry'));
   await findControl(page, 'progressbar', /1/).waitFor();
   await captureScreen('export-progress');
@@ -36,4 +40,8 @@ test('export from Bite detail', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('report.export.exportPdf'));
   await findControl(page, 'button', t('common.retry')).waitFor();
   await captureScreen('export-button-failure');
+  await clickButton(page, t('common.cancel'));
+  await suspendImageDecoding(page);
+  await clickButton(page, t('report.export.exportPdf'));
+  await captureScreen('export-button-busy');
 });
