@@ -1,0 +1,94 @@
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+
+import { test } from '@/e2e/support/fixtures';
+import {
+  generateBlankImage,
+  generateTickImage,
+  pickImage,
+  setWebcamImage,
+} from '@/e2e/support/generatedImages';
+import { clickButton, clickControl, findControl, openSampleBite } from '@/e2e/support/pageActions';
+
+const RED = [255, 0, 0];
+const CYAN = [0, 255, 255];
+const BLUE = [0, 0, 255];
+
+/** Returns the colour on screen at the centre of `locator`, with each channel rounded to 0 or 255. */
+async function readCenterColor(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  const clip = { x: x + width / 2, y: y + height / 2, width: 1, height: 1 };
+  const pixel = await sharp(await locator.page().screenshot({ clip }))
+    .raw()
+    .toBuffer();
+  return [...pixel.subarray(0, 3)].map((channel) => Math.round(channel / 255) * 255);
+}
+
+async function openCropStep(page, image) {
+  await page.goto('/analyse?scenario=empty');
+  await pickImage(page, 'Choose from gallery', image);
+  await expect(findControl(page, 'button', 'Analyse this area')).toBeEnabled();
+}
+
+test.describe('acceptance check 9: the Inspect camera with Invert on', () => {
+  test.beforeEach(async ({ page }) => {
+    await setWebcamImage(page, await generateBlankImage('red'));
+    await page.goto('/camera?scenario=sample');
+    await clickButton(page, 'Continue');
+    await expect.poll(() => readCenterColor(page.locator('video'))).toEqual(RED);
+    await clickControl(page, 'switch', 'Invert');
+  });
+
+  test('inverts the live preview', async ({ page }) => {
+    await expect.poll(() => readCenterColor(page.locator('video'))).toEqual(CYAN);
+  });
+
+  test('shows a saved capture in its original colours', async ({ page }) => {
+    await clickButton(page, 'Take photo');
+    await clickButton(page, 'Save to a bite');
+    await openSampleBite(page, 'Jonas');
+    await clickButton(page, /^Photo from/);
+
+    await expect.poll(() => readCenterColor(findControl(page, 'img', /^Photo from/))).toEqual(RED);
+  });
+});
+
+test.describe('acceptance check 10: the bundled model', () => {
+  test('gives a drawn tick a label, a confidence and an insight', async ({ page }) => {
+    await openCropStep(page, await generateTickImage());
+    await clickButton(page, 'Zoom in');
+    await clickButton(page, 'Zoom in');
+    await clickButton(page, 'Analyse this area');
+
+    await expect(
+      findControl(page, 'heading', /^(Adult tick|Tick nymph|Engorged tick)$/),
+    ).toBeVisible();
+    await expect(page.getByText(/^\d\d%$/)).toBeVisible();
+    await expect(page.getByText(/^This looks like/)).toBeVisible();
+  });
+
+  for (const color of ['white', 'black', 'peachpuff']) {
+    test(`finds no tick in a blank ${color} image`, async ({ page }) => {
+      await openCropStep(page, await generateBlankImage(color));
+      await clickButton(page, 'Analyse this area');
+
+      await expect(findControl(page, 'heading', /^(Uncertain|No tick recognised)$/)).toBeVisible();
+    });
+  }
+});
+
+test('dragging the photo selects the area that is analysed', async ({ page }) => {
+  const redImage = sharp(await generateBlankImage('red'));
+  await openCropStep(page, await redImage.extend({ top: 1000, background: 'blue' }).toBuffer());
+
+  await page.mouse.move(195, 250);
+  await page.mouse.down();
+  await page.mouse.move(195, 600, { steps: 10 });
+  await page.mouse.up();
+  await clickButton(page, 'Analyse this area');
+  await page.getByText('Not a diagnosis').waitFor();
+
+  await expect
+    .poll(() => readCenterColor(findControl(page, 'img', 'The analysed area')))
+    .toEqual(BLUE);
+});
