@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +15,10 @@ interface ExportProgressProps {
   progress: ReportProgress;
 }
 
+/** Keeps the screen on, since a large export can outlast the auto-lock time. */
 export function ExportProgress({ progress }: ExportProgressProps): ReactElement {
   const { t } = useTranslation();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const label = t(`report.export.progress.${progress.phase}`, progress);
   const fraction = progress.phase === 'photos' ? progress.photoNumber / progress.photoCount : 1;
   return (

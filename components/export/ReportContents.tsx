@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BenefitList } from '@/components/ui/BenefitList';
-import { Notice } from '@/components/ui/Notice';
+import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
 
 export function ReportContents(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +19,16 @@ export function ReportContents(): ReactElement {
           { icon: 'photos', text: t('report.export.contents.photos') },
         ]}
       />
-      <Notice icon="lock" message={t('report.export.privacy')} />
+      <View style={styles.privacy}>
+        <Icon name="lock" size={18} color="textSecondary" />
+        <Text variant="secondary" color="textSecondary">
+          {t('report.export.privacy')}
+        </Text>
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  privacy: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+});

@@ -139,23 +139,24 @@ describe('the fields', () => {
     expect(await exportText()).toContain(`Came out whole ${expectedText} `);
   });
 
-  it('mark an attached analysis as an automatic estimate', async () => {
+  it.each([
+    ['nymph', 'Tick nymph · 81% confidence'],
+    ['uncertain', 'Uncertain · May still be a tick'],
+  ])('list the analysis label %s as the automatic estimate "%s"', async (label, expectedText) => {
     const biteId = await addBite(device);
     insertRows(device.context.database, analysisTable, [
       {
         id: 'analysis',
         biteId,
         imageUri: 'journal/photos/analysis.jpg',
-        label: 'nymph',
+        label,
         confidence: 0.81,
         modelVersion: '1',
         at: device.now.toISOString(),
       },
     ]);
 
-    expect(await exportText()).toContain(
-      'Image analysis (automatic estimate) Tick nymph · 81% confidence',
-    );
+    expect(await exportText()).toContain(`Image analysis (automatic estimate) ${expectedText}`);
   });
 });
 
