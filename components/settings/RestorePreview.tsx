@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BackupScene } from '@/components/illustrations/states/BackupScene';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -18,13 +20,6 @@ import { RecordCountTiles } from './RecordCountTiles';
 interface RestorePreviewProps {
   restore: BackupRestore;
   summary: BackupSummary;
-}
-
-function getOutcome(summary: BackupSummary): 'nothingMissing' | 'withSettings' | 'bitesOnly' {
-  if (summary.missingBites.length === 0) {
-    return 'nothingMissing';
-  }
-  return summary.willRestoreSettings ? 'withSettings' : 'bitesOnly';
 }
 
 /** Shows what a valid backup holds and what restoring it would add. */
@@ -56,8 +51,22 @@ export function RestorePreview({ restore, summary }: RestorePreviewProps): React
         <Text color="textSecondary">{formatDateTime(summary.createdAt)}</Text>
       </View>
       <RecordCountTiles counts={summary} />
-      <Notice message={t(`backup.preview.${getOutcome(summary)}`)} />
-      {count > 0 && <MissingBiteList bites={summary.missingBites} />}
+      {count > 0 ? (
+        <>
+          <Notice
+            message={t(
+              `backup.preview.${summary.willRestoreSettings ? 'withSettings' : 'bitesOnly'}`,
+            )}
+          />
+          <MissingBiteList bites={summary.missingBites} />
+        </>
+      ) : (
+        <EmptyState
+          illustration={<BackupScene />}
+          title={t('backup.preview.nothingMissingTitle')}
+          message={t('backup.preview.nothingMissing')}
+        />
+      )}
     </Screen>
   );
 }

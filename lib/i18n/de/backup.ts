@@ -36,6 +36,7 @@ export const backup: typeof english = {
   },
   preview: {
     heading: 'Ihre Sicherung',
+    nothingMissingTitle: 'Es fehlt nichts',
     nothingMissing: 'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch.',
     withSettings:
       'Alles wird übernommen, auch Ihre Einstellungen für Erinnerungen und die Standardperson.',

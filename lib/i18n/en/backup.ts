@@ -31,6 +31,7 @@ export const backup = {
   },
   preview: {
     heading: 'Your backup',
+    nothingMissingTitle: 'Nothing is missing',
     nothingMissing: 'Every bite in this backup is already in your journal.',
     withSettings: 'All of it will be restored, with your reminder settings and default person.',
     bitesOnly: 'Your current entries and settings stay as they are.',
