@@ -8,7 +8,7 @@ import { FULL_VIEWPORT, getMapFocus, getZoomedViewport } from '@/lib/domain/risk
 import type { RiskResult } from '@/lib/domain/risk/riskResult';
 import { useTheme } from '@/lib/hooks/useTheme';
 
-const MAP_HEIGHT = 370;
+const MAP_HEIGHT = 352;
 
 const DISTRICT_PATHS: Record<string, string> = mapPaths.districtPaths;
 

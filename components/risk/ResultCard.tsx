@@ -93,7 +93,7 @@ export function ResultCard({ result }: ResultCardProps): ReactElement | null {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
-  // The longest word of any district name fits a 320-point screen at this size.
+  // Smaller than a title, because names such as Hochsauerlandkreis cannot wrap.
   name: { fontSize: 24, lineHeight: 32 },
   caveat: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
