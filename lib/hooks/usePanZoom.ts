@@ -68,6 +68,13 @@ export function usePanZoom(
   });
   const pan = Gesture.Pan()
     .averageTouches(true)
+    .onTouchesDown((_event, stateManager) => {
+      const { scale } = transform.get();
+      // Content that cannot move leaves the drag to an enclosing scroll view.
+      if (content.width * scale <= frame.width && content.height * scale <= frame.height) {
+        stateManager.fail();
+      }
+    })
     .onChange(({ changeX, changeY }) => {
       const { scale, offsetX, offsetY } = transform.get();
       setTransform(scale, offsetX + changeX, offsetY + changeY);
