@@ -7,6 +7,13 @@ const baseURL = `http://localhost:${port}`;
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
+export const previewServer = {
+  command: `npm run dev -- --port ${port}`,
+  url: baseURL,
+  reuseExistingServer: !process.env.CI,
+  timeout: 300_000,
+};
+
 export default defineConfig({
   testDir: 'e2e/flows',
   // The first test waits for Metro's first bundle.
@@ -30,10 +37,5 @@ export default defineConfig({
       ],
     },
   },
-  webServer: {
-    command: `npm run dev -- --port ${port}`,
-    url: baseURL,
-    reuseExistingServer: !process.env.CI,
-    timeout: 300_000,
-  },
+  webServer: previewServer,
 });

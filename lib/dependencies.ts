@@ -93,7 +93,7 @@ export interface NotificationScheduler {
   listPendingIds: () => Promise<string[]>;
   listDeliveredIds: () => Promise<string[]>;
   dismissNotification: (id: string) => Promise<void>;
-  /** Reports each tap once, including the tap that launched the app. Returns the unsubscribe function. */
+  /** Reports each tap once, including the last tap before the subscription. Returns the unsubscribe function. */
   subscribeToTaps: (listener: (notificationId: string) => void) => () => void;
 }
 

@@ -19,6 +19,7 @@ export function DatedPhoto({ photo, bittenAt }: DatedPhotoProps): ReactElement {
   const { t } = useTranslation();
   const { formatMediumDate, formatTime } = useFormatters();
   const date = `${formatMediumDate(photo.takenAt)}, ${formatTime(photo.takenAt)}`;
+  const dayOffset = getDayOffset(bittenAt, photo.takenAt);
   return (
     <View style={styles.container}>
       <ZoomablePhoto
@@ -28,7 +29,7 @@ export function DatedPhoto({ photo, bittenAt }: DatedPhotoProps): ReactElement {
         style={styles.photo}
       />
       <Text variant="heading" align="center">
-        {t('terms.day', { dayOffset: getDayOffset(bittenAt, photo.takenAt) })}
+        {dayOffset < 0 ? t('photos.beforehand') : t('terms.day', { dayOffset })}
       </Text>
       <Text variant="secondary" color="textSecondary" align="center">
         {date}

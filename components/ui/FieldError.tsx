@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,13 +12,14 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }
   return (
     <View style={styles.row}>
       <Icon name="alertFilled" size={18} color="red" />
-      <Text role="alert" aria-live="polite" variant="secondaryStrong" color="red">
+      <Text role="alert" variant="secondaryStrong" color="red">
         {message}
       </Text>
     </View>

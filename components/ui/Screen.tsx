@@ -44,7 +44,6 @@ export function Screen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerSize.height + SPACING.xxl}
-        contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -25,6 +26,14 @@ export function SheetModal({ isVisible, onClose, children }: SheetProps): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+
+  // iOS dismisses a Modal without an event when a notification tap presents another screen.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onClose) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   return (
     <Modal
       visible={isVisible}

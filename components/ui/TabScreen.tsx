@@ -19,6 +19,8 @@ export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactE
   return (
     <>
       <ScrollView
+        // A sheet is a React descendant, whose taps this view would take while the keyboard is open.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
           { paddingTop: insets.top + SPACING.xl, paddingBottom: insets.bottom + SPACING.xl },

@@ -7,8 +7,11 @@ import { JOURNAL_DIRECTORY } from '@/lib/domain/storagePaths';
 
 const DATABASE_NAME = 'tickmark.db';
 
-/** expo-sqlite creates the directory, and a repeated call reuses the open connection. */
+/** Android closes a shared connection as soon as any of its JavaScript wrappers is collected. */
+const OPEN_OPTIONS = { useNewConnection: true };
+
+/** expo-sqlite creates the directory. */
 export async function openDatabase(): Promise<Database> {
   const directory = new Directory(Paths.document, JOURNAL_DIRECTORY);
-  return drizzle(await openDatabaseAsync(DATABASE_NAME, {}, directory.uri));
+  return drizzle(await openDatabaseAsync(DATABASE_NAME, OPEN_OPTIONS, directory.uri));
 }

@@ -1,16 +1,19 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { ROUTE_OPTIONS } from '@/constants/navigation';
 import { findNotificationTarget, type NotificationTarget } from '@/lib/services/notifications';
 
 import { useDependencies } from './useDependencies';
 import { useOpenTab } from './useOpenTab';
 import { useServiceContext } from './useServiceContext';
 
+/** A tap waits until an open modal has closed, because a modal can hold unsaved input. */
 export function useNotificationTaps(): void {
   const { notificationScheduler } = useDependencies();
   const loadContext = useServiceContext();
   const openTab = useOpenTab();
+  const isModalOpen = ROUTE_OPTIONS[useSegments().join('/')]?.presentation !== undefined;
 
   function openTarget(target: NotificationTarget): void {
     switch (target.screen) {
@@ -35,5 +38,8 @@ export function useNotificationTaps(): void {
       .catch(() => openTab('/'));
   });
 
-  useEffect(() => notificationScheduler.subscribeToTaps(handleTap), [notificationScheduler]);
+  useEffect(
+    () => (isModalOpen ? undefined : notificationScheduler.subscribeToTaps(handleTap)),
+    [isModalOpen, notificationScheduler],
+  );
 }

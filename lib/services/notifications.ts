@@ -64,7 +64,7 @@ export function reconcileNotifications(context: ServiceContext): Promise<void> {
   return reconciliationQueue;
 }
 
-/** Runs at launch and on foreground, when the time, time zone or permission may have changed. */
+/** Runs at launch and on foreground, when the time or the permission may have changed. */
 export async function refreshReminders(context: ServiceContext): Promise<void> {
   try {
     context.database.transaction(() => rewriteOpenReminders(context));

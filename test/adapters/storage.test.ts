@@ -33,7 +33,7 @@ describe('openDatabase', () => {
 
     expect(openDatabaseAsync).toHaveBeenCalledWith(
       'tickmark.db',
-      {},
+      { useNewConnection: true },
       expect.stringContaining(`${Paths.document.uri}journal`),
     );
   });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteBite } from '@/lib/services/bites';
 import { addBite, loadBite } from '@/test/support/journalRecords';
-import { advanceTimers, renderApp } from '@/test/support/renderApp';
+import { advanceTimers, navigateBack, renderApp } from '@/test/support/renderApp';
 import { createTestDevice } from '@/test/support/testDevice';
 import { pressButton } from '@/test/support/userActions';
 
@@ -98,6 +98,26 @@ describe('notification tap', () => {
       expect(screen).toHavePathname('/');
     },
   );
+
+  it('does not interrupt an open form', async () => {
+    await addBite(device);
+    await renderApp({ device, initialUrl: '/bite/new' });
+
+    act(() => scheduler.tapNotification(DAY_3_NOTIFICATION_ID));
+    await advanceTimers();
+
+    expect(screen).toHavePathname('/bite/new');
+  });
+
+  it('opens Check-in once the open form has closed', async () => {
+    const biteId = await addBite(device);
+    await renderApp({ device, initialUrl: '/bite/new' });
+    act(() => scheduler.tapNotification(DAY_3_NOTIFICATION_ID));
+
+    await navigateBack();
+
+    expect(screen).toHavePathname(`/bite/${biteId}/check-in`);
+  });
 
   it('shows the missing-record state for a deleted bite', async () => {
     await deleteBite(device.context, await addBite(device));

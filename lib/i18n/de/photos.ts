@@ -12,6 +12,7 @@ export const photos: typeof english = {
   oversized: 'Ein Foto ist zu groß. Wählen Sie eines mit höchstens {{megapixels}} Megapixeln.',
   pickFailed:
     'Das Foto lässt sich nicht öffnen. Vielleicht ist es beschädigt oder nur in der Cloud gespeichert.',
+  beforehand: 'Vorher',
   compare: 'Vergleichen',
   compareTitle: 'Fotos vergleichen',
   leftPhoto: 'Linkes Foto',

@@ -9,6 +9,7 @@ export const photos = {
   hint: 'A coin or ruler beside the spot shows its size.',
   oversized: 'A photo is too large. Choose one with up to {{megapixels}} megapixels.',
   pickFailed: 'That photo could not be opened. It may be damaged, or stored only in the cloud.',
+  beforehand: 'Beforehand',
   compare: 'Compare',
   compareTitle: 'Compare photos',
   leftPhoto: 'Left photo',
