@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Card, CardBody } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { DraftAnalysis } from '@/lib/domain/photo';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { ConfidenceMeter } from './ConfidenceMeter';
 
@@ -18,11 +19,7 @@ interface ResultCardProps {
 export function ResultCard({ analysis }: ResultCardProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`analysis.labels.${analysis.label}`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <>
       <View style={styles.summary}>
