@@ -11,6 +11,8 @@ import { getKnownAccuracy } from '@/lib/domain/risk/position';
 import type { RiskResult } from '@/lib/domain/risk/riskResult';
 import { formatAccuracy, formatDistrictName } from '@/lib/i18n/formatRisk';
 
+import { RiskCaveat } from './RiskCaveat';
+
 const STATUS_ICONS = {
   risk: { name: 'alertFilled', color: 'accent' },
   no_risk: { name: 'info', color: 'textSecondary' },
@@ -83,9 +85,7 @@ export function ResultCard({ result }: ResultCardProps): ReactElement | null {
           )}
         </View>
       </CardBody>
-      <Text variant="secondary" style={styles.caveat}>
-        {t(`risk.caveats.${status}`)}
-      </Text>
+      <RiskCaveat status={status} />
     </Card>
   );
 }
@@ -95,5 +95,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   // Smaller than a title, because names such as Hochsauerlandkreis cannot wrap.
   name: { fontSize: 24, lineHeight: 32 },
-  caveat: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -19,6 +19,7 @@ import { DistrictPickerSheet } from './DistrictPickerSheet';
 import { LocateButton } from './LocateButton';
 import { LookupStatus } from './LookupStatus';
 import { ResultNotes } from './ResultNotes';
+import { RiskCaveat } from './RiskCaveat';
 
 /** Sets the bite form's `location` from the device position or from a picked district. */
 export function RiskLocationField(): ReactElement {
@@ -53,6 +54,7 @@ export function RiskLocationField(): ReactElement {
               />
             }
           />
+          {location.riskStatus === 'no_risk' && <RiskCaveat status="no_risk" />}
         </View>
       )}
       <LookupStatus state={lookup.state} />

@@ -8,6 +8,8 @@ import type { BiteLocation } from '@/lib/domain/entities';
 import { getDistrict } from '@/lib/domain/risk/districts';
 import { describeStoredRisk } from '@/lib/i18n/formatRisk';
 
+import { RiskCaveat } from './RiskCaveat';
+
 interface StoredRiskCardProps {
   location: BiteLocation;
 }
@@ -28,6 +30,7 @@ export function StoredRiskCard({ location }: StoredRiskCardProps): ReactElement 
   return (
     <Card>
       <ListRow icon="pin" {...description} onPress={districtId ? openRiskCheck : undefined} />
+      {location.riskStatus === 'no_risk' && <RiskCaveat status="no_risk" />}
     </Card>
   );
 }

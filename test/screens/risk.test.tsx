@@ -192,6 +192,12 @@ describe('the location of a new bite', () => {
     expect(loadBites(device)).toMatchObject([{ riskDistrictId: '01002', riskStatus: 'no_risk' }]);
   });
 
+  it('names the remaining risks of an undesignated district', async () => {
+    await pickKiel();
+
+    expect(screen.getByText(/^TBE also occurs.*Lyme disease/)).toBeVisible();
+  });
+
   it('can be removed again', async () => {
     await pressButton('Use my position');
     await pressButton('Remove location');
@@ -211,7 +217,8 @@ describe('the location of a new bite', () => {
 });
 
 describe('Bite detail', () => {
-  it('leads from the stored result and its year to the current status', async () => {
+  beforeEach(async () => {
+    provider.permission.status = 'requestable';
     const biteId = await addBite(device, {
       location: {
         ...UNKNOWN_LOCATION,
@@ -221,7 +228,19 @@ describe('Bite detail', () => {
       },
     });
     await openScreen(`/bite/${biteId}`);
+  });
 
+  it('names the remaining risks of an undesignated district', () => {
+    expect(screen.getByText(/^TBE also occurs.*Lyme disease/)).toBeVisible();
+  });
+
+  it('opens the district without a permission prompt', async () => {
+    await pressButton(/^Celle/);
+
+    expect(provider.permission.promptCount).toBe(0);
+  });
+
+  it('leads from the stored result and its year to the current status', async () => {
     await pressButton('Celle, Not in a designated risk district (RKI list 2024)');
 
     expect(screen.getByText('Inside designated TBE risk district: Celle')).toBeVisible();
