@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { IconName } from '@/constants/icons';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { LookupState } from '@/lib/hooks/useRiskLookup';
 
 const STATE_ICONS: Record<Exclude<LookupState, 'idle'>, IconName> = {
@@ -20,6 +21,7 @@ interface LookupStatusProps {
 
 export function LookupStatus({ state }: LookupStatusProps): ReactElement | null {
   const { t } = useTranslation();
+  useAnnouncement(state === 'idle' ? undefined : t(`risk.lookupStates.${state}.title`));
   if (state === 'idle') {
     return null;
   }

@@ -9,7 +9,8 @@ import { SPACING } from '@/constants/layout';
 import type { RiskDistrict } from '@/lib/domain/risk/districts';
 import { getKnownAccuracy } from '@/lib/domain/risk/position';
 import type { RiskResult } from '@/lib/domain/risk/riskResult';
-import { formatAccuracy, formatDistrictName } from '@/lib/i18n/formatRisk';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { formatAccuracy, formatDistrictName, formatResult } from '@/lib/i18n/formatRisk';
 
 import { RiskCaveat } from './RiskCaveat';
 
@@ -63,6 +64,7 @@ interface ResultCardProps {
 export function ResultCard({ result }: ResultCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { status, district, position } = result;
+  useAnnouncement(formatResult(t, result));
   if (status === 'unknown') {
     return null;
   }
@@ -71,7 +73,7 @@ export function ResultCard({ result }: ResultCardProps): ReactElement | null {
     <Card>
       <CardBody style={styles.summary}>
         <Icon size={22} {...STATUS_ICONS[status]} />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <ResultHeading district={district} />
           {district && district.state !== district.name && (
             <Text variant="secondary" color="textSecondary">

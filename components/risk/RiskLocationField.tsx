@@ -11,9 +11,10 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import type { BiteFormValues } from '@/lib/domain/biteSchema';
 import { toBiteLocation, type RiskResult } from '@/lib/domain/risk/riskResult';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useRiskLookup } from '@/lib/hooks/useRiskLookup';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
-import { describeStoredRisk } from '@/lib/i18n/formatRisk';
+import { describeStoredRisk, formatResult } from '@/lib/i18n/formatRisk';
 
 import { DistrictPickerSheet } from './DistrictPickerSheet';
 import { LocateButton } from './LocateButton';
@@ -32,6 +33,7 @@ export function RiskLocationField(): ReactElement {
   const [result, setResult] = useState<RiskResult | null>(null);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const description = describeStoredRisk(t, location);
+  useAnnouncement(result ? formatResult(t, result) : undefined);
 
   function changeResult(newResult: RiskResult | null): void {
     setResult(newResult);

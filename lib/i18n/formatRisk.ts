@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { BiteLocation } from '@/lib/domain/entities';
 import { getDistrict, hasAmbiguousName, type RiskDistrict } from '@/lib/domain/risk/districts';
+import type { RiskResult } from '@/lib/domain/risk/riskResult';
 
 /** Adds the type where a city and a rural district have the same name. */
 export function formatDistrictName(t: TFunction, district: RiskDistrict): string {
@@ -14,6 +15,11 @@ export function formatDistrictName(t: TFunction, district: RiskDistrict): string
 
 export function formatDistrictType(t: TFunction, { isCity }: RiskDistrict): string {
   return t(isCity ? 'risk.district.city' : 'risk.district.rural');
+}
+
+export function formatResult(t: TFunction, { status, district }: RiskResult): string {
+  const statusText = t(`risk.statuses.${status}`);
+  return district ? `${statusText}: ${formatDistrictName(t, district)}` : statusText;
 }
 
 /** Rounds up, so that a position never reads as more accurate than it is. */

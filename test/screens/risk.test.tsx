@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import { DATASET_VERSION, DATASET_YEAR } from '@/lib/domain/risk/districts';
@@ -80,6 +80,16 @@ describe('Risk check', () => {
     await openScreen();
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it('announces the progress and then the result to a screen reader', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    provider.fixDelayMs = 1000;
+
+    await openScreen();
+    await advanceTimers(2000);
+
+    expect(announce.mock.calls).toEqual([['Finding your position…'], [GENGENBACH_RESULT]]);
   });
 
   it('describes the map and its outlined district', async () => {
