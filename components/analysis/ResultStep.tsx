@@ -11,7 +11,7 @@ import type { DraftAnalysis } from '@/lib/domain/photo';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
 import { ResultActions } from './ResultActions';
-import { ResultCard } from './ResultCard';
+import { ResultSummary } from './ResultSummary';
 import { SizeCard } from './SizeCard';
 
 interface ResultStepProps {
@@ -34,7 +34,7 @@ export function ResultStep({
       title={t('analysis.title')}
       footer={<ResultActions analysis={analysis} onTransfer={onTransfer} onDiscard={onDiscard} />}
     >
-      <ResultCard analysis={analysis} />
+      <ResultSummary analysis={analysis} />
       <Card>
         <ListRow
           icon="firstAid"

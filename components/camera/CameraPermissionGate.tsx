@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BenefitList } from '@/components/ui/BenefitList';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { usePermission } from '@/lib/hooks/usePermission';
+import { useTask } from '@/lib/hooks/useTask';
 
 import { CameraLayout } from './CameraLayout';
 import { CameraMessage } from './CameraMessage';
@@ -17,6 +18,7 @@ export function CameraPermissionGate({ children }: CameraPermissionGateProps): R
   const { t } = useTranslation();
   const { cameraPermission, openSystemSettings } = useDependencies();
   const { status, requestAccess } = usePermission('camera', cameraPermission);
+  const systemSettingsTask = useTask(openSystemSettings);
 
   switch (status) {
     case undefined:
@@ -28,7 +30,7 @@ export function CameraPermissionGate({ children }: CameraPermissionGateProps): R
         <CameraMessage
           messageGroup="denied"
           actionLabel={t('common.openSystemSettings')}
-          onAction={() => void openSystemSettings()}
+          onAction={systemSettingsTask.runTask}
         />
       );
     case 'requestable':

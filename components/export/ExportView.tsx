@@ -2,16 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BitePicker } from '@/components/journal/BitePicker';
+import { CountTiles, type TileCounts } from '@/components/journal/CountTiles';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { BiteSummary } from '@/lib/domain/entities';
+import { groupBitesByPerson } from '@/lib/domain/personGroups';
 import { useReportExport } from '@/lib/hooks/useReportExport';
 
 import { ExportFailureSheet } from './ExportFailureSheet';
 import { ExportProgress } from './ExportProgress';
-import { JournalTotals } from './JournalTotals';
 import { PersonPicker } from './PersonPicker';
 import { ReportContents } from './ReportContents';
 import { ReportIntroduction } from './ReportIntroduction';
@@ -19,6 +20,14 @@ import { ReportIntroduction } from './ReportIntroduction';
 const SCOPES = ['bite', 'person', 'all'] as const;
 
 type Scope = (typeof SCOPES)[number];
+
+function countRecords(bites: BiteSummary[]): TileCounts {
+  return {
+    personCount: groupBitesByPerson(bites).length,
+    biteCount: bites.length,
+    checkInCount: bites.reduce((sum, bite) => sum + bite.checkInCount, 0),
+  };
+}
 
 interface ExportViewProps {
   bites: BiteSummary[];
@@ -43,15 +52,16 @@ export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElemen
     <Screen
       title={t('report.export.title')}
       footer={
-        <>
-          {reportExport.progress && <ExportProgress progress={reportExport.progress} />}
+        reportExport.progress ? (
+          <ExportProgress progress={reportExport.progress} />
+        ) : (
           <Button
             icon="share"
             label={t('report.export.generatePdf')}
             isBusy={reportExport.isBusy}
             onPress={reportExport.startExport}
           />
-        </>
+        )
       }
     >
       <ReportIntroduction />
@@ -69,7 +79,7 @@ export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElemen
         {scope === 'person' && (
           <PersonPicker bites={bites} selectedName={personName} onSelect={setPersonName} />
         )}
-        {scope === 'all' && <JournalTotals bites={bites} />}
+        {scope === 'all' && <CountTiles counts={countRecords(bites)} />}
       </Section>
       <ReportContents />
       <ExportFailureSheet reportExport={reportExport} biteCount={biteIds.length} />

@@ -37,6 +37,7 @@ export function DistrictSearch({ onSelect }: DistrictSearchProps): ReactElement 
           placeholder={t('risk.picker.placeholder')}
           value={query}
           onChangeText={changeQuery}
+          autoFocus
           autoCorrect={false}
           clearButtonMode="while-editing"
           enterKeyHint="search"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import type { RiskLookup } from '@/lib/hooks/useRiskLookup';
-import { ignoreFailure } from '@/lib/services/ignoreFailure';
+import { useTask } from '@/lib/hooks/useTask';
 
 const RETRY_ACTION = { icon: 'retry', labelKey: 'common.retry' } as const;
 const ACTIONS_BY_STATE = {
@@ -24,6 +24,7 @@ interface LocateButtonProps {
 export function LocateButton({ lookup }: LocateButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { openSystemSettings } = useDependencies();
+  const systemSettingsTask = useTask(openSystemSettings);
   const { state, startLocating } = lookup;
   if (state === 'geometry') {
     return null;
@@ -36,7 +37,7 @@ export function LocateButton({ lookup }: LocateButtonProps): ReactElement | null
       icon={icon}
       label={t(labelKey)}
       isBusy={state === 'locating'}
-      onPress={state === 'denied' ? () => void ignoreFailure(openSystemSettings()) : startLocating}
+      onPress={state === 'denied' ? systemSettingsTask.runTask : startLocating}
     />
   );
 }

@@ -2,30 +2,49 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardBody, CardHeader } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { DATASET_VERSION, DATASET_YEAR } from '@/lib/domain/risk/districts';
 
-/** What holds for every result: vaccination advice, the meaning of a designation and the sources. */
+const SECTIONS = [
+  {
+    titleKey: 'risk.meaningSection',
+    facts: [
+      { icon: 'trend', name: 'definition' },
+      { icon: 'help', name: 'limits' },
+    ],
+  },
+  {
+    titleKey: 'risk.vaccinationSection',
+    facts: [
+      { icon: 'shield', name: 'recommendation' },
+      { icon: 'clock', name: 'afterBite' },
+    ],
+  },
+] as const;
+
+/** What holds for every result: the meaning of a designation, vaccination advice and the sources. */
 export function RiskInformation(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Card>
-        <CardHeader icon="shield" title={t('risk.vaccination.title')} />
-        <CardBody>
-          <Text>{t('risk.vaccination.recommendation')}</Text>
-          <Text>{t('risk.vaccination.afterBite')}</Text>
-        </CardBody>
-      </Card>
-      <Card>
-        <CardHeader icon="info" title={t('risk.meaning.title')} />
-        <CardBody>
-          <Text>{t('risk.meaning.definition')}</Text>
-          <Text>{t('risk.meaning.limits')}</Text>
-        </CardBody>
-      </Card>
+      {SECTIONS.map(({ titleKey, facts }) => (
+        <Section key={titleKey} title={t(titleKey)}>
+          <Card>
+            {facts.map(({ icon, name }) => (
+              <InfoRow
+                key={name}
+                icon={icon}
+                title={t(`risk.facts.${name}.title`)}
+                text={t(`risk.facts.${name}.text`)}
+              />
+            ))}
+          </Card>
+        </Section>
+      ))}
       <View style={styles.sources}>
         <Text variant="caption" color="textSecondary">
           {t('risk.dataset.version', { year: DATASET_YEAR, version: DATASET_VERSION })}

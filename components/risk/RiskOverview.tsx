@@ -10,9 +10,9 @@ import type { LookupState } from '@/lib/hooks/useRiskLookup';
 import { LookupStatus } from './LookupStatus';
 import { MapCard } from './MapCard';
 import { RegionCard } from './RegionCard';
-import { ResultCard } from './ResultCard';
 import { ResultNotes } from './ResultNotes';
 import { RiskInformation } from './RiskInformation';
+import { RiskResultCard } from './RiskResultCard';
 
 interface RiskOverviewProps {
   lookupState: LookupState;
@@ -25,7 +25,7 @@ export function RiskOverview({ lookupState, result }: RiskOverviewProps): ReactE
   return (
     <>
       <LookupStatus state={lookupState} />
-      {result && <ResultCard result={result} />}
+      {result && <RiskResultCard result={result} />}
       {result && <ResultNotes result={result} />}
       <MapCard result={result} />
       {isNewerEditionLikely(now) && (

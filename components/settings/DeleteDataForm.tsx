@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CountTiles } from '@/components/journal/CountTiles';
 import { Button } from '@/components/ui/Button';
 import { Card, CardBody } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
@@ -12,8 +13,6 @@ import type { RecordCounts } from '@/lib/db/journalQueries';
 import { matchesConfirmationWord } from '@/lib/domain/confirmationWord';
 import type { Task } from '@/lib/hooks/useTask';
 import { PartialDeletionError } from '@/lib/services/deleteAllData';
-
-import { RecordCountTiles } from './RecordCountTiles';
 
 interface DeleteDataFormProps {
   counts: RecordCounts;
@@ -55,7 +54,7 @@ export function DeleteDataForm({ counts, deleteTask }: DeleteDataFormProps): Rea
           />
         )}
       </Notice>
-      <RecordCountTiles counts={counts} />
+      <CountTiles counts={counts} />
       <Card>
         <CardBody>
           <TextField

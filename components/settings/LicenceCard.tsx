@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SourceRow } from '@/components/firstAid/SourceRow';
 import { Card, CardBody } from '@/components/ui/Card';
+import { ExternalLinkRow } from '@/components/ui/ExternalLinkRow';
 import { Text } from '@/components/ui/Text';
 import type { Licence } from '@/constants/licences';
 
@@ -16,9 +16,7 @@ export function LicenceCard({ licence }: LicenceCardProps): ReactElement {
   const { name, url, works } = licence;
   return (
     <Card>
-      <SourceRow
-        source={{ publisher: name, title: t('about.licences.readText'), url, isSecondHand: false }}
-      />
+      <ExternalLinkRow title={name} subtitle={t('about.licences.readText')} url={url} />
       <CardBody>
         {works.map(({ title, credit }) => (
           <View key={title} accessible>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackupScene } from '@/components/illustrations/states/BackupScene';
+import { CountTiles } from '@/components/journal/CountTiles';
+import { TaskProgress } from '@/components/states/TaskProgress';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
@@ -13,9 +15,7 @@ import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import type { BackupSummary } from '@/lib/services/restoreBackup';
 
-import { BackupProgress } from './BackupProgress';
 import { MissingBiteList } from './MissingBiteList';
-import { RecordCountTiles } from './RecordCountTiles';
 
 interface RestorePreviewProps {
   restore: BackupRestore;
@@ -42,7 +42,13 @@ export function RestorePreview({ restore, summary }: RestorePreviewProps): React
   return (
     <Screen
       title={t('backup.restore.title')}
-      footer={progress === null ? actions : <BackupProgress step="restoring" progress={progress} />}
+      footer={
+        progress === null ? (
+          actions
+        ) : (
+          <TaskProgress label={t('backup.progress.restoring')} progress={progress} />
+        )
+      }
     >
       <View>
         <Text role="heading" variant="title">
@@ -50,7 +56,7 @@ export function RestorePreview({ restore, summary }: RestorePreviewProps): React
         </Text>
         <Text color="textSecondary">{formatDateTime(summary.createdAt)}</Text>
       </View>
-      <RecordCountTiles counts={summary} />
+      <CountTiles counts={summary} />
       {count > 0 ? (
         <>
           <Notice

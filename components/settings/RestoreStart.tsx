@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupScene } from '@/components/illustrations/states/BackupScene';
 import { ErrorScene } from '@/components/illustrations/states/ErrorScene';
+import { TaskProgress } from '@/components/states/TaskProgress';
 import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
 import { Card, CardBody } from '@/components/ui/Card';
@@ -11,8 +12,6 @@ import { Screen } from '@/components/ui/Screen';
 import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
 import { BackupError } from '@/lib/backup/backupError';
 import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
-
-import { BackupProgress } from './BackupProgress';
 
 function RestoreIntroduction(): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +68,7 @@ export function RestoreStart({ restore }: RestoreStartProps): ReactElement {
         onPress={pickFile}
       />
     ) : (
-      <BackupProgress step="checking" progress={progress} />
+      <TaskProgress label={t('backup.progress.checking')} progress={progress} />
     );
   return (
     <Screen title={t('backup.restore.title')} footer={footer}>

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupScene } from '@/components/illustrations/states/BackupScene';
+import { CountTiles } from '@/components/journal/CountTiles';
+import { TaskProgress } from '@/components/states/TaskProgress';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
@@ -15,9 +17,6 @@ import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useTask } from '@/lib/hooks/useTask';
 import { BACKUP_MIME_TYPE, createBackup } from '@/lib/services/createBackup';
-
-import { BackupProgress } from './BackupProgress';
-import { RecordCountTiles } from './RecordCountTiles';
 
 interface SaveBackupViewProps {
   counts: RecordCounts;
@@ -59,14 +58,20 @@ export function SaveBackupView({ counts }: SaveBackupViewProps): ReactElement {
   return (
     <Screen
       title={t('backup.save.title')}
-      footer={progress === null ? actions : <BackupProgress step="saving" progress={progress} />}
+      footer={
+        progress === null ? (
+          actions
+        ) : (
+          <TaskProgress label={t('backup.progress.saving')} progress={progress} />
+        )
+      }
     >
       <EmptyState
         illustration={<BackupScene />}
         title={t('backup.save.heading')}
         message={t('backup.save.message')}
       />
-      <RecordCountTiles counts={counts} />
+      <CountTiles counts={counts} />
       <Notice
         tone="yellow"
         icon="warningFilled"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppIdentity } from '@/components/settings/AppIdentity';
 import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +14,7 @@ import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 const PRIVACY_TOPICS = [
   { icon: 'device', name: 'local' },
   { icon: 'offline', name: 'cloud' },
-  { icon: 'locate', name: 'sensors' },
+  { icon: 'locate', name: 'location' },
   { icon: 'share', name: 'sharing' },
 ] as const;
 
@@ -36,16 +37,26 @@ export default function AboutScreen(): ReactElement {
       <Section title={t('settings.privacySection')}>
         <Card>
           {PRIVACY_TOPICS.map(({ icon, name }) => (
-            <ListRow
+            <InfoRow
               key={name}
               icon={icon}
               title={t(`about.privacy.${name}.title`)}
-              subtitle={t(`about.privacy.${name}.text`)}
+              text={t(`about.privacy.${name}.text`)}
             />
           ))}
         </Card>
       </Section>
       <Section title={t('about.sourcesSection')}>
+        <Card>
+          {DATA_SOURCES.map(({ icon, name }) => (
+            <InfoRow
+              key={name}
+              icon={icon}
+              title={t(`about.sources.${name}.title`)}
+              text={t(`about.sources.${name}.text`, { year: DATASET_YEAR })}
+            />
+          ))}
+        </Card>
         <Card>
           <ListRow
             icon="sources"
@@ -53,14 +64,6 @@ export default function AboutScreen(): ReactElement {
             subtitle={t('about.sources.medical.text')}
             onPress={() => router.navigate('/help/sources')}
           />
-          {DATA_SOURCES.map(({ icon, name }) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              title={t(`about.sources.${name}.title`)}
-              subtitle={t(`about.sources.${name}.text`, { year: DATASET_YEAR })}
-            />
-          ))}
           <ListRow
             icon="document"
             title={t('about.licences.title')}

@@ -18,7 +18,7 @@ export const about: typeof english = {
       title: 'Nicht im Cloud-Backup',
       text: 'iCloud und Google sichern das Tagebuch nicht. Erstellen Sie vor einem Gerätewechsel eine Sicherung.',
     },
-    sensors: {
+    location: {
       title: 'Standort nur auf Wunsch',
       text: 'Ein Standort wird nur gespeichert, wenn Sie ihn einem Stich hinzufügen. Fotos werden ohne Ortsdaten abgelegt.',
     },

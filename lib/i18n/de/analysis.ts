@@ -6,7 +6,7 @@ export const analysis: typeof english = {
     title: 'Ist das eine Zecke?',
     message: 'Eine scharfe, helle Nahaufnahme gibt einen ersten Anhaltspunkt.',
     crop: 'Foto eng zuschneiden',
-    privacy: 'Läuft offline auf dem Handy',
+    privacy: 'Läuft offline auf diesem Gerät',
     limits: 'Schließt keine Zecke aus und beurteilt keine Rötung',
     gallery: 'Aus der Galerie wählen',
     camera: 'Kamera öffnen',
@@ -19,7 +19,7 @@ export const analysis: typeof english = {
   },
   progress: {
     title: 'Analyse läuft …',
-    message: 'Das Foto verlässt Ihr Handy nicht.',
+    message: 'Das Foto verlässt Ihr Gerät nicht.',
   },
   labels: {
     adult_tick: 'Erwachsene Zecke',
@@ -36,7 +36,7 @@ export const analysis: typeof english = {
     engorged_tick:
       'Das sieht nach einer Zecke aus, die schon gesogen hat. Sie saß dann wohl länger fest; notieren Sie das beim Stich. Sitzt sie noch in der Haut, entfernen Sie sie, ohne den Körper zu quetschen.',
     not_tick:
-      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der invertierten Kamera.',
+      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.',
     uncertain:
       'Es kann trotzdem eine Zecke sein. Versuchen Sie einen engeren Ausschnitt oder ein schärferes Foto bei gutem Licht. Sitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
   },
@@ -46,7 +46,8 @@ export const analysis: typeof english = {
     percent: '{{percent}}\u00a0%',
     summary: '{{percent}}\u00a0% Sicherheit',
     tooLow: 'Zu gering',
-    tooLowDetail: 'Der beste Treffer liegt bei {{percent}}\u00a0%. Das reicht für keine Aussage.',
+    tooLowDetail:
+      'Der beste Treffer liegt bei {{percent}}\u00a0%. Das reicht nicht für eine Aussage.',
     cannotRuleOut: 'Kein Treffer war eindeutig genug. Eine Zecke ist nicht ausgeschlossen.',
     tooLowSummary: 'Kann trotzdem eine Zecke sein',
   },
@@ -94,7 +95,7 @@ export const analysis: typeof english = {
     },
     unreadable: {
       title: 'Das Foto lässt sich nicht lesen',
-      message: 'Vielleicht ist es beschädigt oder hat ein Format, das dieses Handy nicht kennt.',
+      message: 'Vielleicht ist es beschädigt oder hat ein Format, das dieses Gerät nicht kennt.',
       action: 'Anderes Foto wählen',
     },
   },

@@ -9,7 +9,7 @@ export const backup: typeof english = {
       'Cloud-Backups lassen Tickmark aus. Diese unverschlüsselte Datei bringt alles auf ein neues Gerät.',
     unencryptedTitle: 'Die Datei ist unverschlüsselt',
     unencryptedMessage:
-      'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie sie sicher und nicht nur auf diesem Gerät auf.',
+      'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie die Datei sicher auf, nicht nur auf diesem Gerät.',
     action: 'Sicherung speichern',
     emptyTitle: 'Noch nichts zu sichern',
     emptyMessage:
@@ -27,7 +27,7 @@ export const backup: typeof english = {
     title: 'Wiederherstellen',
     subtitle: 'Stiche aus einer Sicherung',
     heading: 'Tagebuch zurückholen',
-    message: 'Wählen Sie Ihre Sicherungsdatei. Ihr Name beginnt mit „tickmark-backup“.',
+    message: 'Wählen Sie Ihre Sicherung aus. Der Dateiname beginnt mit „tickmark-backup“.',
     previewFirst: 'Sie sehen zuerst den Inhalt',
     addsMissing: 'Nur fehlende Stiche kommen hinzu',
     keepsExisting: 'Ihre Einträge bleiben erhalten',
@@ -57,7 +57,6 @@ export const backup: typeof english = {
     saving: 'Sicherung wird erstellt …',
     checking: 'Datei wird geprüft …',
     restoring: 'Wird wiederhergestellt …',
-    hint: 'Das Verlassen der Seite bricht den Vorgang ab.',
   },
   unchanged: 'Ihr Tagebuch ist unverändert.',
   fileErrors: {

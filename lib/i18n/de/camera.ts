@@ -14,9 +14,9 @@ export const camera: typeof english = {
   permission: {
     title: 'Kleine Zecken besser sehen',
     message: 'Tickmark braucht die Kamera, um die Haut aus der Nähe zu zeigen.',
-    contrast: 'Umgekehrte Farben heben winzige Nymphen hervor',
-    zoom: 'Mit Zoom und Licht',
-    privacy: 'Fotos bleiben auf dem Handy',
+    contrast: 'Invertierte Farben heben winzige Nymphen hervor',
+    zoom: 'Zoom und Licht für versteckte Stellen',
+    privacy: 'Fotos bleiben auf diesem Gerät',
     action: 'Weiter',
   },
   denied: {

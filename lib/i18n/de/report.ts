@@ -71,14 +71,6 @@ export const report: typeof english = {
     generatePdf: 'PDF erstellen',
     scope: 'Welche Stiche',
     scopes: { bite: 'Ein Stich', person: 'Eine Person', all: 'Alle Stiche' },
-    totals: {
-      bites_one: 'Stich',
-      bites_other: 'Stiche',
-      persons_one: 'Person',
-      persons_other: 'Personen',
-      checkIns_one: 'Kontrolle',
-      checkIns_other: 'Kontrollen',
-    },
     privacy:
       'Das PDF entsteht auf diesem Gerät und enthält Gesundheitsdaten. Sie entscheiden, wer es erhält.',
     emptyMessage:

@@ -30,7 +30,8 @@ export const risk: typeof english = {
   },
   intro: {
     title: 'Sind Sie in einem FSME-Risikogebiet?',
-    message: 'Die Frühsommer-Meningoenzephalitis (FSME) tritt in manchen Kreisen häufiger auf.',
+    message:
+      'Zecken übertragen FSME in manchen Kreisen häufiger. Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
     once: 'Fragt den Standort einmal ab, nie im Hintergrund',
     private: 'Ihr Standort bleibt auf diesem Gerät',
     offline: 'Funktioniert ohne Empfang',
@@ -71,27 +72,27 @@ export const risk: typeof english = {
     },
   },
   notes: {
-    unreliableTitle: 'Das Ergebnis ist möglicherweise unzuverlässig',
+    unreliableTitle: 'Das Ergebnis kann ungenau sein',
     lowAccuracy:
       'Ihr Standort kann um mehr als 5 km abweichen. Versuchen Sie es unter freiem Himmel erneut.',
     unknownAccuracy: 'Ihr Gerät hat nicht gemeldet, wie genau der Standort ist.',
     approximate: 'Tickmark sieht nur Ihren ungefähren Standort. Er kann um Kilometer abweichen.',
     nearbyTitle: 'Ganz in der Nähe: {{name}}',
     nearbyDesignated:
-      'Möglicherweise sind Sie schon dort. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
+      'Vielleicht sind Sie schon dort. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
     nearbyUndesignated:
-      'Möglicherweise sind Sie schon dort. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
+      'Vielleicht sind Sie schon dort. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
     inheritedTitle: 'Status übernommen',
     inherited:
       '{{name}} gehörte zum Risikogebiet {{parentName}}. Die RKI-Liste hat dafür keinen eigenen Eintrag, daher übernimmt Tickmark den Status.',
-    outdatedTitle: 'Möglicherweise gibt es eine neuere Liste',
+    outdatedTitle: 'Vielleicht gibt es eine neuere Liste',
     outdated:
       'Dies ist die Liste für {{year}}. Das RKI überarbeitet sie jedes Frühjahr. Suchen Sie nach einem App-Update.',
   },
   caveats: {
-    risk: 'Borreliose können Zecken überall in Deutschland übertragen, unabhängig von dieser Karte.',
+    risk: 'Zecken können überall in Deutschland Borreliose übertragen, unabhängig von dieser Karte.',
     no_risk:
-      'FSME kommt auch außerhalb der Risikogebiete vor, und Borreliose können Zecken überall in Deutschland übertragen.',
+      'FSME kommt auch außerhalb der Risikogebiete vor. Zudem können Zecken überall in Deutschland Borreliose übertragen.',
     outside:
       'Die Liste gilt nur für Deutschland. FSME und Borreliose gibt es auch in vielen anderen Ländern. Beachten Sie die Hinweise vor Ort.',
   },
@@ -106,24 +107,31 @@ export const risk: typeof english = {
   },
   region: {
     title: 'Diese Region',
-    type: 'Kreisart',
+    type: 'Art des Kreises',
     state: 'Bundesland',
     since: 'Ausgewiesen seit',
     stateCount: 'Risikogebiete im Land',
     stateCountValue: '{{designatedCount}} von {{totalCount}}',
   },
-  vaccination: {
-    title: 'FSME-Impfung',
-    recommendation:
-      'Die Ständige Impfkommission (STIKO) empfiehlt sie allen, die in Risikogebieten im In- oder Ausland mit Zecken in Kontakt kommen können, und beruflich Gefährdeten, etwa in der Forst- oder Landwirtschaft. Lassen Sie sich ärztlich beraten.',
-    afterBite: 'Eine Impfung nach einem Stich kommt für diesen Stich in der Regel zu spät.',
-  },
-  meaning: {
-    title: 'Was „Risikogebiet“ bedeutet',
-    definition:
-      'Das Robert Koch-Institut (RKI) weist einen Kreis aus, wenn die Zahl der FSME-Fälle dort, allein oder mit den Nachbarkreisen, innerhalb von fünf Jahren signifikant über 1 pro 100.000 Einwohner lag.',
-    limits:
-      'Das beruht auf früheren Erkrankungen. Es sagt nicht, wie viele Zecken es gibt oder ob die Zecke, die Sie gestochen hat, infiziert war.',
+  meaningSection: 'Was „Risikogebiet“ bedeutet',
+  vaccinationSection: 'FSME-Impfung',
+  facts: {
+    definition: {
+      title: 'FSME ist dort häufiger',
+      text: 'Im Kreis, allein oder mit seinen Nachbarn, gab es in fünf Jahren signifikant mehr als 1 Fall pro 100.000 Einwohner. Die Liste führt das Robert Koch-Institut (RKI).',
+    },
+    limits: {
+      title: 'Keine Aussage zu Ihrer Zecke',
+      text: 'Gezählt werden frühere Erkrankungen, nicht wie viele Zecken es gibt oder welche infiziert sind.',
+    },
+    recommendation: {
+      title: 'In Risikogebieten empfohlen',
+      text: 'Die Ständige Impfkommission (STIKO) rät allen dazu, die dort Zecken ausgesetzt sind, auch im Ausland. Das gilt ebenso bei beruflichem Risiko, etwa in der Forst- oder Landwirtschaft.',
+    },
+    afterBite: {
+      title: 'Früh ärztlich beraten lassen',
+      text: 'Eine Impfung nach einem Stich kommt für diesen Stich in der Regel zu spät.',
+    },
   },
   dataset: {
     version: 'Datenstand {{year}}: Robert Koch-Institut, {{version}}',

@@ -15,12 +15,12 @@ export const settings: typeof english = {
   notifications: {
     requestable: {
       title: 'Mitteilungen sind noch aus',
-      message: 'Bis Sie sie erlauben, erscheinen Erinnerungen nur im Tagebuch.',
+      message: 'Ohne Mitteilungen sehen Sie Erinnerungen nur im Tagebuch.',
     },
     denied: {
       title: 'Mitteilungen sind blockiert',
       message:
-        'Erinnerungen erscheinen nur im Tagebuch, bis Sie sie in den Systemeinstellungen erlauben.',
+        'Erinnerungen sehen Sie deshalb nur im Tagebuch. In den Systemeinstellungen können Sie das ändern.',
     },
     allow: 'Mitteilungen erlauben',
   },
@@ -33,9 +33,11 @@ export const settings: typeof english = {
   export: { title: 'PDF exportieren', subtitle: 'Bericht für die Arztpraxis' },
   crashReports: {
     title: 'Absturzberichte',
-    subtitle: 'Diese Version sendet in keinem Fall etwas',
+    subtitle: 'Diese Version sendet noch keine',
   },
   counts: {
+    personCount_one: 'Person',
+    personCount_other: 'Personen',
     biteCount_one: 'Stich',
     biteCount_other: 'Stiche',
     checkInCount_one: 'Kontrolle',

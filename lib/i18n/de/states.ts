@@ -2,6 +2,7 @@ import type { states as english } from '@/lib/i18n/en/states';
 
 export const states: typeof english = {
   openFirstAid: 'Erste Hilfe öffnen',
+  progressHint: 'Bitte bleiben Sie so lange auf dieser Seite.',
   readError: {
     title: 'Das Tagebuch lässt sich nicht öffnen',
     message:

@@ -4,7 +4,7 @@ export const tools: typeof english = {
   subtitle: 'Vor und nach der Zeit im Grünen.',
   risk: {
     title: 'Risiko-Check',
-    summary: 'Prüfen Sie, ob Sie in einem deutschen FSME-Risikogebiet sind.',
+    summary: 'Prüfen Sie das FSME-Risiko vor Ort oder am Reiseziel.',
     action: 'Gebiet prüfen',
   },
   camera: {

@@ -16,7 +16,7 @@ export const about = {
       title: 'Not in your cloud backup',
       text: 'iCloud and Google backups leave the journal out. Save a backup before you change phones.',
     },
-    sensors: {
+    location: {
       title: 'Location only when you ask',
       text: 'A position is stored only if you add it to a bite. Photos are saved without location data.',
     },

@@ -50,7 +50,6 @@ export const backup = {
     saving: 'Preparing the backup…',
     checking: 'Checking the file…',
     restoring: 'Restoring…',
-    hint: 'Leaving this screen cancels it.',
   },
   unchanged: 'Your journal is unchanged.',
   fileErrors: {

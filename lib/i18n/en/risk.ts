@@ -28,7 +28,8 @@ export const risk = {
   },
   intro: {
     title: 'Are you in a TBE risk area?',
-    message: 'Tick-borne encephalitis (TBE, in German FSME) is more common in some districts.',
+    message:
+      'Tick-borne encephalitis (TBE, in German FSME) is more common in some districts. Check where you are, or where you are going.',
     once: 'Reads your position once, never in the background',
     private: 'Your position stays on this phone',
     offline: 'Works without a signal',
@@ -104,18 +105,25 @@ export const risk = {
     stateCount: 'Risk districts in this state',
     stateCountValue: '{{designatedCount}} of {{totalCount}}',
   },
-  vaccination: {
-    title: 'TBE vaccination',
-    recommendation:
-      'Germany’s Standing Committee on Vaccination (STIKO) recommends it for anyone exposed to ticks in a risk area, at home or abroad, and for people at risk through work such as forestry or farming. Ask your doctor.',
-    afterBite: 'A vaccination after a bite generally comes too late for that bite.',
-  },
-  meaning: {
-    title: 'What a designation means',
-    definition:
-      'The Robert Koch Institute (RKI) designates a district when the TBE (FSME) cases there, alone or together with its neighbours, were significantly above 1 per 100,000 residents within five years.',
-    limits:
-      'It reflects past cases in people. It does not say how many ticks there are, or whether a tick that bit you was infected.',
+  meaningSection: 'What a designation means',
+  vaccinationSection: 'TBE vaccination',
+  facts: {
+    definition: {
+      title: 'TBE is more common there',
+      text: 'Cases in the district, alone or with its neighbours, were significantly above 1 per 100,000 residents within five years. The Robert Koch Institute (RKI) keeps the list.',
+    },
+    limits: {
+      title: 'It says nothing about your tick',
+      text: 'It counts past cases in people, not how many ticks there are or which are infected.',
+    },
+    recommendation: {
+      title: 'Recommended in risk areas',
+      text: 'Germany’s vaccination committee (STIKO) advises it for anyone exposed to ticks there, also abroad, and for people at risk through work such as forestry or farming.',
+    },
+    afterBite: {
+      title: 'Ask your doctor in good time',
+      text: 'A vaccination after a bite generally comes too late for that bite.',
+    },
   },
   dataset: {
     version: 'Dataset {{year}}: Robert Koch-Institut, {{version}}',

@@ -31,6 +31,8 @@ export const settings = {
     subtitle: 'This version sends nothing, even when this is on',
   },
   counts: {
+    personCount_one: 'Person',
+    personCount_other: 'People',
     biteCount_one: 'Bite',
     biteCount_other: 'Bites',
     checkInCount_one: 'Check-in',

@@ -2,7 +2,7 @@ export const tools = {
   subtitle: 'For before and after time outdoors.',
   risk: {
     title: 'Risk check',
-    summary: 'See whether you are in a designated TBE risk district in Germany.',
+    summary: 'Look up the TBE risk where you are, or for a trip within Germany.',
     action: 'Check an area',
   },
   camera: {

@@ -12,11 +12,11 @@ import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 import { ConfidenceMeter } from './ConfidenceMeter';
 
-interface ResultCardProps {
+interface ResultSummaryProps {
   analysis: DraftAnalysis;
 }
 
-export function ResultCard({ analysis }: ResultCardProps): ReactElement {
+export function ResultSummary({ analysis }: ResultSummaryProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`analysis.labels.${analysis.label}`);
   useAnnouncement(title);

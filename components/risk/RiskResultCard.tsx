@@ -57,11 +57,11 @@ function ResultHeading({ district }: ResultHeadingProps): ReactElement {
   );
 }
 
-interface ResultCardProps {
+interface RiskResultCardProps {
   result: RiskResult;
 }
 
-export function ResultCard({ result }: ResultCardProps): ReactElement | null {
+export function RiskResultCard({ result }: RiskResultCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { status, district, position } = result;
   useAnnouncement(formatResult(t, result));

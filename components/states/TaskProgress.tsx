@@ -3,21 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ValueBar } from '@/components/ui/ValueBar';
 import { Text } from '@/components/ui/Text';
+import { ValueBar } from '@/components/ui/ValueBar';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
 
-interface BackupProgressProps {
-  step: 'saving' | 'checking' | 'restoring';
+interface TaskProgressProps {
+  label: string;
   /** From 0 to 1. */
   progress: number;
 }
 
-/** Keeps the screen on, because the system suspends the work when the phone locks. */
-export function BackupProgress({ step, progress }: BackupProgressProps): ReactElement {
+/** Keeps the screen on, because the system suspends the task when the phone locks. */
+export function TaskProgress({ label, progress }: TaskProgressProps): ReactElement {
   const { t } = useTranslation();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const label = t(`backup.progress.${step}`);
   return (
     <View style={styles.container}>
       <Text aria-hidden variant="secondaryStrong" align="center">
@@ -25,7 +24,7 @@ export function BackupProgress({ step, progress }: BackupProgressProps): ReactEl
       </Text>
       <ValueBar label={label} value={progress} />
       <Text variant="caption" color="textSecondary" align="center">
-        {t('backup.progress.hint')}
+        {t('states.progressHint')}
       </Text>
     </View>
   );
