@@ -34,9 +34,9 @@ export function createClassifier(dependencies: ClassifierDependencies): Classifi
     if (isBlankImage(pixels)) {
       return BLANK_PREDICTION;
     }
-    const features = await extractFeatures(runInference, pixels, onProgress);
+    const viewFeatures = await extractFeatures(runInference, pixels, onProgress);
     return selectPrediction(
-      computeProbabilities(parameters.heads, features),
+      computeProbabilities(parameters.heads, viewFeatures),
       parameters.minNotTickConfidence,
     );
   }

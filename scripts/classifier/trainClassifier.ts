@@ -6,7 +6,7 @@ import { stringify } from 'csv-stringify/sync';
 import { sharpImageDependencies } from '@/dev/node/sharpImages';
 import { extractFeatures } from '@/lib/classifier/extractFeatures';
 import { readInputPixels } from '@/lib/classifier/readInputPixels';
-import { poolFeatures } from '@/lib/domain/classifier/heads';
+import { convertToFeatures } from '@/lib/domain/classifier/heads';
 
 import { runCommand } from './command';
 import { formatFigures } from './figures';
@@ -41,12 +41,12 @@ async function trainClassifier(trainingPath: string, calibrationPath: string): P
     await listSamples(trainingRows),
     async ({ label, renderPixels }, runInference) => ({
       label,
-      features: poolFeatures([await runInference(await renderPixels())]),
+      features: convertToFeatures(await runInference(await renderPixels())),
     }),
   );
   const photos = await mapWithInference(calibrationRows, async (row, runInference) => {
     const pixels = await readInputPixels(sharpImageDependencies, row.path);
-    return { ...row, features: await extractFeatures(runInference, pixels) };
+    return { ...row, viewFeatures: await extractFeatures(runInference, pixels) };
   });
 
   const heads = fitHeads(samples);

@@ -1,47 +1,57 @@
 import type { AnalysisLabel } from '@/lib/domain/entities';
 
-import { FEATURE_COUNT } from './modelShape';
-
 export type ClassLabel = Exclude<AnalysisLabel, 'uncertain'>;
 export type ClassProbabilities = Record<ClassLabel, number>;
 
-/** A logistic regression on the pooled features. */
-export interface Head {
+/**
+ * `tick`: a tick of any stage against everything else. `engorged`: an engorged tick against other
+ * ticks. `nymph`: a nymph against an adult.
+ */
+export type HeadName = 'tick' | 'engorged' | 'nymph';
+
+export interface LinearModel {
   weights: number[];
   bias: number;
 }
 
-export interface Heads {
-  /** A tick of any stage against everything else. */
-  tick: Head;
-  /** An engorged tick against other ticks. */
-  engorged: Head;
-  /** A nymph against an adult. */
-  nymph: Head;
+/** A logistic regression on the features. `slope` and `offset` calibrate its score. */
+export interface Head extends LinearModel {
+  slope: number;
+  offset: number;
 }
 
-/** Returns the mean square root of each feature. The root keeps a few strong features from dominating. */
-export function poolFeatures(viewFeatures: Uint8Array[]): number[] {
-  return Array.from(
-    { length: FEATURE_COUNT },
-    (_, index) =>
-      viewFeatures.reduce((sum, features) => sum + Math.sqrt(features[index] ?? 0), 0) /
-      viewFeatures.length,
-  );
+export type Heads = Record<HeadName, Head>;
+
+/** The square root keeps a few strong activations from dominating a head. */
+export function convertToFeatures(modelOutput: Uint8Array): number[] {
+  return Array.from(modelOutput, (value) => Math.sqrt(value));
 }
 
-export function computeLogit({ weights, bias }: Head, features: number[]): number {
+function computeLogit({ weights, bias }: LinearModel, features: number[]): number {
   return weights.reduce((sum, weight, index) => sum + weight * (features[index] ?? 0), bias);
+}
+
+/** Returns the logarithm of the views' mean odds, so evidence in a single view is enough. */
+export function computeScore(model: LinearModel, viewFeatures: number[][]): number {
+  const totalOdds = viewFeatures.reduce(
+    (sum, features) => sum + Math.exp(computeLogit(model, features)),
+    0,
+  );
+  return Math.log(totalOdds / viewFeatures.length);
 }
 
 export function computeSigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
 
-export function computeProbabilities(heads: Heads, features: number[]): ClassProbabilities {
-  const tick = computeSigmoid(computeLogit(heads.tick, features));
-  const engorged = computeSigmoid(computeLogit(heads.engorged, features));
-  const nymph = computeSigmoid(computeLogit(heads.nymph, features));
+function applyHead(head: Head, viewFeatures: number[][]): number {
+  return computeSigmoid(head.slope * computeScore(head, viewFeatures) + head.offset);
+}
+
+export function computeProbabilities(heads: Heads, viewFeatures: number[][]): ClassProbabilities {
+  const tick = applyHead(heads.tick, viewFeatures);
+  const engorged = applyHead(heads.engorged, viewFeatures);
+  const nymph = applyHead(heads.nymph, viewFeatures);
   return {
     adult_tick: tick * (1 - engorged) * (1 - nymph),
     nymph: tick * (1 - engorged) * nymph,

@@ -4,15 +4,13 @@ export interface View {
   /** The edge of the central square that fills the view, as a fraction of the image's edge. */
   cropFraction: number;
   isTransposed: boolean;
-  /** Rotated by 180°. */
-  isRotated: boolean;
 }
 
 /** The model runs once per view. The magnified views find a tick that is small in the image. */
 export const VIEWS: View[] = [
-  { cropFraction: 1, isTransposed: false, isRotated: false },
-  { cropFraction: 0.6, isTransposed: false, isRotated: true },
-  { cropFraction: 0.4, isTransposed: true, isRotated: false },
+  { cropFraction: 1, isTransposed: false },
+  { cropFraction: 0.8, isTransposed: true },
+  { cropFraction: 0.4, isTransposed: true },
 ];
 
 const ROW_STRIDE = INPUT_SIZE * CHANNEL_COUNT;
@@ -24,11 +22,10 @@ interface AxisSample {
   weight: number;
 }
 
-function listAxisSamples({ cropFraction, isRotated }: View, stride: number): AxisSample[] {
+function listAxisSamples({ cropFraction }: View, stride: number): AxisSample[] {
   const center = (INPUT_SIZE - 1) / 2;
-  const step = isRotated ? -cropFraction : cropFraction;
   return Array.from({ length: INPUT_SIZE }, (_, index) => {
-    const position = center + (index - center) * step;
+    const position = center + (index - center) * cropFraction;
     return {
       firstOffset: Math.floor(position) * stride,
       secondOffset: Math.ceil(position) * stride,

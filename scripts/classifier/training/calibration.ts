@@ -1,63 +1,72 @@
 // The calibration photos set seven numbers: a slope and an offset per head, and one threshold.
 import {
-  computeLogit,
   computeProbabilities,
+  computeScore,
   type Head,
+  type HeadName,
   type Heads,
 } from '@/lib/domain/classifier/heads';
 import { MIN_CONFIDENCE, selectPrediction } from '@/lib/domain/classifier/prediction';
 import type { Outcome } from '@/scripts/classifier/figures';
 import type { LabelledRow } from '@/scripts/classifier/manifest';
 
-import { listExamples, type LabelledFeatures } from './fitHeads';
+import { listExamples, type FittedHeads } from './fitHeads';
 import { fitLogisticRegression } from './logisticRegression';
 
-/** The class mix that the probabilities are calibrated for: each head's share of positives. */
-const POSITIVE_SHARES: Record<keyof Heads, number> = { tick: 0.35, engorged: 0.25, nymph: 0.2 };
+/**
+ * `positiveShare` is the class mix that a head is calibrated for. `sharpness` multiplies its logit:
+ * without it, a clear tick between two stages splits its probability and is shown as `uncertain`.
+ */
+const SETTINGS: Record<HeadName, { positiveShare: number; sharpness: number }> = {
+  tick: { positiveShare: 0.38, sharpness: 1 },
+  engorged: { positiveShare: 0.45, sharpness: 4 },
+  nymph: { positiveShare: 0.1, sharpness: 4 },
+};
 const SLOPE_PENALTY = 0.002;
 /** The share of negatives that reach the `not_tick` threshold. A larger share misses more ticks. */
 const NOT_TICK_SHARE = 0.56;
 const FOLD_COUNT = 5;
 
-export type CalibrationPhoto = LabelledRow & LabelledFeatures;
+export type CalibrationPhoto = LabelledRow & { viewFeatures: number[][] };
 
 interface Calibration {
   minNotTickConfidence: number;
   heads: Heads;
 }
 
-/** Platt scaling, folded into the head's weights. */
-function calibrateHead(heads: Heads, headName: keyof Heads, photos: CalibrationPhoto[]): Head {
-  const head = heads[headName];
-  const logits = photos.map(({ label, features }) => ({
+/** Platt scaling: a logistic regression on the head's score. */
+function calibrateHead(heads: FittedHeads, headName: HeadName, photos: CalibrationPhoto[]): Head {
+  const { positiveShare, sharpness } = SETTINGS[headName];
+  const scores = photos.map(({ label, viewFeatures }) => ({
     label,
-    features: [computeLogit(head, features)],
+    features: [computeScore(heads[headName], viewFeatures)],
   }));
-  const scaling = fitLogisticRegression(listExamples(headName, logits), {
+  const scaling = fitLogisticRegression(listExamples(headName, scores), {
     priorWeights: [1],
     penalty: SLOPE_PENALTY,
-    positiveShare: POSITIVE_SHARES[headName],
+    positiveShare,
   });
   const [slope = 1] = scaling.weights;
-  return {
-    weights: head.weights.map((weight) => weight * slope),
-    bias: head.bias * slope + scaling.bias,
-  };
+  return { slope: slope * sharpness, offset: scaling.bias * sharpness, ...heads[headName] };
 }
 
 function selectNotTickThreshold(heads: Heads, photos: CalibrationPhoto[]): number {
   const probabilities = photos
     .filter(({ label }) => label === 'not_tick')
-    .map(({ features }) => computeProbabilities(heads, features).not_tick)
+    .map(({ viewFeatures }) => computeProbabilities(heads, viewFeatures).not_tick)
     .sort((first, second) => second - first);
   const threshold = probabilities[Math.floor(probabilities.length * NOT_TICK_SHARE)] ?? 1;
   return Math.max(threshold, MIN_CONFIDENCE);
 }
 
-export function calibrateHeads(fittedHeads: Heads, photos: CalibrationPhoto[]): Calibration {
+export function calibrateHeads(fittedHeads: FittedHeads, photos: CalibrationPhoto[]): Calibration {
+  // The stage matters only where a tick is recognised. There are too few nymphs for this filter.
+  const recognizedPhotos = photos.filter(
+    ({ viewFeatures }) => computeScore(fittedHeads.tick, viewFeatures) > 0,
+  );
   const heads = {
     tick: calibrateHead(fittedHeads, 'tick', photos),
-    engorged: calibrateHead(fittedHeads, 'engorged', photos),
+    engorged: calibrateHead(fittedHeads, 'engorged', recognizedPhotos),
     nymph: calibrateHead(fittedHeads, 'nymph', photos),
   };
   return { minNotTickConfidence: selectNotTickThreshold(heads, photos), heads };
@@ -69,7 +78,7 @@ function getGroupId(photo: CalibrationPhoto): string {
 
 /** Labels each photo with a calibration that saw no photo of its group. */
 export function crossValidateCalibration(
-  fittedHeads: Heads,
+  fittedHeads: FittedHeads,
   photos: CalibrationPhoto[],
 ): Outcome[] {
   const groupIds = [...new Set(photos.map(getGroupId))];
@@ -82,7 +91,7 @@ export function crossValidateCalibration(
     return photos
       .filter((photo) => testGroupIds.has(getGroupId(photo)))
       .map((photo) => {
-        const probabilities = computeProbabilities(heads, photo.features);
+        const probabilities = computeProbabilities(heads, photo.viewFeatures);
         return {
           row: photo,
           shownLabel: selectPrediction(probabilities, minNotTickConfidence).label,

@@ -1,4 +1,4 @@
-import type { Head, Heads } from '@/lib/domain/classifier/heads';
+import type { HeadName, LinearModel } from '@/lib/domain/classifier/heads';
 import { FEATURE_COUNT } from '@/lib/domain/classifier/modelShape';
 import type { ManifestLabel } from '@/scripts/classifier/manifest';
 import { readImageNetWeights } from '@/scripts/classifier/modelFile';
@@ -6,10 +6,10 @@ import { readImageNetWeights } from '@/scripts/classifier/modelFile';
 import { fitLogisticRegression, type Example } from './logisticRegression';
 
 const IMAGENET_TICK_INDEX = 79;
-/** Converts an ImageNet weight to the scale of the pooled features. */
+/** Converts an ImageNet weight to the scale of the square-rooted features. */
 const IMAGENET_WEIGHT_FACTOR = 0.4;
 
-const HEAD_LABELS: Record<keyof Heads, { positive: ManifestLabel[]; negative: ManifestLabel[] }> = {
+const HEAD_LABELS: Record<HeadName, { positive: ManifestLabel[]; negative: ManifestLabel[] }> = {
   tick: {
     positive: ['adult_tick', 'nymph', 'engorged_tick', 'tick_stage_unknown'],
     negative: ['not_tick'],
@@ -18,14 +18,16 @@ const HEAD_LABELS: Record<keyof Heads, { positive: ManifestLabel[]; negative: Ma
   nymph: { positive: ['nymph'], negative: ['adult_tick'] },
 };
 
-const PENALTIES: Record<keyof Heads, number> = { tick: 0.6, engorged: 0.2, nymph: 0.6 };
+const PENALTIES: Record<HeadName, number> = { tick: 0.3, engorged: 0.2, nymph: 0.6 };
 
-export interface LabelledFeatures {
+export type FittedHeads = Record<HeadName, LinearModel>;
+
+interface LabelledFeatures {
   label: ManifestLabel;
   features: number[];
 }
 
-export function listExamples(headName: keyof Heads, images: LabelledFeatures[]): Example[] {
+export function listExamples(headName: HeadName, images: LabelledFeatures[]): Example[] {
   const { positive, negative } = HEAD_LABELS[headName];
   return [positive, negative].flatMap((labels) => {
     const matches = images.filter(({ label }) => labels.includes(label));
@@ -36,8 +38,8 @@ export function listExamples(headName: keyof Heads, images: LabelledFeatures[]):
   });
 }
 
-export function fitHeads(samples: LabelledFeatures[]): Heads {
-  function fitHead(headName: keyof Heads, priorWeights: number[]): Head {
+export function fitHeads(samples: LabelledFeatures[]): FittedHeads {
+  function fitHead(headName: HeadName, priorWeights: number[]): LinearModel {
     return fitLogisticRegression(listExamples(headName, samples), {
       priorWeights,
       penalty: PENALTIES[headName],

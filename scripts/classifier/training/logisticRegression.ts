@@ -1,6 +1,6 @@
-import { computeSigmoid, type Head } from '@/lib/domain/classifier/heads';
+import { computeSigmoid, type LinearModel } from '@/lib/domain/classifier/heads';
 
-const ITERATION_COUNT = 200;
+const ITERATION_COUNT = 250;
 const MOMENTUM = 0.9;
 
 export interface Example {
@@ -34,7 +34,7 @@ function computeDotProduct(first: Float64Array, second: Float64Array): number {
 export function fitLogisticRegression(
   examples: Example[],
   { priorWeights, penalty, positiveShare }: FitOptions,
-): Head {
+): LinearModel {
   const positiveCount = examples.filter((example) => example.isPositive).length;
   const negativeCount = examples.length - positiveCount;
   const rows = examples.map(({ features, isPositive }) => ({
@@ -46,12 +46,13 @@ export function fitLogisticRegression(
   rows.forEach(({ features }) => addScaledVector(mean, features, 1 / rows.length));
   rows.forEach(({ features }) => addScaledVector(features, mean, -1));
 
-  // The inverse of an upper bound on the curvature of the loss, so the descent cannot diverge.
   const variance = rows.reduce(
     (sum, { features, lossWeight }) => sum + lossWeight * computeDotProduct(features, features),
     0,
   );
-  const stepSize = 1 / ((variance + 1) / 4 + penalty);
+  const maxCurvature = (variance + 1) / 4 + penalty;
+  // The descent is stable below 2 × (1 + MOMENTUM) / maxCurvature.
+  const stepSize = 3 / maxCurvature;
 
   const prior = new Float64Array(priorWeights);
   const weights = new Float64Array(priorWeights);

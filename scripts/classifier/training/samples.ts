@@ -4,7 +4,7 @@ import type { LabelledRow, ManifestLabel } from '@/scripts/classifier/manifest';
 import { createRandom, type Random } from './random';
 import { drawDistantPhoto, drawPhoto, positionSubject, renderScene } from './scenes';
 import { loadSources, type Sources } from './sources';
-import { drawCutout, drawEngorgedTick, drawInsect, drawPaleCutout } from './subjects';
+import { drawCutout, drawEngorgedTick, drawInsect, drawPaleCutout, drawSpider } from './subjects';
 import { drawSkin, drawSkinMarks, drawSurface } from './surfaces';
 
 const SEED = 1;
@@ -13,7 +13,6 @@ const SEED = 1;
 const DISTANT_COPY_COUNTS: Record<string, number> = { tick: 10, other_arthropod: 2 };
 
 export interface Sample {
-  recipe: string;
   label: ManifestLabel;
   renderPixels: () => Promise<Uint8Array<ArrayBuffer>>;
 }
@@ -28,7 +27,6 @@ function createSamples(
   drawScene: Draw,
 ): Sample[] {
   return Array.from({ length: count }, (_, index) => ({
-    recipe,
     label,
     renderPixels: async () => {
       const random = createRandom(`${SEED}:${recipe}:${index}`);
@@ -69,9 +67,9 @@ function listCompositeSamples(sources: Sources): Sample[] {
   }
 
   return [
-    ...createSamples('adult', 'adult_tick', 350, composeScene(pickCutout(adults))),
+    ...createSamples('adult', 'adult_tick', 600, composeScene(pickCutout(adults))),
     ...createSamples('engorged', 'engorged_tick', 100, composeScene(pickCutout(engorgedTicks))),
-    ...createSamples('drawnEngorged', 'engorged_tick', 120, composeScene(drawEngorgedTick)),
+    ...createSamples('drawnEngorged', 'engorged_tick', 200, composeScene(drawEngorgedTick)),
     ...createSamples('nymph', 'nymph', 40, composeScene(pickCutout(nymphs), 0.12, 0.6)),
     ...createSamples(
       'paleAdult',
@@ -79,9 +77,15 @@ function listCompositeSamples(sources: Sources): Sample[] {
       100,
       composeScene(pickCutout(adults, drawPaleCutout), 0.12, 0.45),
     ),
-    ...createSamples('arthropod', 'not_tick', 450, composeScene(drawArthropod)),
-    ...createSamples('drawnInsect', 'not_tick', 150, composeScene(drawInsect)),
-    ...createSamples('surface', 'not_tick', 100, (random) => drawSurface(random, sources)),
+    ...createSamples('arthropod', 'not_tick', 600, composeScene(drawArthropod)),
+    ...createSamples('drawnInsect', 'not_tick', 300, composeScene(drawInsect)),
+    ...createSamples('drawnSpider', 'not_tick', 120, composeScene(drawSpider, 0.4, 1.1)),
+    ...createSamples('tinyAdult', 'adult_tick', 150, composeScene(pickCutout(adults), 0.08, 0.22)),
+    ...createSamples('tinyArthropod', 'not_tick', 100, composeScene(drawArthropod, 0.08, 0.22)),
+    ...createSamples('tinyInsect', 'not_tick', 100, composeScene(drawInsect, 0.08, 0.25)),
+    ...createSamples('largeAdult', 'adult_tick', 80, composeScene(pickCutout(adults), 0.9, 1.8)),
+    ...createSamples('largeArthropod', 'not_tick', 80, composeScene(drawArthropod, 0.9, 1.8)),
+    ...createSamples('surface', 'not_tick', 150, (random) => drawSurface(random, sources)),
     ...createSamples('skinMarks', 'not_tick', 80, drawMarkedSkin),
   ];
 }

@@ -98,3 +98,28 @@ export function drawInsect(random: Random): string {
     <ellipse cy="-33" rx="6" ry="6" fill="${color}"/>
     ${applyTransform('translate(0 12)', drawBody(random, color, radiusX, radiusY) + bands)}`;
 }
+
+/** Like a tick it has eight legs, but they are long and its body has a waist. */
+export function drawSpider(random: Random): string {
+  const color = pickColor(random, [15, 40], [15, 60], [10, 48]);
+  const legWidth = random.getNumber(0.9, 2.2);
+  const legs = repeatShape(8, (index) => {
+    const angle = -62 + 38 * Math.floor(index / 2) + random.getNumber(-12, 12);
+    const bend = Math.sign(angle) * random.getNumber(0, 10);
+    const path = `d="M0 0 h${random.getNumber(17, 27)} l14 ${bend} l10 ${bend * 1.5}" fill="none" stroke-width="${legWidth}"`;
+    return applyTransform(
+      `scale(${index % 2 === 0 ? 1 : -1} 1) rotate(${angle})`,
+      `<path ${path} stroke="${color}"/><path ${path} stroke="black" stroke-dasharray="3 7" opacity="0.4"/>`,
+    );
+  });
+  const radius = random.getNumber(8, 14);
+  const speckles = repeatShape(
+    random.getNumber(0, 40),
+    () =>
+      `<circle cx="${radius * random.getNumber(-0.65, 0.65)}" cy="${radius * random.getNumber(-0.8, 0.8)}"
+      r="${random.getNumber(0.5, 1.8)}" fill="${random.pickItem(['black', 'wheat'])}" opacity="0.5"/>`,
+  );
+  return `${legs}
+    <ellipse rx="6" ry="7.5" fill="${color}"/>
+    ${applyTransform(`translate(0 ${radius + 5})`, drawBody(random, color, radius, radius * 1.2) + speckles)}`;
+}

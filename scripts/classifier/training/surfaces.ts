@@ -1,8 +1,8 @@
-// The backgrounds of composites: skin in several tones, paper, fabric and parts of other photos.
+// The backgrounds of composites: skin in several tones, fur, stone, paper, fabric and parts of other photos.
 import sharp, { type Sharp } from 'sharp';
 
 import type { Random } from './random';
-import { drawImage, drawSoftSpot, fillScene, pickColor, repeatShape } from './svg';
+import { applyTransform, drawImage, drawSoftSpot, fillScene, pickColor, repeatShape } from './svg';
 
 export interface SurfacePhotos {
   skinPaths: string[];
@@ -86,7 +86,35 @@ async function drawObjectPatch(random: Random, { objectPaths }: SurfacePhotos): 
   );
 }
 
-const SURFACES = [drawSkin, drawSkin, drawSkin, drawPaper, drawFabric, drawObjectPatch];
+/** From fine plaster to coarse gravel. */
+function drawStone(random: Random): string {
+  return `${drawPaper(random)}
+    <filter id="grain" color-interpolation-filters="sRGB">
+      <feTurbulence type="fractalNoise" numOctaves="3" baseFrequency="${random.getNumber(0.08, 0.6)}" seed="${random.getNumber(0, 999)}"/>
+      <feColorMatrix values="3 0 0 0 -1.05  3 0 0 0 -1.08  3 0.2 0 0 -1.22  0 0 0 0 1"/>
+    </filter>
+    <g filter="url(#grain)" opacity="${random.getNumber(0.1, 0.9)}">${fillScene('grey')}</g>`;
+}
+
+function drawFur(random: Random): string {
+  const lightness = random.getNumber(20, 80);
+  const hairs = repeatShape(
+    500,
+    () =>
+      `<path d="M${random.getNumber(-90, 50)} ${random.getNumber(-70, 70)} q20 ${random.getNumber(-6, 6)} 40 ${random.getNumber(-12, 12)}"
+      fill="none" stroke-width="0.5" stroke="${pickColor(random, [20, 40], [5, 35], [lightness - 20, lightness + 20])}"/>`,
+  );
+  return (
+    fillScene(pickColor(random, [0, 35], [10, 35], [lightness - 15, lightness])) +
+    applyTransform(`rotate(${random.getNumber(0, 180)})`, hairs)
+  );
+}
+
+/** A repeated entry is drawn more often. */
+const SURFACES = [
+  [drawSkin, drawSkin, drawSkin, drawSkin, drawFur, drawStone],
+  [drawPaper, drawPaper, drawFabric, drawFabric, drawObjectPatch, drawStone],
+].flat();
 
 export async function drawSurface(random: Random, photos: SurfacePhotos): Promise<string> {
   return random.pickItem(SURFACES)(random, photos);
