@@ -16,7 +16,7 @@ export default function DoctorScreen(): ReactElement {
   return (
     <Screen title={t('firstAid.doctor.title')}>
       <Text>{t('firstAid.doctor.introduction')}</Text>
-      <EmergencyCard />
+      <EmergencyCard note={t('firstAid.doctor.emergencyNote')} />
       <Card>
         <CardHeader icon="doctor" title={t('firstAid.doctor.signsTitle')} />
         <CardBody>

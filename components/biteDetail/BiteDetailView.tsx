@@ -7,7 +7,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { AnalysesCard } from '@/components/analysis/AnalysesCard';
 import { ExportPdfButton } from '@/components/export/ExportPdfButton';
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
-import { CareAdvice } from '@/components/level/CareAdvice';
+import { CareAdvice, EmergencyAdvice } from '@/components/level/CareAdvice';
 import { StoredRiskCard } from '@/components/risk/StoredRiskCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -36,8 +36,10 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
   const { formatDate } = useFormatters();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const params = { biteId: bite.id };
+  const hasCheckIns = bite.checkIns.length > 0;
   const date = formatDate(bite.bittenAt);
   const subtitleParts = [
+    bite.bodySiteText,
     bite.personName,
     bite.isBiteTimeUnknown ? t('journal.foundOn', { date }) : date,
   ];
@@ -47,6 +49,15 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [bite.checkIns]);
 
+  // Further ticks are recorded right after the first, so this row is near the top until a check-in.
+  const anotherTickRow = (
+    <ListRow
+      icon="copy"
+      title={t('biteDetail.addAnotherTick')}
+      subtitle={t('biteDetail.addAnotherTickHint')}
+      onPress={() => router.navigate({ pathname: '/bite/new', params: { sourceBiteId: bite.id } })}
+    />
+  );
   return (
     <Screen
       title={t('biteDetail.title')}
@@ -74,22 +85,17 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
         <Text color="textSecondary">{subtitleParts.filter(Boolean).join(' · ')}</Text>
       </View>
       <CareAdvice checkIns={bite.checkIns} />
+      <EmergencyAdvice checkIns={bite.checkIns} />
       <BiteStats bite={bite} />
+      {!hasCheckIns && <Card>{anotherTickRow}</Card>}
       <TrendCard bite={bite} />
       {bite.photos.length > 0 && <PhotosCard bite={bite} />}
       <AnalysesCard analyses={bite.analyses} />
       <StoredRiskCard location={bite} />
-      {bite.checkIns.length > 0 && <TimelineCard bite={bite} />}
+      {hasCheckIns && <TimelineCard bite={bite} />}
       <DetailsCard bite={bite} />
       <Card>
-        <ListRow
-          icon="copy"
-          title={t('biteDetail.addAnotherTick')}
-          subtitle={t('biteDetail.addAnotherTickHint')}
-          onPress={() =>
-            router.navigate({ pathname: '/bite/new', params: { sourceBiteId: bite.id } })
-          }
-        />
+        {hasCheckIns && anotherTickRow}
         <DeleteRecordRow messageGroup="biteDetail" deleteTask={deleteTask} />
       </Card>
     </Screen>

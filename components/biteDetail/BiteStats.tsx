@@ -1,43 +1,60 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatTiles } from '@/components/ui/StatTiles';
+import { StatTiles, type StatTile } from '@/components/ui/StatTiles';
 import { getAttachmentMinutes } from '@/lib/domain/biteTimes';
-import type { Bite } from '@/lib/domain/entities';
+import type { BiteDetail } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { getBittenAtKey } from '@/lib/i18n/messageKeys';
+
+const MAX_TILE_COUNT = 3;
 
 interface BiteStatsProps {
-  bite: Bite;
+  bite: BiteDetail;
 }
 
+/** The known facts about the removal. Facts about the check-ins fill the remaining tiles. */
 export function BiteStats({ bite }: BiteStatsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatShortDate, formatTime } = useFormatters();
   const attachmentMinutes = getAttachmentMinutes(bite);
-  const condition = bite.tickIntact ? t('biteDetail.whole') : t('biteDetail.inParts');
-  return (
-    <StatTiles
-      tiles={[
-        ...(attachmentMinutes === null
-          ? []
-          : [
-              {
-                icon: 'clock' as const,
-                label: t('biteDetail.attached'),
-                value: formatDuration(attachmentMinutes),
-              },
-            ]),
-        {
-          icon: 'firstAid',
-          label: t('biteForm.removalMethod'),
-          value: t(`terms.removalMethods.${bite.removalMethod}`),
-        },
-        {
-          icon: 'search',
-          label: t('biteDetail.cameOut'),
-          value: bite.tickIntact === null ? t('biteDetail.unknown') : condition,
-        },
-      ]}
-    />
-  );
+  const nextReminder = bite.reminders.find(({ status }) => status === 'scheduled');
+  const tiles: StatTile[] = [];
+
+  if (attachmentMinutes !== null) {
+    tiles.push({
+      icon: 'clock',
+      label: t('biteDetail.attached'),
+      value: formatDuration(attachmentMinutes),
+    });
+  } else {
+    tiles.push({ icon: 'clock', label: t(getBittenAtKey(bite)), value: formatTime(bite.bittenAt) });
+  }
+  if (bite.removalMethod !== 'unknown') {
+    tiles.push({
+      icon: 'firstAid',
+      label: t('biteForm.removalMethod'),
+      value: t(`terms.removalMethods.${bite.removalMethod}`),
+    });
+  }
+  if (bite.tickIntact !== null) {
+    tiles.push({
+      icon: 'search',
+      label: t('biteDetail.cameOut'),
+      value: bite.tickIntact ? t('biteDetail.whole') : t('biteDetail.inParts'),
+    });
+  }
+  tiles.push({
+    icon: 'checkCircle',
+    label: t('biteDetail.checkInCount', { count: bite.checkIns.length }),
+    value: String(bite.checkIns.length),
+  });
+  if (nextReminder) {
+    tiles.push({
+      icon: 'bell',
+      label: t('biteDetail.nextCheckIn'),
+      value: formatShortDate(nextReminder.dueAt),
+    });
+  }
+  return <StatTiles tiles={tiles.slice(0, MAX_TILE_COUNT)} />;
 }

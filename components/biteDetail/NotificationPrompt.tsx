@@ -64,5 +64,5 @@ export function NotificationPrompt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', width: '45%' },
+  illustration: { alignSelf: 'center', width: '42%' },
 });

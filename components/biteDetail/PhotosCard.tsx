@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Card, CardBody, CardHeader } from '@/components/ui/Card';
+import { Card, CardHeader } from '@/components/ui/Card';
 import { TextButton } from '@/components/ui/TextButton';
-import { SPACING } from '@/constants/layout';
 import type { BiteDetail } from '@/lib/domain/entities';
 
 interface PhotosCardProps {
@@ -33,13 +31,7 @@ export function PhotosCard({ bite: { id: biteId, photos } }: PhotosCardProps): R
           photos.length > 1 && <TextButton label={t('photos.compare')} onPress={openComparison} />
         }
       />
-      <CardBody style={styles.body}>
-        <PhotoStrip photos={photos} thumbnailSize={88} onSelect={openPhoto} />
-      </CardBody>
+      <PhotoStrip photos={photos} thumbnailSize={88} onSelect={openPhoto} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { padding: SPACING.md, paddingRight: 0 },
-});

@@ -21,6 +21,8 @@ interface TimelineRowProps {
 function TimelineRow({ checkIn, bittenAt }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatSymptom } = useFormatters();
+  const day = t('terms.day', { dayOffset: getDayOffset(bittenAt, checkIn.at) });
+  const level = t(`terms.levels.${checkIn.level}`);
 
   function openEditor(): void {
     router.navigate({
@@ -37,7 +39,7 @@ function TimelineRow({ checkIn, bittenAt }: TimelineRowProps): ReactElement {
     >
       <LevelIcon level={checkIn.level} size={22} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{`${t('terms.day', { dayOffset: getDayOffset(bittenAt, checkIn.at) })} · ${t(`terms.levels.${checkIn.level}`)}`}</Text>
+        <Text variant="bodyStrong">{`${day} · ${level}`}</Text>
         <Text variant="secondary" color="textSecondary">
           {formatDateTime(checkIn.at)}
         </Text>

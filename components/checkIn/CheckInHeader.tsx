@@ -15,7 +15,6 @@ import { getDayOffset } from '@/lib/domain/biteTimes';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
 import type { BiteDetail } from '@/lib/domain/entities';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
-import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 interface CheckInHeaderProps {
@@ -29,7 +28,6 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useCurrentTime();
-  const { formatBiteTitle } = useFormatters();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -41,6 +39,12 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
     bite.personName === null
       ? t('checkIn.question')
       : t('checkIn.questionForPerson', { name: bite.personName });
+  const subtitleParts = [
+    t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, at) }),
+    t(`terms.bodySites.${bite.bodySite}`),
+    bite.bodySiteText,
+    bite.personName,
+  ];
   const answerLabel = isToday ? t('checkIn.noSymptomsToday') : t('checkIn.noSymptomsThatDay');
   return (
     <>
@@ -48,7 +52,7 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
         <Text role="heading" variant="title">
           {isToday ? todayQuestion : t('checkIn.questionForPastDay')}
         </Text>
-        <Text color="textSecondary">{`${formatBiteTitle(bite)} · ${t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, at) })}`}</Text>
+        <Text color="textSecondary">{subtitleParts.filter(Boolean).join(' · ')}</Text>
       </View>
       <FieldAnchor ref={ref}>
         <DateTimeInput

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { getGuideStep, listGuideSteps, type GuideId } from '@/lib/domain/guides';
 
 import { GuideButtons } from './GuideButtons';
 import { GuideProgress } from './GuideProgress';
-import { StepList } from './StepList';
+import { StepListSheet } from './StepListSheet';
 import { StepPager } from './StepPager';
 import { translateStep } from './translateStep';
 
@@ -54,14 +53,13 @@ export function Guide({ guideId, onRecordBite }: GuideProps): ReactElement {
         onSelectStep={selectStep}
         onRecordBite={onRecordBite}
       />
-      <Sheet isVisible={isListVisible} onClose={() => setIsListVisible(false)}>
-        <StepList
-          steps={steps}
-          stepIndex={stepIndex}
-          onSelectStep={selectStep}
-          onClose={() => setIsListVisible(false)}
-        />
-      </Sheet>
+      <StepListSheet
+        isVisible={isListVisible}
+        steps={steps}
+        stepIndex={stepIndex}
+        onSelectStep={selectStep}
+        onClose={() => setIsListVisible(false)}
+      />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { TweezersPullScene } from '@/components/illustrations/firstAid/TweezersS
 import type { SceneProps } from '@/components/illustrations/Scene';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { REMOVAL_STEP_IDS, type ToolId } from '@/lib/domain/guides';
@@ -44,9 +45,9 @@ export function MethodCard({ toolId }: MethodCardProps): ReactElement {
       onPress={openGuide}
       style={[styles.card, isRow && styles.rowCard]}
     >
-      <View style={[styles.illustration, isRow && styles.rowIllustration]}>
+      <Thumbnail style={isRow && styles.rowIllustration}>
         <Illustration />
-      </View>
+      </Thumbnail>
       <View style={isRow ? styles.rowTexts : styles.stackedTexts}>
         <Text variant="heading">{title}</Text>
         <View style={styles.summary}>
@@ -71,11 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   rowCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  illustration: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.thumbnail,
-    backgroundColor: colors.surfaceRaised,
-  },
   rowIllustration: { width: '42%' },
   rowTexts: { flex: 1, gap: 2, paddingRight: SPACING.md },
   stackedTexts: { padding: SPACING.md },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BiteReactionScene,
@@ -9,9 +9,9 @@ import {
 import { Card, CardBody } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { Thumbnail } from '@/components/ui/Thumbnail';
+import { SPACING } from '@/constants/layout';
 import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
-import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { BulletList } from './BulletList';
 
@@ -25,7 +25,6 @@ const RASH_TYPES = [
 /** An ordinary bite reaction beside an expanding rash, each on light and on dark skin. */
 export function RashComparison(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isRow = !useHasLargeText();
   return (
     <Card>
@@ -33,12 +32,12 @@ export function RashComparison(): ReactElement {
         {RASH_TYPES.map(({ id, Illustration, tone, icon }) => (
           <View key={id} style={[styles.rashType, isRow && styles.column]}>
             {SKIN_TONES.map((skinTone) => (
-              <View key={skinTone} style={styles.illustration}>
+              <Thumbnail key={skinTone}>
                 <Illustration
                   skinTone={skinTone}
                   description={t(`firstAid.doctor.rash.${id}.illustration.${skinTone}`)}
                 />
-              </View>
+              </Thumbnail>
             ))}
             <View style={styles.texts}>
               <Text role="heading" variant="bodyStrong">
@@ -61,15 +60,10 @@ export function RashComparison(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   rashType: { gap: SPACING.sm },
-  illustration: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.thumbnail,
-    backgroundColor: colors.surfaceRaised,
-  },
   texts: { flexGrow: 1, gap: 2 },
   advice: { flexDirection: 'row' },
-}));
+});

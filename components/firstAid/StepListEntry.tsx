@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { GuideStep } from '@/lib/domain/guides';
@@ -13,6 +14,8 @@ import { STEP_CONTENT } from './stepContent';
 import { StepNote } from './StepNote';
 import { translateStep } from './translateStep';
 
+const NUMBER_SIZE = 28;
+
 interface StepListEntryProps {
   step: GuideStep;
   isCurrent: boolean;
@@ -22,6 +25,7 @@ interface StepListEntryProps {
 export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isRow = !useHasLargeText();
   const { title, text, caution, announcement } = translateStep(step, t);
   const { Illustration } = STEP_CONTENT[step.id];
@@ -34,11 +38,17 @@ export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps):
       style={styles.entry}
     >
       <View style={[styles.header, isRow && styles.rowHeader]}>
-        <View style={[styles.thumbnail, isRow && styles.rowThumbnail]}>
+        <Thumbnail style={isRow && styles.rowThumbnail}>
           <Illustration />
-        </View>
+        </Thumbnail>
         <View style={[styles.titles, isRow && styles.rowTitles]}>
-          <View style={[styles.number, isCurrent && styles.currentNumber]}>
+          <View
+            style={[
+              styles.number,
+              { minWidth: NUMBER_SIZE * fontScale },
+              isCurrent && styles.currentNumber,
+            ]}
+          >
             <Text variant="secondaryStrong" color={isCurrent ? 'onAccent' : 'accent'}>
               {step.number}
             </Text>
@@ -56,18 +66,12 @@ const useStyles = createThemedStyles((colors) => ({
   entry: { gap: SPACING.sm, paddingVertical: SPACING.xs },
   header: { gap: SPACING.md },
   rowHeader: { flexDirection: 'row', alignItems: 'center' },
-  thumbnail: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.thumbnail,
-    backgroundColor: colors.surfaceRaised,
-  },
   rowThumbnail: { width: '38%' },
   titles: { gap: SPACING.xs },
   rowTitles: { flex: 1 },
   number: {
     alignSelf: 'flex-start',
     alignItems: 'center',
-    minWidth: 28,
     padding: SPACING.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentSoft,

@@ -8,6 +8,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
+import { clamp } from '@/lib/domain/clamp';
 import type { GuideStep } from '@/lib/domain/guides';
 import { playLightHaptic } from '@/lib/haptics';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
@@ -46,7 +47,7 @@ export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactE
       return;
     }
     const pageOffset = nativeEvent.contentOffset.x / width;
-    const nearestIndex = Math.min(Math.max(Math.round(pageOffset), 0), steps.length - 1);
+    const nearestIndex = clamp(Math.round(pageOffset), 0, steps.length - 1);
     if (nearestIndex === nearestIndexRef.current) {
       return;
     }

@@ -7,6 +7,7 @@ import { LevelPill } from '@/components/level/LevelIndicators';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -18,6 +19,10 @@ import { createThemedStyles } from '@/lib/hooks/useTheme';
 import { getLevelKey } from '@/lib/i18n/messageKeys';
 
 const THUMBNAIL_SIZE = 68;
+
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
 
 interface BiteRowProps {
   bite: BiteSummary;
@@ -37,12 +42,12 @@ export function BiteRow({
   const now = useCurrentTime();
   const { formatBiteTitle, formatRecentDate } = useFormatters();
   const title = formatBiteTitle(bite);
-  const date = formatRecentDate(bite.bittenAt, now);
+  const date = preventLineBreaks(formatRecentDate(bite.bittenAt, now));
   const isWatched = bite.bittenAt >= getWatchPeriodStart(now);
   const subtitle = [
     bite.bodySiteText,
     bite.isBiteTimeUnknown ? t('journal.foundOn', { date }) : date,
-    isWatched && t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, now) }),
+    isWatched && preventLineBreaks(t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, now) })),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -53,16 +58,16 @@ export function BiteRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.thumbnail}>
+      <Thumbnail>
         {bite.thumbnailFileUri === null ? (
           <BodySiteThumbnail bodySite={bite.bodySite} size={THUMBNAIL_SIZE} />
         ) : (
           <PhotoImage photo={{ fileUri: bite.thumbnailFileUri }} style={styles.photo} />
         )}
-      </View>
+      </Thumbnail>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={3} style={styles.subtitle}>
           {subtitle}
         </Text>
         <LevelPill level={bite.currentLevel} checkInCount={bite.checkInCount} />
@@ -80,11 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
-  },
-  thumbnail: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.thumbnail,
-    backgroundColor: colors.surfaceRaised,
   },
   photo: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   texts: { flex: 1, alignItems: 'flex-start', marginLeft: SPACING.md, marginRight: SPACING.xs },

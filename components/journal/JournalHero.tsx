@@ -15,6 +15,8 @@ import type { BiteSummary } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
+const MAX_CAPTION_FONT_SCALE = 1.5;
+
 interface JournalHeroProps {
   latestBite: BiteSummary | undefined;
   isLoading: boolean;
@@ -52,7 +54,9 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
             ? t('terms.day', { dayOffset: getDayOffset(latestBite.bittenAt, now) })
             : formatShortDate(now)}
         </Text>
-        <Text>{latestBite ? biteCaption : t('journal.noBiteCaption')}</Text>
+        <Text maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.caption}>
+          {latestBite ? biteCaption : t('journal.noBiteCaption')}
+        </Text>
       </View>
       <Button
         isCompact
@@ -70,6 +74,8 @@ const styles = StyleSheet.create({
   hero: { padding: SPACING.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   headline: { marginTop: -SPACING.md, pointerEvents: 'none' },
+  // The sun and the tall spruces take the right third of the artwork.
+  caption: { maxWidth: '67%' },
   hidden: { opacity: 0 },
   firstAidButton: {
     alignSelf: 'flex-start',

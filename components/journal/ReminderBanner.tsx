@@ -13,6 +13,8 @@ import { getDaysUntilDue } from '@/lib/domain/reminders';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
+const MIN_SUMMARY_WIDTH = 190;
+
 function getBannerTitle(t: TFunction, daysUntilDue: number): string {
   if (daysUntilDue < 0) {
     return t('reminders.banner.overdue');
@@ -49,12 +51,12 @@ export function ReminderBanner({
   const otherDueCount = laterReminders.filter((later) => getDaysUntilDue(later, now) <= 0).length;
   return (
     <View style={[styles.banner, isDue && styles.dueBanner]}>
-      <View style={[styles.summary, { flexBasis: 190 * fontScale }]}>
+      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
         <Icon name={isDue ? 'bellFilled' : 'bell'} size={22} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{getBannerTitle(t, daysUntilDue)}</Text>
           <Text variant="secondary" color="textSecondary">
-            {formatBiteTitle(bite)}
+            {`${t('terms.day', { dayOffset: reminder.dayOffset })} · ${formatBiteTitle(bite)}`}
           </Text>
           {otherDueCount > 0 && (
             <Text variant="label" color="accent">
@@ -85,8 +87,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
-    padding: 14,
+    gap: SPACING.sm,
+    padding: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
@@ -97,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 100,
     flexShrink: 1,
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
   },
   action: { flexGrow: 1 },
   texts: { flex: 1 },

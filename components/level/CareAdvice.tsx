@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyCard } from '@/components/firstAid/EmergencyCard';
 import { Notice } from '@/components/ui/Notice';
 import { findEarlierRedCheckIn, getCareAdvice } from '@/lib/domain/careAdvice';
 import type { CheckInDetail } from '@/lib/domain/entities';
@@ -64,6 +65,7 @@ interface CareAdviceProps {
   checkIns: CheckInDetail[];
 }
 
+/** A screen that shows this also shows `EmergencyAdvice`. */
 export function CareAdvice({ checkIns }: CareAdviceProps): ReactElement {
   const latestCheckIn = checkIns.at(-1);
   const earlierRedCheckIn = findEarlierRedCheckIn(checkIns);
@@ -73,4 +75,10 @@ export function CareAdvice({ checkIns }: CareAdviceProps): ReactElement {
       {earlierRedCheckIn && <EarlierRedNotice checkIn={earlierRedCheckIn} />}
     </>
   );
+}
+
+/** The emergency signs for a red bite, unless its doctor panel already starts with them. */
+export function EmergencyAdvice({ checkIns }: CareAdviceProps): ReactElement | null {
+  const { urgency } = getCareAdvice(checkIns.at(-1)?.symptoms ?? []);
+  return urgency === 'doctorPromptly' ? <EmergencyCard /> : null;
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExportPdfButton } from '@/components/export/ExportPdfButton';
-import { CallButtons } from '@/components/firstAid/CallButtons';
+import { CallButton } from '@/components/firstAid/CallButton';
 import { EmergencySigns } from '@/components/firstAid/EmergencySigns';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card, CardBody } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -25,12 +26,6 @@ export function DoctorPanel({
 }: DoctorPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const emergencySection = (
-    <CardBody>
-      <EmergencySigns />
-      <CallButtons variant="surface" />
-    </CardBody>
-  );
   return (
     <Card style={styles.panel}>
       <CardBody>
@@ -41,13 +36,13 @@ export function DoctorPanel({
           </Text>
         </View>
         <Text variant="bodyStrong">{reason}</Text>
-      </CardBody>
-      {isPossibleEmergency && emergencySection}
-      <CardBody>
+        {isPossibleEmergency && <EmergencySigns />}
         <Text>{t('advice.doctorPromptly.message')}</Text>
-        <ExportPdfButton biteId={biteId} variant="primary" />
+        <ButtonRow>
+          <ExportPdfButton biteId={biteId} variant="primary" />
+          <CallButton service="outOfHours" variant="surface" />
+        </ButtonRow>
       </CardBody>
-      {!isPossibleEmergency && emergencySection}
     </Card>
   );
 }

@@ -22,23 +22,24 @@ export function DatedPhoto({ photo, bittenAt }: DatedPhotoProps): ReactElement {
   const dayOffset = getDayOffset(bittenAt, photo.takenAt);
   return (
     <View style={styles.container}>
+      <View>
+        <Text variant="heading">
+          {dayOffset < 0 ? t('photos.beforehand') : t('terms.day', { dayOffset })}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {date}
+        </Text>
+      </View>
       <ZoomablePhoto
         key={photo.id}
         photo={photo}
         description={t('photos.takenOn', { date })}
-        style={styles.photo}
+        style={{ aspectRatio: photo.width / photo.height }}
       />
-      <Text variant="heading" align="center">
-        {dayOffset < 0 ? t('photos.beforehand') : t('terms.day', { dayOffset })}
-      </Text>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {date}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
-  photo: { flexGrow: 1, minHeight: 200, marginBottom: SPACING.sm },
+  container: { gap: SPACING.sm },
 });

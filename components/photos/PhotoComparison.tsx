@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingRecordState } from '@/components/states/MissingRecordState';
-import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { Card, CardHeader } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
 import type { BiteDetail } from '@/lib/domain/entities';
 
 import { DatedPhoto } from './DatedPhoto';
 import { PhotoStrip } from './PhotoStrip';
+import { ZoomHint } from './ZoomHint';
 
 interface PhotoComparisonProps {
   bite: BiteDetail;
@@ -29,9 +29,6 @@ export function PhotoComparison({
   }
   return (
     <>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {t('photos.zoomHint')}
-      </Text>
       <View style={styles.row}>
         <View style={styles.column}>
           <DatedPhoto photo={leftPhoto} bittenAt={bittenAt} />
@@ -40,17 +37,20 @@ export function PhotoComparison({
           <DatedPhoto photo={rightPhoto} bittenAt={bittenAt} />
         </View>
       </View>
-      <Section title={t('photos.leftPhoto')}>
+      <ZoomHint />
+      <Card>
+        <CardHeader icon="photos" title={t('photos.leftPhoto')} />
         <PhotoStrip photos={photos} selectedPhotoId={leftPhotoId} onSelect={setLeftPhotoId} />
-      </Section>
-      <Section title={t('photos.rightPhoto')}>
+      </Card>
+      <Card>
+        <CardHeader icon="photos" title={t('photos.rightPhoto')} />
         <PhotoStrip photos={photos} selectedPhotoId={rightPhotoId} onSelect={setRightPhotoId} />
-      </Section>
+      </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, minHeight: 286 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1 },
 });

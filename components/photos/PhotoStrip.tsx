@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -18,7 +18,7 @@ interface PhotoStripProps {
   onSelect: (photoId: string) => void;
 }
 
-/** Dated thumbnails in one scrolling row. */
+/** A card's row of dated thumbnails. It opens at the selected photo, or else at the newest. */
 export function PhotoStrip({
   photos,
   selectedPhotoId,
@@ -28,11 +28,22 @@ export function PhotoStrip({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateTime, formatShortDate } = useFormatters();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToInitialPhoto(contentWidth: number): void {
+    const selectedIndex = photos.findIndex(({ id }) => id === selectedPhotoId);
+    const photoIndex = selectedIndex < 0 ? photos.length - 1 : selectedIndex;
+    // Half of the previous thumbnail stays visible, to show that the row scrolls.
+    const x = (Math.max(0, photoIndex - 0.5) * contentWidth) / photos.length;
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      onContentSizeChange={scrollToInitialPhoto}
       contentContainerStyle={styles.content}
     >
       {photos.map((photo) => {
@@ -54,6 +65,7 @@ export function PhotoStrip({
             <Text
               variant={isSelected ? 'label' : 'caption'}
               color={isSelected ? 'accent' : 'textSecondary'}
+              style={styles.date}
             >
               {formatShortDate(photo.takenAt)}
             </Text>
@@ -65,8 +77,7 @@ export function PhotoStrip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexGrow: 0 },
-  content: { gap: 2 },
+  content: { gap: 2, padding: SPACING.md },
   item: { alignItems: 'center', gap: 2 },
   outline: {
     padding: 2,
@@ -75,5 +86,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.thumbnail + SPACING.xs,
   },
   selectedOutline: { borderColor: colors.accent },
+  date: { paddingHorizontal: SPACING.xs },
   photo: { borderRadius: RADIUS.thumbnail, backgroundColor: colors.surfaceRaised },
 }));

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordState } from '@/components/states/MissingRecordState';
-import { Text } from '@/components/ui/Text';
+import { Card } from '@/components/ui/Card';
 import type { BiteDetail } from '@/lib/domain/entities';
 
 import { DatedPhoto } from './DatedPhoto';
 import { PhotoStrip } from './PhotoStrip';
+import { ZoomHint } from './ZoomHint';
 
 interface PhotoViewerProps {
   bite: BiteDetail;
@@ -14,7 +14,6 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ bite, initialPhotoId }: PhotoViewerProps): ReactElement {
-  const { t } = useTranslation();
   const [photoId, setPhotoId] = useState(initialPhotoId);
   const photo = bite.photos.find(({ id }) => id === photoId);
   if (!photo) {
@@ -22,12 +21,12 @@ export function PhotoViewer({ bite, initialPhotoId }: PhotoViewerProps): ReactEl
   }
   return (
     <>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {t('photos.zoomHint')}
-      </Text>
       <DatedPhoto photo={photo} bittenAt={bite.bittenAt} />
+      <ZoomHint />
       {bite.photos.length > 1 && (
-        <PhotoStrip photos={bite.photos} selectedPhotoId={photoId} onSelect={setPhotoId} />
+        <Card>
+          <PhotoStrip photos={bite.photos} selectedPhotoId={photoId} onSelect={setPhotoId} />
+        </Card>
       )}
     </>
   );

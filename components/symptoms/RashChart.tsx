@@ -13,36 +13,24 @@ import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 import { useTheme } from '@/lib/hooks/useTheme';
 
-const CHART_HEIGHT = 168;
-const PLOT = { top: 34, bottom: 140, horizontalInset: 36 };
+import { CHART_HEIGHT, computeChartLayout, PLOT } from './rashChartLayout';
+
 const LABEL_STYLE = {
   fontFamily: FONT_FAMILIES.semiBold,
   fontSize: 13,
   textAnchor: 'middle',
 } as const;
 
-interface ChartLayout {
-  points: (RashMeasurement & { x: number; y: number })[];
-  thresholdY: number;
+interface ThresholdLineProps {
+  width: number;
+  y: number;
 }
 
-/** Time runs linearly along x. The y axis starts at 0 and always includes the threshold. */
-function computeChartLayout(measurements: RashMeasurement[], width: number): ChartLayout {
-  const times = measurements.map(({ at }) => Date.parse(at));
-  const startTime = Math.min(...times);
-  const duration = Math.max(...times) - startTime;
-  const maxDiameterCm = Math.max(
-    RED_RASH_DIAMETER_CM,
-    ...measurements.map(({ diameterCm }) => diameterCm),
+function ThresholdLine({ width, y }: ThresholdLineProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Line x2={width} y1={y} y2={y} stroke={colors.red} strokeWidth={1.5} strokeDasharray="4 4" />
   );
-  const pointsPerCm = (PLOT.bottom - PLOT.top) / maxDiameterCm;
-
-  const points = measurements.map(({ at, diameterCm }) => {
-    const progress = duration === 0 ? 0.5 : (Date.parse(at) - startTime) / duration;
-    const x = PLOT.horizontalInset + progress * (width - 2 * PLOT.horizontalInset);
-    return { at, diameterCm, x, y: PLOT.bottom - diameterCm * pointsPerCm };
-  });
-  return { points, thresholdY: PLOT.bottom - RED_RASH_DIAMETER_CM * pointsPerCm };
 }
 
 interface RashChartProps {
@@ -72,14 +60,7 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
               fill={colors.redSoft}
               opacity={0.6}
             />
-            <Line
-              x2={width}
-              y1={thresholdY}
-              y2={thresholdY}
-              stroke={colors.red}
-              strokeWidth={1.5}
-              strokeDasharray="4 4"
-            />
+            <ThresholdLine width={width} y={thresholdY} />
             <Line
               x2={width}
               y1={PLOT.bottom}
@@ -97,10 +78,10 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
             {points.map(({ x, y }, index) => (
               <Circle key={index} cx={x} cy={y} r={4.5} fill={colors.accent} />
             ))}
-            {endPoints.map(({ x, y, diameterCm }, index) => (
+            {endPoints.map(({ x, labelY, diameterCm }, index) => (
               <SvgText
                 key={index}
-                transform={`translate(${x} ${y - 12})`}
+                transform={`translate(${x} ${labelY})`}
                 fill={colors.text}
                 {...LABEL_STYLE}
               >
@@ -121,14 +102,7 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
         </View>
         <View style={styles.legend}>
           <Svg width={20} height={2}>
-            <Line
-              x2={20}
-              y1={1}
-              y2={1}
-              stroke={colors.red}
-              strokeWidth={1.5}
-              strokeDasharray="4 4"
-            />
+            <ThresholdLine width={20} y={1} />
           </Svg>
           <Text variant="caption" color="textSecondary">
             {t('overview.rashChart.threshold', { diameter: formatDiameter(RED_RASH_DIAMETER_CM) })}

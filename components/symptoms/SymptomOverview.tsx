@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoCheckInsScene } from '@/components/illustrations/states/NoCheckInsScene';
-import { CareAdvice } from '@/components/level/CareAdvice';
+import { CareAdvice, EmergencyAdvice } from '@/components/level/CareAdvice';
 import { MissingRecordState } from '@/components/states/MissingRecordState';
 import { ReadErrorState } from '@/components/states/ReadErrorState';
 import { Button } from '@/components/ui/Button';
@@ -53,12 +53,13 @@ export function SymptomOverview({ biteId }: SymptomOverviewProps): ReactElement 
   const measurements = listRashMeasurements(bite.checkIns);
   return (
     <>
+      <CareAdvice checkIns={bite.checkIns} />
       <Card>
         <SymptomGrid checkIns={bite.checkIns} />
         <GridLegend />
       </Card>
       {measurements.length > 0 && <RashChart measurements={measurements} />}
-      <CareAdvice checkIns={bite.checkIns} />
+      <EmergencyAdvice checkIns={bite.checkIns} />
     </>
   );
 }

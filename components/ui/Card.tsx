@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 44,
+    minHeight: MIN_TOUCH_TARGET,
   },
   body: { gap: SPACING.md, padding: SPACING.lg },
 }));

@@ -56,11 +56,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surfaceRaised,
   },
-  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.thumbnail },
+  segment: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.thumbnail },
   selected: { backgroundColor: colors.accent },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -8,16 +8,27 @@ import { createThemedStyles } from '@/lib/hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface StatTilesProps {
-  tiles: { icon: IconName; value: string; label: string }[];
+const MIN_TILE_WIDTH = 88;
+
+export interface StatTile {
+  icon: IconName;
+  value: string;
+  label: string;
 }
 
+interface StatTilesProps {
+  tiles: StatTile[];
+}
+
+/** Tiles of equal width, which wrap at large font sizes. */
 export function StatTiles({ tiles }: StatTilesProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
       {tiles.map(({ icon, value, label }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+        <View key={label} accessible aria-label={`${label}: ${value}`} style={tileStyle}>
           <Icon name={icon} size={18} />
           <Text variant="button" align="center">
             {value}
@@ -37,9 +48,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    minWidth: '28%',
     maxWidth: '100%',
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
     borderTopWidth: 2,
     borderTopColor: colors.accent,

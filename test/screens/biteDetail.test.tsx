@@ -55,8 +55,16 @@ describe('Bite detail', () => {
 
     await openBite();
 
-    expect(screen.getByText('Found')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Found: 12:00')).toBeOnTheScreen();
     expect(screen.queryByText('Attached')).toBeNull();
+  });
+
+  it('shows no tile for an unknown removal method', async () => {
+    biteId = await addBite(device, { removalMethod: 'unknown' });
+
+    await openBite();
+
+    expect(screen.queryByText('Removed with')).toBeNull();
   });
 
   it('keeps an earlier red check-in visible with its date', async () => {
@@ -195,6 +203,20 @@ describe('Check-in', () => {
     await pressSheetButton('Delete');
 
     expect(screen.getByText('No check-in yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Symptom overview of a red bite', () => {
+  it.each([
+    [{ fever: 2 }, ['Call 116 117', 'Mild', 'Call 112']],
+    [{ stiff_neck: 1 }, ['Call 112', 'Call 116 117', 'Mild']],
+  ])('with %j orders the call buttons and the legend as %j', async (severities, expectedTexts) => {
+    await addCheckIn(device, biteId, { severities });
+
+    await renderApp({ device, initialUrl: '/symptoms' });
+
+    const texts = screen.getAllByText(/^(Call [\d ]+|Mild)$/).map(({ props }) => props.children);
+    expect(texts).toEqual(expectedTexts);
   });
 });
 

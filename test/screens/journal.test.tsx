@@ -53,6 +53,14 @@ describe('reminder banner', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('names the day and the bite of the reminder', async () => {
+    await addBite(device, { bodySite: 'arm', personName: 'Mia' });
+
+    await renderApp({ device });
+
+    expect(screen.getByText('Day 3 · Arm · Mia')).toBeOnTheScreen();
+  });
+
   it('completes the due reminder in two taps', async () => {
     const biteId = await addBite(device);
     device.now = new Date('2027-06-13T19:05');

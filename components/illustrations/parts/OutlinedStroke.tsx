@@ -7,19 +7,13 @@ interface OutlinedStrokeProps {
   d: string;
   color: string;
   width: number;
-  outlineWidth?: number;
 }
 
 /** A line of `color` with the scene's outline on both sides. */
-export function OutlinedStroke({
-  d,
-  color,
-  width,
-  outlineWidth = OUTLINE_WIDTH,
-}: OutlinedStrokeProps): ReactElement {
+export function OutlinedStroke({ d, color, width }: OutlinedStrokeProps): ReactElement {
   return (
     <>
-      <Path d={d} strokeWidth={width + 2 * outlineWidth} />
+      <Path d={d} strokeWidth={width + 2 * OUTLINE_WIDTH} />
       <Path d={d} stroke={color} strokeWidth={width} />
     </>
   );

@@ -14,7 +14,7 @@ export const advice: typeof english = {
   doctorPromptly: {
     title: 'Rasch ärztlich abklären lassen',
     message:
-      'Erwähnen Sie den Zeckenstich und nehmen Sie den Bericht mit. Ist die Praxis geschlossen, wählen Sie 116\u00a0117.',
+      'Erwähnen Sie den Zeckenstich und nehmen Sie den Bericht mit. Ist die Praxis geschlossen, wählen Sie die 116\u00a0117.',
   },
   earlierRed: {
     title: 'Warnzeichen am {{date}}',

@@ -7,6 +7,9 @@ export const biteDetail: typeof english = {
   whole: 'Ganz',
   inParts: 'In Teilen',
   unknown: 'Unklar',
+  checkInCount_one: 'Kontrolle',
+  checkInCount_other: 'Kontrollen',
+  nextCheckIn: 'Nächste fällig',
   trend: 'Verlauf',
   plannedCheckIn: 'Kontrolle geplant',
   checkIns: 'Kontrollen',
@@ -14,7 +17,7 @@ export const biteDetail: typeof english = {
   addCheckIn: 'Neue Kontrolle',
   details: 'Angaben',
   addAnotherTick: 'Weitere Zecke eintragen',
-  addAnotherTickHint: 'Übernimmt Person, Zeit und Ort',
+  addAnotherTickHint: 'Person, Zeit und Ort bleiben',
   delete: {
     action: 'Stich löschen',
     title: 'Diesen Stich löschen?',

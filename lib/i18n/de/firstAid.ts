@@ -7,7 +7,7 @@ export const firstAid: typeof english = {
   noTool: {
     title: 'Kein Werkzeug dabei?',
     introduction:
-      'Warten Sie nicht darauf. Je länger eine Zecke saugt, desto eher überträgt sie Borrelien.',
+      'Warten Sie nicht, bis Sie eines haben. Je länger eine Zecke saugt, desto eher überträgt sie Borrelien.',
     fingernails: {
       title: 'Mit den Fingernägeln',
       text: 'Setzen Sie zwei Nägel direkt an der Haut an, unter dem Zeckenkörper. Ziehen Sie langsam und gerade.',
@@ -105,7 +105,7 @@ export const firstAid: typeof english = {
         },
       },
       notes: [
-        'Ein wachsender Fleck kann auf Borreliose hinweisen, auch unter 5 cm oder ohne blasse Mitte.',
+        'Ein wachsender Fleck kann auf Borreliose hinweisen, auch unter 5\u00A0cm oder ohne blasse Mitte.',
         'Er juckt oder schmerzt nur selten.',
         'Auf brauner oder schwarzer Haut ist er schwerer zu sehen und kann einem Bluterguss ähneln.',
         'Zeichnen Sie den Rand mit einem Stift nach, um zu sehen, ob er wächst.',

@@ -48,7 +48,7 @@ export const guides: typeof english = {
     },
     tweezersLoosen: {
       title: 'Raus oder noch fest?',
-      text: 'Ist die Zecke raus, geht es weiter. Sitzt sie fest, greifen Sie neu und wackeln Sie sanft hin und her.',
+      text: 'Ist die Zecke raus, geht es weiter. Sitzt sie fest, setzen Sie neu an und bewegen Sie sie sanft hin und her.',
       illustration: 'Die Pinzette hält die Zecke an der Haut und bewegt sich sanft hin und her.',
     },
     cardChoose: {

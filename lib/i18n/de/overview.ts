@@ -5,6 +5,7 @@ export const overview: typeof english = {
   chooseBite: 'Stich auswählen',
   overall: 'Gesamt',
   absent: 'Nicht angegeben',
+  scrollHint: 'Für frühere Kontrollen wischen',
   rashChart: {
     title: 'Durchmesser der Rötung',
     threshold: 'Ab {{diameter}}: rasch ärztlich abklären',

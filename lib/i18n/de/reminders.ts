@@ -13,10 +13,10 @@ export const reminders: typeof english = {
   },
   prompt: {
     title: 'Möchten Sie erinnert werden?',
-    message: 'Anzeichen einer Infektion können noch Wochen nach dem Stich auftreten.',
-    schedule: 'Sechs kurze Erinnerungen in sechs Wochen',
-    privacy: 'Keine Namen oder Beschwerden auf dem Sperrbildschirm',
-    settings: 'In den Einstellungen änderbar und abschaltbar',
+    message: 'Eine Infektion kann sich noch Wochen nach dem Stich zeigen.',
+    schedule: 'Sechsmal in sechs Wochen',
+    privacy: 'Nichts Persönliches auf dem Sperrbildschirm',
+    settings: 'Jederzeit abschaltbar',
     accept: 'Erinnerungen einschalten',
   },
 };

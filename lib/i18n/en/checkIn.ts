@@ -10,7 +10,7 @@ export const checkIn = {
   atTheBite: 'At the bite',
   wholeBody: 'Whole body',
   hints: {
-    redness: 'If it grows or reaches 5 cm, choose Expanding rash.',
+    redness: 'If it grows or reaches 5\u00a0cm, choose Expanding rash.',
     facial_weakness: 'Such as a drooping corner of the mouth',
   },
   severity: 'Severity: {{symptom}}',

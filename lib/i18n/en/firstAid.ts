@@ -103,7 +103,7 @@ export const firstAid = {
         },
       },
       notes: [
-        'A growing patch can be a sign of Lyme disease, even under 5 cm or without a pale centre.',
+        'A growing patch can be a sign of Lyme disease, even under 5\u00A0cm or without a pale centre.',
         'It seldom itches or hurts.',
         'On brown or black skin it is harder to see and can look like a bruise.',
         'A pen line around its edge shows whether it grows.',

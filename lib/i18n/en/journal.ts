@@ -1,7 +1,7 @@
 export const journal = {
   sinceBite: 'since the latest bite',
   sinceFound: 'since the latest tick was found',
-  noBiteCaption: 'Been outdoors? Check for ticks.',
+  noBiteCaption: 'Been outdoors?\nCheck for ticks.',
   removeTick: 'Remove a tick',
   sections: { watching: 'Watching', earlier: 'Earlier' },
   foundOn: 'Found {{date}}',

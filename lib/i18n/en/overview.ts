@@ -3,6 +3,7 @@ export const overview = {
   chooseBite: 'Choose a bite',
   overall: 'Overall',
   absent: 'Not reported',
+  scrollHint: 'Swipe for earlier check-ins',
   rashChart: {
     title: 'Rash width',
     threshold: 'From {{diameter}}: see a doctor promptly',

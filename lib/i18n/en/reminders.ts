@@ -11,10 +11,10 @@ export const reminders = {
   },
   prompt: {
     title: 'Want a reminder to check?',
-    message: 'Signs of an infection can appear weeks after a bite.',
+    message: 'An infection can show weeks after a bite.',
     schedule: 'Six short reminders in six weeks',
-    privacy: 'No names or symptoms on your lock screen',
-    settings: 'Change the time, or stop them, in Settings',
+    privacy: 'Nothing personal on your lock screen',
+    settings: 'Change or stop them in Settings',
     accept: 'Turn on reminders',
   },
 };
