@@ -1,7 +1,11 @@
+import { addDays } from 'date-fns/addDays';
+
 import { clickButton, clickControl, findControl, openSampleBite } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
+import { SYMPTOM_CODES } from '@/lib/domain/entities';
 
 const FULL_HEIGHT = { isFullHeight: true };
+const LONG_NAME = 'Maximiliane Schmidt-Hohenlohe';
 
 test('first bite', async ({ page, t, captureScreen }) => {
   await page.goto('/?scenario=empty');
@@ -64,6 +68,35 @@ test('check-in', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('common.save'));
   await page.getByText(t('advice.doctorPromptly.title')).waitFor();
   await captureScreen('bite-detail-emergency');
+  await clickButton(page, new RegExp(`· ${t('terms.levels.yellow')}`));
+  await captureScreen('check-in-edit', FULL_HEIGHT);
+});
+
+test('long name and 30 check-ins', async ({ page, t, captureScreen }) => {
+  const bittenAt = new Date('2027-06-01T18:30+02:00');
+  await page.clock.setSystemTime(bittenAt);
+  await page.goto('/bite/new?scenario=empty&removalMethod=loop');
+  await clickControl(page, 'radio', t('terms.bodySites.knee-back'));
+  await findControl(page, 'textbox', t('biteForm.personName')).fill(LONG_NAME);
+  await clickButton(page, t('common.save'));
+  await clickButton(page, t('common.notNow'));
+
+  for (let dayOffset = 1; dayOffset <= 30; dayOffset += 1) {
+    await page.clock.setSystemTime(addDays(bittenAt, dayOffset));
+    await clickButton(page, t('biteDetail.addCheckIn'));
+    if (dayOffset % 3 === 0) {
+      const symptomCode = SYMPTOM_CODES[10 - dayOffset / 3];
+      await clickControl(page, 'switch', t(`terms.symptoms.${symptomCode}`));
+    }
+    await clickButton(page, t('common.save'));
+    await findControl(page, 'button', t('biteDetail.addCheckIn')).waitFor();
+  }
+  await captureScreen('bite-detail-30-check-ins');
+  await page.goto('/');
+  await findControl(page, 'button', t('overview.title')).waitFor();
+  await captureScreen('journal-long-name');
+  await clickButton(page, t('overview.title'));
+  await captureScreen('symptoms-30-check-ins', FULL_HEIGHT);
 });
 
 test('failed save', async ({ page, t, captureScreen }) => {
