@@ -1,6 +1,6 @@
 export const SOURCE_TOPICS = ['removal', 'aftercare', 'lyme', 'emergency'] as const;
 
-export interface MedicalSource {
+interface MedicalSource {
   publisher: string;
   /** A short title. It is not translated. */
   title: string;

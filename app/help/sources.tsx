@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SourceRow } from '@/components/firstAid/SourceRow';
 import { Card } from '@/components/ui/Card';
+import { ExternalLinkRow } from '@/components/ui/ExternalLinkRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -20,8 +20,13 @@ export default function SourcesScreen(): ReactElement {
       {SOURCE_TOPICS.map((topic) => (
         <Section key={topic} title={t(`firstAid.sources.topics.${topic}`)}>
           <Card>
-            {MEDICAL_SOURCES[topic].map((source) => (
-              <SourceRow key={source.url} source={source} />
+            {MEDICAL_SOURCES[topic].map(({ publisher, title, url, isSecondHand }) => (
+              <ExternalLinkRow
+                key={url}
+                title={publisher}
+                subtitle={isSecondHand ? t('firstAid.sources.secondHand', { title }) : title}
+                url={url}
+              />
             ))}
           </Card>
         </Section>

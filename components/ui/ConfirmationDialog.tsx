@@ -16,13 +16,14 @@ interface ConfirmationDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   icon?: IconName;
+  isDestructive?: boolean;
   errorMessage?: string;
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Asks before a destructive action. */
+/** A sheet that asks before an action. */
 export function ConfirmationDialog({
   isVisible,
   title,
@@ -30,6 +31,7 @@ export function ConfirmationDialog({
   confirmLabel,
   cancelLabel,
   icon = 'delete',
+  isDestructive = true,
   errorMessage,
   isBusy,
   onConfirm,
@@ -38,13 +40,18 @@ export function ConfirmationDialog({
   const { t } = useTranslation();
   return (
     <Sheet isVisible={isVisible} onClose={onCancel}>
-      <IconTile icon={icon} size={52} color="red" />
+      <IconTile icon={icon} size={52} color={isDestructive ? 'red' : 'accent'} />
       <Text role="heading" variant="heading">
         {title}
       </Text>
       <Text color="textSecondary">{message}</Text>
       <FieldError message={errorMessage} />
-      <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
       <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <View style={styles.row}>
         <Icon name={icon} size={22} color={content} />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
           <Text variant={title === undefined ? 'body' : 'secondary'}>{message}</Text>
         </View>
