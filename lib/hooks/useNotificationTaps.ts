@@ -2,7 +2,7 @@ import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { ROUTE_OPTIONS } from '@/constants/navigation';
-import { findNotificationTarget, type NotificationTarget } from '@/lib/services/notifications';
+import { findNotificationTarget, type NotificationTarget } from '@/lib/services/notificationTarget';
 
 import { useDependencies } from './useDependencies';
 import { useOpenTab } from './useOpenTab';

@@ -1,6 +1,6 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
-import { selectNotificationReminders, selectOpenDueTimes } from '@/lib/db/reminderQueries';
+import { selectOpenDueTimes } from '@/lib/db/reminderQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
 
 import { ignoreFailure } from './ignoreFailure';
@@ -71,24 +71,4 @@ export async function refreshReminders(context: ServiceContext): Promise<void> {
   } finally {
     await reconcileNotifications(context);
   }
-}
-
-export type NotificationTarget =
-  { screen: 'checkIn'; biteId: string } | { screen: 'journal' } | { screen: 'missingRecord' };
-
-export function findNotificationTarget(
-  { database }: ServiceContext,
-  notificationId: string,
-): NotificationTarget {
-  const reminders = selectNotificationReminders(database, notificationId);
-  if (reminders.length === 0) {
-    return { screen: 'missingRecord' };
-  }
-  const [unansweredReminder, ...otherReminders] = reminders.filter(
-    ({ status }) => status !== 'done',
-  );
-  if (unansweredReminder && otherReminders.length === 0) {
-    return { screen: 'checkIn', biteId: unansweredReminder.biteId };
-  }
-  return { screen: 'journal' };
 }

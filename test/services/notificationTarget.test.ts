@@ -1,0 +1,74 @@
+import { deleteBite } from '@/lib/services/bites';
+import { findNotificationTarget } from '@/lib/services/notificationTarget';
+import { addBite, addCheckIn } from '@/test/support/journalRecords';
+import { createTestDevice, launchServices } from '@/test/support/testDevice';
+
+const DAY_3_NOTIFICATION_ID = 'check-in-2027-06-13';
+
+let device;
+let biteId;
+
+beforeEach(async () => {
+  device = await createTestDevice('2027-06-10T12:00');
+  biteId = await addBite(device);
+});
+
+async function launchAt(localTime) {
+  device.now = new Date(localTime);
+  await launchServices(device);
+}
+
+function findDay3Target() {
+  return findNotificationTarget(device.context, DAY_3_NOTIFICATION_ID);
+}
+
+describe('findNotificationTarget with one bite', () => {
+  it('returns checkIn while the reminder is due', async () => {
+    await launchAt('2027-06-13T19:05');
+
+    expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
+  });
+
+  it('returns checkIn when the reminder has expired and the next one is due', async () => {
+    await launchAt('2027-06-17T19:05');
+
+    expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
+  });
+
+  it('returns journal when the reminder is done', async () => {
+    await launchAt('2027-06-13T19:05');
+    await addCheckIn(device, biteId);
+
+    expect(findDay3Target()).toEqual({ screen: 'journal' });
+  });
+
+  it('returns missingRecord when the bite is deleted', async () => {
+    await deleteBite(device.context, biteId);
+
+    expect(findDay3Target()).toEqual({ screen: 'missingRecord' });
+  });
+});
+
+describe('findNotificationTarget with two bites', () => {
+  let otherBiteId;
+
+  beforeEach(async () => {
+    otherBiteId = await addBite(device);
+  });
+
+  it('returns journal while both are due', async () => {
+    await launchAt('2027-06-13T19:05');
+
+    expect(findDay3Target()).toEqual({ screen: 'journal' });
+  });
+
+  it.each([
+    ['done', '2027-06-13T19:05'],
+    ['skipped', '2027-06-16T12:00'],
+  ])('returns checkIn when a check-in has set the other reminder to %s', async (_, localTime) => {
+    await launchAt(localTime);
+    await addCheckIn(device, otherBiteId);
+
+    expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
+  });
+});
