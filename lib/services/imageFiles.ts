@@ -47,6 +47,29 @@ export async function deleteUnreferencedFiles(
   );
 }
 
+/** Re-encodes `draft` into the photo directory. A failure leaves no new file. */
+async function storeImage<Draft extends { uri: string }>(
+  context: ServiceContext,
+  draft: Draft,
+): Promise<StoredImage<Draft>> {
+  const renderedImage = await context.imageProcessor
+    .renderJpeg(draft.uri, {
+      planEdits: (size) => planLongEdgeLimit(size, PHOTO_LONG_EDGE),
+      quality: PHOTO_JPEG_QUALITY,
+    })
+    .catch((error: unknown) => Promise.reject(new ImageRenderError(draft.uri, error)));
+  const id = context.createId();
+  const path = getPhotoPath(id);
+  try {
+    await context.photoStorage.importFile(renderedImage.uri, path);
+  } catch (error) {
+    await deleteDraftFiles(context, [renderedImage]);
+    await deleteStoredFiles(context, [path]);
+    throw error;
+  }
+  return { id, path, width: renderedImage.width, height: renderedImage.height, draft };
+}
+
 /**
  * Stores `drafts` one at a time, then calls `writeRows`. On failure it removes the new files and
  * keeps the drafts for a retry; on success it removes the drafts.
@@ -59,16 +82,7 @@ export async function storeImages<Draft extends { uri: string }>(
   const images: StoredImage<Draft>[] = [];
   try {
     for (const draft of drafts) {
-      const { uri, width, height } = await context.imageProcessor
-        .renderJpeg(draft.uri, {
-          planEdits: (size) => planLongEdgeLimit(size, PHOTO_LONG_EDGE),
-          quality: PHOTO_JPEG_QUALITY,
-        })
-        .catch((error: unknown) => Promise.reject(new ImageRenderError(draft.uri, error)));
-      const id = context.createId();
-      const path = getPhotoPath(id);
-      images.push({ id, path, width, height, draft });
-      await context.photoStorage.importFile(uri, path);
+      images.push(await storeImage(context, draft));
     }
     await writeRows(images);
   } catch (error) {

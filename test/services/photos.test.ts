@@ -1,4 +1,5 @@
 import { existsSync, renameSync } from 'node:fs';
+import { basename } from 'node:path';
 
 import { createDirectoryPhotoStorage } from '@/dev/node/directoryStorage';
 import { readFakeImage } from '@/dev/node/fakeImages';
@@ -101,6 +102,12 @@ describe.each([
 
   it('leaves no file in the photo directory', async () => {
     expect(await listPhotoPaths(device)).toEqual([]);
+  });
+
+  it('keeps only the drafts in the cache', () => {
+    const draftNames = values.photos.map(({ uri }) => basename(uri));
+
+    expect(listCacheFiles(device).sort()).toEqual(draftNames.sort());
   });
 
   it('saves the same input on retry', async () => {
