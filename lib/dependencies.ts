@@ -144,7 +144,7 @@ export interface CameraPreviewProps {
   onError: () => void;
 }
 
-/** Mounted while the user picks. `value` supplies the date or time part that `mode` leaves alone. */
+/** Mounted while the user picks. `value` supplies the date or time part that `mode` does not edit. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;

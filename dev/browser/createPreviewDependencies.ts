@@ -43,7 +43,7 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
     return permission;
   }
 
-  /** Acts as a user who grants every permission and returns to the app. */
+  /** Grants every permission and emits a foreground event. */
   async function openSystemSettings(): Promise<void> {
     for (const permission of permissions) {
       permission.status = 'granted';

@@ -1,4 +1,4 @@
-// A phone under Node, for tests and benchmarks: real SQLite and real files, with fake hardware.
+// The dependencies for Node tests and benchmarks: real SQLite and real files, with fake hardware.
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';

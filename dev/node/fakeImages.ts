@@ -3,18 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getEditedSize } from '@/dev/fakes/editedSize';
 import type { ImageProcessor } from '@/lib/dependencies';
 import type { ImageEdit, ImageFile, ImageSize } from '@/lib/domain/image';
-
-import { getEditedSize } from '@/dev/fakes/editedSize';
 
 import { preparePath } from './directoryStorage';
 
 const START_MARKER = '\xff\xd8\xff';
 const END_MARKER = '\xff\xd9';
 
-export interface FakeImage extends ImageSize {
-  /** Stands for the picture and survives re-encoding. */
+interface FakeImage extends ImageSize {
+  /** Represents the pixels. Re-encoding preserves it. */
   content: string;
   /** Set by the fake image processor. */
   encoding?: { quality: number; edits: ImageEdit[] };

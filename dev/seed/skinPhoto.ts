@@ -1,8 +1,8 @@
 import { createCanvasContext, saveCanvasAsJpeg } from '@/dev/browser/canvas';
 import type { ImageFile } from '@/lib/domain/image';
 
-const SIZE = 640;
-const CENTER = SIZE / 2;
+const IMAGE_EDGE = 640;
+const CENTER = IMAGE_EDGE / 2;
 const PIXELS_PER_CM = 72;
 const PORE_COUNT = 1500;
 const GOLDEN_ANGLE = 2.39996;
@@ -37,13 +37,13 @@ function fillRadialGradient(
   const gradient = context.createRadialGradient(CENTER, CENTER, 0, CENTER, CENTER, radius);
   stops.forEach(([offset, color]) => gradient.addColorStop(offset, color));
   context.fillStyle = gradient;
-  context.fillRect(0, 0, SIZE, SIZE);
+  context.fillRect(0, 0, IMAGE_EDGE, IMAGE_EDGE);
 }
 
 /** Draws a bite site with a red patch of `diameterCm`. */
 export function generateSkinPhoto(diameterCm: number): Promise<ImageFile> {
-  const context = createCanvasContext({ width: SIZE, height: SIZE });
-  fillRadialGradient(context, SIZE * 0.75, SKIN_STOPS);
+  const context = createCanvasContext({ width: IMAGE_EDGE, height: IMAGE_EDGE });
+  fillRadialGradient(context, IMAGE_EDGE * 0.75, SKIN_STOPS);
   fillRadialGradient(
     context,
     diameterCm * PIXELS_PER_CM * 0.55,
@@ -53,7 +53,7 @@ export function generateSkinPhoto(diameterCm: number): Promise<ImageFile> {
 
   context.fillStyle = '#7a4a3018';
   for (let index = 0; index < PORE_COUNT; index += 1) {
-    const distance = Math.sqrt(index / PORE_COUNT) * SIZE * 0.72;
+    const distance = Math.sqrt(index / PORE_COUNT) * IMAGE_EDGE * 0.72;
     context.fillRect(
       CENTER + distance * Math.cos(index * GOLDEN_ANGLE),
       CENTER + distance * Math.sin(index * GOLDEN_ANGLE),

@@ -18,7 +18,7 @@ async function capturePhoto(camera: CameraView | null): Promise<ImageFile> {
 
 /**
  * iOS ignores the invert filter and Android 9 drops blend modes, so each platform has its own
- * inversion. The Android filter reaches the picture only with the patch in patches/.
+ * inversion. The Android filter applies to the preview only with the patch in patches/.
  */
 export function CameraPreview({
   ref,

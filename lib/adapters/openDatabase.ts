@@ -7,7 +7,7 @@ import { JOURNAL_DIRECTORY } from '@/lib/domain/storagePaths';
 
 const DATABASE_NAME = 'tickmark.db';
 
-/** Android closes a shared connection as soon as any of its JavaScript wrappers is collected. */
+/** Android closes a shared connection when one of its JavaScript wrappers is garbage-collected. */
 const OPEN_OPTIONS = { useNewConnection: true };
 
 /** expo-sqlite creates the directory. */

@@ -12,7 +12,7 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-/** A watch, unlike `getCurrentPositionAsync`, can be cancelled and outlasts transient iOS errors. */
+/** A watch, unlike `getCurrentPositionAsync`, is cancellable and ignores transient iOS errors. */
 async function watchPosition(
   onPosition: (position: Position) => void,
   onError: (error: Error) => void,

@@ -8,7 +8,7 @@ import { deleteIfExists, moveFile, runAsPromise } from './fileOperations';
 const EXPORT_DIRECTORY = 'Exports';
 export const PICKED_DOCUMENT_DIRECTORY = 'DocumentPicker';
 
-// The cache root is left alone: expo-asset keeps the fonts and the model there while the app runs.
+// The cache root is not cleared: expo-asset keeps the fonts and the model there while the app runs.
 const USER_DATA_DIRECTORIES = [
   'Camera',
   'ImageManipulator',

@@ -1,4 +1,4 @@
-export type BackupErrorCode =
+type BackupErrorCode =
   | 'foreignFile'
   | 'truncated'
   | 'corrupted'

@@ -3,7 +3,8 @@ import { Inflate, ZipPassThrough } from 'fflate';
 import type { RandomAccessReader } from '@/lib/dependencies';
 
 import { BackupError } from './backupError';
-import { readBytes, readView, type ZipEntry } from './zipDirectory';
+import { readBytes, readView } from './byteRanges';
+import type { ZipEntry } from './zipDirectory';
 
 const LOCAL_HEADER_LENGTH = 30;
 const STORED_METHOD = 0;

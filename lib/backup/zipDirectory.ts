@@ -1,12 +1,13 @@
-// fflate reads a zip either wholly in memory or front to back, where it has to guess the end of a
+// fflate reads a zip either wholly in memory or sequentially, where it has to guess the end of a
 // streamed stored entry. The central directory has the exact ranges. Field offsets follow sections
 // 4.3.12 and 4.3.16 of the zip specification (APPNOTE.TXT).
 import { strFromU8 } from 'fflate';
 
 import type { RandomAccessReader } from '@/lib/dependencies';
 
-import { assertArchiveSize, assertEntrySize } from './archiveLimits';
+import { assertArchiveSize } from './archiveLimits';
 import { BackupError } from './backupError';
+import { readView } from './byteRanges';
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
 const CENTRAL_HEADER_SIGNATURE = 0x02014b50;
@@ -27,30 +28,6 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
-export async function readView(
-  reader: RandomAccessReader,
-  offset: number,
-  length: number,
-): Promise<DataView> {
-  const bytes = await readBytes(reader, offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
-export function readBytes(
-  reader: RandomAccessReader,
-  offset: number,
-  length: number,
-): Promise<Uint8Array> {
-  if (offset + length > reader.byteLength) {
-    throw new BackupError(
-      'corrupted',
-      `offset ${offset} and length ${length} exceed byteLength ${reader.byteLength}`,
-    );
-  }
-  assertEntrySize(length);
-  return reader.readRange(offset, length);
-}
-
 function getSizeField(view: DataView, offset: number): number {
   const value = view.getUint32(offset, true);
   if (value === ZIP64_PLACEHOLDER) {
@@ -64,7 +41,9 @@ async function readCentralDirectory(reader: RandomAccessReader): Promise<DataVie
   const tail = await readView(reader, reader.byteLength - tailLength, tailLength);
   for (let offset = tailLength - END_RECORD_LENGTH; offset >= 0; offset -= 1) {
     if (tail.getUint32(offset, true) === END_RECORD_SIGNATURE) {
-      return readView(reader, getSizeField(tail, offset + 16), getSizeField(tail, offset + 12));
+      const directoryLength = getSizeField(tail, offset + 12);
+      const directoryOffset = getSizeField(tail, offset + 16);
+      return readView(reader, directoryOffset, directoryLength);
     }
   }
   const isZip = (await readView(reader, 0, 4)).getUint32(0, true) === LOCAL_HEADER_SIGNATURE;

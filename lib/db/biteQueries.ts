@@ -8,6 +8,9 @@ import { biteTable, checkInTable, personTable, photoTable } from './schema';
 /** Returns all bites, newest first, in one query. */
 export function selectBiteSummaries(database: Database): BiteSummary[] {
   const photosOfBite = sql`${photoTable} where ${photoTable.biteId} = ${biteTable.id}`;
+  const newestPhoto = sql`${photosOfBite} order by ${photoTable.takenAt} desc limit 1`;
+  const photosWithoutCheckIn = sql`${photosOfBite} and ${photoTable.checkInId} is null`;
+  const checkInsOfBite = sql`${checkInTable} where ${checkInTable.biteId} = ${biteTable.id}`;
   return database
     .select({
       id: biteTable.id,
@@ -18,16 +21,22 @@ export function selectBiteSummaries(database: Database): BiteSummary[] {
       bodySite: biteTable.bodySite,
       bodySiteText: biteTable.bodySiteText,
       currentLevel: biteTable.currentLevel,
-      thumbnailFileUri: sql<
-        string | null
-      >`(select ${photoTable.fileUri} from ${photosOfBite} order by ${photoTable.takenAt} desc limit 1)`,
-      bitePhotoCount: sql<number>`(select count(*) from ${photosOfBite} and ${photoTable.checkInId} is null)`,
-      checkInCount: sql<number>`(select count(*) from ${checkInTable} where ${checkInTable.biteId} = ${biteTable.id})`,
+      thumbnailFileUri: sql<string | null>`(select ${photoTable.fileUri} from ${newestPhoto})`,
+      bitePhotoCount: sql<number>`(select count(*) from ${photosWithoutCheckIn})`,
+      checkInCount: sql<number>`(select count(*) from ${checkInsOfBite})`,
     })
     .from(biteTable)
     .leftJoin(personTable, eq(biteTable.personId, personTable.id))
     .orderBy(desc(biteTable.bittenAt), desc(biteTable.createdAt))
     .all();
+}
+
+export function selectBiteIds(database: Database): string[] {
+  return database
+    .select({ id: biteTable.id })
+    .from(biteTable)
+    .all()
+    .map(({ id }) => id);
 }
 
 export function updateBiteRow(database: Database, biteId: string, changes: Partial<Bite>): void {

@@ -30,14 +30,6 @@ export function selectRecordCounts(database: Database): RecordCounts {
   };
 }
 
-export function selectBiteIds(database: Database): string[] {
-  return database
-    .select({ id: biteTable.id })
-    .from(biteTable)
-    .all()
-    .map(({ id }) => id);
-}
-
 /** Deleting the bites cascades to every table that is not listed. */
 export function deleteAllRows(database: Database): void {
   database.transaction(() => {

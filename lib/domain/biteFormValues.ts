@@ -43,7 +43,7 @@ export function getRemovedTickValues(
   };
 }
 
-/** For a further tick from the same outing: the person, times and location of `bite`. */
+/** Copies only the person, times and location of `bite`. */
 export function getAdditionalTickValues(bite: BiteDetail): BiteFormValues {
   const { lat, lon, riskDistrictId, riskStatus, riskDatasetYear } = bite;
   return {

@@ -37,7 +37,7 @@ export function getCareAdvice(symptoms: Symptom[]): CareAdvice {
 
 /**
  * Returns the newest red entry of `checkIns` (in time order) when the latest one is not red.
- * TBE has a symptom-free interval between its two phases, so an improvement is no all-clear.
+ * TBE has a symptom-free interval between its two phases, so a later level does not supersede it.
  */
 export function findEarlierRedCheckIn<Entry extends CheckIn>(checkIns: Entry[]): Entry | undefined {
   const redCheckIn = checkIns.findLast(({ level }) => level === 'red');

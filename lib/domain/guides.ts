@@ -1,4 +1,5 @@
-import { REMOVAL_METHODS, type RemovalMethod } from './entities';
+import type { RemovalMethod } from './entities';
+import { parseRemovalMethod } from './removalMethod';
 
 export const TOOL_IDS = ['tweezers', 'card', 'loop'] as const;
 const GUIDE_IDS = [...TOOL_IDS, 'aftercare'] as const;
@@ -21,7 +22,7 @@ const AFTERCARE_STEP_IDS = [
 
 export type ToolId = (typeof TOOL_IDS)[number];
 export type GuideId = (typeof GUIDE_IDS)[number];
-export type GuideSection = 'removal' | 'aftercare';
+type GuideSection = 'removal' | 'aftercare';
 export type GuideStepId =
   (typeof REMOVAL_STEP_IDS)[ToolId][number] | (typeof AFTERCARE_STEP_IDS)[number];
 
@@ -63,7 +64,7 @@ export function resolveRemovalMethod(
   if (guideId !== 'aftercare') {
     return guideId;
   }
-  return REMOVAL_METHODS.find((method) => method === requestedMethod) ?? 'unknown';
+  return parseRemovalMethod(requestedMethod) ?? 'unknown';
 }
 
 export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): GuideStep {

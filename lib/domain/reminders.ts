@@ -1,24 +1,24 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { getDayOffset } from './biteTimes';
 import type { Reminder, ReminderStatus } from './entities';
+import { formatLocalIsoDate } from './localDate';
 import type { Settings } from './settings';
 
 const REMINDER_DAY_OFFSETS = [3, 7, 14, 21, 28, 42];
 const COMPLETION_WINDOW_DAYS = 2;
 const MAX_OVERDUE_DAYS = 14;
 
-export interface ReminderBasis {
+interface ReminderBasis {
   bittenAt: string;
   reminderTime: Pick<Settings, 'reminderHour' | 'reminderMinute'>;
   now: Date;
 }
 
-export type PlannedReminder = Omit<Reminder, 'id' | 'biteId'>;
+type PlannedReminder = Omit<Reminder, 'id' | 'biteId'>;
 
 /** Uses local calendar arithmetic, because multiples of 24 hours drift across a DST change. */
 function getDueDate({ bittenAt, reminderTime }: ReminderBasis, dayOffset: number): Date {
@@ -28,7 +28,7 @@ function getDueDate({ bittenAt, reminderTime }: ReminderBasis, dayOffset: number
   });
 }
 
-/** Each check-in completes the earliest open reminder within its window. */
+/** Each check-in completes the earliest open reminder within `COMPLETION_WINDOW_DAYS`. */
 function findCompletedOffsets(dayOffsets: number[], checkInDays: number[]): Set<number> {
   const completedOffsets = new Set<number>();
   for (const checkInDay of [...checkInDays].sort((first, second) => first - second)) {
@@ -79,7 +79,7 @@ export function planReminders(
       status: completedOffsets.has(dayOffset)
         ? 'done'
         : getUnansweredStatus(basis, dayOffset, checkInDays),
-      notificationId: `check-in-${lightFormat(dueDate, 'yyyy-MM-dd')}`,
+      notificationId: `check-in-${formatLocalIsoDate(dueDate)}`,
     };
   });
 }

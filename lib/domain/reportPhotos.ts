@@ -6,7 +6,7 @@ const MAX_REPORT_PHOTO_COUNT = 6;
 export const REPORT_JPEG_QUALITY = 0.6;
 
 /** The limit on the base64 text of all photos in a report. More can crash the web view that prints. */
-export const REPORT_PHOTO_BUDGET_BYTES = 12_000_000;
+export const MAX_REPORT_PHOTO_BYTES = 12_000_000;
 
 const MIN_LONG_EDGE = 320;
 const LONG_EDGE_TIERS = [

@@ -1,6 +1,6 @@
 import { SYMPTOM_CODES, type CheckInDetail, type Severity, type SymptomCode } from './entities';
 
-export interface SymptomHistory {
+interface SymptomHistory {
   code: SymptomCode;
   /** One entry per check-in; `severity` is null where the symptom was not reported. */
   entries: { checkIn: CheckInDetail; severity: Severity | null }[];

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader speak `message` when it appears or changes. iOS has no live regions. */
+/** Announces `message` to screen readers when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message !== undefined) {

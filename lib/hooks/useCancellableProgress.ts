@@ -24,7 +24,7 @@ export function useCancellableProgress(): CancellableProgress {
 
   async function reportProgress(value: number): Promise<void> {
     setProgress(value);
-    // File access is synchronous. Without a timer, neither a render nor a tap would get a turn.
+    // File access is synchronous. The timer yields to the event loop for rendering and touches.
     await new Promise<void>((resolve) => setTimeout(resolve, 0));
     if (!isMountedRef.current) {
       throw new Error(`The component unmounted at progress ${value}`);

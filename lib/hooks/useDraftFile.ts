@@ -12,7 +12,7 @@ type DraftFileState<Draft> = [
 
 /**
  * State that owns a temporary file, and deletes it when the draft is replaced or the component
- * unmounts. `releaseDraft` gives up the ownership, so that the file can pass to another screen.
+ * unmounts. `releaseDraft` skips that deletion, so that another screen can take ownership.
  */
 export function useDraftFile<Draft extends { uri: string }>(): DraftFileState<Draft> {
   const dependencies = useDependencies();

@@ -8,7 +8,7 @@ import { useDependencies } from './useDependencies';
 import { useOpenTab } from './useOpenTab';
 import { useServiceContext } from './useServiceContext';
 
-/** A tap waits until an open modal has closed, because a modal can hold unsaved input. */
+/** Handles a tap only once no modal is open, because a modal can hold unsaved input. */
 export function useNotificationTaps(): void {
   const { notificationScheduler } = useDependencies();
   const loadContext = useServiceContext();

@@ -70,7 +70,7 @@ export function usePanZoom(
     .averageTouches(true)
     .onTouchesDown((_event, stateManager) => {
       const { scale } = transform.get();
-      // Content that cannot move leaves the drag to an enclosing scroll view.
+      // Failing the gesture lets an enclosing scroll view handle the drag.
       if (content.width * scale <= frame.width && content.height * scale <= frame.height) {
         stateManager.fail();
       }

@@ -29,7 +29,7 @@ interface PhotoAnalysis {
   transferAnalysis: () => void;
 }
 
-/** Leads one photo from cropping to a result, and owns the temporary files between them. */
+/** Tracks the crop and analysis of `photoUri`, and owns their temporary files. */
 export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
   const dependencies = useDependencies();
   const [preview, setPreview] = useDraftFile<ImageFile>();

@@ -1,26 +1,29 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { ServiceContext } from '@/lib/services/serviceContext';
 
 import { useServiceContext } from './useServiceContext';
 
+type DataReader<Data> = (context: ServiceContext) => Data | Promise<Data>;
+
 export function useServiceQuery<Data>(
   queryKey: QueryKey,
-  readData: (context: ServiceContext) => Data | Promise<Data>,
+  readData: DataReader<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'staleTime'>,
 ): UseQueryResult<Data> {
   const loadContext = useServiceContext();
-  return useQuery({ queryKey, queryFn: async () => readData(await loadContext()) });
+  return useQuery({ queryKey, queryFn: async () => readData(await loadContext()), ...options });
 }
 
 /** Reads once per mount. A form starts from a snapshot, so no later read can replace its input. */
 export function useServiceSnapshot<Data>(
   queryKey: QueryKey,
-  readData: (context: ServiceContext) => Data | Promise<Data>,
+  readData: DataReader<Data>,
 ): UseQueryResult<Data> {
-  const loadContext = useServiceContext();
-  return useQuery({
-    queryKey,
-    queryFn: async () => readData(await loadContext()),
-    staleTime: 'static',
-  });
+  return useServiceQuery(queryKey, readData, { staleTime: 'static' });
 }

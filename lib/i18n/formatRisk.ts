@@ -48,9 +48,3 @@ export function describeStoredRisk(
         : t('risk.stored.statusWithYear', { status, year: riskDatasetYear }),
   };
 }
-
-/** One line with the district, status and dataset year. Returns null when nothing was captured. */
-export function formatStoredRisk(t: TFunction, location: BiteLocation): string | null {
-  const description = describeStoredRisk(t, location);
-  return description && `${description.title}: ${description.subtitle}`;
-}

@@ -22,7 +22,7 @@ interface ReportOptions {
   generatedAt: Date;
 }
 
-/** The overview or one bite. It starts a page and repeats the title, so it can be filed by itself. */
+/** The overview or one bite. It starts a new page and repeats the report title. */
 interface Chapter {
   /** Identifies the chapter in the footer of each of its pages. */
   footerLabel: string;

@@ -16,12 +16,8 @@ function renderRow(context: ReportContext, bite: BiteDetail, biteNumber: number)
   const { t, formatMediumDate, generatedAt } = context;
   const latestCheckIn = bite.checkIns.at(-1);
   const peak = findLevelPeak(bite.checkIns);
-  const elapsedText = t(
-    bite.isBiteTimeUnknown ? 'report.overview.found' : 'report.overview.bitten',
-    {
-      count: getDayOffset(bite.bittenAt, generatedAt),
-    },
-  );
+  const elapsedKey = bite.isBiteTimeUnknown ? 'report.overview.found' : 'report.overview.bitten';
+  const elapsedText = t(elapsedKey, { count: getDayOffset(bite.bittenAt, generatedAt) });
   return html`<tr>
     <td class="secondary">${biteNumber}</td>
     <td>

@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/domain/clamp';
 import type { Photo } from '@/lib/domain/entities';
 
 import { renderDayAndDate, renderHeadedBlocks } from './fragments';
@@ -9,11 +10,11 @@ const SPLIT_ROW_COUNT = 3;
 const GAP_PERCENT = 1.5;
 /** Limits the height of a row that its photos do not fill. */
 const MIN_ROW_ASPECT_RATIO = 3;
-/** A figure keeps room for its caption, and a panorama does not shrink its neighbours. */
+/** `min` keeps a figure as wide as its caption. `max` keeps a panorama from shrinking its row. */
 const FIGURE_ASPECT_RATIOS = { min: 0.7, max: 1.5 };
 
 function getFigureAspectRatio({ width, height }: Photo): number {
-  return Math.min(Math.max(width / height, FIGURE_ASPECT_RATIOS.min), FIGURE_ASPECT_RATIOS.max);
+  return clamp(width / height, FIGURE_ASPECT_RATIOS.min, FIGURE_ASPECT_RATIOS.max);
 }
 
 function splitIntoRows(photos: EmbeddedPhoto[]): EmbeddedPhoto[][] {

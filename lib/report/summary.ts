@@ -102,7 +102,6 @@ function renderStatuses(context: ReportContext, bite: BiteDetail): Html[] {
   ];
 }
 
-/** What a doctor reads first. */
 export function renderSummary(context: ReportContext, bite: BiteDetail): Html {
   return html`<div class="summary unbreakable">
     ${renderFacts(context, bite)}

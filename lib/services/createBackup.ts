@@ -1,11 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 import { addImageEntry, addManifestEntry, isJpeg } from '@/lib/backup/backupArchive';
 import { createZipWriter, type ZipWriter } from '@/lib/backup/zipWriter';
 import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
 import { selectPersons } from '@/lib/db/personQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
 import type { BiteDetail } from '@/lib/domain/entities';
+import { formatLocalIsoDate } from '@/lib/domain/localDate';
 
 import { forEachWithProgress, type ProgressListener } from './forEachWithProgress';
 import { ignoreFailure } from './ignoreFailure';
@@ -15,7 +14,7 @@ export const BACKUP_MIME_TYPE = 'application/zip';
 
 interface CreatedBackup {
   uri: string;
-  /** Images that were left out, with their records, because their file is missing or unreadable. */
+  /** Images that were omitted, with their records, because their file is missing or unreadable. */
   missingPhotoCount: number;
 }
 
@@ -71,7 +70,7 @@ export async function createBackup(
   const { temporaryStorage, getCurrentTime } = context;
   await temporaryStorage.deleteExports();
   const file = temporaryStorage.createExportFile(
-    `tickmark-backup-${lightFormat(getCurrentTime(), 'yyyy-MM-dd')}.zip`,
+    `tickmark-backup-${formatLocalIsoDate(getCurrentTime())}.zip`,
   );
   let missingPhotoCount: number;
   try {

@@ -6,7 +6,7 @@ import {
   getRemovedTickValues,
 } from '@/lib/domain/biteFormValues';
 import type { BiteFormValues } from '@/lib/domain/biteSchema';
-import { REMOVAL_METHODS } from '@/lib/domain/entities';
+import { parseRemovalMethod } from '@/lib/domain/removalMethod';
 
 import type { ServiceContext } from './serviceContext';
 
@@ -22,7 +22,7 @@ export function loadNewBiteValues(
     return sourceBite && getAdditionalTickValues(sourceBite);
   }
   const personName = selectDefaultPersonName(database);
-  const removalMethod = REMOVAL_METHODS.find((method) => method === parameters.removalMethod);
+  const removalMethod = parseRemovalMethod(parameters.removalMethod);
   return removalMethod
     ? getRemovedTickValues(getCurrentTime(), personName, removalMethod)
     : getNewBiteValues(getCurrentTime(), personName);

@@ -6,7 +6,7 @@ import type { Dependencies } from '@/lib/dependencies';
 import { ignoreFailure } from './ignoreFailure';
 import { deleteUnreferencedFiles } from './imageFiles';
 
-/** Opens and migrates the database. No write can be in progress yet, so stray files are removed here. */
+/** Opens and migrates the database, and deletes unreferenced files before any write can start. */
 export async function openJournal({ openDatabase, photoStorage }: Dependencies): Promise<Database> {
   const database = await openDatabase();
   migrateDatabase(database, MIGRATION_SCRIPTS);

@@ -23,19 +23,16 @@ export function writeReminders(
   const rows = bites.flatMap(({ id: biteId, bittenAt, checkIns, reminders }) => {
     const idsByOffset = new Map(reminders.map(({ dayOffset, id }) => [dayOffset, id]));
     const checkInTimes = checkIns.map((checkIn) => checkIn.at);
-    return planReminders({ bittenAt, reminderTime, now }, checkInTimes, [
-      ...idsByOffset.keys(),
-    ]).map((reminder) => ({
+    const storedOffsets = reminders.map((reminder) => reminder.dayOffset);
+    const basis = { bittenAt, reminderTime, now };
+    return planReminders(basis, checkInTimes, storedOffsets).map((reminder) => ({
       ...reminder,
       id: idsByOffset.get(reminder.dayOffset) ?? createId(),
       biteId,
     }));
   });
-  replaceReminders(
-    database,
-    bites.map((bite) => bite.id),
-    rows,
-  );
+  const biteIds = bites.map((bite) => bite.id);
+  replaceReminders(database, biteIds, rows);
 }
 
 /** Applies the current time, time zone and reminder time to each bite that has an open reminder. */

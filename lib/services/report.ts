@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-
 import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
+import { formatLocalIsoDate } from '@/lib/domain/localDate';
 import { buildReportHtml } from '@/lib/report/buildReportHtml';
 import type { ReportBite } from '@/lib/report/reportData';
 
@@ -22,7 +21,7 @@ interface ExportOptions {
 
 let isCreatingPdf = false;
 
-/** The printer's promise never settles when the system ends its web view, hence the timeout. */
+/** The printer's promise never settles when the system terminates its web view, hence the timeout. */
 function printReport(context: ServiceContext, bites: ReportBite[]): Promise<string> {
   const { language, t, pdfPrinter } = context;
   const html = buildReportHtml(bites, { language, t, generatedAt: context.getCurrentTime() });
@@ -39,10 +38,10 @@ function printReport(context: ServiceContext, bites: ReportBite[]): Promise<stri
   });
 }
 
-/** An export outlives its share sheet, since the receiving app may read it later. */
+/** An export is kept until the next one, since an app may read it after the share sheet closes. */
 async function replaceExports(context: ServiceContext, printedUri: string): Promise<string> {
   const { t, temporaryStorage } = context;
-  const fileName = `${t('report.fileName')}-${format(context.getCurrentTime(), 'yyyy-MM-dd')}.pdf`;
+  const fileName = `${t('report.fileName')}-${formatLocalIsoDate(context.getCurrentTime())}.pdf`;
   await temporaryStorage.deleteExports();
   return temporaryStorage.moveToExports(printedUri, fileName);
 }

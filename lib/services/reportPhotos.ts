@@ -3,8 +3,8 @@ import { groupBy } from '@/lib/domain/groupBy';
 import { planLongEdgeLimit } from '@/lib/domain/image';
 import {
   getReportLongEdge,
+  MAX_REPORT_PHOTO_BYTES,
   REPORT_JPEG_QUALITY,
-  REPORT_PHOTO_BUDGET_BYTES,
   selectReportPhotos,
 } from '@/lib/domain/reportPhotos';
 import type { EmbeddedPhoto, ReportBite } from '@/lib/report/reportData';
@@ -41,8 +41,8 @@ async function encodePhoto(
 }
 
 /**
- * Scales one photo at a time until the budget is spent. `bites` is newest first, so the oldest
- * bites lose their photos first.
+ * Scales one photo at a time up to `MAX_REPORT_PHOTO_BYTES`. `bites` is newest first, so the photos
+ * of the oldest bites are omitted first.
  */
 export async function embedPhotos(
   context: ServiceContext,
@@ -58,7 +58,7 @@ export async function embedPhotos(
     onPhoto(index + 1, photos.length);
     const jpegBase64 = await encodePhoto(context, photo, longEdge);
     byteCount += jpegBase64?.length ?? 0;
-    if (signal?.aborted || byteCount > REPORT_PHOTO_BUDGET_BYTES) {
+    if (signal?.aborted || byteCount > MAX_REPORT_PHOTO_BYTES) {
       break;
     }
     if (jpegBase64 !== null) {

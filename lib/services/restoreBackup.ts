@@ -2,9 +2,10 @@ import { readBackupArchive, type BackupArchive } from '@/lib/backup/backupArchiv
 import { BackupError } from '@/lib/backup/backupError';
 import { buildJournalRows } from '@/lib/backup/buildJournalRows';
 import { listImageIds, type Manifest, type ManifestBite } from '@/lib/backup/manifest';
+import { selectBiteIds } from '@/lib/db/biteQueries';
 import type { Database } from '@/lib/db/database';
 import { insertRows } from '@/lib/db/insertRows';
-import { selectBiteIds, type RecordCounts } from '@/lib/db/journalQueries';
+import type { RecordCounts } from '@/lib/db/journalQueries';
 import { deleteUnreferencedPersons, selectPersons } from '@/lib/db/personQueries';
 import { selectReferencedPaths } from '@/lib/db/photoQueries';
 import {
@@ -46,7 +47,7 @@ async function readArchiveFile<Result>(
   }
 }
 
-/** A journal without bites is a new phone. A journal in use keeps its own settings. */
+/** A journal that has bites keeps its own settings. */
 function shouldRestoreSettings(database: Database): boolean {
   return selectBiteIds(database).length === 0;
 }
@@ -66,30 +67,30 @@ function findMissingBites(database: Database, { bites }: Manifest): ManifestBite
 /** Inserts the `persons` whose name is new, and maps the ids of the others to the stored ids. */
 function mergePersons(database: Database, persons: Person[]): Map<string | null, string> {
   const storedPersons = selectPersons(database);
-  const storedIdsById = new Map<string | null, string>();
+  const storedIdsByBackupId = new Map<string | null, string>();
   for (const { id, name } of persons) {
     const storedPerson = storedPersons.find((person) => isSamePersonName(person.name, name));
     if (storedPerson) {
-      storedIdsById.set(id, storedPerson.id);
+      storedIdsByBackupId.set(id, storedPerson.id);
     }
   }
   insertRows(
     database,
     personTable,
-    persons.filter(({ id }) => !storedIdsById.has(id)),
+    persons.filter(({ id }) => !storedIdsByBackupId.has(id)),
   );
-  return storedIdsById;
+  return storedIdsByBackupId;
 }
 
 function insertRecords(context: ServiceContext, { settings, persons, bites }: Manifest): void {
   const { database } = context;
-  const personIds = mergePersons(database, persons);
+  const storedIds = mergePersons(database, persons);
   if (shouldRestoreSettings(database)) {
-    const defaultPersonId = personIds.get(settings.defaultPersonId) ?? settings.defaultPersonId;
+    const defaultPersonId = storedIds.get(settings.defaultPersonId) ?? settings.defaultPersonId;
     upsertSettings(database, { ...settings, defaultPersonId });
   }
   const rows = buildJournalRows(
-    bites.map((bite) => ({ ...bite, personId: personIds.get(bite.personId) ?? bite.personId })),
+    bites.map((bite) => ({ ...bite, personId: storedIds.get(bite.personId) ?? bite.personId })),
   );
   insertRows(database, biteTable, rows.bites);
   insertRows(database, checkInTable, rows.checkIns);

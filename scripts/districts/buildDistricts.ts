@@ -1,4 +1,3 @@
-// Usage: npm run build:districts
 // Generates index.json, geometry.json and map.json; see docs/risk-data.md.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,8 +5,8 @@ import { join } from 'node:path';
 import edition from '@/assets/districts/edition.json';
 import type { RiskDistrict } from '@/lib/domain/risk/districts';
 import { listRings, type Bounds, type Geometry } from '@/lib/domain/risk/geometry';
+import { runCommand } from '@/scripts/command';
 
-import { runCommand } from './commandLine';
 import { dissolveMunicipalities } from './dissolveMunicipalities';
 import { formatSvgPath } from './formatSvgPath';
 import { readDesignations, type Designation } from './readDesignations';
@@ -70,11 +69,8 @@ function writeAsset(fileName: string, content: unknown): void {
   writeFileSync(join(ASSET_DIRECTORY, fileName), `${JSON.stringify(content, null, 2)}\n`);
 }
 
-runCommand((commandArguments) => {
+runCommand('npm run build:districts', () => {
   const designationsPath = join(ASSET_DIRECTORY, 'tbe-designations.csv');
-  if (commandArguments.length > 0) {
-    throw new Error(`Usage: npm run build:districts (no arguments; it reads ${designationsPath})`);
-  }
   downloadSourcePackage();
   const districts = readSourceDistricts().sort(compareDistricts);
   const designations = readDesignations(designationsPath, districts, edition.year);

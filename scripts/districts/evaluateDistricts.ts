@@ -1,4 +1,3 @@
-// Usage: npm run evaluate:districts -- POINTS.csv OUTPUT.csv
 // Runs the app's lookup on the `lat` and `lon` columns, and writes one result per row in input order.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
@@ -8,8 +7,8 @@ import { stringify } from 'csv-stringify/sync';
 import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import { findDistrict, getRiskStatus } from '@/lib/domain/risk/districtLookup';
 import type { Geometry } from '@/lib/domain/risk/geometry';
+import { runCommand } from '@/scripts/command';
 
-import { resolveUserPath, runCommand } from './commandLine';
 import { readPoints } from './readPoints';
 
 const geometryCache = new Map<string, Geometry>();
@@ -20,11 +19,7 @@ function loadCachedGeometry(districtId: string): Geometry {
   return geometry;
 }
 
-runCommand((commandArguments) => {
-  const [pointsPath, outputPath] = commandArguments.map(resolveUserPath);
-  if (pointsPath === undefined || outputPath === undefined || commandArguments.length > 2) {
-    throw new Error('Usage: npm run evaluate:districts -- POINTS.csv OUTPUT.csv');
-  }
+runCommand('npm run evaluate:districts -- POINTS.csv OUTPUT.csv', (pointsPath, outputPath) => {
   if (pointsPath === outputPath) {
     throw new Error(`OUTPUT.csv would overwrite POINTS.csv: ${pointsPath}`);
   }

@@ -1,25 +1,35 @@
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import { createI18n } from '@/lib/i18n/createI18n';
-import { formatAccuracy, formatStoredRisk } from '@/lib/i18n/formatRisk';
+import { describeStoredRisk, formatAccuracy } from '@/lib/i18n/formatRisk';
+
+const CAPTURED_LOCATION = { ...UNKNOWN_LOCATION, lat: 48, lon: 8 };
 
 const { t } = createI18n('en');
 
-describe('formatStoredRisk', () => {
+describe('describeStoredRisk', () => {
   it.each([
-    ['risk', '08317', 2026, 'Ortenaukreis: Inside designated TBE risk district (RKI list 2026)'],
-    [
-      'no_risk',
-      '08121',
-      2026,
-      'Heilbronn (city): Not in a designated risk district (RKI list 2026)',
-    ],
-    ['outside', null, 2026, 'Recorded location: Outside Germany – no data (RKI list 2026)'],
-    ['unknown', null, null, 'Recorded location: Risk status unknown'],
-  ])('formats the status %s', (riskStatus, riskDistrictId, riskDatasetYear, expectedText) => {
-    const location = { lat: 48, lon: 8, riskStatus, riskDistrictId, riskDatasetYear };
-
-    expect(formatStoredRisk(t, location)).toBe(expectedText);
+    ['08317', 'Ortenaukreis'],
+    ['08121', 'Heilbronn (city)'],
+    [null, 'Recorded location'],
+  ])('for riskDistrictId %s has the title "%s"', (riskDistrictId, expectedTitle) => {
+    expect(describeStoredRisk(t, { ...CAPTURED_LOCATION, riskDistrictId }).title).toBe(
+      expectedTitle,
+    );
   });
+
+  it.each([
+    ['risk', 2026, 'Inside designated TBE risk district (RKI list 2026)'],
+    ['no_risk', 2026, 'Not in a designated risk district (RKI list 2026)'],
+    ['outside', 2026, 'Outside Germany – no data (RKI list 2026)'],
+    ['unknown', null, 'Risk status unknown'],
+  ])(
+    'for riskStatus %s of %s has the subtitle "%s"',
+    (riskStatus, riskDatasetYear, expectedSubtitle) => {
+      const location = { ...CAPTURED_LOCATION, riskStatus, riskDatasetYear };
+
+      expect(describeStoredRisk(t, location).subtitle).toBe(expectedSubtitle);
+    },
+  );
 
   it('keeps the stored status of a district that was designated later', () => {
     const location = {
@@ -29,13 +39,13 @@ describe('formatStoredRisk', () => {
       riskDatasetYear: 2024,
     };
 
-    expect(formatStoredRisk(t, location)).toBe(
-      'Celle: Not in a designated risk district (RKI list 2024)',
+    expect(describeStoredRisk(t, location).subtitle).toBe(
+      'Not in a designated risk district (RKI list 2024)',
     );
   });
 
   it('returns null when nothing was captured', () => {
-    expect(formatStoredRisk(t, UNKNOWN_LOCATION)).toBeNull();
+    expect(describeStoredRisk(t, UNKNOWN_LOCATION)).toBeNull();
   });
 });
 

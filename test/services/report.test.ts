@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 
-import { REPORT_PHOTO_BUDGET_BYTES } from '@/lib/domain/reportPhotos';
+import { MAX_REPORT_PHOTO_BYTES } from '@/lib/domain/reportPhotos';
 import { exportReport } from '@/lib/services/report';
 import {
   addBite,
@@ -121,7 +121,7 @@ describe('the photos of a report', () => {
     expect(readSharedPhotos(device)[0]).toMatchObject({ width: 600, height: 800 });
   });
 
-  it('shrink in a report of more than 60', async () => {
+  it('are scaled to 480 pixels when there are more than 60', async () => {
     const biteIds = await Promise.all(
       Array.from({ length: 11 }, () => addBite(device, { photos: createDraftPhotos(device, 6) })),
     );
@@ -139,10 +139,10 @@ describe('the photos of a report', () => {
     expect(readSharedPhotos(device)).toMatchObject([{ content: 'photo 1' }]);
   });
 
-  it('omit those of the oldest bite when the budget is exceeded', async () => {
+  it('omit those of the oldest bite above MAX_REPORT_PHOTO_BYTES', async () => {
     const olderBiteId = await addBite(device, {
       bittenAt: new Date('2027-06-01T09:00'),
-      photos: [createDraftPhoto(device, { content: 'x'.repeat(REPORT_PHOTO_BUDGET_BYTES) })],
+      photos: [createDraftPhoto(device, { content: 'x'.repeat(MAX_REPORT_PHOTO_BYTES) })],
     });
 
     await exportReport(device.context, [olderBiteId, biteId]);

@@ -16,6 +16,7 @@ const ENGLISH_NAMES: Record<string, string> = {
 
 const CITY_KEYWORDS = ['kreisfreie', 'stadt', 'stadtkreis', 'sk', 'city'];
 const RURAL_KEYWORDS = ['landkreis', 'land', 'kreis', 'lk', 'rural', 'district'];
+const NO_MATCH = -1;
 
 /** Lower case without accents, with one space between words: `Groß-Gerau` gives `gross gerau`. */
 function normalizeText(text: string): string {
@@ -45,17 +46,22 @@ interface SearchEntry {
   typeKeywords: string[];
 }
 
-/** Returns 0 for the best kind of match, and -1 for none. */
+/** Returns the rank of the best kind of match, starting at 0, or `NO_MATCH`. */
 function rankMatch({ nameText, stateText, typeKeywords }: SearchEntry, query: string): number {
   const words = query.split(' ');
-  return [
-    nameText.startsWith(query),
-    words.every((word) => hasWordPrefix(nameText, word)),
-    words.every((word) => nameText.includes(word)),
-    words.every(
-      (word) => typeKeywords.includes(word) || hasWordPrefix(`${nameText} ${stateText}`, word),
-    ),
-  ].indexOf(true);
+  if (nameText.startsWith(query)) {
+    return 0;
+  }
+  if (words.every((word) => hasWordPrefix(nameText, word))) {
+    return 1;
+  }
+  if (words.every((word) => nameText.includes(word))) {
+    return 2;
+  }
+  const matchesWithTypeOrState = words.every(
+    (word) => typeKeywords.includes(word) || hasWordPrefix(`${nameText} ${stateText}`, word),
+  );
+  return matchesWithTypeOrState ? 3 : NO_MATCH;
 }
 
 /** Normalises all names once. The returned function lists the matches of a query, best first. */
@@ -71,7 +77,7 @@ export function createDistrictSearch(): (query: string) => RiskDistrict[] {
     const normalizedQuery = normalizeText(query);
     return entries
       .map((entry, index) => ({ ...entry, index, rank: rankMatch(entry, normalizedQuery) }))
-      .filter(({ rank }) => rank >= 0)
+      .filter(({ rank }) => rank !== NO_MATCH)
       .sort((first, second) => first.rank - second.rank || first.index - second.index)
       .map(({ district }) => district);
   };

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/domain/clamp';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -67,7 +69,7 @@ function measureSegmentDistance(start: Offset, end: Offset): number {
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   const projection =
     squaredLength === 0 ? 0 : -(start.x * deltaX + start.y * deltaY) / squaredLength;
-  const fraction = Math.max(0, Math.min(1, projection));
+  const fraction = clamp(projection, 0, 1);
   return Math.hypot(start.x + fraction * deltaX, start.y + fraction * deltaY);
 }
 
