@@ -12,7 +12,7 @@ describe('getConfidencePercent', () => {
 });
 
 describe('needsReinspection', () => {
-  it('holds for the labels that name no tick', () => {
+  it('returns true only for not_tick and uncertain', () => {
     expect(ANALYSIS_LABELS.filter(needsReinspection)).toEqual(['not_tick', 'uncertain']);
   });
 });

@@ -16,6 +16,12 @@ describe('getCareAdvice', () => {
     expect(getCareAdvice(codes.map((code) => buildSymptom(code))).urgency).toBe(expectedUrgency);
   });
 
+  it('omits a single flu-like symptom from the reasons for doctorVisit', () => {
+    const fever = buildSymptom('fever');
+
+    expect(getCareAdvice([fever, buildSymptom('headache')]).reasons).toEqual([fever]);
+  });
+
   it('names only the red symptoms as the reasons for doctorPromptly', () => {
     const fever = buildSymptom('fever', 2);
 

@@ -1,4 +1,4 @@
-import { assert, double, integer, property, record } from 'fast-check';
+import fc from 'fast-check';
 
 import { computeCoverSize, computeCropRectangle } from '@/lib/domain/crop';
 
@@ -56,17 +56,17 @@ describe('computeCropRectangle', () => {
   });
 
   it('returns whole pixels inside the image for any selection', () => {
-    const edge = integer({ min: 1, max: 9000 });
-    const offset = double({ min: -5000, max: 5000, noNaN: true });
-    const sizes = record({ width: edge, height: edge });
-    const transforms = record({
-      scale: double({ min: 1, max: 12, noNaN: true }),
+    const edge = fc.integer({ min: 1, max: 9000 });
+    const offset = fc.double({ min: -5000, max: 5000, noNaN: true });
+    const sizes = fc.record({ width: edge, height: edge });
+    const transforms = fc.record({
+      scale: fc.double({ min: 1, max: 12, noNaN: true }),
       offsetX: offset,
       offsetY: offset,
     });
 
-    assert(
-      property(sizes, transforms, (size, transform) => {
+    fc.assert(
+      fc.property(sizes, transforms, (size, transform) => {
         const crop = computeCropRectangle(size, buildSelection(transform));
 
         expect(Object.values(crop).every(Number.isInteger)).toBe(true);
@@ -74,6 +74,7 @@ describe('computeCropRectangle', () => {
         expect(crop.originX + crop.width).toBeLessThanOrEqual(size.width);
         expect(crop.originY + crop.height).toBeLessThanOrEqual(size.height);
       }),
+      { seed: 1 },
     );
   });
 });

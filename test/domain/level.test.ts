@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { LEVELS, SYMPTOM_CODES } from '@/lib/domain/entities';
-import { computeLevel } from '@/lib/domain/level';
+import { computeLevel, findMostUrgentBite } from '@/lib/domain/level';
 import { buildSymptom } from '@/test/support/buildSymptom';
 
 const PROPERTY_OPTIONS = { seed: 20270610, numRuns: 500 };
@@ -60,5 +60,26 @@ describe('computeLevel', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('findMostUrgentBite', () => {
+  const now = new Date('2027-06-10T12:00');
+  const greenBite = { bittenAt: '2027-06-09T10:00:00.000Z', currentLevel: 'green' };
+  const yellowBite = { bittenAt: '2027-06-05T10:00:00.000Z', currentLevel: 'yellow' };
+  const redBite = { bittenAt: '2027-06-01T10:00:00.000Z', currentLevel: 'red' };
+
+  it('prefers a red bite to a newer yellow one', () => {
+    expect(findMostUrgentBite([yellowBite, redBite], now)).toBe(redBite);
+  });
+
+  it('prefers a yellow bite to a newer green one', () => {
+    expect(findMostUrgentBite([greenBite, yellowBite], now)).toBe(yellowBite);
+  });
+
+  it('ignores the level of a bite whose watch period has ended', () => {
+    const earlierBite = { ...redBite, bittenAt: '2027-04-01T10:00:00.000Z' };
+
+    expect(findMostUrgentBite([greenBite, earlierBite], now)).toBe(greenBite);
   });
 });

@@ -45,7 +45,7 @@ describe('findLevelPeak', () => {
     expect(peak.symptoms).toEqual([buildSymptom('expanding_rash', 2, 9)]);
   });
 
-  it('keeps other symptoms with different otherText apart', () => {
+  it('does not merge symptoms with different otherText', () => {
     const peak = findLevelPeak([
       buildCheckIn('06-01', { ...buildSymptom('other'), otherText: 'Itching' }),
       buildCheckIn('06-02', { ...buildSymptom('other'), otherText: 'Nausea' }),

@@ -17,11 +17,11 @@ describe('selectReportPhotos', () => {
     expect(selectPhotoIds('b1 b2 c1 c2 c3 c4 c5 c6')).toBe('b1 c2 c3 c4 c5 c6');
   });
 
-  it('fills up with the other bite photos, in time order', () => {
+  it('adds the other bite photos in time order up to the limit', () => {
     expect(selectPhotoIds('b1 b2 b3 b4 b5 b6 c1 c2')).toBe('b1 b2 b3 b4 c1 c2');
   });
 
-  it('takes six check-in photos when there is no bite photo', () => {
+  it('selects six check-in photos when there is no bite photo', () => {
     expect(selectPhotoIds('c1 c2 c3 c4 c5 c6 c7')).toBe('c2 c3 c4 c5 c6 c7');
   });
 });

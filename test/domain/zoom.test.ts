@@ -1,11 +1,11 @@
 import { multiplyCameraZoom } from '@/lib/domain/zoom';
 
 describe('multiplyCameraZoom', () => {
-  it('leaves zoom 0 on a magnification', () => {
+  it('returns 1/3 for zoom 0 and factor 2', () => {
     expect(multiplyCameraZoom(0, 2)).toBeCloseTo(1 / 3);
   });
 
-  it('is undone by the reciprocal factor', () => {
+  it('returns the original zoom after the reciprocal factor', () => {
     expect(multiplyCameraZoom(multiplyCameraZoom(0.4, 1.5), 1 / 1.5)).toBeCloseTo(0.4);
   });
 

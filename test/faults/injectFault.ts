@@ -12,14 +12,14 @@ const FAULT_TARGETS = {
   ],
 };
 
-/** Makes the file, database or scheduler call number `failingCallIndex` fail, until disarmed. */
+/** Makes the file, database or scheduler call number `failingCallIndex` fail, while `isEnabled`. */
 export function injectFault(device, failingCallIndex) {
-  const fault = { isArmed: true, failedCall: null };
+  const fault = { isEnabled: true, failedCall: null };
   let callIndex = -1;
 
   function countCall(callName) {
     callIndex += 1;
-    if (fault.isArmed && callIndex === failingCallIndex) {
+    if (fault.isEnabled && callIndex === failingCallIndex) {
       fault.failedCall = callName;
       throw new Error(`Injected failure of ${callName}`);
     }

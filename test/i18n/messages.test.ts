@@ -1,8 +1,9 @@
-import { createFormatters } from '@/lib/i18n/createFormatters';
 import { createI18n } from '@/lib/i18n/createI18n';
 import { ENGLISH_MESSAGES } from '@/lib/i18n/englishMessages';
 import { GERMAN_MESSAGES } from '@/lib/i18n/germanMessages';
-import { buildSymptom } from '@/test/support/buildSymptom';
+import { getLevelKey } from '@/lib/i18n/messageKeys';
+
+const { t } = createI18n('en');
 
 /** Replaces each message with the set of its placeholders. */
 function extractPlaceholders(messages) {
@@ -15,20 +16,30 @@ describe('messages', () => {
   it('have the same keys and placeholders in German and English', () => {
     expect(extractPlaceholders(GERMAN_MESSAGES)).toEqual(extractPlaceholders(ENGLISH_MESSAGES));
   });
+
+  it('have no informal pronoun in German', () => {
+    expect(JSON.stringify(GERMAN_MESSAGES).match(/\b(du|dich|dir|dein\w*)\b/gi)).toBeNull();
+  });
+
+  it.each([
+    ['checkIn.hints.redness', /grows.*5\scm.*Expanding rash/],
+    ['advice.monitor.message', /doctor.*persists.*worse/],
+    ['guides.steps.watch.title', /4\sweeks/],
+    ['guides.steps.watch.text', /6\sweeks/],
+    ['risk.caveats.no_risk', /TBE also occurs.*Lyme disease everywhere/],
+    ['analysis.insights.not_tick', /does not rule out a tick/],
+    ['analysis.insights.uncertain', /may still be a tick/],
+    ['settings.crashReports.subtitle', /sends nothing/],
+  ])('keep the required statement in %s', (key, expectedPattern) => {
+    expect(t(key)).toMatch(expectedPattern);
+  });
 });
 
-describe('createFormatters', () => {
+describe('getLevelKey', () => {
   it.each([
-    ['en', 'formatDateTime', '2027-05-31T14:20:00.000Z', '31 May 2027, 16:20'],
-    ['de', 'formatDateTime', '2027-05-31T14:20:00.000Z', '31. Mai 2027, 16:20'],
-    ['de', 'formatDiameter', 4.96, '4,96\u00a0cm'],
-    ['en', 'formatDuration', 45, '45 min'],
-    ['en', 'formatDuration', 2160, '36 h'],
-    ['de', 'formatDuration', 5760, '4 Tage'],
-    ['en', 'formatSymptom', buildSymptom('expanding_rash'), 'Expanding rash (mild, not measured)'],
-  ])('in %s, %s formats %j as "%s"', (language, formatterName, value, expectedText) => {
-    expect(createFormatters(language, createI18n(language).t)[formatterName](value)).toBe(
-      expectedText,
-    );
+    [0, 'No check-in yet'],
+    [1, 'No symptoms'],
+  ])('labels green with checkInCount %i as "%s"', (checkInCount, expectedText) => {
+    expect(t(getLevelKey('green', checkInCount))).toBe(expectedText);
   });
 });

@@ -25,7 +25,7 @@ describe('html', () => {
     expect(html`${value}`.markup).toBe(expectedMarkup);
   });
 
-  it('lets no text open a tag or close an attribute', () => {
+  it('escapes every tag and attribute delimiter in any text', () => {
     fc.assert(
       fc.property(markupText, (text) => !/[<>"']/.test(html`${text}`.markup)),
       { seed: 1 },
@@ -38,7 +38,7 @@ describe('quoteCssString', () => {
     expect(quoteCssString("O'Brien & Söhne").markup).toBe('"O\\27 Brien \\26  Söhne"');
   });
 
-  it('lets no text close the string or the style element', () => {
+  it('escapes every string and tag delimiter in any text', () => {
     const safeString = /^"([^"<\\\n]|\\[0-9a-f]+ )*"$/;
 
     fc.assert(

@@ -1,11 +1,11 @@
-import { insertRows } from '@/lib/db/insertRows';
-import { analysisTable } from '@/lib/db/schema';
+import { attachAnalysis } from '@/lib/services/analyses';
 import { exportReport } from '@/lib/services/report';
 import {
   addBite,
   addCheckIn,
   createDraftPhoto,
   createDraftPhotos,
+  createImageFile,
   loadBites,
 } from '@/test/support/journalRecords';
 import { readSharedHtml, readSharedText } from '@/test/support/sharedReport';
@@ -58,7 +58,7 @@ describe('the document', () => {
     expect(await exportHtml()).toContain('</head>');
   });
 
-  it('refers to no resource outside itself', async () => {
+  it('references no external resource', async () => {
     expect(await exportHtml()).not.toMatch(/href=|url\(|@import|src="(?!data:)/);
   });
 });
@@ -70,13 +70,13 @@ describe('the summary', () => {
     expect(await exportText()).toContain('Mia Bite site: Behind the knee · Left');
   });
 
-  it('gives the days since the bite and the attachment time', async () => {
+  it('states the days since the bite and the attachment time', async () => {
     await addBite(device, { bittenAt, removedAt, isBiteTimeUnknown: false });
 
     expect(await exportText()).toContain('Since the bite 9 days Attachment time 20 h');
   });
 
-  it('counts from the find, without an attachment time, when isBiteTimeUnknown is set', async () => {
+  it('omits the attachment time when isBiteTimeUnknown is set', async () => {
     await addBite(device, { bittenAt, removedAt, isBiteTimeUnknown: true });
 
     expect(await exportText()).toContain('Since it was found 9 days TBE');
@@ -144,24 +144,16 @@ describe('the fields', () => {
     ['uncertain', 'Uncertain · May still be a tick'],
   ])('list the analysis label %s as the automatic estimate "%s"', async (label, expectedText) => {
     const biteId = await addBite(device);
-    insertRows(device.context.database, analysisTable, [
-      {
-        id: 'analysis',
-        biteId,
-        imageUri: 'journal/photos/analysis.jpg',
-        label,
-        confidence: 0.81,
-        modelVersion: '1',
-        at: device.now.toISOString(),
-      },
-    ]);
+    const { uri } = createImageFile(device);
+    const analysis = { uri, label, confidence: 0.81, modelVersion: '1' };
+    await attachAnalysis(device.context, biteId, analysis);
 
     expect(await exportText()).toContain(`Image analysis (automatic estimate) ${expectedText}`);
   });
 });
 
 describe('the check-in table', () => {
-  it('gives the day, time, level, symptoms and rash diameter', async () => {
+  it('states the day, time, level, symptoms and rash diameter', async () => {
     const biteId = await addBite(device, { bittenAt });
     await addCheckIn(device, biteId, {
       at: DAY_7,
@@ -209,7 +201,7 @@ describe('user text', () => {
     );
   });
 
-  it('becomes markup in no field', async () => {
+  it('is escaped in every field', async () => {
     const text = '</style><script>';
     const biteId = await addBite(device, {
       personName: text,

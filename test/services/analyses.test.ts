@@ -51,7 +51,7 @@ describe('an analysis that is attached to a bite', () => {
   it.each([
     ['deleteAnalysis', () => deleteAnalysis(device.context, loadBite(device, biteId).analyses[0])],
     ['deleteBite', () => deleteBite(device.context, biteId)],
-  ])('loses its row and its file in %s', async (_, deleteRecord) => {
+  ])('has its row and its file deleted by %s', async (_, deleteRecord) => {
     await deleteRecord();
 
     expect(countRows(device, 'analysis')).toBe(0);

@@ -178,7 +178,7 @@ describe('limits', () => {
   });
 });
 
-it('keeps a stored photo whose id another bite in the backup claims', async () => {
+it('keeps a stored photo whose id collides with a photo of another bite in the backup', async () => {
   await restoreBytes(device, backupBytes);
   const expectedState = await readJournalState(device);
   const bytes = editFirstBite((bite) => (bite.id = 'another-bite'));

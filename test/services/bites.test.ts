@@ -1,4 +1,3 @@
-import { selectBiteSummaries } from '@/lib/db/biteQueries';
 import { deleteBite } from '@/lib/services/bites';
 import {
   addBite,
@@ -25,6 +24,14 @@ describe('createBite', () => {
     const biteId = await addBite(device);
 
     expect(loadBite(device, biteId).bittenAt).toBe('2027-06-10T10:00:00.000Z');
+  });
+
+  it('counts day 3 from the local date of a bite just after midnight', async () => {
+    device.now = new Date('2027-06-10T00:31');
+
+    await addBite(device, { bittenAt: new Date('2027-06-10T00:30') });
+
+    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T19:00'));
   });
 
   it.each([' jürgen ', 'JÜRGEN', 'Ju\u0308rgen'])(
@@ -68,6 +75,25 @@ describe('updateBite', () => {
     });
   });
 
+  it('rejects a bittenAt after the earliest check-in', async () => {
+    const biteId = await addBite(device, { bittenAt: new Date('2027-06-01T12:00') });
+    await addCheckIn(device, biteId);
+    await addCheckIn(device, biteId, { at: new Date('2027-06-04T12:00') });
+
+    await expect(
+      editBite(device, biteId, { bittenAt: new Date('2027-06-04T12:01') }),
+    ).rejects.toThrow('biteAfterCheckIn');
+  });
+
+  it('keeps the photos of check-ins', async () => {
+    const biteId = await addBite(device);
+    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 1) });
+
+    await editBite(device, biteId, { photos: [] });
+
+    expect(loadBite(device, biteId).checkIns[0].photos).toHaveLength(1);
+  });
+
   it('deletes a person whose last bite was reassigned', async () => {
     const biteId = await addBite(device, { personName: 'Mai' });
 
@@ -103,24 +129,5 @@ describe('deleteBite', () => {
 
   it('cancels the notifications', () => {
     expect(listPendingNotifications(device)).toEqual([]);
-  });
-});
-
-describe('selectBiteSummaries', () => {
-  it('sorts by bittenAt, newest first', async () => {
-    const newerId = await addBite(device);
-    const olderId = await addBite(device, { bittenAt: new Date('2027-06-01T12:00') });
-
-    expect(selectBiteSummaries(device.context.database).map(({ id }) => id)).toEqual([
-      newerId,
-      olderId,
-    ]);
-  });
-
-  it('leaves check-in photos out of bitePhotoCount', async () => {
-    const biteId = await addBite(device, { photos: createDraftPhotos(device, 2) });
-    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 3) });
-
-    expect(selectBiteSummaries(device.context.database)[0].bitePhotoCount).toBe(2);
   });
 });

@@ -1,11 +1,6 @@
 import { addDays } from 'date-fns';
 
 import { deleteBite } from '@/lib/services/bites';
-import {
-  answerNotificationPrompt,
-  isNotificationPromptDue,
-} from '@/lib/services/notificationPrompt';
-import { updateSettings } from '@/lib/services/settings';
 import { addBite, loadBite } from '@/test/support/journalRecords';
 import {
   countRows,
@@ -37,9 +32,8 @@ describe('reconcileNotifications', () => {
   it('shares 6 notifications among the 66 reminders of 11 bites from one day', async () => {
     await addBites(11, 0);
 
-    expect([countRows(device, 'reminder'), listPendingNotifications(device).length]).toEqual([
-      66, 6,
-    ]);
+    expect(countRows(device, 'reminder')).toBe(66);
+    expect(listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('keeps the shared notifications when one of the bites is deleted', async () => {
@@ -82,9 +76,8 @@ describe('reconcileNotifications', () => {
 
     await addBite(device);
 
-    expect([countRows(device, 'reminder'), listPendingNotifications(device).length]).toEqual([
-      6, 0,
-    ]);
+    expect(countRows(device, 'reminder')).toBe(6);
+    expect(listPendingNotifications(device)).toEqual([]);
   });
 
   it.each(['scheduleNotification', 'listPendingIds'])(
@@ -116,36 +109,5 @@ describe('refreshReminders', () => {
     await launchServices(device);
 
     expect(loadBite(device, biteId).reminders[0].status).toBe('skipped');
-  });
-});
-
-describe('updateSettings', () => {
-  it('moves the notifications to the new reminder time', async () => {
-    await addBite(device);
-
-    await updateSettings(device.context, { reminderHour: 7, reminderMinute: 30 });
-
-    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T07:30'));
-  });
-
-  it('cancels the notifications when reminders are switched off', async () => {
-    await addBite(device);
-
-    await updateSettings(device.context, { remindersOn: false });
-
-    expect(listPendingNotifications(device)).toEqual([]);
-  });
-});
-
-describe('isNotificationPromptDue', () => {
-  it.each([
-    [false, 2],
-    [true, 3],
-  ])('returns %s %i days after the user postponed it', async (isExpectedDue, dayCount) => {
-    scheduler.permission.status = 'requestable';
-    await answerNotificationPrompt(device.context, false);
-    device.now = addDays(START_TIME, dayCount);
-
-    expect(await isNotificationPromptDue(device.context)).toBe(isExpectedDue);
   });
 });

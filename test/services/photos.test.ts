@@ -69,6 +69,12 @@ describe('storing a photo', () => {
     );
   });
 
+  it('stores fileUri relative to the document directory', async () => {
+    const { id, fileUri } = await storePhoto();
+
+    expect(fileUri).toBe(`journal/photos/${id}.jpg`);
+  });
+
   it('leaves no temporary file', async () => {
     await storePhoto();
 
@@ -140,7 +146,10 @@ describe('after the document directory moves', () => {
 describe('launch', () => {
   it('deletes only the files that no row refers to', async () => {
     const { fileUri } = await storePhoto();
-    await device.context.photoStorage.writeFile('journal/photos/stray.jpg', new Uint8Array(1));
+    await device.context.photoStorage.writeFile(
+      'journal/photos/unreferenced.jpg',
+      new Uint8Array(1),
+    );
 
     await launchServices(device);
 
@@ -171,7 +180,7 @@ describe('pickGalleryPhotos', () => {
     expect(photos[0].takenAt).toBe(expectedTakenAt);
   });
 
-  it('refuses an image above 65 megapixels and keeps the others', async () => {
+  it('rejects an image above 65 megapixels and keeps the others', async () => {
     selectGalleryImage(device, { width: 16320, height: 12240 });
     selectGalleryImage(device);
 
@@ -193,6 +202,15 @@ describe('addBitePhoto', () => {
 
     expect(outcome).toBe(expectedOutcome);
     expect(loadBite(device, biteId).photos).toHaveLength(6);
+  });
+
+  it('keeps the draft file when the bite is full', async () => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, 6) });
+    const draft = createDraftPhoto(device);
+
+    await addBitePhoto(device.context, biteId, draft);
+
+    expect(existsSync(draft.uri)).toBe(true);
   });
 
   it('does not count the photos of check-ins', async () => {

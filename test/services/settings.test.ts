@@ -1,7 +1,7 @@
 import { selectDefaultPersonName, selectPersons } from '@/lib/db/personQueries';
-import { updateDefaultPerson } from '@/lib/services/settings';
+import { updateDefaultPerson, updateSettings } from '@/lib/services/settings';
 import { addBite } from '@/test/support/journalRecords';
-import { createTestDevice } from '@/test/support/testDevice';
+import { countRows, createTestDevice, listPendingNotifications } from '@/test/support/testDevice';
 
 let device;
 
@@ -10,7 +10,33 @@ function listPersonNames() {
 }
 
 beforeEach(async () => {
-  device = await createTestDevice();
+  device = await createTestDevice('2027-06-10T12:00');
+});
+
+describe('updateSettings', () => {
+  it('moves the notifications to the new reminder time', async () => {
+    await addBite(device);
+
+    await updateSettings(device.context, { reminderHour: 7, reminderMinute: 30 });
+
+    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T07:30'));
+  });
+
+  it('cancels the notifications when reminders are switched off', async () => {
+    await addBite(device);
+
+    await updateSettings(device.context, { remindersOn: false });
+
+    expect(listPendingNotifications(device)).toEqual([]);
+  });
+
+  it('keeps the reminder rows when reminders are switched off', async () => {
+    await addBite(device);
+
+    await updateSettings(device.context, { remindersOn: false });
+
+    expect(countRows(device, 'reminder')).toBe(6);
+  });
 });
 
 describe('updateDefaultPerson', () => {

@@ -6,23 +6,24 @@ import {
   DISTRICTS,
   isNewerEditionLikely,
 } from '@/lib/domain/risk/districts';
-import { createDistrictSearch } from '@/lib/domain/risk/districtSearch';
 import { readDesignations } from '@/scripts/districts/readDesignations';
 
 describe('the district assets', () => {
-  it('hold 401 districts in 16 states', () => {
-    expect([DISTRICTS.length, new Set(DISTRICTS.map(({ state }) => state)).size]).toEqual([
-      401, 16,
-    ]);
+  it('contain 401 districts', () => {
+    expect(DISTRICTS).toHaveLength(401);
   });
 
-  it('hold a polygon for every district', () => {
+  it('contain 16 states', () => {
+    expect(new Set(DISTRICTS.map(({ state }) => state)).size).toBe(16);
+  });
+
+  it('contain a polygon for every district', () => {
     expect(new Set(DISTRICTS.map(({ id }) => loadDistrictGeometry(id).type))).toEqual(
       new Set(['Polygon', 'MultiPolygon']),
     );
   });
 
-  it('hold a map path for every district', () => {
+  it('contain a map path for every district', () => {
     expect(Object.keys(mapPaths.districtPaths).sort()).toEqual(
       DISTRICTS.map(({ id }) => id).sort(),
     );
@@ -40,7 +41,7 @@ describe('the district assets', () => {
 });
 
 describe('countDistricts', () => {
-  it('gives the official total, which excludes an inherited designation', () => {
+  it('returns the official total, which excludes an inherited designation', () => {
     expect(countDistricts().designatedCount).toBe(185);
   });
 
@@ -49,7 +50,7 @@ describe('countDistricts', () => {
     ['Baden-Württemberg', 43, 44],
     ['Hessen', 10, 26],
     ['Schleswig-Holstein', 0, 15],
-  ])('gives %s %i of %i', (state, designatedCount, totalCount) => {
+  ])('for %s returns %i of %i', (state, designatedCount, totalCount) => {
     expect(countDistricts(state)).toEqual({ designatedCount, totalCount });
   });
 });
@@ -60,44 +61,5 @@ describe('isNewerEditionLikely', () => {
     ['03-01T00:00', true],
   ])('at %s in the year after the dataset year returns %s', (dateTime, expectedResult) => {
     expect(isNewerEditionLikely(new Date(`${DATASET_YEAR + 1}-${dateTime}`))).toBe(expectedResult);
-  });
-});
-
-describe('searchDistricts', () => {
-  const searchDistricts = createDistrictSearch();
-
-  it.each(['munchen', 'Muenchen', ' MÜNCHEN ', 'Mu\u0308nchen', 'Munich'])(
-    'lists the city and then the rural district of München for "%s"',
-    (query) => {
-      expect(searchDistricts(query).map(({ id }) => id)).toEqual(['09162', '09184']);
-    },
-  );
-
-  it.each([
-    ['giessen', 'Gießen'],
-    ['GIEẞEN', 'Gießen'],
-    ['gross gerau', 'Groß-Gerau'],
-    ['frankfurt oder', 'Frankfurt (Oder)'],
-    ['st wendel', 'St. Wendel'],
-    ['sauerland', 'Hochsauerlandkreis'],
-    ['essen', 'Essen'],
-  ])('for "%s" lists %s first', (query, expectedName) => {
-    expect(searchDistricts(query)[0].name).toBe(expectedName);
-  });
-
-  it.each([
-    ['Landkreis Heilbronn', '08125'],
-    ['Kreis Heilbronn', '08125'],
-    ['Stadt Heilbronn', '08121'],
-  ])('narrows "%s" to one district type', (query, expectedId) => {
-    expect(searchDistricts(query).map(({ id }) => id)).toEqual([expectedId]);
-  });
-
-  it.each([
-    ['a state', 'Saarland', 6],
-    ['a blank query', '  ', 401],
-    ['a foreign city', 'Paris', 0],
-  ])('for %s ("%s") lists %i districts', (_, query, expectedCount) => {
-    expect(searchDistricts(query)).toHaveLength(expectedCount);
   });
 });

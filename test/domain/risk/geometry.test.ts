@@ -32,8 +32,8 @@ describe('isInsideGeometry', () => {
     ['on an island in the hole', true, 5, 5],
     ['in a separate polygon', true, 25, 5],
     ['between two polygons', false, 15, 5],
-    ['inside, level with an edge of the hole', true, 1, 2],
-    ['outside, level with an edge of the outline', false, -1, 0],
+    ['inside, collinear with an edge of the hole', true, 1, 2],
+    ['outside, collinear with an edge of the outline', false, -1, 0],
   ])('for a point %s returns %s', (_, expectedResult, lon, lat) => {
     expect(isInsideGeometry({ lat, lon }, geometry)).toBe(expectedResult);
   });

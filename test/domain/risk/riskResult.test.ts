@@ -25,13 +25,13 @@ describe('assessPosition', () => {
     ['Strasbourg', 'outside', undefined, { lat: 48.5734, lon: 7.7521 }],
     ['the North Sea', 'outside', undefined, { lat: 54.5, lon: 7.5 }],
     ['Paris', 'outside', undefined, PARIS],
-  ])('gives %s the status %s', (_, expectedStatus, expectedId, position) => {
+  ])('for %s returns the status %s', (_, expectedStatus, expectedId, position) => {
     const { status, district } = assessRealPosition(position);
 
     expect([status, district?.id]).toEqual([expectedStatus, expectedId]);
   });
 
-  it('gives unknown, not outside, when a polygon cannot be parsed', () => {
+  it('returns unknown, not outside, when a polygon cannot be parsed', () => {
     expect(assessPosition(GENGENBACH, loadCorruptGeometry).status).toBe('unknown');
   });
 
@@ -61,7 +61,7 @@ describe('nearbyDistrict', () => {
 
   it.each([
     ['the status border is kilometres away', HEILBRONN],
-    ['the districts within reach have the same status', { accuracyMeters: 30_000 }],
+    ['the districts within the radius have the same status', { accuracyMeters: 30_000 }],
   ])('is null when %s', (_, position) => {
     expect(assessRealPosition(position).nearbyDistrict).toBeNull();
   });

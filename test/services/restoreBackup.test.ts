@@ -1,12 +1,8 @@
-import { rmSync, writeFileSync } from 'node:fs';
-import { basename } from 'node:path';
-
-import { unzipSync } from 'fflate';
+import { writeFileSync } from 'node:fs';
 
 import { selectDefaultPersonName, selectPersons } from '@/lib/db/personQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
 import { deleteBite } from '@/lib/services/bites';
-import { createBackup } from '@/lib/services/createBackup';
 import { deleteAllData } from '@/lib/services/deleteAllData';
 import { inspectBackup } from '@/lib/services/restoreBackup';
 import { updateDefaultPerson, updateSettings } from '@/lib/services/settings';
@@ -21,7 +17,6 @@ import { addBite, editBite, loadBite, loadBites } from '@/test/support/journalRe
 import {
   createTestDevice,
   failNextStatement,
-  listCacheFiles,
   listPendingNotifications,
 } from '@/test/support/testDevice';
 
@@ -29,72 +24,19 @@ let device;
 let newDevice;
 let biteId;
 
-function getFirstPhotoUri() {
-  return device.context.photoStorage.resolveUri(loadBite(device, biteId).photos[0].fileUri);
+function failSecondWrite() {
+  const { photoStorage } = newDevice.context;
+  const { writeFile } = photoStorage;
+  jest
+    .spyOn(photoStorage, 'writeFile')
+    .mockImplementationOnce(writeFile)
+    .mockRejectedValueOnce(new Error('disk is full'));
 }
 
 beforeEach(async () => {
   device = await createTestDevice();
   newDevice = await createTestDevice();
   biteId = await addSampleRecords(device);
-});
-
-describe('createBackup', () => {
-  it('names the file after the local date', async () => {
-    device.now = new Date('2027-06-11T00:30');
-
-    const { uri } = await createBackup(device.context);
-
-    expect(basename(uri)).toBe('tickmark-backup-2027-06-11.zip');
-  });
-
-  it('writes a zip of the manifest and every image', async () => {
-    const { photos, analyses } = loadBite(device, biteId);
-
-    expect(Object.keys(unzipSync(await createBackupBytes(device)))).toEqual([
-      ...[...photos, ...analyses].map(({ id }) => `photos/${id}.jpg`),
-      'journal.json',
-    ]);
-  });
-
-  it('reports progress after each image', async () => {
-    const onProgress = jest.fn();
-
-    await createBackup(device.context, onProgress);
-
-    expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
-  });
-
-  describe.each([
-    ['is missing', (uri) => rmSync(uri)],
-    ['is empty', (uri) => writeFileSync(uri, '')],
-  ])('when a photo file %s', (_, damageFile) => {
-    beforeEach(() => damageFile(getFirstPhotoUri()));
-
-    it('counts it as missing', async () => {
-      expect(await createBackup(device.context)).toMatchObject({ missingPhotoCount: 1 });
-    });
-
-    it('writes a backup that restores the other photos', async () => {
-      await restoreBytes(newDevice, await createBackupBytes(device));
-
-      expect(loadBite(newDevice, biteId).photos).toEqual(loadBite(device, biteId).photos.slice(1));
-    });
-  });
-
-  describe('when a photo exceeds the size that a restore accepts', () => {
-    beforeEach(() => writeFileSync(getFirstPhotoUri(), Buffer.alloc(32_000_001, 'ffd8ff', 'hex')));
-
-    it('rejects as oversized', async () => {
-      await expect(createBackup(device.context)).rejects.toMatchObject({ code: 'oversized' });
-    });
-
-    it('leaves no partial file', async () => {
-      await expect(createBackup(device.context)).rejects.toThrow();
-
-      expect(listCacheFiles(device)).toEqual([]);
-    });
-  });
 });
 
 describe('inspectBackup', () => {
@@ -143,7 +85,8 @@ describe('restoreBackup', () => {
 
   it('restores a photo whose bytes contain zip signatures', async () => {
     const content = '\xff\xd8\xff PK\x07\x08 PK\x03\x04 PK\x01\x02 PK\x05\x06 \xff\xd9';
-    writeFileSync(getFirstPhotoUri(), content, 'latin1');
+    const [{ fileUri }] = loadBite(device, biteId).photos;
+    writeFileSync(device.context.photoStorage.resolveUri(fileUri), content, 'latin1');
 
     await restoreBytes(newDevice, await createBackupBytes(device));
 
@@ -190,17 +133,7 @@ describe('restoreBackup', () => {
 
   it.each([
     ['the last insert', () => failNextStatement(newDevice, 'insert into "reminder"')],
-    [
-      'the second photo',
-      () => {
-        const { photoStorage } = newDevice.context;
-        const { writeFile } = photoStorage;
-        jest
-          .spyOn(photoStorage, 'writeFile')
-          .mockImplementationOnce(writeFile)
-          .mockRejectedValueOnce(new Error('disk is full'));
-      },
-    ],
+    ['the second photo', failSecondWrite],
   ])('changes nothing when writing %s fails', async (_, injectFault) => {
     await updateSettings(device.context, { reminderHour: 8 });
     const expectedState = await readJournalState(newDevice);

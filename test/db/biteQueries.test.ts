@@ -1,0 +1,58 @@
+import { seedLargeJournal } from '@/dev/seed/largeJournal';
+import { selectBiteSummaries } from '@/lib/db/biteQueries';
+import { addBite, addCheckIn, createDraftPhotos, loadBite } from '@/test/support/journalRecords';
+import { createTestDevice } from '@/test/support/testDevice';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice('2027-06-10T12:00');
+});
+
+describe('selectBiteSummaries', () => {
+  it('sorts by bittenAt, newest first', async () => {
+    const newerId = await addBite(device);
+    const olderId = await addBite(device, { bittenAt: new Date('2027-06-01T12:00') });
+
+    expect(selectBiteSummaries(device.context.database).map(({ id }) => id)).toEqual([
+      newerId,
+      olderId,
+    ]);
+  });
+
+  it('excludes check-in photos from bitePhotoCount', async () => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, 2) });
+    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 3) });
+
+    expect(selectBiteSummaries(device.context.database)[0].bitePhotoCount).toBe(2);
+  });
+
+  it('uses the newest photo as the thumbnail', async () => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, 1) });
+    device.now = new Date('2027-06-13T12:00');
+    await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 1) });
+    const [checkInPhoto] = loadBite(device, biteId).checkIns[0].photos;
+
+    expect(selectBiteSummaries(device.context.database)[0].thumbnailFileUri).toBe(
+      checkInPhoto.fileUri,
+    );
+  });
+
+  it('counts the check-ins of each bite', () => {
+    seedLargeJournal(device.context, 2);
+
+    expect(selectBiteSummaries(device.context.database)).toMatchObject([
+      { checkInCount: 6 },
+      { checkInCount: 6 },
+    ]);
+  });
+
+  it('runs one query for many bites', () => {
+    seedLargeJournal(device.context, 50);
+    device.onStatement = jest.fn();
+
+    selectBiteSummaries(device.context.database);
+
+    expect(device.onStatement).toHaveBeenCalledTimes(1);
+  });
+});
