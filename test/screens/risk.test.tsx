@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import { DATASET_VERSION, DATASET_YEAR } from '@/lib/domain/risk/districts';
 import { addBite, loadBites } from '@/test/support/journalRecords';
 import { BERLIN, GENGENBACH, HEILBRONN } from '@/test/support/positions';
 import { advanceTimers, navigateBack, renderApp } from '@/test/support/renderApp';
+import { returnToForeground } from '@/test/support/returnToForeground';
 import { createTestDevice } from '@/test/support/testDevice';
 import { pressButton, pressControl, typeText } from '@/test/support/userActions';
 
@@ -15,7 +16,6 @@ let device;
 let provider;
 
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   device = await createTestDevice(`${DATASET_YEAR + 1}-06-10T12:00`);
   provider = Object.assign(device.dependencies.positionProvider, {
     position: GENGENBACH,
@@ -32,13 +32,6 @@ async function pickKiel() {
   await pressButton('Choose a district');
   await typeText('District, city or state', 'kiel');
   await pressButton(/^Kiel/);
-}
-
-async function returnToForeground() {
-  act(() =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
-  );
-  await advanceTimers();
 }
 
 describe('Risk check', () => {
