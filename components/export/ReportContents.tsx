@@ -1,34 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { BenefitList } from '@/components/ui/BenefitList';
-import { Icon } from '@/components/ui/Icon';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
 
 export function ReportContents(): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('report.export.contents.title')}>
-      <BenefitList
-        benefits={[
-          { icon: 'document', text: t('report.export.contents.summary') },
-          { icon: 'list', text: t('report.export.contents.checkIns') },
-          { icon: 'photos', text: t('report.export.contents.photos') },
-        ]}
+      <Card>
+        <ListRow icon="document" title={t('report.export.contents.summary')} />
+        <ListRow icon="list" title={t('report.export.contents.checkIns')} />
+        <ListRow icon="photos" title={t('report.export.contents.photos')} />
+      </Card>
+      <Notice
+        icon="lock"
+        title={t('report.export.privacy.title')}
+        message={t('report.export.privacy.message')}
       />
-      <View style={styles.privacy}>
-        <Icon name="lock" size={18} color="textSecondary" />
-        <Text variant="secondary" color="textSecondary">
-          {t('report.export.privacy')}
-        </Text>
-      </View>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  privacy: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.sm },
-});

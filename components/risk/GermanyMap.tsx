@@ -9,6 +9,8 @@ import type { RiskResult } from '@/lib/domain/risk/riskResult';
 import { useTheme } from '@/lib/hooks/useTheme';
 
 const MAP_HEIGHT = 352;
+/** The marker is a ring, because a dot would cover a small district. */
+const RING_RADII = { aroundDistrict: 19, atPosition: 6 };
 
 const DISTRICT_PATHS: Record<string, string> = mapPaths.districtPaths;
 
@@ -49,39 +51,25 @@ export function GermanyMap({ result, isZoomed }: GermanyMapProps): ReactElement 
   const focus = result && getMapFocus(result);
   const { x, y, width, height } = focus && isZoomed ? getZoomedViewport(focus) : FULL_VIEWPORT;
   const unitsPerPoint = height / MAP_HEIGHT;
+  const ringRadius =
+    result?.district && !isZoomed ? RING_RADII.aroundDistrict : RING_RADII.atPosition;
   return (
     <Svg width="100%" height={MAP_HEIGHT} viewBox={`${x} ${y} ${width} ${height}`}>
       <G fillRule="evenodd" strokeLinejoin="round">
         <BaseLayer unitsPerPoint={unitsPerPoint} />
-        {focus && !isZoomed && (
-          <Circle
-            cx={focus.x}
-            cy={focus.y}
-            r={22 * unitsPerPoint}
-            fill={colors.text}
-            fillOpacity={0.14}
-            stroke={colors.text}
-            strokeOpacity={0.55}
-            strokeWidth={unitsPerPoint}
-          />
-        )}
         {result?.district && (
           <Path
             d={DISTRICT_PATHS[result.district.id]}
             fill={result.district.designated ? selectedDesignatedFill : selectedUndesignatedFill}
             stroke={colors.text}
-            strokeWidth={1.3 * unitsPerPoint}
+            strokeWidth={unitsPerPoint}
           />
         )}
-        {focus && result.position && (
-          <Circle
-            cx={focus.x}
-            cy={focus.y}
-            r={(isZoomed ? 6 : 4.5) * unitsPerPoint}
-            fill={colors.text}
-            stroke={colors.surface}
-            strokeWidth={2 * unitsPerPoint}
-          />
+        {focus && (result.position || !isZoomed) && (
+          <G transform={`translate(${focus.x} ${focus.y}) scale(${unitsPerPoint})`} fill="none">
+            <Circle r={ringRadius} stroke={colors.surface} strokeWidth={4.5} />
+            <Circle r={ringRadius} stroke={colors.text} strokeWidth={2} />
+          </G>
         )}
       </G>
     </Svg>

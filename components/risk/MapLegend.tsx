@@ -27,7 +27,7 @@ export function MapLegend({ hasPosition }: MapLegendProps): ReactElement {
       </View>
       {hasPosition && (
         <View style={styles.entry}>
-          <View style={[styles.dot, { backgroundColor: colors.text }]} />
+          <View style={[styles.ring, { borderColor: colors.text }]} />
           <Text variant="caption" color="textSecondary">
             {t('risk.map.position')}
           </Text>
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 12, height: 12, borderRadius: 3 },
-  dot: { width: 8, height: 8, borderRadius: 4 },
+  ring: { width: 12, height: 12, borderWidth: 2, borderRadius: 6 },
   source: { marginLeft: 'auto' },
 });

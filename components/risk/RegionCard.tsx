@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardBody, CardHeader } from '@/components/ui/Card';
+import { Card, CardBody } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { countDistricts, type RiskDistrict } from '@/lib/domain/risk/districts';
@@ -24,19 +25,20 @@ export function RegionCard({ district }: RegionCardProps): ReactElement {
     },
   ].filter(({ value }) => value !== null);
   return (
-    <Card>
-      <CardHeader icon="pin" title={t('risk.region.title')} />
-      <CardBody>
-        {fields.map(({ label, value }) => (
-          <View key={label} accessible style={styles.field}>
-            <Text variant="secondary" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="bodyStrong">{value}</Text>
-          </View>
-        ))}
-      </CardBody>
-    </Card>
+    <Section title={t('risk.region.title')}>
+      <Card>
+        <CardBody>
+          {fields.map(({ label, value }) => (
+            <View key={label} accessible style={styles.field}>
+              <Text variant="secondary" color="textSecondary">
+                {label}
+              </Text>
+              <Text variant="bodyStrong">{value}</Text>
+            </View>
+          ))}
+        </CardBody>
+      </Card>
+    </Section>
   );
 }
 

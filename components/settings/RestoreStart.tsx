@@ -6,7 +6,6 @@ import { ErrorScene } from '@/components/illustrations/states/ErrorScene';
 import { TaskProgress } from '@/components/states/TaskProgress';
 import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
-import { Card, CardBody } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
@@ -16,24 +15,19 @@ import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
 function RestoreIntroduction(): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <EmptyState
-        illustration={<BackupScene />}
-        title={t('backup.restore.heading')}
-        message={t('backup.restore.message')}
+    <EmptyState
+      illustration={<BackupScene />}
+      title={t('backup.restore.heading')}
+      message={t('backup.restore.message')}
+    >
+      <BenefitList
+        benefits={[
+          { icon: 'eye', text: t('backup.restore.previewFirst') },
+          { icon: 'add', text: t('backup.restore.addsMissing') },
+          { icon: 'shield', text: t('backup.restore.keepsExisting') },
+        ]}
       />
-      <Card>
-        <CardBody>
-          <BenefitList
-            benefits={[
-              { icon: 'eye', text: t('backup.restore.previewFirst') },
-              { icon: 'add', text: t('backup.restore.addsMissing') },
-              { icon: 'shield', text: t('backup.restore.keepsExisting') },
-            ]}
-          />
-        </CardBody>
-      </Card>
-    </>
+    </EmptyState>
   );
 }
 

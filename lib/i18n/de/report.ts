@@ -71,8 +71,10 @@ export const report: typeof english = {
     generatePdf: 'PDF erstellen',
     scope: 'Welche Stiche',
     scopes: { bite: 'Ein Stich', person: 'Eine Person', all: 'Alle Stiche' },
-    privacy:
-      'Das PDF entsteht auf diesem Gerät und enthält Gesundheitsdaten. Sie entscheiden, wer es erhält.',
+    privacy: {
+      title: 'Sie entscheiden, wer es erhält',
+      message: 'Das PDF entsteht auf diesem Gerät und enthält Gesundheitsdaten.',
+    },
     emptyMessage:
       'Sobald Sie einen Stich eingetragen haben, können Sie hier einen Bericht für die Arztpraxis erstellen.',
     recordBite: 'Stich eintragen',

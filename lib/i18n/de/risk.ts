@@ -30,8 +30,7 @@ export const risk: typeof english = {
   },
   intro: {
     title: 'Sind Sie in einem FSME-Risikogebiet?',
-    message:
-      'Zecken übertragen FSME in manchen Kreisen häufiger. Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
+    message: 'Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
     once: 'Fragt den Standort einmal ab, nie im Hintergrund',
     private: 'Ihr Standort bleibt auf diesem Gerät',
     offline: 'Funktioniert ohne Empfang',

@@ -30,7 +30,7 @@ export const settings: typeof english = {
     message:
       'Dieser Name ist bei jedem neuen Stich vorausgefüllt. Lassen Sie das Feld leer, um jedes Mal zu wählen.',
   },
-  export: { title: 'PDF exportieren', subtitle: 'Bericht für die Arztpraxis' },
+  export: { title: 'PDF erstellen', subtitle: 'Bericht für die Arztpraxis' },
   crashReports: {
     title: 'Absturzberichte',
     subtitle: 'Diese Version sendet noch keine',

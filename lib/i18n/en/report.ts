@@ -69,7 +69,10 @@ export const report = {
     generatePdf: 'Generate PDF',
     scope: 'Which bites',
     scopes: { bite: 'One bite', person: 'One person', all: 'All bites' },
-    privacy: 'The PDF is made on this phone and holds health data. You choose who receives it.',
+    privacy: {
+      title: 'You choose who receives it',
+      message: 'The PDF is made on this phone and holds health data.',
+    },
     emptyMessage: 'Once you have recorded a bite, you can generate a report for your doctor here.',
     recordBite: 'Record a bite',
     progress: {

@@ -29,7 +29,7 @@ export const risk = {
   intro: {
     title: 'Are you in a TBE risk area?',
     message:
-      'Tick-borne encephalitis (TBE, in German FSME) is more common in some districts. Check where you are, or where you are going.',
+      'Check the risk of tick-borne encephalitis (FSME in German), here or at your destination.',
     once: 'Reads your position once, never in the background',
     private: 'Your position stays on this phone',
     offline: 'Works without a signal',
