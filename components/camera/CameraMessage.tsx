@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CameraScene } from '@/components/illustrations/states/CameraScene';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { SPACING } from '@/constants/layout';
 
 import { CameraLayout } from './CameraLayout';
 
@@ -39,5 +40,5 @@ export function CameraMessage({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: '4%' },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportScene } from '@/components/illustrations/states/ReportScene';
 import { BitePicker } from '@/components/journal/BitePicker';
 import { CountTiles, type TileCounts } from '@/components/journal/CountTiles';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { Section } from '@/components/ui/Section';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { groupBitesByPerson } from '@/lib/domain/personGroups';
@@ -15,7 +17,6 @@ import { ExportFailureSheet } from './ExportFailureSheet';
 import { ExportProgress } from './ExportProgress';
 import { PersonPicker } from './PersonPicker';
 import { ReportContents } from './ReportContents';
-import { ReportIntroduction } from './ReportIntroduction';
 
 const SCOPES = ['bite', 'person', 'all'] as const;
 
@@ -64,7 +65,11 @@ export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElemen
         )
       }
     >
-      <ReportIntroduction />
+      <ScreenIntroduction
+        illustration={<ReportScene />}
+        title={t('report.export.heading')}
+        message={t('report.export.introduction')}
+      />
       <Section title={t('report.export.scope')}>
         <ChipGroup
           variant="segments"

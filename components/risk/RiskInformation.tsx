@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { InfoRow } from '@/components/ui/InfoRow';
+import { InfoCard } from '@/components/ui/InfoCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -33,16 +32,13 @@ export function RiskInformation(): ReactElement {
     <>
       {SECTIONS.map(({ titleKey, facts }) => (
         <Section key={titleKey} title={t(titleKey)}>
-          <Card>
-            {facts.map(({ icon, name }) => (
-              <InfoRow
-                key={name}
-                icon={icon}
-                title={t(`risk.facts.${name}.title`)}
-                text={t(`risk.facts.${name}.text`)}
-              />
-            ))}
-          </Card>
+          <InfoCard
+            rows={facts.map(({ icon, name }) => ({
+              icon,
+              title: t(`risk.facts.${name}.title`),
+              text: t(`risk.facts.${name}.text`),
+            }))}
+          />
         </Section>
       ))}
       <View style={styles.sources}>

@@ -5,10 +5,12 @@ import { BackupScene } from '@/components/illustrations/states/BackupScene';
 import { CountTiles } from '@/components/journal/CountTiles';
 import { TaskProgress } from '@/components/states/TaskProgress';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { FieldError } from '@/components/ui/FieldError';
+import { InfoCard } from '@/components/ui/InfoCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
+import { Section } from '@/components/ui/Section';
 import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
 import { BackupError } from '@/lib/backup/backupError';
 import type { RecordCounts } from '@/lib/db/journalQueries';
@@ -17,6 +19,11 @@ import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useTask } from '@/lib/hooks/useTask';
 import { BACKUP_MIME_TYPE, createBackup } from '@/lib/services/createBackup';
+
+const TRANSFER_STEPS = [
+  { icon: 'share', name: 'send' },
+  { icon: 'restore', name: 'restore' },
+] as const;
 
 interface SaveBackupViewProps {
   counts: RecordCounts;
@@ -66,7 +73,7 @@ export function SaveBackupView({ counts }: SaveBackupViewProps): ReactElement {
         )
       }
     >
-      <EmptyState
+      <ScreenIntroduction
         illustration={<BackupScene />}
         title={t('backup.save.heading')}
         message={t('backup.save.message')}
@@ -78,6 +85,15 @@ export function SaveBackupView({ counts }: SaveBackupViewProps): ReactElement {
         title={t('backup.save.unencryptedTitle')}
         message={t('backup.save.unencryptedMessage')}
       />
+      <Section title={t('backup.transfer.title')}>
+        <InfoCard
+          rows={TRANSFER_STEPS.map(({ icon, name }) => ({
+            icon,
+            title: t(`backup.transfer.${name}.title`),
+            text: t(`backup.transfer.${name}.text`),
+          }))}
+        />
+      </Section>
     </Screen>
   );
 }

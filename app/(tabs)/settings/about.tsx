@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppIdentity } from '@/components/settings/AppIdentity';
 import { Card } from '@/components/ui/Card';
-import { InfoRow } from '@/components/ui/InfoRow';
+import { InfoCard } from '@/components/ui/InfoCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
+
+const DISCLAIMER_TOPICS = [
+  { icon: 'info', name: 'limits' },
+  { icon: 'doctor', name: 'help' },
+] as const;
 
 const PRIVACY_TOPICS = [
   { icon: 'device', name: 'local' },
@@ -29,34 +33,30 @@ export default function AboutScreen(): ReactElement {
   return (
     <Screen title={t('about.title')}>
       <AppIdentity />
-      <Notice
-        tone="accent"
-        title={t('about.disclaimer.title')}
-        message={t('about.disclaimer.text')}
+      <InfoCard
+        rows={DISCLAIMER_TOPICS.map(({ icon, name }) => ({
+          icon,
+          title: t(`about.disclaimer.${name}.title`),
+          text: t(`about.disclaimer.${name}.text`),
+        }))}
       />
       <Section title={t('settings.privacySection')}>
-        <Card>
-          {PRIVACY_TOPICS.map(({ icon, name }) => (
-            <InfoRow
-              key={name}
-              icon={icon}
-              title={t(`about.privacy.${name}.title`)}
-              text={t(`about.privacy.${name}.text`)}
-            />
-          ))}
-        </Card>
+        <InfoCard
+          rows={PRIVACY_TOPICS.map(({ icon, name }) => ({
+            icon,
+            title: t(`about.privacy.${name}.title`),
+            text: t(`about.privacy.${name}.text`),
+          }))}
+        />
       </Section>
       <Section title={t('about.sourcesSection')}>
-        <Card>
-          {DATA_SOURCES.map(({ icon, name }) => (
-            <InfoRow
-              key={name}
-              icon={icon}
-              title={t(`about.sources.${name}.title`)}
-              text={t(`about.sources.${name}.text`, { year: DATASET_YEAR })}
-            />
-          ))}
-        </Card>
+        <InfoCard
+          rows={DATA_SOURCES.map(({ icon, name }) => ({
+            icon,
+            title: t(`about.sources.${name}.title`),
+            text: t(`about.sources.${name}.text`, { year: DATASET_YEAR }),
+          }))}
+        />
         <Card>
           <ListRow
             icon="sources"

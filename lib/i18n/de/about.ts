@@ -6,8 +6,14 @@ export const about: typeof english = {
   tagline: 'Zeckenstich-Tagebuch',
   version: 'Version {{version}}',
   disclaimer: {
-    title: 'Keine Diagnose',
-    text: 'Tickmark hält Ihre Beobachtungen fest und gibt allgemeine Hinweise. Ampel und Fotoanalyse können eine Erkrankung weder erkennen noch ausschließen. Holen Sie bei Beschwerden ärztlichen Rat ein. Wählen Sie im Notfall die 112.',
+    limits: {
+      title: 'Keine Diagnose',
+      text: 'Tickmark hält Ihre Beobachtungen fest und gibt allgemeine Hinweise. Ampel und Fotoanalyse können eine Erkrankung weder erkennen noch ausschließen.',
+    },
+    help: {
+      title: 'Bei Beschwerden',
+      text: 'Holen Sie ärztlichen Rat ein. Wählen Sie im Notfall die 112.',
+    },
   },
   privacy: {
     local: {
@@ -24,7 +30,7 @@ export const about: typeof english = {
     },
     sharing: {
       title: 'Sie entscheiden, was Sie teilen',
-      text: 'PDFs und Sicherungen gehen nur dorthin, wohin Sie sie senden. Beide sind unverschlüsselt.',
+      text: 'PDFs und Sicherungen geben nur Sie selbst weiter. Beide sind unverschlüsselt.',
     },
   },
   sourcesSection: 'Quellen und Lizenzen',

@@ -5,8 +5,7 @@ export const backup: typeof english = {
     title: 'Sicherung erstellen',
     subtitle: 'Ihr Tagebuch in einer Datei',
     heading: 'Ihr Tagebuch zieht mit um',
-    message:
-      'Cloud-Backups lassen Tickmark aus. Diese unverschlüsselte Datei bringt alles auf ein neues Gerät.',
+    message: 'Im Cloud-Backup ist es nicht enthalten.',
     unencryptedTitle: 'Die Datei ist unverschlüsselt',
     unencryptedMessage:
       'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie die Datei sicher auf, nicht nur auf diesem Gerät.',
@@ -23,6 +22,17 @@ export const backup: typeof english = {
     missingPhotos_other:
       '{{count}} Fotos ließen sich auf diesem Gerät nicht lesen. Die Sicherung enthält alles andere.',
   },
+  transfer: {
+    title: 'Umzug auf ein neues Gerät',
+    send: {
+      title: 'Datei übertragen',
+      text: 'Senden Sie die Sicherung an das neue Gerät oder wählen Sie einen Speicherort, auf den es zugreifen kann.',
+    },
+    restore: {
+      title: 'Dort wiederherstellen',
+      text: 'Installieren Sie Tickmark und wählen Sie in den Einstellungen der App „Wiederherstellen“.',
+    },
+  },
   restore: {
     title: 'Wiederherstellen',
     subtitle: 'Stiche aus einer Sicherung',
@@ -38,8 +48,7 @@ export const backup: typeof english = {
     heading: 'Ihre Sicherung',
     nothingMissingTitle: 'Es fehlt nichts',
     nothingMissing: 'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch.',
-    withSettings:
-      'Alles wird übernommen, auch Ihre Einstellungen für Erinnerungen und die Standardperson.',
+    withSettings: 'Alles wird übernommen, samt Erinnerungen und Standardperson.',
     bitesOnly: 'Ihre jetzigen Einträge und Einstellungen bleiben, wie sie sind.',
     missingBites: 'Kommt hinzu',
     moreBites: 'und {{count}} mehr',

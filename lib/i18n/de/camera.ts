@@ -15,8 +15,8 @@ export const camera: typeof english = {
     title: 'Kleine Zecken besser sehen',
     message: 'Tickmark braucht die Kamera, um die Haut aus der Nähe zu zeigen.',
     contrast: 'Invertierte Farben heben winzige Nymphen hervor',
-    zoom: 'Zoom und Licht für versteckte Stellen',
-    privacy: 'Fotos bleiben auf diesem Gerät',
+    zoom: 'Zoom und Licht helfen dabei',
+    privacy: 'Fotos bleiben auf dem Gerät',
     action: 'Weiter',
   },
   denied: {

@@ -36,8 +36,8 @@ export const risk: typeof english = {
     offline: 'Funktioniert ohne Empfang',
   },
   form: {
-    label: 'Kreis, für das FSME-Risiko',
-    hint: 'Verwenden Sie Ihren Standort nur, wenn der Stich hier passiert ist. Er bleibt auf diesem Gerät.',
+    label: 'Kreis (für das FSME-Risiko)',
+    hint: 'Ihr Standort bleibt auf diesem Gerät. Verwenden Sie ihn nur, wenn der Stich hier passiert ist.',
     remove: 'Standort entfernen',
   },
   lookupStates: {
@@ -53,7 +53,7 @@ export const risk: typeof english = {
     servicesOff: {
       title: 'Die Ortungsdienste sind aus',
       message:
-        'Schalten Sie sie in den Einstellungen Ihres Geräts ein und versuchen Sie es erneut, oder wählen Sie einen Kreis.',
+        'Schalten Sie die Ortung in den Systemeinstellungen ein oder wählen Sie einen Kreis.',
     },
     timeout: {
       title: 'Kein Standort nach 15\u00A0Sekunden',
@@ -71,7 +71,7 @@ export const risk: typeof english = {
     },
   },
   notes: {
-    unreliableTitle: 'Das Ergebnis kann ungenau sein',
+    unreliableTitle: 'Das Ergebnis ist unsicher',
     lowAccuracy:
       'Ihr Standort kann um mehr als 5 km abweichen. Versuchen Sie es unter freiem Himmel erneut.',
     unknownAccuracy: 'Ihr Gerät hat nicht gemeldet, wie genau der Standort ist.',

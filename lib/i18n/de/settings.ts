@@ -33,7 +33,7 @@ export const settings: typeof english = {
   export: { title: 'PDF erstellen', subtitle: 'Bericht für die Arztpraxis' },
   crashReports: {
     title: 'Absturzberichte',
-    subtitle: 'Diese Version sendet noch keine',
+    subtitle: 'Diese Version sendet keine Berichte',
   },
   counts: {
     personCount_one: 'Person',

@@ -4,8 +4,11 @@ export const about = {
   tagline: 'Tick bite journal',
   version: 'Version {{version}}',
   disclaimer: {
-    title: 'Not a diagnosis',
-    text: 'Tickmark keeps your own observations and gives general information. Its colours and photo analysis cannot detect or rule out an illness. If you feel unwell, see a doctor. In an emergency, call 112.',
+    limits: {
+      title: 'Not a diagnosis',
+      text: 'Tickmark keeps your own observations and gives general information. Its colours and photo analysis cannot detect or rule out an illness.',
+    },
+    help: { title: 'If you feel unwell', text: 'See a doctor. In an emergency, call 112.' },
   },
   privacy: {
     local: {

@@ -3,8 +3,7 @@ export const backup = {
     title: 'Save a backup',
     subtitle: 'Your journal in one file',
     heading: 'Take your journal with you',
-    message:
-      'Cloud backups leave Tickmark out. This unencrypted file brings everything back on a new phone.',
+    message: 'Your phone’s cloud backup leaves it out.',
     unencryptedTitle: 'The file is not encrypted',
     unencryptedMessage:
       'Anyone who has it can read your journal. Keep it somewhere private, and not only on this phone.',
@@ -17,6 +16,17 @@ export const backup = {
     missingPhotos_one: '1 photo could not be read on this phone. The backup holds everything else.',
     missingPhotos_other:
       '{{count}} photos could not be read on this phone. The backup holds everything else.',
+  },
+  transfer: {
+    title: 'Moving to a new phone',
+    send: {
+      title: 'Send the file across',
+      text: 'Save it somewhere that the new phone can open, or share it directly.',
+    },
+    restore: {
+      title: 'Restore it there',
+      text: 'Install Tickmark, open its Settings and choose Restore.',
+    },
   },
   restore: {
     title: 'Restore',

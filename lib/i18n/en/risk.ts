@@ -35,7 +35,7 @@ export const risk = {
     offline: 'Works without a signal',
   },
   form: {
-    label: 'District, for the TBE risk',
+    label: 'District (for the TBE risk)',
     hint: 'Use your position only if the bite happened here. It stays on this phone.',
     remove: 'Remove location',
   },

@@ -1,26 +1,33 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ReportScene } from '@/components/illustrations/states/ReportScene';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
-export function ReportIntroduction(): ReactElement {
-  const { t } = useTranslation();
+import { Text } from './Text';
+
+interface ScreenIntroductionProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+}
+
+/** A compact header for a screen whose content must be visible without scrolling. */
+export function ScreenIntroduction({
+  illustration,
+  title,
+  message,
+}: ScreenIntroductionProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
     <View style={!hasLargeText && styles.row}>
-      <View style={styles.illustration}>
-        <ReportScene />
-      </View>
+      <View style={styles.illustration}>{illustration}</View>
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
-          {t('report.export.heading')}
+          {title}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {t('report.export.introduction')}
+          {message}
         </Text>
       </View>
     </View>
