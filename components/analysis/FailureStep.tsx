@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { RADIUS } from '@/constants/layout';
 import type { DraftPhoto } from '@/lib/domain/photo';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 interface FailureStepProps {
   messageGroup: 'unavailable' | 'failed' | 'unreadable';
@@ -19,6 +20,8 @@ interface FailureStepProps {
 
 export function FailureStep({ messageGroup, photo, children }: FailureStepProps): ReactElement {
   const { t } = useTranslation();
+  const title = t(`analysis.failures.${messageGroup}.title`);
+  useAnnouncement(title);
   const illustration = photo ? (
     <PhotoImage photo={photo} description={t('camera.review.title')} style={styles.photo} />
   ) : (
@@ -28,7 +31,7 @@ export function FailureStep({ messageGroup, photo, children }: FailureStepProps)
     <Screen title={t('analysis.title')} footer={children}>
       <EmptyState
         illustration={illustration}
-        title={t(`analysis.failures.${messageGroup}.title`)}
+        title={title}
         message={t(`analysis.failures.${messageGroup}.message`)}
       />
     </Screen>

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BiteTargetSheet } from '@/components/camera/BiteTargetSheet';
-import { useDeferredAction } from '@/components/camera/useDeferredAction';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FieldError } from '@/components/ui/FieldError';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import type { DraftAnalysis } from '@/lib/domain/photo';
 import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { FieldError } from '@/components/ui/FieldError';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import type { DraftPhoto } from '@/lib/domain/photo';
+import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
 import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { addBitePhoto } from '@/lib/services/photos';
 
-import { BiteFullSheet } from './BiteFullSheet';
 import { BiteTargetSheet } from './BiteTargetSheet';
-import { useDeferredAction } from './useDeferredAction';
 
 interface PhotoActionsProps {
   photo: DraftPhoto;
@@ -92,10 +93,15 @@ export function PhotoActions({
         onSelectNewBite={() => openForm('/bite/new')}
         onClose={() => setIsChoosingBite(false)}
       />
-      <BiteFullSheet
+      <ConfirmationDialog
         isVisible={fullBiteId !== null}
-        onAddCheckIn={openCheckIn}
-        onClose={() => setFullBiteId(null)}
+        isDestructive={false}
+        icon="photos"
+        title={t('camera.biteFull.title', { maxCount: MAX_BITE_PHOTO_COUNT })}
+        message={t('camera.biteFull.message')}
+        confirmLabel={t('camera.biteFull.addCheckIn')}
+        onConfirm={openCheckIn}
+        onCancel={() => setFullBiteId(null)}
       />
     </>
   );

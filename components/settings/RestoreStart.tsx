@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
 import { BackupError } from '@/lib/backup/backupError';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
 
 function RestoreIntroduction(): ReactElement {
@@ -38,10 +39,12 @@ interface FileErrorProps {
 function FileError({ error }: FileErrorProps): ReactElement {
   const { t } = useTranslation();
   const code = error instanceof BackupError ? error.code : 'unreadable';
+  const title = t(`backup.fileErrors.${code}.title`);
+  useAnnouncement(title);
   return (
     <EmptyState
       illustration={<ErrorScene />}
-      title={t(`backup.fileErrors.${code}.title`)}
+      title={title}
       message={`${t(`backup.fileErrors.${code}.message`, DISPLAYED_LIMITS)} ${t('backup.unchanged')}`}
     />
   );

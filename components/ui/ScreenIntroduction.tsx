@@ -20,8 +20,8 @@ export function ScreenIntroduction({
 }: ScreenIntroductionProps): ReactElement {
   const hasLargeText = useHasLargeText();
   return (
-    <View style={!hasLargeText && styles.row}>
-      <View style={styles.illustration}>{illustration}</View>
+    <View style={styles.row}>
+      {!hasLargeText && <View style={styles.illustration}>{illustration}</View>}
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
           {title}

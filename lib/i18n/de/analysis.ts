@@ -42,7 +42,7 @@ export const analysis: typeof english = {
   },
   image: 'Der analysierte Ausschnitt',
   confidence: {
-    title: 'Erkennungssicherheit',
+    title: 'Erkennungs\u00adsicherheit',
     percent: '{{percent}}\u00a0%',
     summary: '{{percent}}\u00a0% Sicherheit',
     tooLow: 'Zu gering',

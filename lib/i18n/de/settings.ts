@@ -32,7 +32,7 @@ export const settings: typeof english = {
   },
   export: { title: 'PDF erstellen', subtitle: 'Bericht für die Arztpraxis' },
   crashReports: {
-    title: 'Absturzberichte',
+    title: 'Absturz\u00adberichte',
     subtitle: 'Diese Version sendet keine Berichte',
   },
   counts: {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { MODAL_TRANSITION_MS } from '@/components/ui/SheetModal';
+import { MODAL_TRANSITION_MS } from './SheetModal';
 
 interface DeferredAction {
   deferAction: (action: () => void) => void;
