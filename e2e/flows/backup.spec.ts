@@ -21,10 +21,7 @@ function readThumbnail(page) {
     .evaluate(async (image) => (await (await fetch(image.src)).bytes()).toBase64());
 }
 
-test('a backup brings a bite and its photo back after Delete all data and a restart', async ({
-  page,
-  t,
-}) => {
+test('a backup moves a bite and its photo to an empty installation', async ({ page, t }) => {
   await page.goto('/?scenario=sample');
   const expectedText = await findBiteRow(page).textContent();
   const expectedThumbnail = await readThumbnail(page);

@@ -92,3 +92,18 @@ test('dragging the photo selects the area that is analysed', async ({ page }) =>
     .poll(() => readCenterColor(findControl(page, 'img', 'The analysed area')))
     .toEqual(BLUE);
 });
+
+test('the analysis of a capture appears in the bite that it is attached to', async ({ page }) => {
+  await setWebcamImage(page, await generateTickImage());
+  await page.goto('/tools?scenario=sample&analysisLabel=engorged_tick');
+  await clickButton(page, /^Inspect camera/);
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Take photo');
+  await clickButton(page, 'Analyse');
+  await clickButton(page, 'Analyse this area');
+
+  await clickButton(page, 'Attach to a bite');
+  await openSampleBite(page, 'Jonas');
+
+  await expect(findControl(page, 'button', 'Remove analysis: Engorged tick')).toBeVisible();
+});

@@ -19,3 +19,17 @@ test('a position captured in the bite form leads from Bite detail to its Risk ch
     findControl(page, 'heading', 'Inside designated TBE risk district: München (city)'),
   ).toBeVisible();
 });
+
+test('a holiday district can be checked with location access denied', async ({ page }) => {
+  await page.goto('/tools?scenario=empty&deniedPermissions=location');
+  await clickButton(page, /^Risk check/);
+  await page.getByText('No access to your location').waitFor();
+
+  await clickButton(page, 'Choose a district');
+  await findControl(page, 'textbox', 'District, city or state').fill('oberallgaeu');
+  await clickButton(page, /^Oberallgäu/);
+
+  await expect(
+    findControl(page, 'heading', 'Inside designated TBE risk district: Oberallgäu'),
+  ).toBeVisible();
+});

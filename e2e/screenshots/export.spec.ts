@@ -17,6 +17,7 @@ test('export', async ({ page, t, captureScreen }) => {
   await clickControl(page, 'radio', t('report.export.scopes.person'));
   await captureScreen('export-person', FULL_HEIGHT);
   await clickControl(page, 'radio', t('report.export.scopes.all'));
+  await captureScreen('export-all');
   await clickButton(page, t('report.export.generatePdf'));
   await findControl(page, 'button', t('common.retry')).waitFor();
   await captureScreen('export-failure');

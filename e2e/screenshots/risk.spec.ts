@@ -1,7 +1,9 @@
 import { clickButton, findControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
+import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 
 const FULL_HEIGHT = { isFullHeight: true };
+const HANAU_ID = '06415';
 
 const LOCATED_STATES = [
   ['outside', 'position=48.5734,7.7521,20', 'risk.statuses.outside'],
@@ -50,6 +52,13 @@ test('denied, locating and timeout', async ({ page, t, captureScreen }) => {
   await captureScreen('risk-locating');
   await page.getByText(t('risk.lookupStates.timeout.title')).waitFor({ timeout: 30_000 });
   await captureScreen('risk-timeout');
+});
+
+test('inherited designation and outdated dataset', async ({ page, t, captureScreen }) => {
+  await page.clock.setSystemTime(`${DATASET_YEAR + 1}-06-01T12:00`);
+  await page.goto(`/risk?scenario=empty&districtId=${HANAU_ID}`);
+  await page.getByText(t('risk.notes.outdatedTitle')).waitFor();
+  await captureScreen('risk-inherited-and-outdated', FULL_HEIGHT);
 });
 
 test('district of a bite', async ({ page, t, captureScreen }) => {

@@ -43,7 +43,7 @@ test('settings and about', async ({ page, t, captureScreen }) => {
 test('backup, deletion and restore', async ({ page, t, captureScreen }) => {
   await page.goto('/settings?scenario=sample');
   await clickRow(page, t('backup.save.title'));
-  await captureScreen('backup');
+  await captureScreen('backup', FULL_HEIGHT);
   const backupPath = await saveBackup(page, t);
   await page.goBack();
 
