@@ -7,8 +7,8 @@ import { stringify } from 'csv-stringify/sync';
 import { sharpImageDependencies } from '@/dev/node/sharpImages';
 import { createClassifier } from '@/lib/classifier/createClassifier';
 import type { RunInference } from '@/lib/classifier/extractFeatures';
+import { getErrorMessage, runCommand } from '@/scripts/command';
 
-import { getErrorMessage, runCommand } from './command';
 import { formatFigures, type Outcome } from './figures';
 import { mapWithInference } from './inferencePool';
 import { readManifest, type ManifestRow } from './manifest';

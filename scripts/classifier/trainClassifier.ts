@@ -7,8 +7,8 @@ import { sharpImageDependencies } from '@/dev/node/sharpImages';
 import { extractFeatures } from '@/lib/classifier/extractFeatures';
 import { readInputPixels } from '@/lib/classifier/readInputPixels';
 import { convertToFeatures } from '@/lib/domain/classifier/heads';
+import { runCommand } from '@/scripts/command';
 
-import { runCommand } from './command';
 import { formatFigures } from './figures';
 import { mapWithInference } from './inferencePool';
 import { readLabelledManifest, type ManifestRow } from './manifest';
