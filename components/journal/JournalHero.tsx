@@ -32,6 +32,8 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
   const biteCaption = latestBite?.isBiteTimeUnknown
     ? t('journal.sinceFound')
     : t('journal.sinceBite');
+  // While loading, the hidden caption reserves the height of a journal with bites.
+  const caption = latestBite || isLoading ? biteCaption : t('journal.noBiteCaption');
   return (
     <View style={[styles.hero, { paddingTop: insets.top + SPACING.md }]}>
       <ForestArtwork dayPeriod={getDayPeriod(now)} />
@@ -55,7 +57,7 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
             : formatShortDate(now)}
         </Text>
         <Text maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.caption}>
-          {latestBite ? biteCaption : t('journal.noBiteCaption')}
+          {caption}
         </Text>
       </View>
       <Button

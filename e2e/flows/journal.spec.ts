@@ -36,8 +36,7 @@ test('a guide, its aftercare and "Record this bite" end in a Journal row that su
   await clickButton(page, 'The tick is out');
   await advanceSteps(page, 6);
   await clickButton(page, 'Record this bite');
-  await clickControl(page, 'radio', 'Leg');
-  await clickButton(page, 'Save');
+  await saveBite(page, 'Leg');
   await clickButton(page, 'Turn on reminders');
 
   await page.goto('/');

@@ -2,9 +2,9 @@ import { addDays } from 'date-fns/addDays';
 
 import { clickButton, clickControl, findControl, openSampleBite } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
-import { SYMPTOM_CODES } from '@/lib/domain/entities';
 
 const FULL_HEIGHT = { isFullHeight: true };
+const MILD_SYMPTOM_CODES = ['redness', 'headache', 'fatigue', 'muscle_ache'];
 const LONG_NAME = 'Maximiliane Schmidt-Hohenlohe';
 
 test('first bite', async ({ page, t, captureScreen }) => {
@@ -85,12 +85,13 @@ test('long name and 30 check-ins', async ({ page, t, captureScreen }) => {
     await page.clock.setSystemTime(addDays(bittenAt, dayOffset));
     await clickButton(page, t('biteDetail.addCheckIn'));
     if (dayOffset % 3 === 0) {
-      const symptomCode = SYMPTOM_CODES[10 - dayOffset / 3];
+      const symptomCode = MILD_SYMPTOM_CODES[dayOffset % MILD_SYMPTOM_CODES.length];
       await clickControl(page, 'switch', t(`terms.symptoms.${symptomCode}`));
     }
     await clickButton(page, t('common.save'));
     await findControl(page, 'button', t('biteDetail.addCheckIn')).waitFor();
   }
+  await findControl(page, 'button', t('overview.title')).scrollIntoViewIfNeeded();
   await captureScreen('bite-detail-30-check-ins');
   await page.goto('/');
   await findControl(page, 'button', t('overview.title')).waitFor();

@@ -10,7 +10,7 @@ export const guides: typeof english = {
   summaries: {
     tweezers: 'Hautnah greifen, langsam ziehen',
     card: 'Flach auflegen und schieben',
-    loop: 'Umlegen, zuziehen, herausziehen',
+    loop: 'Zuziehen, dann herausziehen',
   },
   stepCount: '{{stepCount}} Schritte',
   sections: { removal: 'Zecke entfernen', aftercare: 'Nach dem Entfernen' },
