@@ -116,8 +116,8 @@ export const risk: typeof english = {
   vaccinationSection: 'FSME-Impfung',
   facts: {
     definition: {
-      title: 'FSME ist dort häufiger',
-      text: 'Im Kreis, allein oder mit seinen Nachbarn, gab es in fünf Jahren signifikant mehr als 1 Fall pro 100.000 Einwohner. Die Liste führt das Robert Koch-Institut (RKI).',
+      title: 'Wo FSME häufiger auftritt',
+      text: 'Das Robert Koch-Institut (RKI) weist Kreise aus, die allein oder mit ihren Nachbarn in fünf Jahren signifikant mehr als 1 Fall pro 100.000 Einwohner hatten.',
     },
     limits: {
       title: 'Keine Aussage zu Ihrer Zecke',

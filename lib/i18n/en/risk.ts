@@ -109,8 +109,8 @@ export const risk = {
   vaccinationSection: 'TBE vaccination',
   facts: {
     definition: {
-      title: 'TBE is more common there',
-      text: 'Cases in the district, alone or with its neighbours, were significantly above 1 per 100,000 residents within five years. The Robert Koch Institute (RKI) keeps the list.',
+      title: 'It marks where TBE is more common',
+      text: 'The Robert Koch Institute (RKI) designates a district when its cases, alone or with its neighbours, were significantly above 1 per 100,000 residents within five years.',
     },
     limits: {
       title: 'It says nothing about your tick',

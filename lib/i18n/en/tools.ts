@@ -1,5 +1,5 @@
 export const tools = {
-  subtitle: 'For before and after time outdoors.',
+  subtitle: 'Before you go out, and when you are back.',
   risk: {
     title: 'Risk check',
     summary: 'Look up the TBE risk where you are, or for a trip within Germany.',
