@@ -13,6 +13,8 @@ export default defineConfig({
   ...flowConfig,
   testDir: 'e2e/screenshots',
   workers: '75%',
+  // The first production bundle takes several minutes on a busy machine.
+  timeout: 900_000,
   // The production bundle loads and renders several times faster.
   webServer: { ...previewServer, command: `${previewServer.command} --no-dev --minify` },
   projects: COLOR_SCHEMES.flatMap((colorScheme) =>

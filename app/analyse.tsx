@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AnalysisSteps } from '@/components/analysis/AnalysisSteps';
 import { SourceStep } from '@/components/analysis/SourceStep';
-import { useReceivedDraft } from '@/lib/hooks/useCapturedPhotoStore';
+import { useReceivedDraft } from '@/lib/hooks/useDraftTransferStore';
 import { useDraftPhoto } from '@/lib/hooks/useDraftPhoto';
 
 export default function AnalyseScreen(): ReactElement {

@@ -20,7 +20,7 @@ export default function NoToolScreen(): ReactElement {
   return (
     <Screen
       title={t('firstAid.noTool.title')}
-      footer={<Button label={t('guides.tickIsOut')} onPress={openAftercare} />}
+      footer={<Button label={t('guides.finishRemoval')} onPress={openAftercare} />}
     >
       <Text>{t('firstAid.noTool.introduction')}</Text>
       <IllustratedCard

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
 import type { DraftAnalysis } from '@/lib/domain/photo';
-import { useReceivedDraft } from '@/lib/hooks/useCapturedPhotoStore';
+import { useReceivedDraft } from '@/lib/hooks/useDraftTransferStore';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { deleteDraftFiles } from '@/lib/services/imageFiles';
 

@@ -20,6 +20,7 @@ import {
   type SymptomCode,
 } from '@/lib/domain/entities';
 import { MAX_CHECK_IN_PHOTO_COUNT } from '@/lib/domain/limits';
+import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import type { Task } from '@/lib/hooks/useTask';
@@ -54,7 +55,8 @@ export function CheckInForm({
   deleteTask,
 }: CheckInFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm<CheckInFormValues>(getCheckInValues(checkIn), (now) =>
+  const { formatNumber } = useFormatters();
+  const form = useSchemaForm<CheckInFormValues>(getCheckInValues(checkIn, formatNumber), (now) =>
     createCheckInSchema(now, bite.bittenAt),
   );
   const saveTask = useServiceMutation((context, values: CheckInFormValues) =>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { runAfterSheetCloses } from '@/components/ui/SheetModal';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
@@ -21,6 +21,7 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { deferAction } = useDeferredAction();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -32,7 +33,7 @@ export function DiscardGuard({
     if (blockedAction) {
       setBlockedAction(null);
       onDiscard?.();
-      runAfterSheetCloses(() => navigation.dispatch(blockedAction));
+      deferAction(() => navigation.dispatch(blockedAction));
     }
   }
 

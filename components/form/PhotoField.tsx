@@ -12,7 +12,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { isDraftPhoto, type DraftPhoto, type FormPhoto } from '@/lib/domain/photo';
-import { useReceivedDraft } from '@/lib/hooks/useCapturedPhotoStore';
+import { useReceivedDraft } from '@/lib/hooks/useDraftTransferStore';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useGalleryPicker } from '@/lib/hooks/useGalleryPicker';
 import { useValidationMessage } from '@/lib/hooks/useValidationMessage';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppLifecycle } from '@/lib/hooks/useAppLifecycle';
-import { useUnclaimedDraftCleanup } from '@/lib/hooks/useCapturedPhotoStore';
+import { useUnclaimedDraftCleanup } from '@/lib/hooks/useDraftTransferStore';
 import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps';
 
 import { AppStack } from './AppStack';

@@ -8,7 +8,7 @@ import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
+import { BACKUP_SIZE_LIMITS } from '@/lib/backup/archiveLimits';
 import { BackupError } from '@/lib/backup/backupError';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
@@ -45,7 +45,7 @@ function FileError({ error }: FileErrorProps): ReactElement {
     <EmptyState
       illustration={<ErrorScene />}
       title={title}
-      message={`${t(`backup.fileErrors.${code}.message`, DISPLAYED_LIMITS)} ${t('backup.unchanged')}`}
+      message={`${t(`backup.fileErrors.${code}.message`, BACKUP_SIZE_LIMITS)} ${t('backup.unchanged')}`}
     />
   );
 }

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { Section } from '@/components/ui/Section';
-import { DISPLAYED_LIMITS } from '@/lib/backup/archiveLimits';
+import { BACKUP_SIZE_LIMITS } from '@/lib/backup/archiveLimits';
 import { BackupError } from '@/lib/backup/backupError';
 import type { RecordCounts } from '@/lib/db/journalQueries';
 import { useCancellableProgress } from '@/lib/hooks/useCancellableProgress';
@@ -47,7 +47,7 @@ export function SaveBackupView({ counts }: SaveBackupViewProps): ReactElement {
 
   function getErrorMessage(): string | undefined {
     if (createTask.error instanceof BackupError) {
-      return t('backup.save.oversized', DISPLAYED_LIMITS);
+      return t('backup.save.oversized', BACKUP_SIZE_LIMITS);
     }
     if (createTask.error || shareTask.error) {
       return t('backup.save.failed');

@@ -26,7 +26,7 @@ export function ExternalLinkRow({ title, subtitle, url }: ExternalLinkRowProps):
       />
       {hasFailed && (
         <CardBody>
-          <FieldError message={t('firstAid.sources.linkError')} />
+          <FieldError message={t('common.linkError')} />
         </CardBody>
       )}
     </>

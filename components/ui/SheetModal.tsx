@@ -8,12 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
-export const MODAL_TRANSITION_MS = 400;
-
 /** iOS drops a modal transition that starts while a sheet is still fading out. */
-export function runAfterSheetCloses(action: () => void): void {
-  setTimeout(action, MODAL_TRANSITION_MS);
-}
+export const MODAL_TRANSITION_MS = 400;
 
 export interface SheetProps {
   isVisible: boolean;

@@ -7,7 +7,7 @@ const MAX_ENTRY_COUNT = 60_000;
 /** JPEG data barely compresses, so only the manifest may expand further than this. */
 const MAX_EXPANSION_RATIO = 2;
 
-export const DISPLAYED_LIMITS = {
+export const BACKUP_SIZE_LIMITS = {
   gigabytes: MAX_ARCHIVE_BYTES / 1e9,
   megabytes: MAX_ENTRY_BYTES / 1e6,
 };

@@ -91,14 +91,18 @@ export function createCheckInSchema(
 }
 
 /** Returns the initial form values: those of `checkIn`, or empty ones. */
-export function getCheckInValues(checkIn?: CheckInDetail): CheckInFormValues {
+export function getCheckInValues(
+  checkIn?: CheckInDetail,
+  formatNumber: (value: number) => string = String,
+): CheckInFormValues {
   const symptomsByCode = new Map(checkIn?.symptoms.map((symptom) => [symptom.code, symptom]));
+  const diameterCm = symptomsByCode.get('expanding_rash')?.rashDiameterCm ?? null;
   return {
     at: checkIn ? new Date(checkIn.at) : null,
     severities: Object.fromEntries(
       SYMPTOM_CODES.map((code) => [code, symptomsByCode.get(code)?.severity ?? null]),
     ),
-    rashDiameter: String(symptomsByCode.get('expanding_rash')?.rashDiameterCm ?? ''),
+    rashDiameter: diameterCm === null ? '' : formatNumber(diameterCm),
     otherText: symptomsByCode.get('other')?.otherText ?? '',
     photos: checkIn?.photos ?? [],
     note: checkIn?.note ?? '',

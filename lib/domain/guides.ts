@@ -76,9 +76,9 @@ export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): Gu
 }
 
 /** Returns the main action of `step`. The last step of each section has its own. */
-export function getForwardAction(step: GuideStep): 'next' | 'tickIsOut' | 'recordBite' {
+export function getForwardAction(step: GuideStep): 'next' | 'finishRemoval' | 'recordBite' {
   if (step.number < step.sectionStepCount) {
     return 'next';
   }
-  return step.section === 'removal' ? 'tickIsOut' : 'recordBite';
+  return step.section === 'removal' ? 'finishRemoval' : 'recordBite';
 }

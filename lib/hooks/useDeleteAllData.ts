@@ -1,13 +1,13 @@
 import { deleteAllData } from '@/lib/services/deleteAllData';
 
-import { useCapturedPhotoStore } from './useCapturedPhotoStore';
+import { useDraftTransferStore } from './useDraftTransferStore';
 import { useServiceMutation } from './useServiceMutation';
 import type { Task } from './useTask';
 
 /** Also clears the data in memory. Only mounted queries are cached, and the write reloads them. */
 export function useDeleteAllData(): Task<void, void> {
   return useServiceMutation((context) => {
-    useCapturedPhotoStore.setState(useCapturedPhotoStore.getInitialState());
+    useDraftTransferStore.setState(useDraftTransferStore.getInitialState());
     return deleteAllData(context);
   });
 }

@@ -1,6 +1,6 @@
 import type { DraftPhoto } from '@/lib/domain/photo';
 
-import { useCapturedPhotoStore } from './useCapturedPhotoStore';
+import { useDraftTransferStore } from './useDraftTransferStore';
 import { useDraftFile } from './useDraftFile';
 
 interface DraftPhotoState {
@@ -17,7 +17,7 @@ export function useDraftPhoto(): DraftPhotoState {
 
   function transferPhoto(): void {
     releasePhoto();
-    useCapturedPhotoStore.setState({ capturedPhoto: photo });
+    useDraftTransferStore.setState({ capturedPhoto: photo });
   }
 
   return { photo, setPhoto, transferPhoto, discardPhoto: () => setPhoto(null) };

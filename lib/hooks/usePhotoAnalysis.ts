@@ -10,7 +10,7 @@ import {
   renderCropPreview,
 } from '@/lib/services/imageAnalysis';
 
-import { useCapturedPhotoStore } from './useCapturedPhotoStore';
+import { useDraftTransferStore } from './useDraftTransferStore';
 import { useDependencies } from './useDependencies';
 import { useDraftFile } from './useDraftFile';
 import { useTask } from './useTask';
@@ -57,7 +57,7 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
 
   function transferAnalysis(): void {
     releaseCrop();
-    useCapturedPhotoStore.setState({ draftAnalysis: analysisTask.result ?? null });
+    useDraftTransferStore.setState({ draftAnalysis: analysisTask.result ?? null });
   }
 
   function getState(): AnalysisState {

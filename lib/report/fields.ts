@@ -7,7 +7,7 @@ import type { ReportContext } from './reportData';
 
 function formatTickCondition({ t }: ReportContext, tickIntact: boolean | null): string {
   if (tickIntact === null) {
-    return t('biteDetail.unknown');
+    return t('terms.unknown');
   }
   return t(tickIntact ? 'biteForm.yes' : 'biteForm.no');
 }

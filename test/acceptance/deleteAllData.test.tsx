@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { useCapturedPhotoStore } from '@/lib/hooks/useCapturedPhotoStore';
+import { useDraftTransferStore } from '@/lib/hooks/useDraftTransferStore';
 import { addSampleRecords } from '@/test/support/backupFiles';
 import { createDraftPhoto } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
@@ -29,7 +29,7 @@ describe('acceptance check 12: Delete all data with several bites', () => {
   const mountClient = jest.spyOn(QueryClient.prototype, 'mount');
 
   beforeEach(async () => {
-    useCapturedPhotoStore.setState({ capturedPhoto: createDraftPhoto(device) });
+    useDraftTransferStore.setState({ capturedPhoto: createDraftPhoto(device) });
     await renderApp({ device, initialUrl: '/settings' });
     await pressButton('Delete all data');
     await confirmDeletion();
@@ -50,7 +50,7 @@ describe('acceptance check 12: Delete all data with several bites', () => {
   });
 
   it('clears the unsaved capture', () => {
-    expect(useCapturedPhotoStore.getState().capturedPhoto).toBeNull();
+    expect(useDraftTransferStore.getState().capturedPhoto).toBeNull();
   });
 
   it('leaves no name in the query cache', () => {

@@ -42,7 +42,7 @@ describe('getGuideStep', () => {
 describe('getForwardAction', () => {
   it.each([
     ['next', 3],
-    ['tickIsOut', 4],
+    ['finishRemoval', 4],
     ['next', 5],
     ['recordBite', 11],
   ])('returns %s at stepIndex %i', (expectedAction, stepIndex) => {

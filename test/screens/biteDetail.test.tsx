@@ -194,6 +194,19 @@ describe('Check-in', () => {
     expect(loadBite(device, biteId).checkIns).toMatchObject([{ level: 'red' }]);
   });
 
+  it('shows a stored diameter with a decimal comma in German', async () => {
+    const values = { severities: { expanding_rash: 1 }, rashDiameter: '3.5' };
+    const checkInId = await addCheckIn(device, biteId, values);
+
+    await renderApp({
+      device,
+      language: 'de',
+      initialUrl: `/bite/${biteId}/edit-check-in?checkInId=${checkInId}`,
+    });
+
+    expect(screen.getByDisplayValue('3,5')).toBeOnTheScreen();
+  });
+
   it('deletes a check-in after confirmation', async () => {
     await addCheckIn(device, biteId);
     await openBite();

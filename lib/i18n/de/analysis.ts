@@ -34,7 +34,7 @@ export const analysis: typeof english = {
     nymph:
       'Das sieht nach einer Nymphe aus, einer jungen Zecke. Nymphen sind mit etwa 1–2\u00a0mm winzig und leicht zu übersehen. Entfernen Sie sie so bald wie möglich und suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
-      'Das sieht nach einer Zecke aus, die schon gesogen hat. Sie saß dann wohl länger fest; notieren Sie das beim Stich. Sitzt sie noch in der Haut, entfernen Sie sie, ohne den Körper zu quetschen.',
+      'Das könnte eine vollgesogene Zecke sein. Die Analyse irrt hier oft; vergleichen Sie deshalb mit der Zeichnung. Ein praller Körper spricht für eine längere Saugdauer: Notieren Sie das beim Stich.',
     not_tick:
       'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.',
     uncertain:

@@ -6,7 +6,6 @@ export const biteDetail: typeof english = {
   cameOut: 'Entfernt',
   whole: 'Ganz',
   inParts: 'In Teilen',
-  unknown: 'Unklar',
   checkInCount_one: 'Kontrolle',
   checkInCount_other: 'Kontrollen',
   nextCheckIn: 'Nächste fällig',

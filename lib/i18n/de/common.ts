@@ -16,6 +16,7 @@ export const common: typeof english = {
   dismiss: 'Ausblenden',
   done: 'Fertig',
   edit: 'Bearbeiten',
+  linkError: 'Die Seite ließ sich nicht öffnen. Prüfen Sie, ob dieses Gerät einen Browser hat.',
   loading: 'Wird geladen',
   notNow: 'Jetzt nicht',
   openSystemSettings: 'Systemeinstellungen öffnen',

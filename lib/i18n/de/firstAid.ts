@@ -127,7 +127,6 @@ export const firstAid: typeof english = {
     reviewText:
       'Er ist in eigenen Worten nach Auszügen der folgenden Seiten verfasst und ersetzt keinen ärztlichen Rat. Die Links brauchen eine Internetverbindung.',
     secondHand: '{{title}} · Sekundärquelle',
-    linkError: 'Die Seite ließ sich nicht öffnen. Prüfen Sie, ob dieses Gerät einen Browser hat.',
     topics: {
       removal: 'Zecke entfernen',
       aftercare: 'Nach dem Entfernen',

@@ -22,7 +22,7 @@ export const guides: typeof english = {
   allSteps: 'Alle Schritte',
   goToStep: 'Öffnet diesen Schritt',
   next: 'Weiter',
-  tickIsOut: 'Die Zecke ist raus',
+  finishRemoval: 'Die Zecke ist raus',
   recordBite: 'Stich eintragen',
   steps: {
     tweezersChoose: {

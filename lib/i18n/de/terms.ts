@@ -35,6 +35,7 @@ export const terms: typeof english = {
   severities: { grade1: 'Leicht', grade2: 'Mittel', grade3: 'Stark' },
   levels: { green: 'Keine Beschwerden', yellow: 'Beschwerden', red: 'Ärztlich abklären' },
   noCheckIn: 'Noch keine Kontrolle',
+  unknown: 'Unklar',
   notMeasured: 'nicht gemessen',
   bitten: 'Gestochen',
   found: 'Entdeckt',

@@ -4,7 +4,6 @@ export const biteDetail = {
   cameOut: 'Came out',
   whole: 'Whole',
   inParts: 'In parts',
-  unknown: 'Unknown',
   checkInCount_one: 'Check-in',
   checkInCount_other: 'Check-ins',
   nextCheckIn: 'Next due',

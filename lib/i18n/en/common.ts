@@ -9,6 +9,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  linkError: 'The page could not be opened. Check that this device has a browser.',
   loading: 'Loading',
   notNow: 'Not now',
   openSystemSettings: 'Open system settings',

@@ -125,7 +125,6 @@ export const firstAid = {
     reviewText:
       'It is written in our own words from excerpts of the pages below, and does not replace medical advice. The links need an internet connection.',
     secondHand: '{{title}} · second-hand report',
-    linkError: 'The page could not be opened. Check that this device has a browser.',
     topics: {
       removal: 'Removing a tick',
       aftercare: 'Aftercare',

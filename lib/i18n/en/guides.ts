@@ -15,7 +15,7 @@ export const guides = {
   allSteps: 'All steps',
   goToStep: 'Opens this step',
   next: 'Next step',
-  tickIsOut: 'The tick is out',
+  finishRemoval: 'The tick is out',
   recordBite: 'Record this bite',
   steps: {
     tweezersChoose: {

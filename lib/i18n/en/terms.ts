@@ -33,6 +33,7 @@ export const terms = {
   severities: { grade1: 'Mild', grade2: 'Moderate', grade3: 'Severe' },
   levels: { green: 'No symptoms', yellow: 'Symptoms noted', red: 'See a doctor' },
   noCheckIn: 'No check-in yet',
+  unknown: 'Unknown',
   notMeasured: 'not measured',
   bitten: 'Bitten',
   found: 'Found',

@@ -7,28 +7,28 @@ import { deleteDraftFiles } from '@/lib/services/imageFiles';
 
 import { useDependencies } from './useDependencies';
 
-interface CapturedPhotoState {
+interface DraftTransferState {
   capturedPhoto: DraftPhoto | null;
   draftAnalysis: DraftAnalysis | null;
 }
 
-const EMPTY_STATE: CapturedPhotoState = { capturedPhoto: null, draftAnalysis: null };
+const EMPTY_STATE: DraftTransferState = { capturedPhoto: null, draftAnalysis: null };
 
 /** Passes a draft, and the ownership of its file, to the screen that gains focus next. */
-export const useCapturedPhotoStore = create<CapturedPhotoState>(() => EMPTY_STATE);
+export const useDraftTransferStore = create<DraftTransferState>(() => EMPTY_STATE);
 
 /** Takes the draft under `key` out of the store whenever the calling screen gains focus. */
-export function useReceivedDraft<Key extends keyof CapturedPhotoState>(
+export function useReceivedDraft<Key extends keyof DraftTransferState>(
   key: Key,
-  onReceive: (draft: NonNullable<CapturedPhotoState[Key]>) => void,
+  onReceive: (draft: NonNullable<DraftTransferState[Key]>) => void,
 ): void {
   const isFocused = useIsFocused();
   const handleReceive = useEffectEvent(onReceive);
 
   useEffect(() => {
-    const draft = useCapturedPhotoStore.getState()[key];
+    const draft = useDraftTransferStore.getState()[key];
     if (isFocused && draft) {
-      useCapturedPhotoStore.setState({ [key]: null });
+      useDraftTransferStore.setState({ [key]: null });
       handleReceive(draft);
     }
   }, [isFocused, key]);
@@ -40,12 +40,12 @@ export function useUnclaimedDraftCleanup(): void {
   const pathname = usePathname();
 
   useEffect(() => {
-    const stateOnEntry = useCapturedPhotoStore.getState();
+    const stateOnEntry = useDraftTransferStore.getState();
     return () => {
-      if (useCapturedPhotoStore.getState() === stateOnEntry) {
+      if (useDraftTransferStore.getState() === stateOnEntry) {
         const { capturedPhoto, draftAnalysis } = stateOnEntry;
         const drafts = [capturedPhoto, draftAnalysis].filter((draft) => draft !== null);
-        useCapturedPhotoStore.setState(EMPTY_STATE);
+        useDraftTransferStore.setState(EMPTY_STATE);
         void deleteDraftFiles(dependencies, drafts);
       }
     };
