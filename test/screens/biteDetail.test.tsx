@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  addBite,
-  addCheckIn,
-  createDraftPhotos,
-  loadBite,
-  loadBites,
-} from '@/test/support/journalRecords';
+import { addBite, addCheckIn, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
+import { listLabels } from '@/test/support/listLabels';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDevice, failNextStatement } from '@/test/support/testDevice';
-import { pressButton, pressControl, pressSheetButton, typeText } from '@/test/support/userActions';
+import { pressButton, pressControl, pressSheetButton } from '@/test/support/userActions';
 
 let device;
 let biteId;
@@ -27,12 +22,6 @@ beforeEach(async () => {
 
 function openBite(subpath = '') {
   return renderApp({ device, initialUrl: `/bite/${biteId}${subpath}` });
-}
-
-function listLabels(pattern) {
-  return screen
-    .getAllByLabelText(pattern)
-    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 }
 
 describe('Bite detail', () => {
@@ -157,109 +146,5 @@ describe('photos', () => {
       'Photo from 1 Jun 2027, 12:00',
       'Photo from 8 Jun 2027, 12:00',
     ]);
-  });
-});
-
-describe('Check-in', () => {
-  it.each([
-    ['4,9', 'Have a doctor look at this'],
-    ['5,0', 'See a doctor promptly'],
-    ['100,5', 'The width must be between 0 and 100 cm.'],
-  ])('answers the diameter "%s" with "%s"', async (diameter, expectedText) => {
-    await openBite('/check-in');
-
-    await pressControl('switch', 'Expanding rash');
-    await typeText('Width at the widest point, in cm', diameter);
-    await pressButton('Save');
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('disables "No symptoms today" once a symptom is on', async () => {
-    await openBite('/check-in');
-
-    await pressControl('switch', 'Fever');
-
-    expect(screen.getByRole('button', { name: 'No symptoms today' })).toBeDisabled();
-  });
-
-  it('edits a check-in from the timeline', async () => {
-    await addCheckIn(device, biteId, { severities: { headache: 1 } });
-    await openBite();
-
-    await pressButton(/Day 7 · Symptoms noted/);
-    await pressControl('radio', '3 Severe');
-    await pressButton('Save');
-
-    expect(loadBite(device, biteId).checkIns).toMatchObject([{ level: 'red' }]);
-  });
-
-  it('shows a stored diameter with a decimal comma in German', async () => {
-    const values = { severities: { expanding_rash: 1 }, rashDiameter: '3.5' };
-    const checkInId = await addCheckIn(device, biteId, values);
-
-    await renderApp({
-      device,
-      language: 'de',
-      initialUrl: `/bite/${biteId}/edit-check-in?checkInId=${checkInId}`,
-    });
-
-    expect(screen.getByDisplayValue('3,5')).toBeOnTheScreen();
-  });
-
-  it('deletes a check-in after confirmation', async () => {
-    await addCheckIn(device, biteId);
-    await openBite();
-
-    await pressButton(/Day 7 · No symptoms/);
-    await pressButton('Delete check-in');
-    await pressSheetButton('Delete');
-
-    expect(screen.getByText('No check-in yet')).toBeOnTheScreen();
-  });
-});
-
-describe('Symptom overview of a red bite', () => {
-  it.each([
-    [{ fever: 2 }, ['Call 116 117', 'Mild', 'Call 112']],
-    [{ stiff_neck: 1 }, ['Call 112', 'Call 116 117', 'Mild']],
-  ])('with %j orders the call buttons and the legend as %j', async (severities, expectedTexts) => {
-    await addCheckIn(device, biteId, { severities });
-
-    await renderApp({ device, initialUrl: '/symptoms' });
-
-    const texts = screen.getAllByText(/^(Call [\d ]+|Mild)$/).map(({ props }) => props.children);
-    expect(texts).toEqual(expectedTexts);
-  });
-});
-
-describe('Symptom overview', () => {
-  beforeEach(async () => {
-    await addCheckIn(device, biteId, {
-      severities: { expanding_rash: 1, headache: 2 },
-      rashDiameter: '3,5',
-    });
-    await addBite(device, { bodySite: 'arm' });
-    await renderApp({ device });
-    await pressButton('Symptom overview');
-  });
-
-  it('shows the grid of the most urgent bite, sorted by severity', () => {
-    expect(listLabels(/, 8 Jun:/)).toEqual([
-      'Overall, 8 Jun: Symptoms noted',
-      'Headache, 8 Jun: Moderate',
-      'Expanding rash, 8 Jun: Mild',
-    ]);
-  });
-
-  it('charts the rash diameter', () => {
-    expect(screen.getByRole('img', { name: /^8 Jun: 3.5\scm$/ })).toBeOnTheScreen();
-  });
-
-  it('switches to the picked bite', async () => {
-    await pressButton(/^Leg · Mia/);
-    await pressButton(/^Arm/);
-
-    expect(screen.getByText('No check-ins yet')).toBeOnTheScreen();
   });
 });

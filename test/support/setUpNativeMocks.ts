@@ -20,4 +20,10 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
+jest.mock('react-native-screens', () => {
+  const screens = jest.requireActual('react-native-screens');
+  const { FakeTabScreen } = jest.requireActual('./fakeNativeTabs');
+  return { ...screens, Tabs: { ...screens.Tabs, Screen: FakeTabScreen } };
+});
+
 configure({ asyncUtilTimeout: 5000 });

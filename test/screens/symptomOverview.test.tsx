@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { addBite, addCheckIn, createDraftPhotos } from '@/test/support/journalRecords';
+import { listLabels } from '@/test/support/listLabels';
+import { renderApp } from '@/test/support/renderApp';
+import { createTestDevice } from '@/test/support/testDevice';
+import { pressButton } from '@/test/support/userActions';
+
+let device;
+let biteId;
+
+beforeEach(async () => {
+  device = await createTestDevice('2027-06-01T12:00');
+  biteId = await addBite(device, {
+    personName: 'Mia',
+    placeText: 'Garden',
+    note: 'Tiny',
+    photos: createDraftPhotos(device, 1),
+  });
+  device.now = new Date('2027-06-08T12:00');
+});
+
+describe('Symptom overview of a red bite', () => {
+  it.each([
+    [{ fever: 2 }, ['Call 116 117', 'Mild', 'Call 112']],
+    [{ stiff_neck: 1 }, ['Call 112', 'Call 116 117', 'Mild']],
+  ])('with %j orders the call buttons and the legend as %j', async (severities, expectedTexts) => {
+    await addCheckIn(device, biteId, { severities });
+
+    await renderApp({ device, initialUrl: '/symptoms' });
+
+    const texts = screen.getAllByText(/^(Call [\d ]+|Mild)$/).map(({ props }) => props.children);
+    expect(texts).toEqual(expectedTexts);
+  });
+});
+
+describe('Symptom overview', () => {
+  beforeEach(async () => {
+    await addCheckIn(device, biteId, {
+      severities: { expanding_rash: 1, headache: 2 },
+      rashDiameter: '3,5',
+    });
+    await addBite(device, { bodySite: 'arm' });
+    await renderApp({ device });
+    await pressButton('Symptom overview');
+  });
+
+  it('shows the grid of the most urgent bite, sorted by severity', () => {
+    expect(listLabels(/, 8 Jun:/)).toEqual([
+      'Overall, 8 Jun: Symptoms noted',
+      'Headache, 8 Jun: Moderate',
+      'Expanding rash, 8 Jun: Mild',
+    ]);
+  });
+
+  it('charts the rash diameter', () => {
+    expect(screen.getByRole('img', { name: /^8 Jun: 3.5\scm$/ })).toBeOnTheScreen();
+  });
+
+  it('switches to the picked bite', async () => {
+    await pressButton(/^Leg · Mia/);
+    await pressButton(/^Arm/);
+
+    expect(screen.getByText('No check-ins yet')).toBeOnTheScreen();
+  });
+});
