@@ -36,6 +36,9 @@ function listAxisSamples({ cropFraction }: View, stride: number): AxisSample[] {
 
 /** Resamples the packed RGB `pixels` bilinearly. The loop makes no calls, since Hermes has no JIT. */
 export function renderView(pixels: Uint8Array, view: View): Uint8Array<ArrayBuffer> {
+  if (view.cropFraction === 1 && !view.isTransposed) {
+    return new Uint8Array(pixels);
+  }
   const rows = listAxisSamples(view, view.isTransposed ? CHANNEL_COUNT : ROW_STRIDE);
   const columns = listAxisSamples(view, view.isTransposed ? ROW_STRIDE : CHANNEL_COUNT);
   // A clamped array rounds on assignment.
