@@ -27,6 +27,11 @@ const COLOR_LITERAL = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Colour literals belong in constants/.',
 };
+const JSX_TEXT_LITERAL = {
+  selector:
+    'JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+  message: 'Text belongs in lib/i18n. Outside Text, even a space is an error on a phone.',
+};
 
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -90,7 +95,9 @@ module.exports = defineConfig([
   {
     files: PRODUCT_FILES,
     ignores: ['constants/**'],
-    rules: { 'no-restricted-syntax': ['error', ASYNC_TRANSACTION, COLOR_LITERAL] },
+    rules: {
+      'no-restricted-syntax': ['error', ASYNC_TRANSACTION, COLOR_LITERAL, JSX_TEXT_LITERAL],
+    },
   },
   {
     // A fake is async without awaiting, so that an exception becomes a rejection.

@@ -13,7 +13,6 @@ export function EmergencySigns(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {' '}
       <View style={styles.container}>
         <Text role="heading" variant="bodyStrong">
           {t('firstAid.emergency.title')}

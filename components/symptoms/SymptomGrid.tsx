@@ -29,7 +29,8 @@ export function SymptomGrid({ checkIns }: SymptomGridProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const { width: viewportWidth, onLayout } = useLayoutSize();
   const columnWidth = COLUMN_WIDTH * fontScale;
-  const isScrollable = viewportWidth > 0 && checkIns.length * columnWidth > viewportWidth;
+  const isScrollable =
+    viewportWidth > 0 && checkIns.length * columnWidth > viewportWidth + SPACING.sm;
   const histories = buildSymptomHistories(checkIns);
   // Both halves need equal row heights, so the height follows the font scale instead of the text.
   const nameStyle = [styles.name, { height: ROW_HEIGHT * fontScale }];
@@ -41,7 +42,6 @@ export function SymptomGrid({ checkIns }: SymptomGridProps): ReactElement {
 
   return (
     <View>
-      {' '}
       <View style={styles.grid}>
         <View aria-hidden style={styles.names}>
           <View style={nameStyle} />
