@@ -33,6 +33,7 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
     fieldState,
   } = useController<CheckInFormValues, 'at'>({ name: 'at' });
   const severities = useWatch<CheckInFormValues, 'severities'>({ name: 'severities' });
+  const hasSymptoms = Object.values(severities).some(Boolean);
   const at = value ?? now;
   const isToday = isSameDay(at, now);
   const todayQuestion =
@@ -64,15 +65,19 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
       </FieldAnchor>
       <Touchable
         aria-label={answerLabel}
-        disabled={isSaving || Object.values(severities).some(Boolean)}
+        disabled={isSaving || hasSymptoms}
         onPress={onSave}
-        style={styles.answer}
+        style={[styles.answer, hasSymptoms && styles.unavailableAnswer]}
       >
-        <LevelIcon level="green" size={26} />
+        {hasSymptoms ? (
+          <Icon name="remove" size={26} color="textSecondary" />
+        ) : (
+          <LevelIcon level="green" size={26} />
+        )}
         <Text variant="button" style={styles.answerLabel}>
           {answerLabel}
         </Text>
-        <Icon name="chevronRight" size={16} color="green" />
+        <Icon name="chevronRight" size={16} color="textSecondary" />
       </Touchable>
     </>
   );
@@ -88,5 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.greenSoft,
   },
+  unavailableAnswer: { backgroundColor: colors.surfaceRaised },
   answerLabel: { flex: 1 },
 }));

@@ -30,11 +30,11 @@ export const analysis: typeof english = {
   },
   insights: {
     adult_tick:
-      'Das sieht nach einer erwachsenen Zecke aus. Ein Foto zeigt aber keine Größe: Eine Zecke von 1–2\u00a0mm ist eine Nymphe. Entfernen Sie sie in jedem Fall so bald wie möglich.',
+      'Das sieht nach einer erwachsenen Zecke aus. Ein Foto zeigt aber keine Größe: Eine Zecke von 1 bis 2\u00a0mm ist eine Nymphe. Entfernen Sie sie in jedem Fall so bald wie möglich.',
     nymph:
-      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Nymphen sind mit etwa 1–2\u00a0mm winzig und leicht zu übersehen. Entfernen Sie sie so bald wie möglich und suchen Sie die Haut nach weiteren ab.',
+      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Nymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Entfernen Sie sie so bald wie möglich und suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
-      'Das könnte eine vollgesogene Zecke sein. Die Analyse irrt hier oft; vergleichen Sie deshalb mit der Zeichnung. Ein praller Körper spricht für eine längere Saugdauer: Notieren Sie das beim Stich.',
+      'Das könnte eine vollgesogene Zecke sein. Entfernen Sie sie so bald wie möglich. Beim Stadium irrt die Analyse oft; vergleichen Sie deshalb mit der Zeichnung. Ein praller Körper spricht für eine längere Saugdauer: Notieren Sie das beim Stich.',
     not_tick:
       'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.',
     uncertain:
@@ -44,7 +44,7 @@ export const analysis: typeof english = {
   confidence: {
     title: 'Erkennungs\u00adsicherheit',
     percent: '{{percent}}\u00a0%',
-    summary: '{{percent}}\u00a0% Sicherheit',
+    summary: 'Erkennung: {{percent}}\u00a0%',
     tooLow: 'Zu gering',
     tooLowDetail:
       'Der beste Treffer liegt bei {{percent}}\u00a0%. Das reicht nicht für eine Aussage.',
@@ -74,7 +74,7 @@ export const analysis: typeof english = {
     engorged: { name: 'Vollgesogen', length: 'etwa 11\u00a0mm' },
   },
   attach: {
-    action: 'Stich zuordnen',
+    action: 'Speichern',
     newBiteHint: 'Tragen Sie einen neuen Stich mit diesem Ergebnis ein.',
     failed:
       'Nicht gespeichert. Das Ergebnis ist noch da. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',

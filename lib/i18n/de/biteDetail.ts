@@ -16,7 +16,7 @@ export const biteDetail: typeof english = {
   addCheckIn: 'Neue Kontrolle',
   details: 'Angaben',
   addAnotherTick: 'Weitere Zecke eintragen',
-  addAnotherTickHint: 'Person, Zeit und Ort bleiben',
+  addAnotherTickHint: 'Übernimmt Person, Zeit und Ort',
   delete: {
     action: 'Stich löschen',
     title: 'Diesen Stich löschen?',

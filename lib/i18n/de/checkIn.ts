@@ -5,7 +5,7 @@ export const checkIn: typeof english = {
   editTitle: 'Kontrolle bearbeiten',
   question: 'Wie geht es Ihnen heute?',
   questionForPerson: 'Wie geht es {{name}} heute?',
-  questionForPastDay: 'Wie war der Tag?',
+  questionForPastDay: 'Gab es Beschwerden?',
   when: 'Kontrolliert',
   noSymptomsToday: 'Heute keine Beschwerden',
   noSymptomsThatDay: 'Keine Beschwerden',

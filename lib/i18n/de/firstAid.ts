@@ -10,7 +10,7 @@ export const firstAid: typeof english = {
       'Warten Sie nicht, bis Sie eines haben. Je länger eine Zecke saugt, desto eher überträgt sie Borrelien.',
     fingernails: {
       title: 'Mit den Fingernägeln',
-      text: 'Setzen Sie zwei Nägel direkt an der Haut an, unter dem Zeckenkörper. Ziehen Sie langsam und gerade.',
+      text: 'Setzen Sie zwei Fingernägel direkt an der Haut an, unter dem Zeckenkörper. Ziehen Sie langsam und gerade.',
       illustration: 'Zwei Fingernägel fassen die Zecke an der Haut, unterhalb ihres Körpers.',
     },
     thread: {
@@ -149,9 +149,9 @@ export const firstAid: typeof english = {
   emergency: {
     title: 'Wählen Sie die 112 bei:',
     signs: [
-      'starken Kopfschmerzen, steifem Nacken oder Schmerzen durch Licht',
+      'starken Kopfschmerzen, steifem Nacken oder schmerzhafter Lichtempfindlichkeit',
       'Verwirrtheit, Krampfanfall oder Ohnmacht',
-      'hängendem Mundwinkel, undeutlicher Sprache oder neuer Lähmung',
+      'hängendem Mundwinkel, undeutlicher Sprache oder neu aufgetretener Lähmung',
       'Brustschmerzen, starker Atemnot oder schwerer allergischer Reaktion',
     ],
   },

@@ -136,13 +136,13 @@ export const guides: typeof english = {
     },
     watch: {
       title: '4 Wochen beobachten',
-      text: 'Sehen Sie nach 6 Wochen noch einmal nach. Holen Sie bei wachsender Rötung, Fieber oder Grippegefühl ärztlichen Rat.',
+      text: 'Behalten Sie die Stelle im Auge und prüfen Sie sie nach 6 Wochen erneut. Holen Sie bei wachsender Rötung, Fieber oder Grippegefühl ärztlichen Rat.',
       illustration:
         'Ein Auge beobachtet die markierte Stichstelle. Ein Kalender hebt vier Wochen und einen Tag am Ende der sechsten Woche hervor.',
     },
   },
   cautions: {
-    applyNothing: 'Weder Öl noch Klebstoff oder Alkohol auf die Zecke geben.',
+    applyNothing: 'Weder Öl noch Klebstoff noch Alkohol auf die Zecke geben.',
     noSqueezing: 'Zeckenkörper nicht quetschen.',
     noJerking: 'Nicht ruckartig ziehen.',
     noLevering: 'Nicht anheben, nicht hebeln.',

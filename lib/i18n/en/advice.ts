@@ -17,6 +17,6 @@ export const advice = {
   earlierRed: {
     title: 'Warning signs on {{date}}',
     message:
-      '{{symptoms}}. Feeling better is no all-clear: see a doctor about this if you have not yet.',
+      '{{symptoms}}. Feeling better is not an all-clear: see a doctor about this if you have not yet.',
   },
 };

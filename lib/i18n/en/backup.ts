@@ -33,7 +33,7 @@ export const backup = {
     subtitle: 'Add the bites from a backup',
     heading: 'Bring your journal back',
     message: 'Choose the file that you saved. Its name starts with “tickmark-backup”.',
-    previewFirst: 'You see what it holds first',
+    previewFirst: 'Preview it before restoring',
     addsMissing: 'Only missing bites are added',
     keepsExisting: 'Your entries are not overwritten',
     pick: 'Choose backup file',

@@ -3,7 +3,7 @@ export const checkIn = {
   editTitle: 'Edit check-in',
   question: 'How are you today?',
   questionForPerson: 'How is {{name}} today?',
-  questionForPastDay: 'How was that day?',
+  questionForPastDay: 'Any symptoms that day?',
   when: 'Checked',
   noSymptomsToday: 'No symptoms today',
   noSymptomsThatDay: 'No symptoms that day',

@@ -111,7 +111,7 @@ export const firstAid = {
     },
     laterSection: 'In the weeks and months after',
     relapse: {
-      title: 'Feeling better is no all-clear',
+      title: 'Feeling better is not an all-clear',
       text: 'Tick-borne encephalitis, or TBE (FSME), can come back after a break of about a week, sometimes up to three.',
     },
     lateSigns: {

@@ -60,7 +60,7 @@ export const guides = {
     },
     cardPush: {
       title: 'Keep sliding slowly',
-      text: 'Push the card on along the skin until the tick comes out.',
+      text: 'Keep pushing the card along the skin until the tick comes out.',
       illustration: 'The card slides flat along the skin and carries the tick away.',
     },
     cardSwitch: {
@@ -141,7 +141,7 @@ export const guides = {
   },
   tips: {
     severalTries: 'It’s normal to need several tries.',
-    repeatCheck: 'Look again tomorrow. On children, ticks often sit on the head.',
+    repeatCheck: 'Look again tomorrow. On children, ticks often attach to the head.',
   },
   links: {
     stuck: 'It won’t come out',
