@@ -16,7 +16,7 @@ import { Tweezers } from '@/components/illustrations/parts/Tweezers';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 
 const SKIN_TOP = 116;
-const SLIDE_MOTION = { from: { x: 156, y: 0 }, to: { x: 0, y: 0 } };
+const SLIDE_MOTION = { from: { x: 96, y: 0 }, to: { x: 0, y: 0 } };
 
 export function CardChooseScene(props: SceneProps): ReactElement {
   return (
@@ -64,8 +64,8 @@ export function CardPushScene(props: SceneProps): ReactElement {
       background={
         <>
           <CardBackground />
-          <BiteMark x={231} y={178} scale={1.1} />
-          <Arrow x={232} y={226} rotation={180} length={150} />
+          <BiteMark x={171} y={178} scale={1.1} />
+          <Arrow x={212} y={226} rotation={180} length={150} />
         </>
       }
     >
