@@ -29,8 +29,10 @@ export function createClassifier(dependencies: ClassifierDependencies): Classifi
   }
 
   async function predictLabel(uri: string, onProgress?: ProgressListener): Promise<Prediction> {
-    const runInference = await loadModelOnce();
-    const pixels = await readInputPixels(dependencies, uri);
+    const [runInference, pixels] = await Promise.all([
+      loadModelOnce(),
+      readInputPixels(dependencies, uri),
+    ]);
     if (isBlankImage(pixels)) {
       return BLANK_PREDICTION;
     }

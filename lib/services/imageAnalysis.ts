@@ -43,6 +43,9 @@ export async function classifyCrop(
   uri: string,
   onProgress: (progress: number) => void,
 ): Promise<DraftAnalysis> {
+  // Starts first, so that the image is resized while the model loads. A load failure rejects both.
+  const classification = classifier.classifyImage(uri, onProgress);
+  classification.catch(() => undefined);
   await classifier.loadModel().catch((error: unknown) => Promise.reject(new ModelLoadError(error)));
-  return { ...(await classifier.classifyImage(uri, onProgress)), uri };
+  return { ...(await classification), uri };
 }
