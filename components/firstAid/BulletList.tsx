@@ -5,6 +5,8 @@ import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 
+const BULLET = '•';
+
 interface BulletListProps {
   items: string[];
   bulletColor?: ColorToken;
@@ -16,7 +18,7 @@ export function BulletList({ items, bulletColor = 'accent' }: BulletListProps): 
       {items.map((item) => (
         <View key={item} role="listitem" style={styles.item}>
           <Text aria-hidden variant="bodyStrong" color={bulletColor}>
-            •
+            {BULLET}
           </Text>
           <Text style={styles.text}>{item}</Text>
         </View>
