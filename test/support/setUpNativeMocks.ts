@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+import { FakeTabScreen as MockTabScreen } from './fakeNativeTabs';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -22,8 +24,7 @@ jest.mock('react-native-reanimated/mock', () => ({
 
 jest.mock('react-native-screens', () => {
   const screens = jest.requireActual('react-native-screens');
-  const { FakeTabScreen } = jest.requireActual('./fakeNativeTabs');
-  return { ...screens, Tabs: { ...screens.Tabs, Screen: FakeTabScreen } };
+  return { ...screens, Tabs: { ...screens.Tabs, Screen: MockTabScreen } };
 });
 
 configure({ asyncUtilTimeout: 5000 });
