@@ -75,7 +75,7 @@ describe('removal motion', () => {
   });
 
   it.each([
-    [START_POSE_TIME_MS, 156],
+    [START_POSE_TIME_MS, 96],
     [END_POSE_TIME_MS, 0],
   ])('keeps the sliding card at skin level after %i ms', (durationMs, expectedX) => {
     render(<CardPushScene description="Removal" isAnimated />);
