@@ -2,7 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 import flowConfig, { previewServer } from './playwright.config';
 
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 const LOCALES = ['en', 'de'];
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -17,12 +16,10 @@ export default defineConfig({
   timeout: 900_000,
   // The production bundle loads and renders several times faster.
   webServer: { ...previewServer, command: `${previewServer.command} --no-dev --minify` },
-  projects: COLOR_SCHEMES.flatMap((colorScheme) =>
-    LOCALES.flatMap((locale) =>
-      VIEWPORTS.map((viewport) => ({
-        name: `${colorScheme}-${locale}-${viewport.width}`,
-        use: { colorScheme, locale, viewport, deviceScaleFactor: 2 },
-      })),
-    ),
+  projects: LOCALES.flatMap((locale) =>
+    VIEWPORTS.map((viewport) => ({
+      name: `${locale}-${viewport.width}`,
+      use: { locale, viewport, deviceScaleFactor: 2 },
+    })),
   ),
 });

@@ -1,5 +1,7 @@
 import { test as base } from './fixtures';
 
+const COLOR_SCHEMES = ['dark', 'light'];
+const THEME_CHANGE_DURATION_MS = 150;
 const TRANSITION_DURATION_MS = 450;
 const SAFE_AREA_INSETS_BY_WIDTH = { 390: { top: 47, bottom: 34 }, 320: { top: 20, bottom: 0 } };
 
@@ -15,7 +17,10 @@ function measureScrollRange() {
 }
 
 export const test = base.extend({
-  /** Saves `screenshots/<project>/<name>.png`. `isFullHeight` includes the content below the fold. */
+  /**
+   * Saves `screenshots/<colorScheme>-<project>/<name>.png` for both colour schemes. `isFullHeight`
+   * includes the content outside the viewport.
+   */
   captureScreen: async ({ page, context, viewport }, provide, testInfo) => {
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
@@ -29,7 +34,13 @@ export const test = base.extend({
         await page.setViewportSize({ ...viewport, height: viewport.height + scrollRange });
         await page.waitForTimeout(TRANSITION_DURATION_MS);
       }
-      await page.screenshot({ path: `screenshots/${testInfo.project.name}/${name}.png` });
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
+        await page.screenshot({
+          path: `screenshots/${colorScheme}-${testInfo.project.name}/${name}.png`,
+        });
+      }
       await page.setViewportSize(viewport);
     });
   },
