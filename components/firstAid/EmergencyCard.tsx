@@ -4,6 +4,7 @@ import { Card, CardBody } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
+import { CallButton } from './CallButton';
 import { EmergencySigns } from './EmergencySigns';
 
 interface EmergencyCardProps {
@@ -16,6 +17,7 @@ export function EmergencyCard({ note }: EmergencyCardProps): ReactElement {
     <Card style={styles.card}>
       <CardBody>
         <EmergencySigns />
+        <CallButton service="emergency" variant="danger" />
         {note !== undefined && <Text variant="secondary">{note}</Text>}
       </CardBody>
     </Card>

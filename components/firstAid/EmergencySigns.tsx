@@ -6,24 +6,19 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 
 import { BulletList } from './BulletList';
-import { CallButton } from './CallButton';
 
-/** The signs that need an emergency call, and its button. The parent supplies the card body. */
 export function EmergencySigns(): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <View style={styles.container}>
-        <Text role="heading" variant="bodyStrong">
-          {t('firstAid.emergency.title')}
-        </Text>
-        <BulletList
-          items={t('firstAid.emergency.signs', { returnObjects: true })}
-          bulletColor="red"
-        />
-      </View>
-      <CallButton service="emergency" variant="danger" />
-    </>
+    <View style={styles.container}>
+      <Text role="heading" variant="bodyStrong">
+        {t('firstAid.emergency.title')}
+      </Text>
+      <BulletList
+        items={t('firstAid.emergency.signs', { returnObjects: true })}
+        bulletColor="red"
+      />
+    </View>
   );
 }
 

@@ -36,7 +36,13 @@ export function DoctorPanel({
           </Text>
         </View>
         <Text variant="bodyStrong">{reason}</Text>
-        {isPossibleEmergency && <EmergencySigns />}
+        {isPossibleEmergency && (
+          // The button precedes the list, so that it needs no scrolling on a small screen.
+          <>
+            <CallButton service="emergency" variant="danger" />
+            <EmergencySigns />
+          </>
+        )}
         <Text>{t('advice.doctorPromptly.message')}</Text>
         <ButtonRow>
           <ExportPdfButton biteId={biteId} variant="primary" />
