@@ -55,8 +55,8 @@ const useStyles = createThemedStyles((colors) => ({
   chip: {
     flexGrow: 1,
     justifyContent: 'center',
-    // At most four chips share a row.
-    minWidth: '20%',
+    // At most three chips share a row.
+    minWidth: '26%',
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
