@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,12 @@ export function NoBitesState(): ReactElement {
         icon="firstAid"
         label={t('states.openFirstAid')}
         onPress={() => openTab('/first-aid')}
+      />
+      <Button
+        variant="plain"
+        isCompact
+        label={t('journal.empty.restore')}
+        onPress={() => router.navigate('/data/restore')}
       />
     </EmptyState>
   );

@@ -10,5 +10,6 @@ export const journal: typeof english = {
   empty: {
     title: 'Keine Stiche eingetragen',
     message: 'Zecke entdeckt? Entfernen Sie sie zuerst und tragen Sie den Stich dann mit + ein.',
+    restore: 'Sicherung wiederherstellen',
   },
 };

@@ -8,5 +8,6 @@ export const journal = {
   empty: {
     title: 'No bites recorded',
     message: 'Found a tick? Remove it first, then record the bite with the + button.',
+    restore: 'Restore a backup',
   },
 };
