@@ -12,6 +12,9 @@ import { SPACING } from '@/constants/layout';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useBiteSummaries, useOpenReminders } from '@/lib/hooks/useJournalQueries';
 
+// A crash stays inside this tab, so that First aid remains reachable.
+export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
+
 export default function JournalScreen(): ReactElement {
   const now = useCurrentTime();
   const bitesQuery = useBiteSummaries();

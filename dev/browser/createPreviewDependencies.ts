@@ -74,7 +74,7 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
     documentPicker: browserDocumentPicker,
     cameraPermission: createPermission('camera'),
     openSystemSettings,
-    getCurrentTime: () => new Date(),
+    getCurrentTime: injectedFaults.includes('clock') ? throwFault : () => new Date(),
     createId: () => crypto.randomUUID(),
     CameraPreview: createWebcamPreview(options),
     DateTimePicker: BrowserDateTimePicker,

@@ -40,6 +40,7 @@ const optionsSchema = z.object({
         'camera',
         'capture',
         'print',
+        'clock',
       ]),
     ),
   ),

@@ -115,6 +115,8 @@ for (const [name, url, readyMessageKey] of [
     '/?scenario=empty&injectedFaults=newerDatabase',
     'states.newerDatabase.title',
   ],
+  ['journal-crash', '/?scenario=empty&injectedFaults=clock', 'states.crash.title'],
+  ['crash', '/risk?scenario=empty&districtId=08317&injectedFaults=clock', 'states.crash.title'],
   ['journal-large', '/?scenario=large', 'journal.sections.watching'],
   ['missing-record', '/bite/deleted?scenario=empty', 'states.missingRecord.title'],
 ]) {
