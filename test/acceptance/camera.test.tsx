@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readFakeImage } from '@/dev/node/fakeImages';
-import { analyseCrop, pickImageToAnalyse } from '@/test/support/cameraActions';
+import { analyseCrop, pickImageToAnalyse } from '@/test/support/analysisActions';
 import { addBite, loadBite } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDevice } from '@/test/support/testDevice';

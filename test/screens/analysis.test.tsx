@@ -1,17 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
 import { readFakeImage } from '@/dev/node/fakeImages';
-import { analyseCrop, pickImageToAnalyse } from '@/test/support/cameraActions';
-import { addBite, loadBites } from '@/test/support/journalRecords';
-import { advanceTimers, navigateBack, renderApp } from '@/test/support/renderApp';
 import {
-  countRows,
-  createTestDevice,
-  failNextStatement,
-  listCacheFiles,
-} from '@/test/support/testDevice';
-import { pressButton, pressControl, pressSheetButton } from '@/test/support/userActions';
+  analyseCrop,
+  analyseGalleryImage,
+  openAnalyse,
+  pickImageToAnalyse,
+} from '@/test/support/analysisActions';
+import { addBite, loadBites } from '@/test/support/journalRecords';
+import { createTestDevice } from '@/test/support/testDevice';
+import { pressButton, pressSheetButton } from '@/test/support/userActions';
 
 let device;
 
@@ -19,24 +17,8 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-function openAnalyse() {
-  return renderApp({ device, initialUrl: '/analyse' });
-}
-
-async function analyseGalleryImage() {
-  const view = await openAnalyse();
-  await pickImageToAnalyse(device);
-  await analyseCrop();
-  return view;
-}
-
-async function attachResultTo(buttonName) {
-  await pressButton('Attach to a bite');
-  await pressSheetButton(buttonName);
-}
-
 describe('choosing an image', () => {
-  beforeEach(openAnalyse);
+  beforeEach(() => openAnalyse(device));
 
   it('accepts a photo from the camera', async () => {
     await pressButton('Take a photo');
@@ -66,7 +48,7 @@ describe('choosing an image', () => {
 describe('analysing', () => {
   it('classifies the zoomed square', async () => {
     const classifyImage = jest.spyOn(device.dependencies.classifier, 'classifyImage');
-    await openAnalyse();
+    await openAnalyse(device);
     await pickImageToAnalyse(device, { width: 3000, height: 4000 });
 
     await pressButton('Zoom in');
@@ -80,7 +62,7 @@ describe('analysing', () => {
   });
 
   it('shows the progress of the classifier', async () => {
-    await openAnalyse();
+    await openAnalyse(device);
     await pickImageToAnalyse(device);
 
     await pressButton('Analyse this area');
@@ -94,7 +76,7 @@ describe('analysing', () => {
     jest
       .spyOn(device.dependencies.classifier, 'classifyImage')
       .mockRejectedValueOnce(new Error('ENOMEM'));
-    await analyseGalleryImage();
+    await analyseGalleryImage(device);
 
     await pressButton('Try again');
     await analyseCrop();
@@ -107,7 +89,7 @@ describe('when the model does not load', () => {
   beforeEach(async () => {
     jest.spyOn(device.dependencies.classifier, 'loadModel').mockRejectedValue(new Error('ENOMEM'));
     await addBite(device);
-    await analyseGalleryImage();
+    await analyseGalleryImage(device);
   });
 
   it('says that analysis is unavailable', () => {
@@ -119,141 +101,5 @@ describe('when the model does not load', () => {
     await pressSheetButton(/^Leg,/);
 
     expect(loadBites(device)[0].photos).toHaveLength(1);
-  });
-});
-
-describe('a result', () => {
-  it.each([
-    ['nymph', /about 1–2 mm/],
-    ['engorged_tick', /longer attachment time/],
-    ['not_tick', /does not rule out a tick.*inverted camera/],
-    ['uncertain', /may still be a tick/],
-  ])(
-    'shows the insight of %s with the disclaimer and First aid',
-    async (label, expectedInsight) => {
-      device.dependencies.classifier = createFakeClassifier(label);
-
-      await analyseGalleryImage();
-
-      expect(screen.getByText(expectedInsight)).toBeOnTheScreen();
-      expect(screen.getByText('Not a diagnosis')).toBeOnTheScreen();
-      expect(screen.getByRole('button', { name: /^Open First aid/ })).toBeOnTheScreen();
-    },
-  );
-
-  it.each([
-    ['adult_tick', 1],
-    ['uncertain', 1],
-    ['not_tick', 0],
-  ])('of %s has %d size drawings', async (label, expectedCount) => {
-    device.dependencies.classifier = createFakeClassifier(label);
-
-    await analyseGalleryImage();
-
-    expect(screen.queryAllByRole('img', { name: /at about life size/ })).toHaveLength(
-      expectedCount,
-    );
-  });
-
-  it('describes the confidence of uncertain as too low, without a bar', async () => {
-    device.dependencies.classifier = createFakeClassifier('uncertain');
-
-    await analyseGalleryImage();
-
-    expect(screen.getByText(/48%, which is not enough/)).toBeOnTheScreen();
-    expect(screen.queryByRole('progressbar', { name: 'Confidence' })).toBeNull();
-  });
-
-  it('shows no percentage when uncertain has a high confidence', async () => {
-    jest
-      .spyOn(device.dependencies.classifier, 'classifyImage')
-      .mockResolvedValue({ label: 'uncertain', confidence: 0.9, modelVersion: 'fake' });
-
-    await analyseGalleryImage();
-
-    expect(screen.getByText(/A tick is not ruled out/)).toBeOnTheScreen();
-    expect(screen.queryByText(/%/)).toBeNull();
-  });
-
-  it('opens First aid after a confirmation', async () => {
-    const view = await analyseGalleryImage();
-
-    await pressButton(/^Open First aid/);
-    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-    await advanceTimers(2000);
-
-    expect(view.getPathname()).toBe('/first-aid');
-  });
-
-  it('leaves no temporary file when it is discarded', async () => {
-    await analyseGalleryImage();
-
-    await pressButton('Discard');
-
-    expect(listCacheFiles(device)).toEqual([]);
-  });
-});
-
-describe('attaching to a stored bite', () => {
-  beforeEach(async () => {
-    await addBite(device);
-    await analyseGalleryImage();
-  });
-
-  it('shows the analysis in Bite detail', async () => {
-    await attachResultTo(/^Leg,/);
-
-    expect(screen.getByText('97% confidence')).toBeOnTheScreen();
-  });
-
-  it('can be repeated after a failed save', async () => {
-    failNextStatement(device, 'insert into "analysis"');
-    await attachResultTo(/^Leg,/);
-    expect(screen.getByRole('alert')).toHaveTextContent(/The result is still here/);
-
-    await attachResultTo(/^Leg,/);
-
-    expect(countRows(device, 'analysis')).toBe(1);
-  });
-
-  it('can be undone in Bite detail', async () => {
-    await attachResultTo(/^Leg,/);
-
-    await pressButton('Remove analysis: Adult tick');
-    await pressButton('Remove');
-
-    expect(screen.queryByText('Photo analysis')).toBeNull();
-  });
-});
-
-describe('attaching to a new bite', () => {
-  beforeEach(async () => {
-    await analyseGalleryImage();
-    await attachResultTo('New bite');
-  });
-
-  it('stores the analysis with the bite', async () => {
-    await pressControl('radio', 'Leg');
-    await pressButton('Save');
-
-    expect(loadBites(device)[0].analyses).toMatchObject([{ label: 'adult_tick' }]);
-  });
-
-  it('reports a failure to store the analysed image', async () => {
-    jest
-      .spyOn(device.dependencies.imageProcessor, 'renderJpeg')
-      .mockRejectedValue(new Error('ENOSPC'));
-
-    await pressControl('radio', 'Leg');
-    await pressButton('Save');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
-  });
-
-  it('leaves no temporary file when the form is discarded', async () => {
-    await navigateBack();
-    await pressSheetButton('Discard');
-
-    expect(listCacheFiles(device)).toEqual([]);
   });
 });

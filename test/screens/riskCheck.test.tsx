@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import { DATASET_VERSION, DATASET_YEAR } from '@/lib/domain/risk/districts';
-import { addBite, loadBites } from '@/test/support/journalRecords';
 import { BERLIN, GENGENBACH, HEILBRONN } from '@/test/support/positions';
 import { advanceTimers, navigateBack, renderApp } from '@/test/support/renderApp';
 import { returnToForeground } from '@/test/support/returnToForeground';
-import { createTestDevice } from '@/test/support/testDevice';
-import { pressButton, pressControl, typeText } from '@/test/support/userActions';
+import { createDeviceInGengenbach, pickKiel } from '@/test/support/riskActions';
+import { pressButton } from '@/test/support/userActions';
 
 const GENGENBACH_RESULT = 'Inside designated TBE risk district: Ortenaukreis';
 
@@ -16,22 +14,13 @@ let device;
 let provider;
 
 beforeEach(async () => {
-  device = await createTestDevice(`${DATASET_YEAR + 1}-06-10T12:00`);
-  provider = Object.assign(device.dependencies.positionProvider, {
-    position: GENGENBACH,
-    fixDelayMs: 0,
-  });
+  device = await createDeviceInGengenbach();
+  provider = device.dependencies.positionProvider;
 });
 
 async function openScreen(initialUrl = '/risk') {
   await renderApp({ device, initialUrl });
   await advanceTimers();
-}
-
-async function pickKiel() {
-  await pressButton('Choose a district');
-  await typeText('District, city or state', 'kiel');
-  await pressButton(/^Kiel/);
 }
 
 describe('Risk check', () => {
@@ -164,88 +153,5 @@ describe('Risk check', () => {
     await navigateBack();
 
     expect(provider.subscriptionCount).toBe(0);
-  });
-});
-
-describe('the location of a new bite', () => {
-  beforeEach(async () => {
-    await openScreen('/bite/new');
-    await pressControl('radio', 'Leg');
-  });
-
-  it('stores a captured position with its result and the dataset year', async () => {
-    await pressButton('Use my position');
-    await pressButton('Save');
-
-    expect(loadBites(device)).toMatchObject([
-      {
-        lat: 48.4044,
-        lon: 8.0152,
-        riskDistrictId: '08317',
-        riskStatus: 'risk',
-        riskDatasetYear: DATASET_YEAR,
-      },
-    ]);
-  });
-
-  it('stores a picked district', async () => {
-    await pickKiel();
-    await pressButton('Save');
-
-    expect(loadBites(device)).toMatchObject([{ riskDistrictId: '01002', riskStatus: 'no_risk' }]);
-  });
-
-  it('names the remaining risks of an undesignated district', async () => {
-    await pickKiel();
-
-    expect(screen.getByText(/^TBE also occurs.*Lyme disease/)).toBeVisible();
-  });
-
-  it('can be removed again', async () => {
-    await pressButton('Use my position');
-    await pressButton('Remove location');
-    await pressButton('Save');
-
-    expect(loadBites(device)).toMatchObject([UNKNOWN_LOCATION]);
-  });
-
-  it('does not delay Save while a fix is pending', async () => {
-    provider.position = null;
-
-    await pressButton('Use my position');
-    await pressButton('Save');
-
-    expect(loadBites(device)).toMatchObject([UNKNOWN_LOCATION]);
-  });
-});
-
-describe('Bite detail', () => {
-  beforeEach(async () => {
-    provider.permission.status = 'requestable';
-    const biteId = await addBite(device, {
-      location: {
-        ...UNKNOWN_LOCATION,
-        riskDistrictId: '03351',
-        riskStatus: 'no_risk',
-        riskDatasetYear: 2024,
-      },
-    });
-    await openScreen(`/bite/${biteId}`);
-  });
-
-  it('names the remaining risks of an undesignated district', () => {
-    expect(screen.getByText(/^TBE also occurs.*Lyme disease/)).toBeVisible();
-  });
-
-  it('opens the district without a permission prompt', async () => {
-    await pressButton(/^Celle/);
-
-    expect(provider.permission.promptCount).toBe(0);
-  });
-
-  it('leads from the stored result and its year to the current status', async () => {
-    await pressButton('Celle, Not in a designated risk district (RKI list 2024)');
-
-    expect(screen.getByText('Inside designated TBE risk district: Celle')).toBeVisible();
   });
 });

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { analyseGalleryImage } from '@/test/support/analysisActions';
+import { addBite, loadBites } from '@/test/support/journalRecords';
+import { navigateBack } from '@/test/support/renderApp';
+import {
+  countRows,
+  createTestDevice,
+  failNextStatement,
+  listCacheFiles,
+} from '@/test/support/testDevice';
+import { pressButton, pressControl, pressSheetButton } from '@/test/support/userActions';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+async function attachResultTo(buttonName) {
+  await pressButton('Attach to a bite');
+  await pressSheetButton(buttonName);
+}
+
+describe('attaching to a stored bite', () => {
+  beforeEach(async () => {
+    await addBite(device);
+    await analyseGalleryImage(device);
+  });
+
+  it('shows the analysis in Bite detail', async () => {
+    await attachResultTo(/^Leg,/);
+
+    expect(screen.getByText('97% confidence')).toBeOnTheScreen();
+  });
+
+  it('can be undone in Bite detail', async () => {
+    await attachResultTo(/^Leg,/);
+
+    await pressButton('Remove analysis: Adult tick');
+    await pressButton('Remove');
+
+    expect(screen.queryByText('Photo analysis')).toBeNull();
+  });
+
+  describe('when the save fails', () => {
+    beforeEach(async () => {
+      failNextStatement(device, 'insert into "analysis"');
+      await attachResultTo(/^Leg,/);
+    });
+
+    it('says that the result is kept', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/The result is still here/);
+    });
+
+    it('can be repeated', async () => {
+      await attachResultTo(/^Leg,/);
+
+      expect(countRows(device, 'analysis')).toBe(1);
+    });
+  });
+});
+
+describe('attaching to a new bite', () => {
+  beforeEach(async () => {
+    await analyseGalleryImage(device);
+    await attachResultTo('New bite');
+  });
+
+  it('stores the analysis with the bite', async () => {
+    await pressControl('radio', 'Leg');
+    await pressButton('Save');
+
+    expect(loadBites(device)[0].analyses).toMatchObject([{ label: 'adult_tick' }]);
+  });
+
+  it('reports a failure to store the analysed image', async () => {
+    jest
+      .spyOn(device.dependencies.imageProcessor, 'renderJpeg')
+      .mockRejectedValue(new Error('ENOSPC'));
+
+    await pressControl('radio', 'Leg');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Could not save/);
+  });
+
+  it('leaves no temporary file when the form is discarded', async () => {
+    await navigateBack();
+    await pressSheetButton('Discard');
+
+    expect(listCacheFiles(device)).toEqual([]);
+  });
+});
