@@ -3,25 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { addBite, addCheckIn, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
 import { listLabels } from '@/test/support/listLabels';
 import { renderApp } from '@/test/support/renderApp';
-import { createTestDevice, failNextStatement } from '@/test/support/testDevice';
+import { failNextStatement } from '@/test/support/testDevice';
 import { pressButton, pressControl, pressSheetButton } from '@/test/support/userActions';
+import { setUpWeekOldBite } from '@/test/support/weekOldBite';
 
 let device;
 let biteId;
 
 beforeEach(async () => {
-  device = await createTestDevice('2027-06-01T12:00');
-  biteId = await addBite(device, {
-    personName: 'Mia',
-    placeText: 'Garden',
-    note: 'Tiny',
-    photos: createDraftPhotos(device, 1),
-  });
-  device.now = new Date('2027-06-08T12:00');
+  ({ device, biteId } = await setUpWeekOldBite());
 });
 
-function openBite(subpath = '') {
-  return renderApp({ device, initialUrl: `/bite/${biteId}${subpath}` });
+function openBite() {
+  return renderApp({ device, initialUrl: `/bite/${biteId}` });
 }
 
 describe('Bite detail', () => {

@@ -1,26 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { addBite, addCheckIn, createDraftPhotos, loadBite } from '@/test/support/journalRecords';
+import { addCheckIn, loadBite } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
-import { createTestDevice } from '@/test/support/testDevice';
 import { pressButton, pressControl, pressSheetButton, typeText } from '@/test/support/userActions';
+import { setUpWeekOldBite } from '@/test/support/weekOldBite';
 
 let device;
 let biteId;
 
 beforeEach(async () => {
-  device = await createTestDevice('2027-06-01T12:00');
-  biteId = await addBite(device, {
-    personName: 'Mia',
-    placeText: 'Garden',
-    note: 'Tiny',
-    photos: createDraftPhotos(device, 1),
-  });
-  device.now = new Date('2027-06-08T12:00');
+  ({ device, biteId } = await setUpWeekOldBite());
 });
 
-function openBite(subpath = '') {
-  return renderApp({ device, initialUrl: `/bite/${biteId}${subpath}` });
+function openNewCheckIn() {
+  return renderApp({ device, initialUrl: `/bite/${biteId}/check-in` });
+}
+
+async function openCheckInFromTimeline(rowName) {
+  await renderApp({ device, initialUrl: `/bite/${biteId}` });
+  await pressButton(rowName);
 }
 
 describe('Check-in', () => {
@@ -29,7 +27,7 @@ describe('Check-in', () => {
     ['5,0', 'See a doctor promptly'],
     ['100,5', 'The width must be between 0 and 100 cm.'],
   ])('answers the diameter "%s" with "%s"', async (diameter, expectedText) => {
-    await openBite('/check-in');
+    await openNewCheckIn();
 
     await pressControl('switch', 'Expanding rash');
     await typeText('Width at the widest point, in cm', diameter);
@@ -39,7 +37,7 @@ describe('Check-in', () => {
   });
 
   it('disables "No symptoms today" once a symptom is on', async () => {
-    await openBite('/check-in');
+    await openNewCheckIn();
 
     await pressControl('switch', 'Fever');
 
@@ -48,9 +46,8 @@ describe('Check-in', () => {
 
   it('edits a check-in from the timeline', async () => {
     await addCheckIn(device, biteId, { severities: { headache: 1 } });
-    await openBite();
+    await openCheckInFromTimeline(/Day 7 · Symptoms noted/);
 
-    await pressButton(/Day 7 · Symptoms noted/);
     await pressControl('radio', '3 Severe');
     await pressButton('Save');
 
@@ -72,9 +69,8 @@ describe('Check-in', () => {
 
   it('deletes a check-in after confirmation', async () => {
     await addCheckIn(device, biteId);
-    await openBite();
+    await openCheckInFromTimeline(/Day 7 · No symptoms/);
 
-    await pressButton(/Day 7 · No symptoms/);
     await pressButton('Delete check-in');
     await pressSheetButton('Delete');
 

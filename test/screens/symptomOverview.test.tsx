@@ -1,23 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { addBite, addCheckIn, createDraftPhotos } from '@/test/support/journalRecords';
+import { addBite, addCheckIn } from '@/test/support/journalRecords';
 import { listLabels } from '@/test/support/listLabels';
 import { renderApp } from '@/test/support/renderApp';
-import { createTestDevice } from '@/test/support/testDevice';
 import { pressButton } from '@/test/support/userActions';
+import { setUpWeekOldBite } from '@/test/support/weekOldBite';
 
 let device;
 let biteId;
 
 beforeEach(async () => {
-  device = await createTestDevice('2027-06-01T12:00');
-  biteId = await addBite(device, {
-    personName: 'Mia',
-    placeText: 'Garden',
-    note: 'Tiny',
-    photos: createDraftPhotos(device, 1),
-  });
-  device.now = new Date('2027-06-08T12:00');
+  ({ device, biteId } = await setUpWeekOldBite());
 });
 
 describe('Symptom overview of a red bite', () => {
