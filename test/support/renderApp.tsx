@@ -19,12 +19,18 @@ export async function advanceTimers(durationMs = 100) {
 }
 
 /** Renders the real routes on `device`, or on a new one, and waits until the launch has settled. */
-export async function renderApp({ initialUrl = '/', language = 'en', device: givenDevice } = {}) {
+export async function renderApp({
+  initialUrl = '/',
+  language = 'en',
+  device: givenDevice,
+  components,
+} = {}) {
   const device = givenDevice ?? (await createTestDevice());
   const dependencies = {
     ...device.dependencies,
     CameraPreview: createFakeCameraPreview(device),
     DateTimePicker: FakeDateTimePicker,
+    ...components,
   };
   jest.mocked(useLocales).mockReturnValue([{ languageCode: language }]);
   const view = renderRouter('./app', {
