@@ -28,11 +28,15 @@ const REQUEST = {
 let scheduler;
 let responseListeners;
 
+function emitResponse(response) {
+  responseListeners.forEach((listener) => listener(response));
+}
+
 /** Stores the response and then emits the event, as both native modules do. */
 function tapNotification(identifier) {
   const response = { notification: { request: { identifier } } };
   Notifications.getLastNotificationResponse.mockReturnValue(response);
-  responseListeners.forEach((listener) => listener(response));
+  emitResponse(response);
 }
 
 beforeEach(() => {
@@ -123,7 +127,7 @@ describe('notificationScheduler.subscribeToTaps', () => {
     const response = Notifications.getLastNotificationResponse();
     scheduler.subscribeToTaps(listener);
 
-    responseListeners.forEach((responseListener) => responseListener(response));
+    emitResponse(response);
 
     expect(listener).toHaveBeenCalledTimes(1);
   });

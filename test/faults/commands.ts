@@ -1,6 +1,7 @@
 // Each command runs the real services on `device` and returns the model that should result.
 // `choice` is a random integer that selects the command's target and values.
-import { addHours, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 
 import { getCheckInValues } from '@/lib/domain/checkInSchema';
 import { deleteBite } from '@/lib/services/bites';

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import * as fakeComponents from '@/test/support/fakeComponents';
 import { addBite, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
 import { navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
 import { createTestDevice, failNextStatement, listCacheFiles } from '@/test/support/testDevice';
@@ -64,9 +63,7 @@ describe('camera permission', () => {
 
 describe('starting camera', () => {
   it('disables the shutter until the preview reports onReady', async () => {
-    jest.spyOn(fakeComponents, 'createFakeCameraPreview').mockReturnValueOnce(() => null);
-
-    await openCamera();
+    await renderApp({ device, initialUrl: '/camera', components: { CameraPreview: () => null } });
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
   });
@@ -175,28 +172,42 @@ describe('a capture', () => {
 
     expect(loadBites(device)[0].checkIns[0].photos).toHaveLength(1);
   });
+});
 
-  it('can be saved again after a failed save', async () => {
+describe('a capture whose save fails', () => {
+  beforeEach(async () => {
     await addBite(device);
     await openCamera();
     failNextStatement(device, 'insert into "photo"');
     await captureAndSaveTo(/^Leg,/);
-    expect(screen.getByRole('alert')).toHaveTextContent(/The photo is still here/);
+  });
 
+  it('stays open with an error message', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/The photo is still here/);
+  });
+
+  it('can be saved again', async () => {
     await pressButton('Save to a bite');
     await pressSheetButton(/^Leg,/);
 
     expect(loadBites(device)[0].photos).toHaveLength(1);
   });
+});
 
-  it('does not reach a later form when its own form failed to load', async () => {
+describe('a capture whose form fails to load', () => {
+  beforeEach(async () => {
     await openCamera();
     await pressButton('Take photo');
     await pressButton('Save to a bite');
     failNextStatement(device, 'select');
     await pressSheetButton('New bite');
-    expect(screen.getByText('Your journal could not be opened')).toBeOnTheScreen();
+  });
 
+  it('leads to the read error', () => {
+    expect(screen.getByText('Your journal could not be opened')).toBeOnTheScreen();
+  });
+
+  it('does not reach a later form', async () => {
     await navigateBack();
     await navigateTo('/bite/new');
 

@@ -1,14 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { advanceTimers, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
+import { pressButton } from '@/test/support/userActions';
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
-function refuseNextUrl() {
+function failNextOpenUrl() {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
 }
 
@@ -63,7 +59,7 @@ describe('When to get help', () => {
     ['Call 116 117', /dial 116 117 on another phone/],
     ['Call 112', /dial 112 on another phone/],
   ])('"%s" names the number when the device cannot call', async (name, expectedMessage) => {
-    refuseNextUrl();
+    failNextOpenUrl();
 
     await pressButton(name);
 
@@ -71,7 +67,7 @@ describe('When to get help', () => {
   });
 
   it('removes the message when a second call starts', async () => {
-    refuseNextUrl();
+    failNextOpenUrl();
     await pressButton('Call 112');
 
     await pressButton('Call 112');
@@ -109,7 +105,7 @@ describe('Sources', () => {
   });
 
   it('shows a message when a source cannot be opened', async () => {
-    refuseNextUrl();
+    failNextOpenUrl();
 
     await pressButton(/NICE NG95/);
 

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { deleteBite } from '@/lib/services/bites';
 import { addBite, loadBite } from '@/test/support/journalRecords';
