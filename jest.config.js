@@ -1,10 +1,21 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 // Date rules are tested across the daylight saving changes of this time zone.
 process.env.TZ = 'Europe/Berlin';
 
 const NATIVE_TEST_DIRECTORIES = 'acceptance|adapters|components|screens';
 
+/** Large files that are already CommonJS, but that the preset would pass to Babel. */
+const PRECOMPILED_PATHS = [
+  '/node_modules/expo/virtual/streams.js',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+];
+
 const commonConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // A global is slow to look up in Jest's sandbox, so each module receives these as parameters.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpWorker.ts'],
 };
 
 function createPlatformProject(platform) {
@@ -14,7 +25,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/test/@(${NATIVE_TEST_DIRECTORIES})/**/*.test.ts?(x)`],
     transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+    transformIgnorePatterns: [...expoPreset.transformIgnorePatterns, ...PRECOMPILED_PATHS],
+    setupFilesAfterEnv: [
+      ...commonConfig.setupFilesAfterEnv,
+      '<rootDir>/test/support/setUpNativeMocks.ts',
+    ],
   };
 }
 

@@ -28,3 +28,6 @@ jest.mock('react-native-screens', () => {
 });
 
 configure({ asyncUtilTimeout: 5000 });
+
+// The preset's `performance.now` is a mock function, which would record each of React's calls.
+performance.now = Date.now;
