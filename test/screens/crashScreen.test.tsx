@@ -58,3 +58,23 @@ describe('when the screen of a deep link throws while rendering', () => {
     expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
   });
 });
+
+describe('when the Journal throws on every render', () => {
+  beforeEach(async () => {
+    const device = await createTestDevice();
+    device.dependencies.getCurrentTime = () => {
+      throw new Error('getCurrentTime failed');
+    };
+    await renderApp({ device });
+  });
+
+  it('shows the crash screen', () => {
+    expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+  });
+
+  it('still opens the First aid tab', async () => {
+    await navigateTo('/first-aid');
+
+    expect(screen.getByRole('heading', { name: 'First aid' })).toBeOnTheScreen();
+  });
+});
