@@ -11,7 +11,7 @@ describe('acceptance check 9: the Inspect camera with Invert on', () => {
   let device;
   let biteId;
 
-  async function captureAndSave() {
+  async function captureAndSavePhoto() {
     await pressButton('Take photo');
     await pressButton('Save to a bite');
     await pressSheetButton(/^Leg,/);
@@ -29,13 +29,13 @@ describe('acceptance check 9: the Inspect camera with Invert on', () => {
   });
 
   it('stores a capture with inverted = 1', async () => {
-    await captureAndSave();
+    await captureAndSavePhoto();
 
     expect(device.sqlite.exec('select inverted from photo')[0].values).toEqual([[1]]);
   });
 
   it('stores the original colours of a capture', async () => {
-    await captureAndSave();
+    await captureAndSavePhoto();
 
     const [{ fileUri }] = loadBite(device, biteId).photos;
     expect(readFakeImage(device.context.photoStorage.resolveUri(fileUri)).content).toBe(

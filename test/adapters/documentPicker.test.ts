@@ -22,13 +22,13 @@ function writeFile(uri) {
 }
 
 /** Creates the files that the native modules create. */
-async function pickNatively({ copyToCacheDirectory }) {
+async function simulateNativePicker({ copyToCacheDirectory }) {
   const sourceUri = Platform.OS === 'ios' ? writeFile(IOS_INBOX_URI) : 'content://downloads/1';
   const uri = copyToCacheDirectory ? writeFile(CACHE_COPY_URI) : sourceUri;
   return { canceled: false, assets: [{ uri }] };
 }
 
-beforeEach(() => getDocumentAsync.mockReset().mockImplementation(pickNatively));
+beforeEach(() => getDocumentAsync.mockReset().mockImplementation(simulateNativePicker));
 
 describe('documentPicker', () => {
   it.each(['application/zip', 'application/x-zip-compressed', 'application/octet-stream'])(

@@ -46,9 +46,9 @@ function editFirstBite(mutateBite) {
 }
 
 function overwriteBytes(bytes, offset, values) {
-  const copy = Buffer.from(bytes);
-  copy.set(values, offset);
-  return copy;
+  const editedBytes = Buffer.from(bytes);
+  editedBytes.set(values, offset);
+  return editedBytes;
 }
 
 /** The manifest has the last header of the central directory. */

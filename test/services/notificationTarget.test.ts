@@ -13,7 +13,7 @@ beforeEach(async () => {
   biteId = await addBite(device);
 });
 
-async function launchAt(localTime) {
+async function launchServicesAt(localTime) {
   device.now = new Date(localTime);
   await launchServices(device);
 }
@@ -24,19 +24,19 @@ function findDay3Target() {
 
 describe('findNotificationTarget with one bite', () => {
   it('returns checkIn while the reminder is due', async () => {
-    await launchAt('2027-06-13T19:05');
+    await launchServicesAt('2027-06-13T19:05');
 
     expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
   });
 
   it('returns checkIn when the reminder has expired and the next one is due', async () => {
-    await launchAt('2027-06-17T19:05');
+    await launchServicesAt('2027-06-17T19:05');
 
     expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
   });
 
   it('returns journal when the reminder is done', async () => {
-    await launchAt('2027-06-13T19:05');
+    await launchServicesAt('2027-06-13T19:05');
     await addCheckIn(device, biteId);
 
     expect(findDay3Target()).toEqual({ screen: 'journal' });
@@ -57,7 +57,7 @@ describe('findNotificationTarget with two bites', () => {
   });
 
   it('returns journal while both are due', async () => {
-    await launchAt('2027-06-13T19:05');
+    await launchServicesAt('2027-06-13T19:05');
 
     expect(findDay3Target()).toEqual({ screen: 'journal' });
   });
@@ -66,7 +66,7 @@ describe('findNotificationTarget with two bites', () => {
     ['done', '2027-06-13T19:05'],
     ['skipped', '2027-06-16T12:00'],
   ])('returns checkIn when a check-in has set the other reminder to %s', async (_, localTime) => {
-    await launchAt(localTime);
+    await launchServicesAt(localTime);
     await addCheckIn(device, otherBiteId);
 
     expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
