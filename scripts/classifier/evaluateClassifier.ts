@@ -12,10 +12,10 @@ import { getErrorMessage, runCommand } from '@/scripts/command';
 import { formatFigures, type Outcome } from './figures';
 import { mapWithInference } from './inferencePool';
 import { readManifest, type ManifestRow } from './manifest';
+import { formatReliability } from './reliability';
 
 interface RowResult extends Outcome {
   row: ManifestRow;
-  confidence: number;
 }
 
 async function classifyRow(row: ManifestRow, runInference: RunInference): Promise<RowResult> {
@@ -45,6 +45,7 @@ async function evaluateClassifier(manifestPath: string, outputPath: string): Pro
   ]);
   await writeFile(outputPath, stringify([['file', 'label', 'confidence'], ...records]));
   console.log(formatFigures(results));
+  console.log(formatReliability(results));
 }
 
 runCommand('npm run evaluate:classifier -- MANIFEST.csv OUTPUT.csv', evaluateClassifier);

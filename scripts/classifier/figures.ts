@@ -5,6 +5,7 @@ import type { ManifestRow } from './manifest';
 export interface Outcome {
   row: Pick<ManifestRow, 'label' | 'is_tight_crop'>;
   shownLabel: AnalysisLabel;
+  confidence: number;
 }
 
 interface Figure {

@@ -13,6 +13,7 @@ import { formatFigures } from './figures';
 import { mapWithInference } from './inferencePool';
 import { readLabelledManifest, type ManifestRow } from './manifest';
 import { computeSha256, CREDITS_PATH, HEADS_PATH } from './modelFile';
+import { formatReliability } from './reliability';
 import { calibrateHeads, crossValidateCalibration } from './training/calibration';
 import { fitHeads } from './training/fitHeads';
 import { listSamples } from './training/samples';
@@ -39,8 +40,8 @@ async function trainClassifier(trainingPath: string, calibrationPath: string): P
 
   const samples = await mapWithInference(
     await listSamples(trainingRows),
-    async ({ label, renderPixels }, runInference) => ({
-      label,
+    async ({ renderPixels, ...sample }, runInference) => ({
+      ...sample,
       features: convertToFeatures(await runInference(await renderPixels())),
     }),
   );
@@ -53,7 +54,9 @@ async function trainClassifier(trainingPath: string, calibrationPath: string): P
   await writeFile(HEADS_PATH, formatParameters(calibrateHeads(heads, photos)));
   await writeFile(CREDITS_PATH, formatCredits(trainingRows));
   console.log(`Wrote ${HEADS_PATH}. Figures with the calibration cross-validated by group_id:`);
-  console.log(formatFigures(crossValidateCalibration(heads, photos)));
+  const outcomes = crossValidateCalibration(heads, photos);
+  console.log(formatFigures(outcomes));
+  console.log(formatReliability(outcomes));
 }
 
 runCommand('npm run train:classifier -- TRAINING.csv CALIBRATION.csv', trainClassifier);

@@ -9,7 +9,7 @@ export const MIN_CONFIDENCE = 0.6;
 /** A blank image, such as from a covered lens, is no evidence for any class. */
 export const BLANK_PREDICTION: Prediction = { label: 'uncertain', confidence: 0 };
 
-const CLASS_LABELS: ClassLabel[] = ['adult_tick', 'nymph', 'engorged_tick', 'not_tick'];
+export const CLASS_LABELS: ClassLabel[] = ['adult_tick', 'nymph', 'engorged_tick', 'not_tick'];
 
 /** `not_tick` has its own, stricter threshold, because a missed tick is the harmful error. */
 export function selectPrediction(

@@ -92,10 +92,8 @@ export function crossValidateCalibration(
       .filter((photo) => testGroupIds.has(getGroupId(photo)))
       .map((photo) => {
         const probabilities = computeProbabilities(heads, photo.viewFeatures);
-        return {
-          row: photo,
-          shownLabel: selectPrediction(probabilities, minNotTickConfidence).label,
-        };
+        const { label, confidence } = selectPrediction(probabilities, minNotTickConfidence);
+        return { row: photo, shownLabel: label, confidence };
       });
   });
 }
