@@ -51,7 +51,7 @@ describe('createClassifier', () => {
     await classifier.classifyImage('crop.jpg');
 
     const byteLengths = runInference.mock.calls.map(([pixels]) => pixels.buffer.byteLength);
-    expect(byteLengths).toEqual(Array(3).fill(INPUT_BYTE_LENGTH));
+    expect(byteLengths).toEqual(Array(2).fill(INPUT_BYTE_LENGTH));
   });
 
   it('reports progress after each step', async () => {
@@ -59,7 +59,7 @@ describe('createClassifier', () => {
 
     await createSubject().classifier.classifyImage('crop.jpg', onProgress);
 
-    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+    expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
   });
 
   it('returns the version of the heads', async () => {
@@ -102,7 +102,7 @@ describe('createClassifier', () => {
       ['a', 'b'].map((uri) => classifier.classifyImage(uri, () => events.push(uri))),
     );
 
-    expect(events.join('')).toBe('aaaabbbb');
+    expect(events.join('')).toBe('aaabbb');
   });
 
   it('analyses the next image after an unreadable one', async () => {

@@ -86,27 +86,40 @@ describe('convertToFeatures', () => {
 });
 
 describe('computeScore', () => {
-  it('returns the logarithm of the mean odds of the views', () => {
-    const model = { weights: [Math.log(2)], bias: 0 };
+  const model = { weights: [Math.log(4)], bias: 0 };
 
-    expect(computeScore(model, [[1], [3]])).toBeCloseTo(Math.log((2 + 8) / 2));
+  it('returns the logit that all views share', () => {
+    expect(computeScore(model, [[3], [3]])).toBeCloseTo(Math.log(64));
+  });
+
+  it('pools odds of 4 and 64 by the mean of their square roots', () => {
+    expect(computeScore(model, [[1], [3]])).toBeCloseTo(Math.log(((2 + 8) / 2) ** 2));
   });
 });
 
 describe('computeProbabilities', () => {
-  it('divides the calibrated tick probability among the stages', () => {
-    const heads = {
-      tick: { weights: [1], bias: 0, slope: Math.log(2), offset: 0 },
-      engorged: { weights: [1], bias: -2, slope: 1, offset: 0 },
-      nymph: { weights: [0], bias: 0, slope: 1, offset: -Math.log(3) },
-    };
+  const head = { weights: [1], bias: 0, slope: 1, offset: 0, maxProbability: 1 };
+  const heads = {
+    tick: { ...head, slope: Math.log(2) },
+    engorged: { ...head, bias: -2 },
+    nymph: { ...head, weights: [0], offset: -Math.log(3) },
+  };
 
+  it('divides the calibrated tick probability among the stages', () => {
     expect(computeProbabilities(heads, [[2]])).toEqual({
       adult_tick: expect.closeTo(0.3),
       nymph: expect.closeTo(0.1),
       engorged_tick: expect.closeTo(0.4),
       not_tick: expect.closeTo(0.2),
     });
+  });
+
+  it('limits a saturated head to its maxProbability', () => {
+    const engorged = { ...head, bias: 100, maxProbability: 0.75 };
+
+    expect(computeProbabilities({ ...heads, engorged }, [[2]]).engorged_tick).toBeCloseTo(
+      0.8 * 0.75,
+    );
   });
 });
 

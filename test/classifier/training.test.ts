@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { extractCutout } from '@/scripts/classifier/training/cutout';
-import { listExamples } from '@/scripts/classifier/training/fitHeads';
+import { fitHeads, listExamples } from '@/scripts/classifier/training/fitHeads';
 import { fitLogisticRegression } from '@/scripts/classifier/training/logisticRegression';
 import { createRandom } from '@/scripts/classifier/training/random';
 
@@ -42,6 +42,26 @@ describe('listExamples', () => {
     expect(() => listExamples('nymph', [{ label: 'adult_tick', features: [1] }])).toThrow(
       'The nymph head needs an image whose label is nymph',
     );
+  });
+});
+
+describe('fitHeads', () => {
+  const samples = ['not_tick', 'nymph', 'adult_tick', 'engorged_tick'].map((label, index) => ({
+    label,
+    features: [index],
+  }));
+  const heads = fitHeads(samples);
+  const extendedHeads = fitHeads([
+    ...samples,
+    { label: 'adult_tick', features: [9], headName: 'engorged' },
+  ]);
+
+  it('uses a sample for the head given by its headName', () => {
+    expect(extendedHeads.engorged).not.toEqual(heads.engorged);
+  });
+
+  it.each(['tick', 'nymph'])('fits the %s head without the samples of another head', (headName) => {
+    expect(extendedHeads[headName]).toEqual(heads[headName]);
   });
 });
 

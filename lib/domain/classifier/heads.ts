@@ -18,9 +18,14 @@ export interface LinearModel {
 export interface Head extends LinearModel {
   slope: number;
   offset: number;
+  /** The upper limit of the output, for a head that is often wrong even at its highest scores. */
+  maxProbability: number;
 }
 
 export type Heads = Record<HeadName, Head>;
+
+/** At 1, `computeScore` averages the views' odds. At larger values it approaches their mean logit. */
+const POOLING_TEMPERATURE = 2;
 
 /** The square root keeps a few strong activations from dominating a head. */
 export function convertToFeatures(modelOutput: Uint8Array): number[] {
@@ -31,13 +36,13 @@ function computeLogit({ weights, bias }: LinearModel, features: number[]): numbe
   return weights.reduce((sum, weight, index) => sum + weight * (features[index] ?? 0), bias);
 }
 
-/** Returns the logarithm of the views' mean odds, so evidence in a single view is enough. */
+/** Pools the views' logits by log-mean-exp, so strong evidence in a single view is enough. */
 export function computeScore(model: LinearModel, viewFeatures: number[][]): number {
-  const totalOdds = viewFeatures.reduce(
-    (sum, features) => sum + Math.exp(computeLogit(model, features)),
+  const exponentialSum = viewFeatures.reduce(
+    (sum, features) => sum + Math.exp(computeLogit(model, features) / POOLING_TEMPERATURE),
     0,
   );
-  return Math.log(totalOdds / viewFeatures.length);
+  return POOLING_TEMPERATURE * Math.log(exponentialSum / viewFeatures.length);
 }
 
 export function computeSigmoid(logit: number): number {
@@ -45,7 +50,8 @@ export function computeSigmoid(logit: number): number {
 }
 
 function applyHead(head: Head, viewFeatures: number[][]): number {
-  return computeSigmoid(head.slope * computeScore(head, viewFeatures) + head.offset);
+  const logit = head.slope * computeScore(head, viewFeatures) + head.offset;
+  return head.maxProbability * computeSigmoid(logit);
 }
 
 export function computeProbabilities(heads: Heads, viewFeatures: number[][]): ClassProbabilities {

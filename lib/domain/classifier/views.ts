@@ -6,10 +6,9 @@ export interface View {
   isTransposed: boolean;
 }
 
-/** The model runs once per view. The magnified views find a tick that is small in the image. */
+/** The model runs once per view. The magnified view finds a tick that is small in the image. */
 export const VIEWS: View[] = [
   { cropFraction: 1, isTransposed: false },
-  { cropFraction: 0.8, isTransposed: true },
   { cropFraction: 0.4, isTransposed: true },
 ];
 

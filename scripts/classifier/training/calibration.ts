@@ -13,14 +13,18 @@ import type { LabelledRow } from '@/scripts/classifier/manifest';
 import { listExamples, type FittedHeads } from './fitHeads';
 import { fitLogisticRegression } from './logisticRegression';
 
-/**
- * `positiveShare` is the class mix that a head is calibrated for. `sharpness` multiplies its logit:
- * without it, a clear tick between two stages splits its probability and is shown as `uncertain`.
- */
-const SETTINGS: Record<HeadName, { positiveShare: number; sharpness: number }> = {
-  tick: { positiveShare: 0.38, sharpness: 1 },
-  engorged: { positiveShare: 0.45, sharpness: 4 },
-  nymph: { positiveShare: 0.1, sharpness: 4 },
+interface HeadSettings extends Pick<Head, 'maxProbability'> {
+  /** The class mix that the head is calibrated for. */
+  positiveShare: number;
+  /** Multiplies the logit, so that a clear tick between two stages is not shown as `uncertain`. */
+  sharpness: number;
+}
+
+/** A `maxProbability` below 0.8 would turn clear engorged ticks into `uncertain`. */
+const SETTINGS: Record<HeadName, HeadSettings> = {
+  tick: { positiveShare: 0.4, sharpness: 1, maxProbability: 1 },
+  engorged: { positiveShare: 0.45, sharpness: 4, maxProbability: 0.8 },
+  nymph: { positiveShare: 0.1, sharpness: 4, maxProbability: 0.8 },
 };
 const SLOPE_PENALTY = 0.002;
 /** The share of negatives that reach the `not_tick` threshold. A larger share misses more ticks. */
@@ -36,7 +40,7 @@ interface Calibration {
 
 /** Platt scaling: a logistic regression on the head's score. */
 function calibrateHead(heads: FittedHeads, headName: HeadName, photos: CalibrationPhoto[]): Head {
-  const { positiveShare, sharpness } = SETTINGS[headName];
+  const { positiveShare, sharpness, maxProbability } = SETTINGS[headName];
   const scores = photos.map(({ label, viewFeatures }) => ({
     label,
     features: [computeScore(heads[headName], viewFeatures)],
@@ -47,7 +51,12 @@ function calibrateHead(heads: FittedHeads, headName: HeadName, photos: Calibrati
     positiveShare,
   });
   const [slope = 1] = scaling.weights;
-  return { slope: slope * sharpness, offset: scaling.bias * sharpness, ...heads[headName] };
+  return {
+    slope: slope * sharpness,
+    offset: scaling.bias * sharpness,
+    maxProbability,
+    ...heads[headName],
+  };
 }
 
 function selectNotTickThreshold(heads: Heads, photos: CalibrationPhoto[]): number {

@@ -4,6 +4,7 @@ import type { ManifestLabel } from '@/scripts/classifier/manifest';
 import { readImageNetWeights } from '@/scripts/classifier/modelFile';
 
 import { fitLogisticRegression, type Example } from './logisticRegression';
+import type { Sample } from './samples';
 
 const IMAGENET_TICK_INDEX = 79;
 /** Converts an ImageNet weight to the scale of the square-rooted features. */
@@ -22,8 +23,7 @@ const PENALTIES: Record<HeadName, number> = { tick: 0.3, engorged: 0.2, nymph: 0
 
 export type FittedHeads = Record<HeadName, LinearModel>;
 
-interface LabelledFeatures {
-  label: ManifestLabel;
+interface LabelledFeatures extends Pick<Sample, 'label' | 'headName'> {
   features: number[];
 }
 
@@ -40,7 +40,10 @@ export function listExamples(headName: HeadName, images: LabelledFeatures[]): Ex
 
 export function fitHeads(samples: LabelledFeatures[]): FittedHeads {
   function fitHead(headName: HeadName, priorWeights: number[]): LinearModel {
-    return fitLogisticRegression(listExamples(headName, samples), {
+    const headSamples = samples.filter(
+      (sample) => sample.headName === undefined || sample.headName === headName,
+    );
+    return fitLogisticRegression(listExamples(headName, headSamples), {
       priorWeights,
       penalty: PENALTIES[headName],
       positiveShare: 0.5,

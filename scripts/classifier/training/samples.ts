@@ -1,10 +1,18 @@
 // The training set: the manifest's photos, and scenes that are generated from them with a fixed seed.
+import type { HeadName } from '@/lib/domain/classifier/heads';
 import type { LabelledRow, ManifestLabel } from '@/scripts/classifier/manifest';
 
 import { createRandom, type Random } from './random';
 import { drawDistantPhoto, drawPhoto, positionSubject, renderScene } from './scenes';
 import { loadSources, type Sources } from './sources';
-import { drawCutout, drawEngorgedTick, drawInsect, drawPaleCutout, drawSpider } from './subjects';
+import {
+  drawAdultTick,
+  drawCutout,
+  drawEngorgedTick,
+  drawInsect,
+  drawPaleCutout,
+  drawSpider,
+} from './subjects';
 import { drawSkin, drawSkinMarks, drawSurface } from './surfaces';
 
 const SEED = 1;
@@ -14,6 +22,8 @@ const DISTANT_COPY_COUNTS: Record<string, number> = { tick: 10, other_arthropod:
 
 export interface Sample {
   label: ManifestLabel;
+  /** The only head that is fitted on the sample. By default, all heads are. */
+  headName?: HeadName;
   renderPixels: () => Promise<Uint8Array<ArrayBuffer>>;
 }
 
@@ -66,6 +76,18 @@ function listCompositeSamples(sources: Sources): Sample[] {
     return (await drawSkin(random, sources)) + drawSkinMarks(random);
   }
 
+  // Without these, the engorged head associates a smooth body with engorgement and a close-up with
+  // an adult. They do not improve the other heads.
+  const engorgedHeadSamples = [
+    ...createSamples('drawnAdult', 'adult_tick', 300, composeScene(drawAdultTick, 0.1, 0.9)),
+    ...createSamples(
+      'largeEngorged',
+      'engorged_tick',
+      60,
+      composeScene(pickCutout(engorgedTicks), 0.9, 1.8),
+    ),
+  ].map((sample): Sample => ({ ...sample, headName: 'engorged' }));
+
   return [
     ...createSamples('adult', 'adult_tick', 600, composeScene(pickCutout(adults))),
     ...createSamples('engorged', 'engorged_tick', 100, composeScene(pickCutout(engorgedTicks))),
@@ -87,6 +109,7 @@ function listCompositeSamples(sources: Sources): Sample[] {
     ...createSamples('largeArthropod', 'not_tick', 80, composeScene(drawArthropod, 0.9, 1.8)),
     ...createSamples('surface', 'not_tick', 150, (random) => drawSurface(random, sources)),
     ...createSamples('skinMarks', 'not_tick', 80, drawMarkedSkin),
+    ...engorgedHeadSamples,
   ];
 }
 

@@ -79,6 +79,18 @@ export function drawEngorgedTick(random: Random): string {
     <ellipse cy="-44" rx="3.5" ry="${random.getNumber(2, 7)}" fill="${shellColor}"/>`;
 }
 
+/** A small, dark body that the scutum half covers, with spread or curled legs. */
+export function drawAdultTick(random: Random): string {
+  const bodyColor = pickColor(random, [5, 28], [30, 75], [10, 38]);
+  const shellColor = pickColor(random, [5, 25], [25, 65], [7, 26]);
+  const radiusX = random.getNumber(17, 23);
+  return `
+    ${applyTransform('translate(0 -6)', drawLegs(random, 4, random.getNumber(28, 50), shellColor))}
+    ${applyTransform('translate(0 6)', drawBody(random, bodyColor, radiusX, 28))}
+    <ellipse cy="-9" rx="${radiusX * 0.62}" ry="${random.getNumber(13, 17)}" fill="${shellColor}"/>
+    <ellipse cy="-28" rx="4" ry="${random.getNumber(4, 9)}" fill="${shellColor}"/>`;
+}
+
 /** A brown insect with a banded abdomen, from narrow like a flea to broad like a bed bug. */
 export function drawInsect(random: Random): string {
   const color = pickColor(random, [8, 32], [40, 75], [12, 42]);
