@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { PositionProvider } from '@/lib/dependencies';
 import type { Position } from '@/lib/domain/risk/position';
@@ -12,6 +13,13 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
+const MAX_FIX_AGE_MS = 60_000;
+
+/** On iOS a watch can start with the last known fix, which may be from another district. */
+function isStaleFix({ timestamp }: Location.LocationObject): boolean {
+  return Platform.OS === 'ios' && Date.now() - timestamp > MAX_FIX_AGE_MS;
+}
+
 /** A watch, unlike `getCurrentPositionAsync`, is cancellable and ignores transient iOS errors. */
 async function watchPosition(
   onPosition: (position: Position) => void,
@@ -21,13 +29,12 @@ async function watchPosition(
   const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
   const subscription = await Location.watchPositionAsync(
     WATCH_OPTIONS,
-    ({ coords }) =>
-      onPosition({
-        lat: coords.latitude,
-        lon: coords.longitude,
-        accuracyMeters: coords.accuracy,
-        isApproximate,
-      }),
+    (fix) => {
+      if (!isStaleFix(fix)) {
+        const { latitude, longitude, accuracy } = fix.coords;
+        onPosition({ lat: latitude, lon: longitude, accuracyMeters: accuracy, isApproximate });
+      }
+    },
     (reason) => onError(new Error(reason)),
   );
   return () => subscription.remove();

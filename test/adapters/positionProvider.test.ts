@@ -1,8 +1,11 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { positionProvider } from '@/lib/adapters/positionProvider';
 
 jest.mock('expo-location');
+
+const COORDINATES = { latitude: 48.1, longitude: 11.6, accuracy: 12 };
 
 const onPosition = jest.fn();
 const onError = jest.fn();
@@ -39,7 +42,7 @@ describe('positionProvider', () => {
   ])('reports a position under %j with isApproximate %s', async (permission, isApproximate) => {
     const { emitLocation } = await startWatch(permission);
 
-    emitLocation({ coords: { latitude: 48.1, longitude: 11.6, accuracy: 12 } });
+    emitLocation({ coords: COORDINATES, timestamp: Date.now() });
 
     expect(onPosition).toHaveBeenCalledWith({
       lat: 48.1,
@@ -47,6 +50,15 @@ describe('positionProvider', () => {
       accuracyMeters: 12,
       isApproximate,
     });
+  });
+
+  it('ignores a fix that is older than a minute on iOS only', async () => {
+    const expectedCallCount = Platform.select({ ios: 0, android: 1 });
+    const { emitLocation } = await startWatch();
+
+    emitLocation({ coords: COORDINATES, timestamp: Date.now() - 61_000 });
+
+    expect(onPosition).toHaveBeenCalledTimes(expectedCallCount);
   });
 
   it('reports a native failure as an Error', async () => {
