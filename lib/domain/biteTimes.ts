@@ -6,6 +6,8 @@ import { subDays } from 'date-fns/subDays';
 import type { Bite } from './entities';
 
 const WATCH_PERIOD_DAYS = 42;
+/** Both times default to now in the form, so a shorter interval says nothing about the attachment. */
+const MIN_ATTACHMENT_MINUTES = 15;
 
 /** Day 0 is the local calendar date of `bittenAt`. */
 export function getDayOffset(bittenAt: string, time: string | Date): number {
@@ -23,5 +25,9 @@ export function getAttachmentMinutes({
   removedAt,
   isBiteTimeUnknown,
 }: Pick<Bite, 'bittenAt' | 'removedAt' | 'isBiteTimeUnknown'>): number | null {
-  return isBiteTimeUnknown || removedAt === null ? null : differenceInMinutes(removedAt, bittenAt);
+  if (isBiteTimeUnknown || removedAt === null) {
+    return null;
+  }
+  const minutes = differenceInMinutes(removedAt, bittenAt);
+  return minutes < MIN_ATTACHMENT_MINUTES ? null : minutes;
 }

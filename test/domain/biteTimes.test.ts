@@ -11,6 +11,8 @@ describe('getAttachmentMinutes', () => {
     [180, {}],
     [null, { isBiteTimeUnknown: true }],
     [null, { removedAt: null }],
+    [null, { removedAt: '2027-06-01T10:14:00.000Z' }],
+    [15, { removedAt: '2027-06-01T10:15:00.000Z' }],
   ])('returns %s with %j', (expectedMinutes, fields) => {
     expect(getAttachmentMinutes({ ...BITE, ...fields })).toBe(expectedMinutes);
   });
