@@ -28,6 +28,9 @@ export function useNotificationTaps(): void {
         break;
       case 'journal':
         openTab('/');
+        break;
+      case 'current':
+        break;
     }
   }
 

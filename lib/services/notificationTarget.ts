@@ -3,7 +3,10 @@ import { selectNotificationReminders, selectOpenReminders } from '@/lib/db/remin
 import type { ServiceContext } from './serviceContext';
 
 export type NotificationTarget =
-  { screen: 'checkIn'; biteId: string } | { screen: 'journal' } | { screen: 'missingRecord' };
+  | { screen: 'checkIn'; biteId: string }
+  | { screen: 'journal' }
+  | { screen: 'missingRecord' }
+  | { screen: 'current' };
 
 /** Returns the screen that a tap on `notificationId` opens. */
 export function findNotificationTarget(
@@ -23,8 +26,11 @@ export function findNotificationTarget(
   const [dueBiteId, ...otherDueBiteIds] = biteIds.filter((biteId) =>
     dueReminders.some((reminder) => reminder.biteId === biteId),
   );
-  if (dueBiteId !== undefined && otherDueBiteIds.length === 0) {
-    return { screen: 'checkIn', biteId: dueBiteId };
+  // A tap during Check-in is handled after the save, and must not close the resulting advice.
+  if (dueBiteId === undefined) {
+    return { screen: 'current' };
   }
-  return { screen: 'journal' };
+  return otherDueBiteIds.length === 0
+    ? { screen: 'checkIn', biteId: dueBiteId }
+    : { screen: 'journal' };
 }

@@ -35,11 +35,11 @@ describe('findNotificationTarget with one bite', () => {
     expect(findDay3Target()).toEqual({ screen: 'checkIn', biteId });
   });
 
-  it('returns journal when the reminder is done', async () => {
+  it('returns current when the reminder is done', async () => {
     await launchServicesAt('2027-06-13T19:05');
     await addCheckIn(device, biteId);
 
-    expect(findDay3Target()).toEqual({ screen: 'journal' });
+    expect(findDay3Target()).toEqual({ screen: 'current' });
   });
 
   it('returns missingRecord when the bite is deleted', async () => {
