@@ -1,13 +1,18 @@
 import { DISTRICTS, type RiskDistrict } from './districts';
 
-const ENGLISH_NAMES: Record<string, string> = {
+/** English names, common abbreviations, and the full form of abbreviated official names. */
+const ALTERNATIVE_NAMES: Record<string, string> = {
   Köln: 'Cologne',
   München: 'Munich',
   Nürnberg: 'Nuremberg',
   'Region Hannover': 'Hanover',
+  'Neumarkt i.d. OPf.': 'Oberpfalz',
+  'Weiden i.d. OPf.': 'Oberpfalz',
+  'St. Wendel': 'Sankt Wendel',
+  'Baden-Württemberg': 'BW',
   Bayern: 'Bavaria',
   Niedersachsen: 'Lower Saxony',
-  'Nordrhein-Westfalen': 'North Rhine-Westphalia',
+  'Nordrhein-Westfalen': 'North Rhine-Westphalia NRW',
   'Rheinland-Pfalz': 'Rhineland-Palatinate',
   Sachsen: 'Saxony',
   'Sachsen-Anhalt': 'Saxony-Anhalt',
@@ -16,6 +21,8 @@ const ENGLISH_NAMES: Record<string, string> = {
 
 const CITY_KEYWORDS = ['kreisfreie', 'stadt', 'stadtkreis', 'sk', 'city'];
 const RURAL_KEYWORDS = ['landkreis', 'land', 'kreis', 'lk', 'rural', 'district'];
+/** Official names abbreviate or omit these words, as in `Kempten (Allgäu)`. */
+const STOP_WORDS = ['am', 'an', 'der', 'im', 'in'];
 const NO_MATCH = -1;
 
 /** Lower case without accents, with one space between words: `Groß-Gerau` gives `gross gerau`. */
@@ -32,11 +39,20 @@ function normalizeText(text: string): string {
 /** `München` gives `munchen muenchen munich`. */
 function joinSpellings(name: string): string {
   const transliteratedName = name.replace(/[äöü]/gi, '$&e');
-  return normalizeText([name, transliteratedName, ENGLISH_NAMES[name]].join(' '));
+  return normalizeText([name, transliteratedName, ALTERNATIVE_NAMES[name]].join(' '));
 }
 
 function hasWordPrefix(text: string, prefix: string): boolean {
   return ` ${text}`.includes(` ${prefix}`);
+}
+
+/** Also drops an incomplete stop word, so that a match stays listed during typing. */
+function splitQuery(query: string): string[] {
+  return query
+    .split(' ')
+    .filter(
+      (word, index) => index === 0 || !STOP_WORDS.some((stopWord) => stopWord.startsWith(word)),
+    );
 }
 
 interface SearchEntry {
@@ -48,7 +64,7 @@ interface SearchEntry {
 
 /** Returns the rank of the best kind of match, starting at 0, or `NO_MATCH`. */
 function rankMatch({ nameText, stateText, typeKeywords }: SearchEntry, query: string): number {
-  const words = query.split(' ');
+  const words = splitQuery(query);
   if (nameText.startsWith(query)) {
     return 0;
   }

@@ -16,6 +16,12 @@ describe('searchDistricts', () => {
     ['gross gerau', 'Groß-Gerau'],
     ['frankfurt oder', 'Frankfurt (Oder)'],
     ['st wendel', 'St. Wendel'],
+    ['Sankt Wendel', 'St. Wendel'],
+    ['Mühldorf am Inn', 'Mühldorf a. Inn'],
+    ['Weiden in der Oberpfalz', 'Weiden i.d. OPf.'],
+    ['Kempten im Allgäu', 'Kempten (Allgäu)'],
+    ['Halle an de', 'Halle (Saale)'],
+    ['Frankfurt an der Oder', 'Frankfurt (Oder)'],
     ['sauerland', 'Hochsauerlandkreis'],
     ['essen', 'Essen'],
   ])('for "%s" lists %s first', (query, expectedName) => {
@@ -32,6 +38,7 @@ describe('searchDistricts', () => {
 
   it.each([
     ['a state', 'Saarland', 6],
+    ['an abbreviated state', 'NRW', 53],
     ['a blank query', '  ', 401],
     ['a foreign city', 'Paris', 0],
   ])('for %s ("%s") lists %i districts', (_, query, expectedCount) => {
