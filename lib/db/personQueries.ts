@@ -10,6 +10,10 @@ export function selectPersons(database: Database): Person[] {
   return database.select().from(personTable).orderBy(personTable.createdAt).all();
 }
 
+export function updatePersonName(database: Database, personId: string, name: string): void {
+  database.update(personTable).set({ name }).where(eq(personTable.id, personId)).run();
+}
+
 /** Deletes each person who has no bite and is not the default person. */
 export function deleteUnreferencedPersons(database: Database): void {
   const { defaultPersonId } = selectSettings(database);

@@ -94,6 +94,14 @@ describe('updateBite', () => {
     expect(loadBite(device, biteId).checkIns[0].photos).toHaveLength(1);
   });
 
+  it('stores a corrected capitalisation of personName', async () => {
+    const biteId = await addBite(device, { personName: 'mia' });
+
+    await editBite(device, biteId, { personName: 'Mia' });
+
+    expect(loadBite(device, biteId).personName).toBe('Mia');
+  });
+
   it('deletes a person whose last bite was reassigned', async () => {
     const biteId = await addBite(device, { personName: 'Mai' });
 
