@@ -1,5 +1,6 @@
 import type { Analysis, Bite, CheckIn, Photo, SymptomEntry } from '@/lib/domain/entities';
-import { computeLevel } from '@/lib/domain/level';
+import { groupBy } from '@/lib/domain/groupBy';
+import { computeLevel, getCurrentLevel } from '@/lib/domain/level';
 import { getPhotoPath } from '@/lib/domain/storagePaths';
 
 import type { ManifestBite } from './manifest';
@@ -12,14 +13,6 @@ interface JournalRows {
   analyses: Analysis[];
 }
 
-/** Of two check-ins with the same `at`, the later in the list counts as the latest. */
-function computeCurrentLevel({ checkIns }: ManifestBite): Bite['currentLevel'] {
-  const latestCheckIn = [...checkIns]
-    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
-    .pop();
-  return computeLevel(latestCheckIn?.symptoms ?? []);
-}
-
 /** Flattens `bites` into table rows and adds the fields that the manifest omits. */
 export function buildJournalRows(bites: ManifestBite[]): JournalRows {
   const checkIns = bites.flatMap((bite) =>
@@ -29,8 +22,12 @@ export function buildJournalRows(bites: ManifestBite[]): JournalRows {
       level: computeLevel(checkIn.symptoms),
     })),
   );
+  const checkInsByBite = groupBy(checkIns, (checkIn) => checkIn.biteId);
   return {
-    bites: bites.map((bite) => ({ ...bite, currentLevel: computeCurrentLevel(bite) })),
+    bites: bites.map((bite) => ({
+      ...bite,
+      currentLevel: getCurrentLevel(checkInsByBite.get(bite.id) ?? []),
+    })),
     checkIns,
     symptoms: checkIns.flatMap(({ id: checkInId, symptoms }) =>
       symptoms.map((symptom) => ({ ...symptom, checkInId })),

@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { CheckIn, SymptomEntry } from '@/lib/domain/entities';
 
@@ -6,13 +6,13 @@ import type { Database } from './database';
 import { insertRows } from './insertRows';
 import { checkInTable, symptomEntryTable } from './schema';
 
-/** Returns the check-ins of `biteId`, latest `at` first. */
+/** Returns the check-ins of `biteId` in insertion order. */
 export function selectCheckIns(database: Database, biteId: string): CheckIn[] {
   return database
     .select()
     .from(checkInTable)
     .where(eq(checkInTable.biteId, biteId))
-    .orderBy(desc(checkInTable.at), desc(sql`rowid`))
+    .orderBy(sql`rowid`)
     .all();
 }
 

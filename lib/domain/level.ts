@@ -1,5 +1,5 @@
 import { getWatchPeriodStart } from './biteTimes';
-import type { BiteSummary, Level, Symptom } from './entities';
+import type { BiteSummary, CheckIn, Level, Symptom } from './entities';
 
 export const RED_RASH_DIAMETER_CM = 5;
 
@@ -18,6 +18,14 @@ export function computeLevel(symptoms: Symptom[]): Level {
     return 'red';
   }
   return symptoms.length > 0 ? 'yellow' : 'green';
+}
+
+/** Returns the level at the latest `at`. Of two check-ins with equal `at`, the later in `checkIns` counts. */
+export function getCurrentLevel(checkIns: Pick<CheckIn, 'at' | 'level'>[]): Level {
+  const sortedCheckIns = [...checkIns].sort(
+    (first, second) => Date.parse(first.at) - Date.parse(second.at),
+  );
+  return sortedCheckIns.at(-1)?.level ?? 'green';
 }
 
 /** Returns the newest watched bite of the highest level, or the newest of all `bites` (newest first). */

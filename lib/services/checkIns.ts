@@ -3,7 +3,7 @@ import { updateBiteRow } from '@/lib/db/biteQueries';
 import { deleteCheckInRow, selectCheckIns, upsertCheckIn } from '@/lib/db/checkInQueries';
 import { createCheckInSchema, type CheckInFormValues } from '@/lib/domain/checkInSchema';
 import type { BiteDetail, CheckIn } from '@/lib/domain/entities';
-import { computeLevel } from '@/lib/domain/level';
+import { computeLevel, getCurrentLevel } from '@/lib/domain/level';
 
 import { deleteStoredFiles } from './imageFiles';
 import { reconcileNotifications } from './notifications';
@@ -22,7 +22,7 @@ interface CheckInTarget {
 function updateDerivedRows(context: ServiceContext, bite: BiteDetail): void {
   const checkIns = selectCheckIns(context.database, bite.id);
   updateBiteRow(context.database, bite.id, {
-    currentLevel: checkIns[0]?.level ?? 'green',
+    currentLevel: getCurrentLevel(checkIns),
     updatedAt: context.getCurrentTime().toISOString(),
   });
   writeReminders(context, [{ ...bite, checkIns }]);
