@@ -24,7 +24,7 @@ export function Guide({ guideId, onRecordBite }: GuideProps): ReactElement {
   const [isListVisible, setIsListVisible] = useState(false);
   const steps = listGuideSteps(guideId);
 
-  // Without this option, releasing a wake lock that was refused is an unhandled rejection.
+  // Without this option, releasing the lock after Android destroys the activity is an unhandled rejection.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function selectStep(selectedIndex: number): void {

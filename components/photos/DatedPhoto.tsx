@@ -17,8 +17,8 @@ interface DatedPhotoProps {
 
 export function DatedPhoto({ photo, bittenAt }: DatedPhotoProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMediumDate, formatTime } = useFormatters();
-  const date = `${formatMediumDate(photo.takenAt)}, ${formatTime(photo.takenAt)}`;
+  const { formatMediumDateTime } = useFormatters();
+  const date = formatMediumDateTime(photo.takenAt);
   const dayOffset = getDayOffset(bittenAt, photo.takenAt);
   return (
     <View style={styles.container}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_IMAGE_MEGAPIXELS } from '@/lib/domain/image';
 import type { DraftPhoto } from '@/lib/domain/photo';
-import { pickGalleryPhotos } from '@/lib/services/photos';
+import { pickGalleryPhotos } from '@/lib/services/gallery';
 
 import { useDependencies } from './useDependencies';
 import { useTask } from './useTask';

@@ -32,6 +32,8 @@ export interface Formatters {
   formatTime: (time: Time) => string;
   /** 31 May 2027, 16:20 */
   formatDateTime: (time: Time) => string;
+  /** 3 Jun 2027, 16:20 */
+  formatMediumDateTime: (time: Time) => string;
   /** Unrounded, so that 4.96 never reads as the threshold of 5. */
   formatNumber: (value: number) => string;
   /** 3.5 cm */
@@ -40,6 +42,8 @@ export interface Formatters {
   formatDuration: (minutes: number) => string;
   /** Behind the knee · Mia */
   formatBiteTitle: (bite: Pick<BiteSummary, 'bodySite' | 'personName'>) => string;
+  /** (mild, 3.5 cm) */
+  formatSymptomDetails: (symptom: Symptom) => string;
   /** Expanding rash (mild, 3.5 cm) */
   formatSymptom: (symptom: Symptom) => string;
 }
@@ -78,14 +82,19 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     return t('terms.duration.days', { count: Math.round(hours / HOURS_PER_DAY) });
   }
 
-  function formatSymptom({ code, severity, rashDiameterCm, otherText }: Symptom): string {
+  function formatSymptomDetails({ code, severity, rashDiameterCm }: Symptom): string {
     const details: string[] = [t(`terms.severities.grade${severity}`).toLowerCase()];
     if (code === 'expanding_rash') {
       details.push(
         rashDiameterCm === null ? t('terms.notMeasured') : formatDiameter(rashDiameterCm),
       );
     }
-    return `${otherText ?? t(`terms.symptoms.${code}`)} (${details.join(', ')})`;
+    return `(${details.join(', ')})`;
+  }
+
+  function formatSymptom(symptom: Symptom): string {
+    const name = symptom.otherText ?? t(`terms.symptoms.${symptom.code}`);
+    return `${name} ${formatSymptomDetails(symptom)}`;
   }
 
   return {
@@ -98,11 +107,13 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatMediumDate,
     formatTime,
     formatDateTime: (time) => `${formatDate(time)}, ${formatTime(time)}`,
+    formatMediumDateTime: (time) => `${formatMediumDate(time)}, ${formatTime(time)}`,
     formatNumber,
     formatDiameter,
     formatDuration,
     formatBiteTitle: ({ bodySite, personName }) =>
       [t(`terms.bodySites.${bodySite}`), personName].filter(Boolean).join(' · '),
+    formatSymptomDetails,
     formatSymptom,
   };
 }

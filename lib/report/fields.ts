@@ -22,11 +22,7 @@ function renderAnalysis({ t, formatShortDate }: ReportContext, analysis: Analysi
 }
 
 export function renderFields(context: ReportContext, bite: BiteDetail): Html {
-  const { t, formatMediumDate, formatTime } = context;
-
-  function formatTimestamp(time: string): string {
-    return `${formatMediumDate(time)}, ${formatTime(time)}`;
-  }
+  const { t, formatMediumDateTime } = context;
 
   function renderField(label: string, value: string | null): Html {
     return html`<div>
@@ -36,8 +32,8 @@ export function renderFields(context: ReportContext, bite: BiteDetail): Html {
   }
 
   const removalFields = [
-    renderField(t(getBittenAtKey(bite)), formatTimestamp(bite.bittenAt)),
-    renderField(t('terms.removed'), bite.removedAt && formatTimestamp(bite.removedAt)),
+    renderField(t(getBittenAtKey(bite)), formatMediumDateTime(bite.bittenAt)),
+    renderField(t('terms.removed'), bite.removedAt && formatMediumDateTime(bite.removedAt)),
     renderField(t('biteForm.removalMethod'), t(`terms.removalMethods.${bite.removalMethod}`)),
     renderField(t('report.fields.tickIntact'), formatTickCondition(context, bite.tickIntact)),
   ];

@@ -16,15 +16,19 @@ export function renderDayAndDate(context: ReportContext, bite: Bite, time: strin
     <span class="day-date secondary">${context.formatMediumDate(time)}</span>`;
 }
 
-function renderSymptom({ t, formatSymptom }: ReportContext, symptom: Symptom): Html {
+function renderSymptom(
+  { t, formatSymptom, formatSymptomDetails }: ReportContext,
+  symptom: Symptom,
+): Html {
   const dots = SEVERITIES.map((grade) =>
     grade <= symptom.severity ? html`<i class="filled"></i>` : html`<i></i>`,
   );
-  // `otherText` replaces the symptom's name, here with the clinical term.
-  const otherText = symptom.code === 'stiff_neck' ? t('report.neckStiffness') : symptom.otherText;
-  return html`<li>
-    <span class="severity">${dots}</span>${formatSymptom({ ...symptom, otherText })}
-  </li>`;
+  // The report uses the clinical term for a stiff neck.
+  const text =
+    symptom.code === 'stiff_neck'
+      ? `${t('report.neckStiffness')} ${formatSymptomDetails(symptom)}`
+      : formatSymptom(symptom);
+  return html`<li><span class="severity">${dots}</span>${text}</li>`;
 }
 
 export function renderSymptomList(context: ReportContext, symptoms: Symptom[]): Html {

@@ -4,14 +4,11 @@ import { requireBiteDetail } from '@/lib/db/biteDetailQueries';
 import { insertRows } from '@/lib/db/insertRows';
 import { deletePhotoRows } from '@/lib/db/photoQueries';
 import { photoTable } from '@/lib/db/schema';
-import type { Dependencies } from '@/lib/dependencies';
 import type { Photo } from '@/lib/domain/entities';
-import { isImageOversized } from '@/lib/domain/image';
 import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
 import {
   findRemovedPhotos,
   isDraftPhoto,
-  resolveTakenAt,
   selectBitePhotos,
   type DraftAnalysis,
   type DraftPhoto,
@@ -19,7 +16,7 @@ import {
 } from '@/lib/domain/photo';
 
 import { insertAnalyses } from './analyses';
-import { deleteDraftFiles, deleteStoredFiles, storeImages, type StoredImage } from './imageFiles';
+import { deleteStoredFiles, storeImages, type StoredImage } from './imageFiles';
 import type { ServiceContext } from './serviceContext';
 
 type PhotoOwner = Pick<Photo, 'biteId' | 'checkInId'>;
@@ -86,28 +83,4 @@ export async function addBitePhoto(
     insertPhotos(context, { biteId, checkInId: null }, images),
   );
   return 'saved';
-}
-
-interface GallerySelection {
-  photos: DraftPhoto[];
-  hasOversizedImage: boolean;
-}
-
-export async function pickGalleryPhotos(
-  dependencies: Dependencies,
-  maxCount: number,
-): Promise<GallerySelection> {
-  const images = await dependencies.imagePicker.pickImages(maxCount);
-  const oversizedImages = images.filter(isImageOversized);
-  await deleteDraftFiles(dependencies, oversizedImages);
-
-  const now = dependencies.getCurrentTime();
-  const photos = images
-    .filter((image) => !isImageOversized(image))
-    .map(({ uri, exifDateTime }) => ({
-      uri,
-      takenAt: resolveTakenAt(exifDateTime, now).toISOString(),
-      inverted: false,
-    }));
-  return { photos, hasOversizedImage: oversizedImages.length > 0 };
 }

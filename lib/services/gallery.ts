@@ -1,0 +1,29 @@
+import type { Dependencies } from '@/lib/dependencies';
+import { isImageOversized } from '@/lib/domain/image';
+import { resolveTakenAt, type DraftPhoto } from '@/lib/domain/photo';
+
+import { deleteDraftFiles } from './imageFiles';
+
+interface GallerySelection {
+  photos: DraftPhoto[];
+  hasOversizedImage: boolean;
+}
+
+export async function pickGalleryPhotos(
+  dependencies: Dependencies,
+  maxCount: number,
+): Promise<GallerySelection> {
+  const images = await dependencies.imagePicker.pickImages(maxCount);
+  const oversizedImages = images.filter(isImageOversized);
+  await deleteDraftFiles(dependencies, oversizedImages);
+
+  const now = dependencies.getCurrentTime();
+  const photos = images
+    .filter((image) => !isImageOversized(image))
+    .map(({ uri, exifDateTime }) => ({
+      uri,
+      takenAt: resolveTakenAt(exifDateTime, now).toISOString(),
+      inverted: false,
+    }));
+  return { photos, hasOversizedImage: oversizedImages.length > 0 };
+}
