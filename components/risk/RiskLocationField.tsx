@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import type { BiteFormValues } from '@/lib/domain/biteSchema';
-import { toBiteLocation, type RiskResult } from '@/lib/domain/risk/riskResult';
+import { isStatusAmbiguous, toBiteLocation, type RiskResult } from '@/lib/domain/risk/riskResult';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useRiskLookup } from '@/lib/hooks/useRiskLookup';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
@@ -22,22 +23,28 @@ import { LookupStatus } from './LookupStatus';
 import { ResultNotes } from './ResultNotes';
 import { RiskCaveat } from './RiskCaveat';
 
-/** Sets the bite form's `location` from the device position or from a picked district. */
+/**
+ * Sets the bite form's `location` from the device position or from a picked district. A bite does not
+ * store the accuracy, so an ambiguous status is not accepted.
+ */
 export function RiskLocationField(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const {
     field: { value: location, onChange },
   } = useController<BiteFormValues, 'location'>({ name: 'location' });
-  // A bite does not store the accuracy, so the notes exist only for a result of this form.
   const [result, setResult] = useState<RiskResult | null>(null);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const description = describeStoredRisk(t, location);
-  useAnnouncement(result ? formatResult(t, result) : undefined);
+  const ambiguityMessage =
+    result && isStatusAmbiguous(result) ? t('risk.form.ambiguous') : undefined;
+  useAnnouncement(ambiguityMessage ?? (result ? formatResult(t, result) : undefined));
 
   function changeResult(newResult: RiskResult | null): void {
     setResult(newResult);
-    onChange(newResult ? toBiteLocation(newResult) : UNKNOWN_LOCATION);
+    onChange(
+      newResult && !isStatusAmbiguous(newResult) ? toBiteLocation(newResult) : UNKNOWN_LOCATION,
+    );
   }
 
   const lookup = useRiskLookup(changeResult);
@@ -60,7 +67,10 @@ export function RiskLocationField(): ReactElement {
         </View>
       )}
       <LookupStatus state={lookup.state} />
-      {result && <ResultNotes result={result} />}
+      {ambiguityMessage !== undefined && (
+        <Notice tone="yellow" icon="warningFilled" message={ambiguityMessage} />
+      )}
+      {result && ambiguityMessage === undefined && <ResultNotes result={result} />}
       {location.riskStatus === 'unknown' && (
         <>
           <LocateButton lookup={lookup} />

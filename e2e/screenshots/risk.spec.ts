@@ -69,3 +69,10 @@ test('district of a bite', async ({ page, t, captureScreen }) => {
   await page.getByText('Ortenaukreis').waitFor();
   await captureScreen('risk-form-located');
 });
+
+test('ambiguous position of a bite', async ({ page, t, captureScreen }) => {
+  await page.goto('/bite/new?scenario=empty&position=49.168,9.22,8000');
+  await clickButton(page, t('risk.actions.locate'));
+  await page.getByText(t('risk.form.ambiguous')).scrollIntoViewIfNeeded();
+  await captureScreen('risk-form-ambiguous');
+});

@@ -7,7 +7,7 @@ import {
   type GeometryLoader,
 } from './districtLookup';
 import { DATASET_YEAR, type RiskDistrict } from './districts';
-import { getKnownAccuracy, type Position } from './position';
+import { getAccuracyWarning, getKnownAccuracy, type Position } from './position';
 
 export interface RiskResult {
   status: RiskStatus;
@@ -39,6 +39,11 @@ export function assessPosition(position: Position, loadGeometry: GeometryLoader)
   } catch {
     return { status: 'unknown', district: null, position, nearbyDistrict: null };
   }
+}
+
+/** Whether an unreliable position may lie in a district with another status. */
+export function isStatusAmbiguous({ position, nearbyDistrict }: RiskResult): boolean {
+  return position !== null && nearbyDistrict !== null && getAccuracyWarning(position) !== null;
 }
 
 export function toBiteLocation({ status, district, position }: RiskResult): BiteLocation {

@@ -38,6 +38,8 @@ export const risk = {
     label: 'District (for the TBE risk)',
     hint: 'Use your position only if the bite happened here. It stays on this phone.',
     remove: 'Remove location',
+    ambiguous:
+      'Your position is too imprecise to tell whether you are in a risk district. Please choose the district.',
   },
   lookupStates: {
     locating: {

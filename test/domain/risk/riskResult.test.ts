@@ -2,7 +2,12 @@ import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import { getDistrict } from '@/lib/domain/risk/districts';
 import { getMapFocus } from '@/lib/domain/risk/mapViewport';
 import { getAccuracyWarning } from '@/lib/domain/risk/position';
-import { assessDistrict, assessPosition, toBiteLocation } from '@/lib/domain/risk/riskResult';
+import {
+  assessDistrict,
+  assessPosition,
+  isStatusAmbiguous,
+  toBiteLocation,
+} from '@/lib/domain/risk/riskResult';
 import { BERLIN, GENGENBACH, HEILBRONN, PARIS } from '@/test/support/positions';
 
 function assessRealPosition(overrides) {
@@ -108,5 +113,15 @@ describe('getMapFocus', () => {
 
   it('returns null for a position beyond the map', () => {
     expect(getMapFocus(assessRealPosition(PARIS))).toBeNull();
+  });
+});
+
+describe('isStatusAmbiguous', () => {
+  it.each([
+    [true, 'an unreliable position near a status border', { ...HEILBRONN, accuracyMeters: 8000 }],
+    [false, 'a reliable position near a status border', { ...HEILBRONN, accuracyMeters: 5000 }],
+    [false, 'an unreliable position far from a status border', { ...BERLIN, accuracyMeters: 8000 }],
+  ])('returns %s for %s', (expectedResult, _, position) => {
+    expect(isStatusAmbiguous(assessRealPosition(position))).toBe(expectedResult);
   });
 });
