@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ZoomablePhoto } from '@/components/photos/ZoomablePhoto';
+import { FieldError } from '@/components/ui/FieldError';
+import { SPACING } from '@/constants/layout';
 import type { DraftPhoto } from '@/lib/domain/photo';
+import { usePreviewImage } from '@/lib/hooks/usePreviewImage';
+import { useTheme } from '@/lib/hooks/useTheme';
 
 import { CameraFrame } from './CameraFrame';
 import { CameraLayout } from './CameraLayout';
@@ -16,6 +20,8 @@ interface CaptureReviewProps {
 
 export function CaptureReview({ photo, children }: CaptureReviewProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { preview, hasFailed } = usePreviewImage(photo.uri);
   return (
     <CameraLayout
       title={t('camera.review.title')}
@@ -23,12 +29,26 @@ export function CaptureReview({ photo, children }: CaptureReviewProps): ReactEle
       footer={children}
     >
       <CameraFrame>
-        <ZoomablePhoto
-          photo={photo}
-          description={t('camera.review.photo')}
-          style={StyleSheet.absoluteFill}
-        />
+        {preview ? (
+          <ZoomablePhoto
+            photo={preview}
+            description={t('camera.review.photo')}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <View style={styles.placeholder}>
+            {hasFailed ? (
+              <FieldError message={t('camera.captureFailed')} />
+            ) : (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+            )}
+          </View>
+        )}
       </CameraFrame>
     </CameraLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, justifyContent: 'center', padding: SPACING.xl },
+});

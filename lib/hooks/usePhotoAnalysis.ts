@@ -1,18 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { CropSelection } from '@/lib/domain/crop';
 import type { ImageFile } from '@/lib/domain/image';
 import type { DraftAnalysis } from '@/lib/domain/photo';
-import {
-  classifyCrop,
-  ModelLoadError,
-  renderCrop,
-  renderCropPreview,
-} from '@/lib/services/imageAnalysis';
+import { classifyCrop, ModelLoadError, renderCrop } from '@/lib/services/imageAnalysis';
 
 import { useDraftTransferStore } from './useDraftTransferStore';
 import { useDependencies } from './useDependencies';
 import { useDraftFile } from './useDraftFile';
+import { usePreviewImage } from './usePreviewImage';
 import { useTask } from './useTask';
 
 type AnalysisState =
@@ -32,15 +28,10 @@ interface PhotoAnalysis {
 /** Tracks the crop and analysis of `photoUri`, and owns their temporary files. */
 export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
   const dependencies = useDependencies();
-  const [preview, setPreview] = useDraftFile<ImageFile>();
+  const { preview, hasFailed: isUnreadable } = usePreviewImage(photoUri);
   const [crop, setCrop, releaseCrop] = useDraftFile<ImageFile>();
   const [selection, setSelection] = useState<CropSelection | null>(null);
   const [progress, setProgress] = useState(0);
-
-  const { runTask: loadPreview, error: previewError } = useTask((uri: string) =>
-    renderCropPreview(dependencies, uri),
-  );
-  useEffect(() => loadPreview(photoUri, setPreview), [loadPreview, photoUri, setPreview]);
 
   const analysisTask = useTask(async (nextSelection: CropSelection) => {
     setSelection(nextSelection);
@@ -62,7 +53,7 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
 
   function getState(): AnalysisState {
     const { error, result, isPending } = analysisTask;
-    if (previewError) {
+    if (isUnreadable) {
       return { step: 'unreadable' };
     }
     if (error) {

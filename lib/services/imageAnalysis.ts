@@ -12,11 +12,8 @@ export class ModelLoadError extends Error {
   }
 }
 
-/** Renders a reduced copy to crop on. Unlike a picker's size, its size includes the EXIF orientation. */
-export function renderCropPreview(
-  { imageProcessor }: Dependencies,
-  uri: string,
-): Promise<ImageFile> {
+/** Renders a reduced copy to review or crop. Unlike a picker's size, its size includes the EXIF orientation. */
+export function renderPreview({ imageProcessor }: Dependencies, uri: string): Promise<ImageFile> {
   return imageProcessor.renderJpeg(uri, {
     planEdits: (size) => planLongEdgeLimit(size, PHOTO_LONG_EDGE),
     quality: INTERMEDIATE_JPEG_QUALITY,
