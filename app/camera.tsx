@@ -12,7 +12,7 @@ export default function CameraScreen(): ReactElement {
   return (
     <ColorSchemeOverride value="dark">
       {isFocused && <StatusBar style="light" />}
-      <CameraPermissionGate>
+      <CameraPermissionGate purpose={purpose}>
         <InspectCamera purpose={purpose} />
       </CameraPermissionGate>
     </ColorSchemeOverride>

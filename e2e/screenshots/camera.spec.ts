@@ -61,6 +61,9 @@ test('full bite', async ({ page, t, captureScreen }) => {
 });
 
 test('failures', async ({ page, t, captureScreen }) => {
+  await page.goto('/camera?deniedPermissions=camera&purpose=form');
+  await page.getByText(t('camera.denied.saveFirst')).waitFor();
+  await captureScreen('camera-denied-form');
   await page.goto('/camera?deniedPermissions=camera&injectedFaults=camera');
   await page.getByText(t('camera.denied.title')).waitFor();
   await captureScreen('camera-denied');

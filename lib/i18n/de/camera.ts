@@ -23,6 +23,8 @@ export const camera: typeof english = {
     title: 'Kein Zugriff auf die Kamera',
     message:
       'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den Systemeinstellungen erlauben.',
+    saveFirst:
+      'Gehen Sie zuerst zurück und speichern Sie Ihren Eintrag. Die Änderung kann die App neu starten.',
   },
   unavailable: {
     title: 'Die Kamera startet nicht',

@@ -21,6 +21,7 @@ export const camera = {
     title: 'Camera access is off',
     message:
       'Tickmark needs the camera to show your skin and take photos of a bite. You can allow it in the system settings.',
+    saveFirst: 'Go back and save your entry first. Changing this setting can restart the app.',
   },
   unavailable: {
     title: 'The camera could not start',
