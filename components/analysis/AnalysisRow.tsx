@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage, type PhotoSource } from '@/components/photos/PhotoImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { AnalysisResult } from '@/lib/domain/entities';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
+
+import { AnalysisSheet } from './AnalysisSheet';
 
 interface AnalysisRowProps {
   result: AnalysisResult;
@@ -18,26 +21,39 @@ interface AnalysisRowProps {
 
 export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps): ReactElement {
   const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = t(`analysis.labels.${result.label}`);
   return (
     <View style={styles.row}>
-      <PhotoImage photo={image} description={t('analysis.image')} style={styles.image} />
-      <View accessible style={styles.texts}>
-        <Text variant="bodyStrong">{label}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {formatConfidence(t, result)}
-        </Text>
-        {date !== undefined && (
+      <Touchable
+        accessibilityHint={t('analysis.attached.openHint')}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.summary}
+      >
+        <PhotoImage photo={image} style={styles.image} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{label}</Text>
           <Text variant="secondary" color="textSecondary">
-            {date}
+            {formatConfidence(t, result)}
           </Text>
-        )}
-      </View>
+          {date !== undefined && (
+            <Text variant="secondary" color="textSecondary">
+              {date}
+            </Text>
+          )}
+        </View>
+      </Touchable>
       <IconButton
         icon="delete"
         color="textSecondary"
         label={t('analysis.attached.remove', { label })}
         onPress={onRemove}
+      />
+      <AnalysisSheet
+        isVisible={isSheetVisible}
+        result={result}
+        image={image}
+        onClose={() => setIsSheetVisible(false)}
       />
     </View>
   );
@@ -50,6 +66,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingRight: SPACING.xs,
   },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   image: { width: 64, height: 64, borderRadius: RADIUS.thumbnail },
   texts: { flex: 1, marginLeft: SPACING.md },
 });

@@ -32,6 +32,8 @@ test('analysis for a new bite', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('common.save'));
   await clickButton(page, t('common.notNow'));
   await captureScreen('analyse-attached', FULL_HEIGHT);
+  await clickButton(page, new RegExp(`^${t('analysis.labels.adult_tick')}`));
+  await captureScreen('analyse-attached-picture');
 });
 
 for (const label of ['nymph', 'engorged_tick', 'not_tick', 'uncertain']) {

@@ -101,6 +101,7 @@ export const analysis: typeof english = {
   },
   attached: {
     title: 'Fotoanalyse',
+    openHint: 'Zeigt das Bild und das Ergebnis',
     remove: 'Analyse entfernen: {{label}}',
     removeTitle: 'Diese Analyse entfernen?',
     removeMessage:

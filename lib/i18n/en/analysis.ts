@@ -97,6 +97,7 @@ export const analysis = {
   },
   attached: {
     title: 'Photo analysis',
+    openHint: 'Shows the picture and the result',
     remove: 'Remove analysis: {{label}}',
     removeTitle: 'Remove this analysis?',
     removeMessage: 'The result and its picture are deleted. The bite and its photos stay.',
