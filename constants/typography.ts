@@ -31,6 +31,9 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** The limit for text that does not scroll, such as in a bottom bar, so that content keeps its room. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
+
 /** Display sizes scale less than body text, as the system text styles of both platforms do. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.15,

@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
+import { MaxFontScaleContext, Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 interface CameraLayoutProps {
@@ -25,20 +26,22 @@ export function CameraLayout({ title, note, children, footer }: CameraLayoutProp
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={styles.header}>
-        <IconButton icon="close" color="text" label={t('common.close')} onPress={router.back} />
-        <View style={styles.title}>
-          {note === undefined ? (
-            <Text role="heading" variant="button" align="center">
-              {title ?? t('camera.title')}
-            </Text>
-          ) : (
-            <Pill tone="accent" label={note} />
-          )}
+      <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+        <View style={styles.header}>
+          <IconButton icon="close" color="text" label={t('common.close')} onPress={router.back} />
+          <View style={styles.title}>
+            {note === undefined ? (
+              <Text role="heading" variant="button" align="center">
+                {title ?? t('camera.title')}
+              </Text>
+            ) : (
+              <Pill tone="accent" label={note} />
+            )}
+          </View>
         </View>
-      </View>
-      {children}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </MaxFontScaleContext>
     </View>
   );
 }

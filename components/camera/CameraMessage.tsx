@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CameraScene } from '@/components/illustrations/states/CameraScene';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MaxFontScaleContext } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 
 import { CameraLayout } from './CameraLayout';
@@ -27,13 +28,15 @@ export function CameraMessage({
   return (
     <CameraLayout footer={<Button label={actionLabel} onPress={onAction} />}>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          illustration={<CameraScene />}
-          title={t(`camera.${messageGroup}.title`)}
-          message={t(`camera.${messageGroup}.message`)}
-        >
-          {children}
-        </EmptyState>
+        <MaxFontScaleContext value={undefined}>
+          <EmptyState
+            illustration={<CameraScene />}
+            title={t(`camera.${messageGroup}.title`)}
+            message={t(`camera.${messageGroup}.message`)}
+          >
+            {children}
+          </EmptyState>
+        </MaxFontScaleContext>
       </ScrollView>
     </CameraLayout>
   );

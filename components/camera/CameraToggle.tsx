@@ -28,7 +28,7 @@ export function CameraToggle({ icon, label, isOn, onChange }: CameraToggleProps)
       <View style={[styles.circle, isOn && styles.activeCircle]}>
         <Icon name={icon} size={24} color={isOn ? 'onAccent' : 'text'} />
       </View>
-      <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" align="center">
         {label}
       </Text>
     </Touchable>

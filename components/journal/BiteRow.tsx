@@ -15,6 +15,7 @@ import { getDayOffset, getWatchPeriodStart } from '@/lib/domain/biteTimes';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 import { getLevelKey } from '@/lib/i18n/messageKeys';
 
@@ -39,6 +40,7 @@ export function BiteRow({
 }: BiteRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasExtraLargeText = useHasExtraLargeText();
   const now = useCurrentTime();
   const { formatBiteTitle, formatRecentDate } = useFormatters();
   const title = formatBiteTitle(bite);
@@ -58,13 +60,15 @@ export function BiteRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Thumbnail>
-        {bite.thumbnailFileUri === null ? (
-          <BodySiteThumbnail bodySite={bite.bodySite} size={THUMBNAIL_SIZE} />
-        ) : (
-          <PhotoImage photo={{ fileUri: bite.thumbnailFileUri }} style={styles.photo} />
-        )}
-      </Thumbnail>
+      {!hasExtraLargeText && (
+        <Thumbnail>
+          {bite.thumbnailFileUri === null ? (
+            <BodySiteThumbnail bodySite={bite.bodySite} size={THUMBNAIL_SIZE} />
+          ) : (
+            <PhotoImage photo={{ fileUri: bite.thumbnailFileUri }} style={styles.photo} />
+          )}
+        </Thumbnail>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary" color="textSecondary" numberOfLines={3} style={styles.subtitle}>

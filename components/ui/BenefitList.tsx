@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -13,11 +14,12 @@ interface BenefitListProps {
 
 /** The short reasons in the explanation that precedes a permission prompt. */
 export function BenefitList({ benefits }: BenefitListProps): ReactElement {
+  const hasExtraLargeText = useHasExtraLargeText();
   return (
     <View style={styles.list}>
       {benefits.map(({ icon, text }) => (
         <View key={text} style={styles.row}>
-          <IconTile icon={icon} />
+          {!hasExtraLargeText && <IconTile icon={icon} />}
           <Text>{text}</Text>
         </View>
       ))}

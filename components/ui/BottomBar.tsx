@@ -4,7 +4,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
+
+import { MaxFontScaleContext } from './Text';
 
 interface BottomBarProps {
   children: ReactNode;
@@ -18,7 +21,7 @@ export function BottomBar({ children, onLayout }: BottomBarProps): ReactElement 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View onLayout={onLayout} style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}>
-        {children}
+        <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
     </KeyboardStickyView>
   );

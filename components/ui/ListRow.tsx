@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -29,9 +30,12 @@ export function ListRow({
   isDestructive = false,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const hasExtraLargeText = useHasExtraLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} />}
+      {icon && !hasExtraLargeText && (
+        <IconTile icon={icon} color={isDestructive ? 'red' : 'accent'} />
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={isDestructive ? 'red' : 'text'}>
           {title}

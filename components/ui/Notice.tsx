@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { useTheme } from '@/lib/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -27,11 +28,12 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
+  const isRow = !useHasExtraLargeText();
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <View style={styles.row}>
+      <View style={[styles.content, isRow && styles.row]}>
         <Icon name={icon} size={22} color={content} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, isRow && styles.rowTexts]}>
           {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
           <Text variant={title === undefined ? 'body' : 'secondary'}>{message}</Text>
         </View>
@@ -48,6 +50,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderCurve: 'continuous',
   },
-  row: { flexDirection: 'row', gap: SPACING.md },
-  texts: { flex: 1, gap: 2 },
+  content: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  texts: { gap: 2 },
+  rowTexts: { flex: 1 },
 });

@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
+import { MaxFontScaleContext } from './Text';
+
 /** iOS drops a modal transition that starts while a sheet is still fading out. */
 export const MODAL_TRANSITION_MS = 400;
 
@@ -49,7 +51,8 @@ export function SheetModal({ isVisible, onClose, children }: SheetProps): ReactE
           onPress={onClose}
           style={styles.dismissArea}
         />
-        {children}
+        {/* A sheet scrolls, so it does not inherit the limit of the bar that opens it. */}
+        <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/lib/hooks/useTheme';
+
+/** Limits the font scale of all text below it. Undefined applies the limit of each variant. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,9 +22,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       android_hyphenationFrequency="normal"
       style={[
         TEXT_STYLES[variant],

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,7 +20,7 @@ export function TextButton({
 }: TextButtonProps): ReactElement {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
-      <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.4}>
+      <Text variant="bodyStrong" color="accent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>
