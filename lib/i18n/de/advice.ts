@@ -4,7 +4,7 @@ export const advice: typeof english = {
   reason: 'Eingetragen am {{date}}: {{symptoms}}.',
   monitor: {
     title: 'Weiter beobachten',
-    message: 'Holen Sie ärztlichen Rat ein, wenn es anhält oder schlimmer wird.',
+    message: 'Holen Sie ärztlichen Rat ein, wenn die Beschwerden anhalten oder zunehmen.',
   },
   doctorVisit: {
     title: 'Lassen Sie das ärztlich ansehen',
@@ -12,9 +12,13 @@ export const advice: typeof english = {
       'Nach einem Zeckenstich kann das ein frühes Zeichen einer Infektion sein. Vereinbaren Sie einen Termin und erwähnen Sie den Stich.',
   },
   doctorPromptly: {
-    title: 'Rasch ärztlich abklären lassen',
+    title: 'Rasch ärztlich abklären',
     message:
-      'Erwähnen Sie den Zeckenstich und nehmen Sie den Bericht mit. Ist die Praxis geschlossen, wählen Sie die 116\u00a0117.',
+      'Erwähnen Sie den Zeckenstich und nehmen Sie das PDF mit. Ist die Praxis geschlossen, wählen Sie die 116\u00a0117.',
+  },
+  possibleEmergency: {
+    warning: 'Das kann ein Notfall sein.',
+    otherwise: 'Wenn es kein Notfall ist',
   },
   earlierRed: {
     title: 'Warnzeichen am {{date}}',

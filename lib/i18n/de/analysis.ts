@@ -7,7 +7,7 @@ export const analysis: typeof english = {
     message: 'Eine scharfe, helle Nahaufnahme gibt einen ersten Anhaltspunkt.',
     crop: 'Foto eng zuschneiden',
     privacy: 'Läuft offline auf dem Gerät',
-    limits: 'Schließt keine Zecke aus und beurteilt keine Rötung',
+    limits: 'Kann Zecken übersehen und beurteilt keine Rötung',
     gallery: 'Aus der Galerie wählen',
     camera: 'Kamera öffnen',
   },
@@ -26,15 +26,15 @@ export const analysis: typeof english = {
     nymph: 'Zeckennymphe',
     engorged_tick: 'Vollgesogene Zecke',
     not_tick: 'Keine Zecke erkannt',
-    uncertain: 'Unsicher',
+    uncertain: 'Nicht eindeutig',
   },
   insights: {
     adult_tick:
-      'Das sieht nach einer erwachsenen Zecke aus. Ein Foto zeigt aber keine Größe: Eine Zecke von 1 bis 2\u00a0mm ist eine Nymphe. Entfernen Sie sie in jedem Fall so bald wie möglich.',
+      'Das sieht nach einer erwachsenen Zecke aus. Misst sie nur 1 bis 2\u00a0mm, ist es eine junge Zecke (Nymphe). Entfernen Sie sie in jedem Fall so bald wie möglich.',
     nymph:
       'Das sieht nach einer Nymphe aus, einer jungen Zecke. Nymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Entfernen Sie sie so bald wie möglich und suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
-      'Das könnte eine vollgesogene Zecke sein. Entfernen Sie sie so bald wie möglich. Beim Stadium irrt die Analyse oft; vergleichen Sie deshalb mit der Zeichnung. Ein praller Körper spricht für eine längere Saugdauer: Notieren Sie das beim Stich.',
+      'Das könnte eine vollgesogene Zecke sein. Entfernen Sie sie so bald wie möglich.\n\nDas Stadium wird oft falsch erkannt. Ist die Zecke prall wie unten gezeichnet, hat sie wohl länger gesaugt. Notieren Sie das.',
     not_tick:
       'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.',
     uncertain:
@@ -81,7 +81,7 @@ export const analysis: typeof english = {
   },
   discard: {
     title: 'Ergebnis verwerfen?',
-    message: 'Ein Ergebnis bleibt nur erhalten, wenn Sie es einem Stich zuordnen.',
+    message: 'Ein Ergebnis bleibt nur erhalten, wenn Sie es zu einem Stich speichern.',
     cancel: 'Zurück zum Ergebnis',
   },
   failures: {

@@ -46,8 +46,9 @@ export const backup: typeof english = {
   },
   preview: {
     heading: 'Ihre Sicherung',
-    nothingMissingTitle: 'Es fehlt nichts',
-    nothingMissing: 'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch.',
+    nothingMissingTitle: 'Keine neuen Stiche',
+    nothingMissing:
+      'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch. Kontrollen und Fotos dazu werden nicht ergänzt.',
     withSettings: 'Alles wird übernommen, samt Erinnerungen und Standardperson.',
     bitesOnly: 'Ihre jetzigen Einträge und Einstellungen bleiben, wie sie sind.',
     missingBites: 'Kommt hinzu',

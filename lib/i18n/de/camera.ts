@@ -48,7 +48,7 @@ export const camera: typeof english = {
   biteFull: {
     title: 'Dieser Stich hat schon {{maxCount}} Fotos',
     message:
-      'Ihr Foto ist noch da. In einer neuen Kontrolle zeigt es, wie sich die Stelle verändert.',
+      'Ihr Foto ist noch da. Speichern Sie es in einer neuen Kontrolle, um den Verlauf festzuhalten.',
     addCheckIn: 'Neue Kontrolle mit Foto',
   },
 };

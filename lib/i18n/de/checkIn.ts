@@ -9,6 +9,7 @@ export const checkIn: typeof english = {
   when: 'Kontrolliert',
   noSymptomsToday: 'Heute keine Beschwerden',
   noSymptomsThatDay: 'Keine Beschwerden',
+  noSymptomsHint: 'Zum Speichern tippen',
   atTheBite: 'An der Stichstelle',
   wholeBody: 'Allgemein',
   hints: {

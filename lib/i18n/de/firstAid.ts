@@ -7,7 +7,7 @@ export const firstAid: typeof english = {
   noTool: {
     title: 'Kein Werkzeug dabei?',
     introduction:
-      'Warten Sie nicht, bis Sie eines haben. Je länger eine Zecke saugt, desto eher überträgt sie Borrelien.',
+      'Warten Sie nicht, bis Sie eines haben. Je länger eine Zecke saugt, desto eher überträgt sie Borreliose-Erreger.',
     fingernails: {
       title: 'Mit den Fingernägeln',
       text: 'Setzen Sie zwei Fingernägel direkt an der Haut an, unter dem Zeckenkörper. Ziehen Sie langsam und gerade.',
@@ -21,7 +21,8 @@ export const firstAid: typeof english = {
   },
   mistakes: {
     title: 'Fehler vermeiden',
-    introduction: 'Verzichten Sie auf Hausmittel. Arbeiten Sie hautnah, langsam und kontrolliert.',
+    introduction:
+      'Verzichten Sie auf Hausmittel. Greifen Sie die Zecke nah an der Haut und ziehen Sie langsam.',
     squeeze: {
       title: 'Nicht quetschen',
       text: 'Drücken Sie nicht auf den Zeckenkörper. Fassen Sie die Zecke nur dort, wo sie in der Haut steckt.',
@@ -34,7 +35,7 @@ export const firstAid: typeof english = {
     },
     heat: {
       title: 'Keine Hitze',
-      text: 'Lassen Sie Streichholz und Feuerzeug weg. Nehmen Sie ein Werkzeug oder die Fingernägel.',
+      text: 'Halten Sie keine Flamme an die Zecke. Nehmen Sie ein Werkzeug oder die Fingernägel.',
       illustration: 'Als falsch markiert: Eine Flamme wird an die Zecke gehalten.',
     },
     jerk: {
@@ -48,7 +49,7 @@ export const firstAid: typeof english = {
     partSection: 'Ein Rest steckt noch',
     dot: {
       title: 'Meist harmlos',
-      text: 'Ein kleiner schwarzer Punkt ist ein Rest der Mundwerkzeuge. Meist stößt die Haut ihn von selbst ab.',
+      text: 'Ein kleiner schwarzer Punkt ist ein Rest der Mundwerkzeuge, oft „Kopf“ genannt. Meist stößt die Haut ihn von selbst ab.',
       illustration: 'Eine vergrößerte Stichstelle mit einem kleinen schwarzen Punkt in der Mitte.',
     },
     digging: {
@@ -57,30 +58,30 @@ export const firstAid: typeof english = {
       illustration: 'Als falsch markiert: Eine Nadel bohrt in der Stichstelle.',
     },
     inflammation:
-      'Holen Sie ärztlichen Rat, wenn die Stelle stark anschwillt, schmerzt, heiß wird oder pocht oder wenn sich eine Rötung ausbreitet.',
+      'Holen Sie ärztlichen Rat ein, wenn die Stelle stark anschwillt, schmerzt, heiß wird oder pocht oder wenn sich eine Rötung ausbreitet.',
     stuckSection: 'Die Zecke löst sich nicht',
     stuck: {
       title: 'Neu greifen, sanft lockern',
-      text: 'Leichtes Drehen oder Wackeln kann sie lösen, die Richtung ist egal. Es ist normal, mehrere Versuche oder eine zweite Person zu brauchen.',
+      text: 'Leichtes Drehen oder Wackeln kann sie lösen, die Richtung ist egal. Mehrere Versuche sind normal. Lassen Sie sich ruhig helfen.',
     },
     stillStuck: {
       title: 'Klappt es nicht oder sind Sie unsicher?',
-      text: 'Rufen Sie jetzt eine Arztpraxis an, außerhalb der Sprechzeiten die 116\u00A0117. Bei einem Kind gilt das zu jeder Uhrzeit. Die 112 ist nur für Notfälle.',
+      text: 'Rufen Sie jetzt eine Arztpraxis an, außerhalb der Sprechzeiten die 116\u00A0117. Geht es um ein Kind, rufen Sie auch nachts an. Die 112 ist nur für Notfälle.',
     },
   },
   doctor: {
     title: 'Wann Sie Hilfe brauchen',
     introduction:
       'Ein Stich allein ist kein Fall fürs Krankenhaus. Achten Sie in den Wochen danach auf diese Zeichen.',
-    signsTitle: 'Holen Sie ärztlichen Rat bei:',
+    signsTitle: 'Ärztlich abklären lassen',
     signs: [
-      'einer Rötung, die größer wird, an der Stichstelle oder anderswo',
-      'Fieber oder Grippegefühl mit Kopfschmerzen, Abgeschlagenheit oder Gliederschmerzen',
-      'einer Stichstelle, die stark anschwillt, schmerzt, heiß wird oder pocht',
-      'einem schmerzlosen blauroten Knoten an Ohr, Brustwarze oder Hodensack, vor allem bei Kindern',
+      'Rötung, die größer wird, an der Stichstelle oder anderswo',
+      'Fieber oder Grippegefühl (etwa Kopfschmerzen, Abgeschlagenheit, Gliederschmerzen)',
+      'Stichstelle, die stark anschwillt, schmerzt, heiß wird oder pocht',
+      'Schmerzloser blauroter Knoten an Ohr, Brustwarze oder Hodensack, vor allem bei Kindern',
     ],
     emergencyNote:
-      'Wählen Sie die 112 auch, wenn Sie Lebensgefahr nicht ausschließen können. Der Notruf braucht Empfang.',
+      'Wählen Sie die 112 auch, wenn Sie unsicher sind, ob Lebensgefahr besteht. Dafür brauchen Sie Empfang.',
     outOfHoursNote:
       'Der ärztliche Bereitschaftsdienst hilft, wenn es nicht bis zur nächsten Sprechstunde warten kann. Der Anruf ist kostenlos.',
     rash: {
@@ -95,7 +96,7 @@ export const firstAid: typeof english = {
         },
       },
       expanding: {
-        title: 'Wachsende Rötung',
+        title: 'Wanderröte',
         text: 'Beginnt meist nach 3 bis 30 Tagen und wird immer größer.',
         advice: 'Zum Arzt',
         illustration: {
@@ -105,16 +106,16 @@ export const firstAid: typeof english = {
         },
       },
       notes: [
-        'Ein wachsender Fleck kann auf Borreliose hinweisen, auch unter 5\u00A0cm oder ohne blasse Mitte.',
-        'Er juckt oder schmerzt nur selten.',
-        'Auf brauner oder schwarzer Haut ist er schwerer zu sehen und kann einem Bluterguss ähneln.',
-        'Zeichnen Sie den Rand mit einem Stift nach, um zu sehen, ob er wächst.',
+        'Eine wachsende Rötung kann auf Borreliose hinweisen, auch unter 5\u00A0cm oder ohne blasse Mitte.',
+        'Sie juckt oder schmerzt nur selten.',
+        'Auf brauner oder schwarzer Haut ist sie schwerer zu sehen und kann einem Bluterguss ähneln.',
+        'Zeichnen Sie den Rand mit einem Stift nach, um zu sehen, ob sie wächst.',
       ],
     },
     laterSection: 'Wochen und Monate später',
     relapse: {
       title: 'Besserung ist keine Entwarnung',
-      text: 'FSME kann nach einer beschwerdefreien Pause von etwa einer, manchmal bis zu drei Wochen zurückkehren.',
+      text: 'FSME kann nach einer beschwerdefreien Pause zurückkehren: meist nach etwa einer Woche, manchmal nach bis zu drei Wochen.',
     },
     lateSigns: {
       title: 'Borreliose kann sich spät zeigen',
@@ -123,9 +124,9 @@ export const firstAid: typeof english = {
   },
   sources: {
     title: 'Quellen',
-    reviewTitle: 'Dieser Text ist nicht ärztlich geprüft',
+    reviewTitle: 'Die Hinweise sind nicht ärztlich geprüft',
     reviewText:
-      'Er ist in eigenen Worten nach Auszügen der folgenden Seiten verfasst und ersetzt keinen ärztlichen Rat. Die Links brauchen eine Internetverbindung.',
+      'Sie beruhen auf Auszügen der folgenden Seiten und ersetzen keinen ärztlichen Rat. Die Links brauchen eine Internetverbindung.',
     secondHand: '{{title}} · Sekundärquelle',
     topics: {
       removal: 'Zecke entfernen',
@@ -147,12 +148,12 @@ export const firstAid: typeof english = {
     },
   },
   emergency: {
-    title: 'Wählen Sie die 112 bei:',
+    title: '112 bei diesen Zeichen',
     signs: [
-      'starken Kopfschmerzen, steifem Nacken oder schmerzhafter Lichtempfindlichkeit',
+      'Starke Kopfschmerzen, steifer Nacken oder schmerzhafte Lichtempfindlichkeit',
       'Verwirrtheit, Krampfanfall oder Ohnmacht',
-      'hängendem Mundwinkel, undeutlicher Sprache oder neu aufgetretener Lähmung',
-      'Brustschmerzen, starker Atemnot oder schwerer allergischer Reaktion',
+      'Hängender Mundwinkel, undeutliche Sprache oder neu aufgetretene Lähmung',
+      'Brustschmerzen, starke Atemnot oder schwere allergische Reaktion',
     ],
   },
 };

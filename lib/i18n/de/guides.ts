@@ -48,7 +48,7 @@ export const guides: typeof english = {
     },
     tweezersLoosen: {
       title: 'Raus oder noch fest?',
-      text: 'Ist die Zecke raus, geht es weiter. Sitzt sie fest, setzen Sie neu an und bewegen Sie sie sanft hin und her.',
+      text: 'Sitzt die Zecke noch fest, setzen Sie neu an und bewegen Sie sie sanft hin und her.',
       illustration: 'Die Pinzette hält die Zecke an der Haut und bewegt sich sanft hin und her.',
     },
     cardChoose: {
@@ -74,7 +74,7 @@ export const guides: typeof english = {
     },
     cardSwitch: {
       title: 'Raus oder abgerutscht?',
-      text: 'Ist die Zecke raus, geht es weiter. Rutscht sie durch, nehmen Sie Pinzette oder Fingernägel.',
+      text: 'Rutscht die Zecke durch den Schlitz, nehmen Sie eine Pinzette oder die Fingernägel.',
       illustration: 'Ein Pfeil führt von der Zeckenkarte zu einer spitzen Pinzette.',
     },
     loopOpen: {
@@ -99,12 +99,12 @@ export const guides: typeof english = {
     },
     loopRetry: {
       title: 'Raus oder abgerutscht?',
-      text: 'Ist die Zecke raus, geht es weiter. Ist die Schlinge abgerutscht, setzen Sie neu an.',
+      text: 'Ist die Schlinge abgerutscht, öffnen Sie sie und setzen Sie neu an.',
       illustration: 'Die wieder geöffnete Schlinge wird erneut über die Zecke geführt.',
     },
     inspect: {
       title: 'Ist die Zecke vollständig?',
-      text: 'Prüfen Sie Zecke und Stichstelle. Ein schwarzer Punkt ist ein Rest der Mundwerkzeuge und meist harmlos.',
+      text: 'Prüfen Sie Zecke und Stichstelle. Ein schwarzer Punkt in der Haut ist ein Rest der Mundwerkzeuge und meist harmlos.',
       illustration: 'Die entfernte Zecke unter einer Lupe, ihre Mundwerkzeuge sind eingekreist.',
     },
     disinfect: {
@@ -114,7 +114,7 @@ export const guides: typeof english = {
     },
     dispose: {
       title: 'Zecke entsorgen',
-      text: 'Schließen Sie die Zecke in Klebeband ein oder zerdrücken Sie sie mit etwas Hartem in gefaltetem Papier. Dann kommt sie in den Müll.',
+      text: 'Wickeln Sie die Zecke fest in Klebeband oder zerdrücken Sie sie in Papier mit etwas Hartem. Dann kommt sie in den Müll.',
       illustration: 'Die in Klebeband eingeschlossene Zecke kommt in einen Mülleimer.',
     },
     checkBody: {
@@ -142,7 +142,7 @@ export const guides: typeof english = {
     },
   },
   cautions: {
-    applyNothing: 'Weder Öl noch Klebstoff noch Alkohol auf die Zecke geben.',
+    applyNothing: 'Kein Öl, keinen Klebstoff, keinen Alkohol auftragen.',
     noSqueezing: 'Zeckenkörper nicht quetschen.',
     noJerking: 'Nicht ruckartig ziehen.',
     noLevering: 'Nicht anheben, nicht hebeln.',

@@ -8,7 +8,8 @@ export const overview: typeof english = {
   scrollHint: 'Für frühere Kontrollen wischen',
   rashChart: {
     title: 'Durchmesser der Rötung',
-    threshold: 'Ab {{diameter}}: rasch ärztlich abklären',
+    threshold:
+      'Ab {{diameter}} rasch ärztlich abklären lassen. Wächst die Rötung, auch schon vorher.',
   },
   empty: {
     title: 'Noch keine Kontrollen',

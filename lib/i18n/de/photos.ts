@@ -17,5 +17,5 @@ export const photos: typeof english = {
   compareTitle: 'Fotos vergleichen',
   leftPhoto: 'Linkes Foto',
   rightPhoto: 'Rechtes Foto',
-  zoomHint: 'Zum Vergrößern aufziehen oder doppelt tippen.',
+  zoomHint: 'Mit zwei Fingern oder Doppeltipp zoomen.',
 };

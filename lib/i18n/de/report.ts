@@ -41,7 +41,7 @@ export const report: typeof english = {
   },
   fields: {
     tickIntact: 'Vollständig entfernt',
-    analysis: 'Bildanalyse (automatische Schätzung)',
+    analysis: 'Fotoanalyse (automatische Schätzung)',
   },
   columns: {
     number: 'Nr.',
@@ -69,7 +69,7 @@ export const report: typeof english = {
     },
     exportPdf: 'PDF teilen',
     generatePdf: 'PDF erstellen',
-    scope: 'Welche Stiche',
+    scope: 'Umfang',
     scopes: { bite: 'Ein Stich', person: 'Eine Person', all: 'Alle Stiche' },
     privacy: {
       title: 'Sie entscheiden, wer es erhält',

@@ -3,7 +3,7 @@ import type { risk as english } from '@/lib/i18n/en/risk';
 export const risk: typeof english = {
   title: 'Risiko-Check',
   statuses: {
-    risk: 'Im ausgewiesenen FSME-Risikogebiet',
+    risk: 'Ausgewiesenes FSME-Risikogebiet',
     no_risk: 'Kein ausgewiesenes Risikogebiet',
     outside: 'Außerhalb Deutschlands – keine Daten',
     unknown: 'Risikostatus unbekannt',
@@ -127,10 +127,10 @@ export const risk: typeof english = {
     },
     recommendation: {
       title: 'In Risikogebieten empfohlen',
-      text: 'Die Ständige Impfkommission (STIKO) rät allen dazu, die dort Zecken ausgesetzt sind, auch im Ausland. Das gilt ebenso bei beruflichem Risiko, etwa in der Forst- oder Landwirtschaft.',
+      text: 'Die Ständige Impfkommission (STIKO) empfiehlt die Impfung allen, die in Risikogebieten im In- oder Ausland Zecken ausgesetzt sind. Das gilt ebenso bei beruflichem Risiko, etwa in der Forst- oder Landwirtschaft.',
     },
     afterBite: {
-      title: 'Früh ärztlich beraten lassen',
+      title: 'Rechtzeitig beraten lassen',
       text: 'Eine Impfung nach einem Stich kommt für diesen Stich in der Regel zu spät.',
     },
   },
@@ -144,7 +144,7 @@ export const risk: typeof english = {
     designated: 'Risikogebiet',
     noMatchTitle: 'Kein Kreis gefunden',
     noMatch:
-      'Kleinere Orte gehören zu einem Landkreis. Suchen Sie nach ihm oder nach dem Bundesland.',
+      'Kleinere Orte gehören zu einem Landkreis. Geben Sie den Kreis oder das Bundesland ein.',
     showAll: 'Alle Kreise anzeigen',
   },
 };

@@ -1,7 +1,7 @@
 import type { tools as english } from '@/lib/i18n/en/tools';
 
 export const tools: typeof english = {
-  subtitle: 'Vor und nach der Zeit im Grünen.',
+  subtitle: 'Für Wald, Wiese und Garten.',
   risk: {
     title: 'Risiko-Check',
     summary: 'Prüfen Sie das FSME-Risiko vor Ort oder am Reiseziel.',

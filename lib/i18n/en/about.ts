@@ -6,7 +6,7 @@ export const about = {
   disclaimer: {
     limits: {
       title: 'Not a diagnosis',
-      text: 'Tickmark keeps your own observations and gives general information. Its colours and photo analysis cannot detect or rule out an illness.',
+      text: 'Tickmark keeps your own observations and gives general information. Its traffic-light levels and photo analysis cannot detect or rule out an illness.',
     },
     help: { title: 'If you feel unwell', text: 'See a doctor. In an emergency, call 112.' },
   },
@@ -21,7 +21,7 @@ export const about = {
     },
     location: {
       title: 'Location only when you ask',
-      text: 'A position is stored only if you add it to a bite. Photos are saved without location data.',
+      text: 'A location is stored only if you add it to a bite. Photos are saved without location data.',
     },
     sharing: {
       title: 'You decide what to share',
@@ -30,7 +30,7 @@ export const about = {
   },
   sourcesSection: 'Sources and licences',
   sources: {
-    medical: { title: 'Medical sources', text: 'Behind first aid and the advice' },
+    medical: { title: 'Medical sources', text: 'What the advice is based on' },
     riskAreas: {
       title: 'TBE (FSME) risk areas',
       text: 'As designated by the Robert Koch-Institut (RKI) in {{year}}',

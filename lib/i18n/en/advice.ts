@@ -12,11 +12,15 @@ export const advice = {
   doctorPromptly: {
     title: 'See a doctor promptly',
     message:
-      'Mention the tick bite and take the report with you. If the practice is closed, call 116\u00a0117.',
+      'Mention the tick bite and take the PDF with you. If the practice is closed, call 116\u00a0117.',
+  },
+  possibleEmergency: {
+    warning: 'This can be an emergency.',
+    otherwise: 'If it is not an emergency:',
   },
   earlierRed: {
     title: 'Warning signs on {{date}}',
     message:
-      '{{symptoms}}. Feeling better is not an all-clear: see a doctor about this if you have not yet.',
+      '{{symptoms}}. Feeling better is not an all-clear: see a doctor about this if you haven’t already.',
   },
 };

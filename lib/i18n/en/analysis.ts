@@ -32,7 +32,7 @@ export const analysis = {
     nymph:
       'This looks like a nymph, a young tick. Nymphs are tiny, about 1–2\u00a0mm, and easy to miss. Remove it as soon as you can and check the skin for more.',
     engorged_tick:
-      'This may be a tick that has fed. Remove it as soon as you can. The analysis often misjudges the stage, so compare it with the size drawing. A swollen body suggests a longer attachment time: note it with the bite.',
+      'This may be a tick that has fed. Remove it as soon as you can.\n\nThe analysis often misjudges the stage, so compare the tick with the drawing below. A swollen tick suggests a longer attachment time, so note it.',
     not_tick:
       'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.',
     uncertain:

@@ -41,8 +41,9 @@ export const backup = {
   },
   preview: {
     heading: 'Your backup',
-    nothingMissingTitle: 'Nothing is missing',
-    nothingMissing: 'Every bite in this backup is already in your journal.',
+    nothingMissingTitle: 'No new bites',
+    nothingMissing:
+      'Every bite in this backup is already in your journal. Restoring does not add check-ins or photos to existing bites.',
     withSettings: 'All of it will be restored, with your reminder settings and default person.',
     bitesOnly: 'Your current entries and settings stay as they are.',
     missingBites: 'Will be added',

@@ -3,7 +3,7 @@ export const biteDetail = {
   attached: 'Attached',
   cameOut: 'Came out',
   whole: 'Whole',
-  inParts: 'In parts',
+  inParts: 'Partly',
   checkInCount_one: 'Check-in',
   checkInCount_other: 'Check-ins',
   nextCheckIn: 'Next due',

@@ -7,6 +7,7 @@ export const checkIn = {
   when: 'Checked',
   noSymptomsToday: 'No symptoms today',
   noSymptomsThatDay: 'No symptoms that day',
+  noSymptomsHint: 'Tap to save',
   atTheBite: 'At the bite',
   wholeBody: 'Whole body',
   hints: {

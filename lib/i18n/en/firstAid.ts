@@ -8,18 +8,18 @@ export const firstAid = {
       'Don’t wait until you have one. The longer a tick feeds, the likelier it is to pass on Lyme bacteria.',
     fingernails: {
       title: 'Use your fingernails',
-      text: 'Set two nails right at the skin, below the tick’s body. Pull slowly and straight.',
+      text: 'Grip the tick between two nails, right at the skin and below its body. Pull slowly and straight.',
       illustration: 'Two fingernails grip the tick at the skin, below its body.',
     },
     thread: {
       title: 'Or use a fine thread',
-      text: 'Lay it around the tick at the skin and draw it tight. Pull slowly and straight.',
+      text: 'Loop it around the tick at the skin and draw it tight. Pull slowly and straight.',
       illustration: 'A thread is looped around the mouthparts and pulled away from the skin.',
     },
   },
   mistakes: {
     title: 'What not to do',
-    introduction: 'Skip the home remedies. Work right at the skin, slowly and with control.',
+    introduction: 'Skip the home remedies. Grip the tick close to the skin and pull slowly.',
     squeeze: {
       title: 'Don’t squeeze it',
       text: 'Keep all pressure off the tick’s body. Hold it only where it enters the skin.',
@@ -42,11 +42,11 @@ export const firstAid = {
     },
   },
   remnant: {
-    title: 'Stuck, or a part stayed in?',
-    partSection: 'A part stayed in',
+    title: 'Tick stuck or part left in?',
+    partSection: 'Part is left in',
     dot: {
       title: 'Usually harmless',
-      text: 'A small black dot is a piece of the mouthparts. In most cases the skin sheds it by itself.',
+      text: 'A small black dot is a piece of the mouthparts, often called the “head”. In most cases the skin sheds it by itself.',
       illustration: 'A magnified bite with a small black dot at its centre.',
     },
     digging: {
@@ -73,18 +73,18 @@ export const firstAid = {
     signsTitle: 'See a doctor for:',
     signs: [
       'Redness that spreads, at the bite or elsewhere',
-      'Fever or flu-like illness, with headache, tiredness or aching muscles',
+      'Fever, or flu-like symptoms such as headache, fatigue or aching muscles',
       'A bite that swells markedly, hurts, feels hot or throbs',
       'A painless bluish-red lump on the ear, nipple or scrotum, mostly in children',
     ],
     emergencyNote:
-      'Also call 112 if you are unsure whether life is in danger. It needs a phone signal.',
+      'Also call 112 if you are unsure whether life is in danger. You need a phone signal to call.',
     outOfHoursNote:
       '116\u00A0117 is Germany’s free out-of-hours service, for when it can’t wait until the practice opens.',
     rash: {
       section: 'Bite reaction or expanding rash?',
       reaction: {
-        title: 'Ordinary reaction',
+        title: 'Bite reaction',
         text: 'Starts within a day and fades within a few days.',
         advice: 'Keep watching',
         illustration: {
@@ -112,7 +112,7 @@ export const firstAid = {
     laterSection: 'In the weeks and months after',
     relapse: {
       title: 'Feeling better is not an all-clear',
-      text: 'Tick-borne encephalitis, or TBE (FSME), can come back after a break of about a week, sometimes up to three.',
+      text: 'Tick-borne encephalitis, or TBE (FSME), can come back after about a week without symptoms, sometimes up to three weeks.',
     },
     lateSigns: {
       title: 'Lyme disease can show late',
@@ -121,10 +121,10 @@ export const firstAid = {
   },
   sources: {
     title: 'Sources',
-    reviewTitle: 'No clinician has reviewed this text',
+    reviewTitle: 'No clinician has reviewed this advice',
     reviewText:
       'It is written in our own words from excerpts of the pages below, and does not replace medical advice. The links need an internet connection.',
-    secondHand: '{{title}} · second-hand report',
+    secondHand: '{{title}} · secondary source',
     topics: {
       removal: 'Removing a tick',
       aftercare: 'Aftercare',
@@ -145,9 +145,9 @@ export const firstAid = {
   emergency: {
     title: 'Call 112 for:',
     signs: [
-      'Severe headache, a stiff neck or pain from light',
+      'Severe headache, a stiff neck or light hurting the eyes',
       'Confusion, a seizure or fainting',
-      'A drooping face, slurred speech or new weakness',
+      'A drooping face, slurred speech, or new muscle weakness or paralysis',
       'Chest pain, severe breathlessness or a severe allergic reaction',
     ],
   },

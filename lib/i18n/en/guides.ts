@@ -19,7 +19,7 @@ export const guides = {
   recordBite: 'Record this bite',
   steps: {
     tweezersChoose: {
-      title: 'Take pointed tweezers',
+      title: 'Use pointed tweezers',
       text: 'Fine tips can grip even a tiny tick. A magnifying glass helps, if you have one.',
       illustration: 'Pointed tweezers are marked as right, blunt tweezers as wrong.',
     },
@@ -45,7 +45,7 @@ export const guides = {
     },
     cardChoose: {
       title: 'Choose the slot',
-      text: 'If your card has more than one slot, take the small one for a tiny tick and the large one for a bigger tick.',
+      text: 'If your card has more than one slot, use the small one for a tiny tick and the large one for a bigger tick.',
       illustration: 'A tick card with a large slot for a big tick and a small slot for a tiny one.',
     },
     cardPosition: {
@@ -145,7 +145,7 @@ export const guides = {
   },
   links: {
     stuck: 'It won’t come out',
-    remnant: 'A part stayed in',
+    remnant: 'Part is left in',
     doctor: 'When to get help',
   },
 };

@@ -6,7 +6,8 @@ export const overview = {
   scrollHint: 'Swipe for earlier check-ins',
   rashChart: {
     title: 'Rash width',
-    threshold: 'From {{diameter}}: see a doctor promptly',
+    threshold:
+      '{{diameter}} or more: see a doctor promptly. A smaller rash that grows needs a doctor too.',
   },
   empty: {
     title: 'No check-ins yet',

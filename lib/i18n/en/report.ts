@@ -39,7 +39,7 @@ export const report = {
   },
   fields: {
     tickIntact: 'Came out whole',
-    analysis: 'Image analysis (automatic estimate)',
+    analysis: 'Photo analysis (automatic estimate)',
   },
   columns: {
     number: 'No.',

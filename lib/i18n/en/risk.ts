@@ -13,15 +13,15 @@ export const risk = {
     ruralName: '{{name}} (rural district)',
   },
   accuracy: {
-    meters: 'Position accurate to {{meters}}\u00A0m',
-    kilometers: 'Position accurate to {{kilometers}}\u00A0km',
+    meters: 'Location accurate to {{meters}}\u00A0m',
+    kilometers: 'Location accurate to {{kilometers}}\u00A0km',
   },
   stored: {
     position: 'Recorded location',
     statusWithYear: '{{status}} (RKI list {{year}})',
   },
   actions: {
-    locate: 'Use my position',
+    locate: 'Use my location',
     locating: 'Locating…',
     pick: 'Choose a district',
     pickAnother: 'Look up another district',
@@ -30,20 +30,20 @@ export const risk = {
     title: 'Are you in a TBE risk area?',
     message:
       'Check the risk of tick-borne encephalitis (FSME in German), here or at your destination.',
-    once: 'Reads your position once, never in the background',
-    private: 'Your position stays on this phone',
+    once: 'Reads your location once, never in the background',
+    private: 'Your location stays on this phone',
     offline: 'Works without a signal',
   },
   form: {
     label: 'District (for the TBE risk)',
-    hint: 'Use your position only if the bite happened here. It stays on this phone.',
+    hint: 'Use your location only if the bite happened here. It stays on this phone.',
     remove: 'Remove location',
     ambiguous:
-      'Your position is too imprecise to tell whether you are in a risk district. Please choose the district.',
+      'Your location is too imprecise to tell whether you are in a risk district. Please choose the district.',
   },
   lookupStates: {
     locating: {
-      title: 'Finding your position…',
+      title: 'Finding your location…',
       message: 'This takes up to 15 seconds.',
     },
     denied: {
@@ -55,23 +55,23 @@ export const risk = {
       message: 'Turn them on in your phone’s settings and try again, or choose a district.',
     },
     timeout: {
-      title: 'No position after 15 seconds',
+      title: 'No location after 15 seconds',
       message:
         'It can take longer without a signal. Try again under open sky, or choose a district.',
     },
     unavailable: {
-      title: 'Your position is not available',
+      title: 'Your location is not available',
       message: 'Try again, or choose a district from the list.',
     },
     geometry: {
-      title: 'The district borders could not be read',
-      message: 'Your position cannot be matched to a district. You can still choose one yourself.',
+      title: 'The district boundaries could not be read',
+      message: 'Your location cannot be matched to a district. You can still choose one yourself.',
     },
   },
   notes: {
     unreliableTitle: 'This result may be unreliable',
-    lowAccuracy: 'Your position may be off by more than 5 km. Try again under open sky.',
-    unknownAccuracy: 'Your phone did not say how accurate the position is.',
+    lowAccuracy: 'Your location may be off by more than 5 km. Try again under open sky.',
+    unknownAccuracy: 'Your phone did not say how accurate the location is.',
     approximate: 'Tickmark can only see your approximate location, which may be kilometres off.',
     nearbyTitle: 'Close to {{name}}',
     nearbyDesignated: 'You may be in that district. It is a designated TBE risk district.',
@@ -120,7 +120,7 @@ export const risk = {
     },
     recommendation: {
       title: 'Recommended in risk areas',
-      text: 'Germany’s vaccination committee (STIKO) advises it for anyone exposed to ticks there, also abroad, and for people at risk through work such as forestry or farming.',
+      text: 'Germany’s vaccination committee (STIKO) advises it for anyone exposed to ticks in a risk area, in Germany or abroad, and for people at risk through work such as forestry or farming.',
     },
     afterBite: {
       title: 'Ask your doctor in good time',
@@ -129,7 +129,7 @@ export const risk = {
   },
   dataset: {
     version: 'Dataset {{year}}: Robert Koch-Institut, {{version}}',
-    borders: 'Borders: © GeoBasis-DE / BKG 2017 (Daten verändert)',
+    borders: 'Boundaries: © GeoBasis-DE / BKG 2017 (Daten verändert)',
   },
   picker: {
     search: 'District, city or state',

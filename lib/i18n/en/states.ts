@@ -1,6 +1,6 @@
 export const states = {
   openFirstAid: 'Open First aid',
-  progressHint: 'Leaving this screen cancels it.',
+  progressHint: 'Stay on this screen until it finishes.',
   readError: {
     title: 'Your journal could not be opened',
     message: 'Nothing has been deleted. Check that your phone has free storage, then try again.',

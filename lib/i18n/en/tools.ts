@@ -12,11 +12,11 @@ export const tools = {
   },
   analyse: {
     title: 'Analyse',
-    summary: 'Get an estimate of whether a photo shows a tick, and what kind.',
+    summary: 'Get an estimate of whether a photo shows a tick.',
     action: 'Choose a photo',
   },
   privacy: {
     title: 'All tools work offline',
-    message: 'Photos and position stay on this phone.',
+    message: 'Photos and location stay on this phone.',
   },
 };
