@@ -28,7 +28,7 @@ export function BulletList({ items, bulletColor = 'accent' }: BulletListProps): 
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.xs },
+  list: { gap: SPACING.sm },
   item: { flexDirection: 'row', gap: SPACING.sm },
   text: { flex: 1 },
 });

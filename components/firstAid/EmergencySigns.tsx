@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 
@@ -11,9 +12,12 @@ export function EmergencySigns(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
-      <Text role="heading" variant="bodyStrong">
-        {t('firstAid.emergency.title')}
-      </Text>
+      <View style={styles.title}>
+        <Icon name="warningFilled" size={18} color="red" />
+        <Text role="heading" variant="bodyStrong">
+          {t('firstAid.emergency.title')}
+        </Text>
+      </View>
       <BulletList
         items={t('firstAid.emergency.signs', { returnObjects: true })}
         bulletColor="red"
@@ -23,5 +27,6 @@ export function EmergencySigns(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
+  container: { gap: SPACING.sm },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { CallButton } from '@/components/firstAid/CallButton';
 import { EmergencySigns } from '@/components/firstAid/EmergencySigns';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card, CardBody } from '@/components/ui/Card';
+import { Separator } from '@/components/ui/Separator';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
@@ -39,14 +40,19 @@ export function DoctorPanel({
         {isPossibleEmergency && (
           // The button precedes the list, so that it needs no scrolling on a small screen.
           <>
+            <Text>{t('advice.possibleEmergency.warning')}</Text>
             <CallButton service="emergency" variant="danger" />
             <EmergencySigns />
+            <Separator />
+            <Text role="heading" variant="bodyStrong">
+              {t('advice.possibleEmergency.otherwise')}
+            </Text>
           </>
         )}
         <Text>{t('advice.doctorPromptly.message')}</Text>
         <ButtonRow>
-          <ExportPdfButton biteId={biteId} variant="primary" />
           <CallButton service="outOfHours" variant="surface" />
+          <ExportPdfButton biteId={biteId} variant="surface" />
         </ButtonRow>
       </CardBody>
     </Card>
