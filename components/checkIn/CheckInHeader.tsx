@@ -44,7 +44,7 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
     t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, at) }),
     t(`terms.bodySites.${bite.bodySite}`),
     bite.bodySiteText,
-    bite.personName,
+    !isToday && bite.personName,
   ];
   const answerLabel = isToday ? t('checkIn.noSymptomsToday') : t('checkIn.noSymptomsThatDay');
   return (
@@ -65,18 +65,22 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
       </FieldAnchor>
       <Touchable
         aria-label={answerLabel}
+        accessibilityHint={t('checkIn.noSymptomsHint')}
         disabled={isSaving || hasSymptoms}
         onPress={onSave}
-        style={[styles.answer, hasSymptoms && styles.unavailableAnswer]}
+        style={styles.answer}
       >
         {hasSymptoms ? (
           <Icon name="remove" size={26} color="textSecondary" />
         ) : (
           <LevelIcon level="green" size={26} />
         )}
-        <Text variant="button" style={styles.answerLabel}>
-          {answerLabel}
-        </Text>
+        <View style={styles.answerTexts}>
+          <Text variant="button">{answerLabel}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {t('checkIn.noSymptomsHint')}
+          </Text>
+        </View>
         <Icon name="chevronRight" size={16} color="textSecondary" />
       </Touchable>
     </>
@@ -89,10 +93,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 64,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.greenSoft,
+    backgroundColor: colors.surface,
   },
-  unavailableAnswer: { backgroundColor: colors.surfaceRaised },
-  answerLabel: { flex: 1 },
+  answerTexts: { flex: 1 },
 }));
