@@ -73,7 +73,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   rowCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rowIllustration: { width: '42%' },
-  rowTexts: { flex: 1, gap: 2, paddingRight: SPACING.md },
+  rowTexts: { flex: 1, gap: 2, paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   stackedTexts: { padding: SPACING.md },
-  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
 }));

@@ -7,13 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { GuideStep } from '@/lib/domain/guides';
-import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 
 import { STEP_CONTENT } from './stepContent';
 import { StepNotesCard } from './StepNotesCard';
 import { translateStep } from './translateStep';
 
 const COMPACT_PAGE_HEIGHT = 520;
+const RESERVED_TEXT_HEIGHTS = { compact: 210, regular: 290 };
 const MIN_ILLUSTRATION_HEIGHT = 150;
 
 interface StepPageProps {
@@ -22,13 +22,13 @@ interface StepPageProps {
   isActive: boolean;
 }
 
-/** One step. The illustration shrinks to leave room for the text; at its minimum, the page scrolls. */
+/** One step. The illustration has the same size in every step, and a long text scrolls. */
 export function StepPage({ step, height, isActive }: StepPageProps): ReactElement {
   const { t } = useTranslation();
-  const { height: textHeight, onLayout: handleTextLayout } = useLayoutSize();
   const { position, title, text } = translateStep(step, t);
   const { Illustration } = STEP_CONTENT[step.id];
   const isCompact = height < COMPACT_PAGE_HEIGHT;
+  const textHeight = RESERVED_TEXT_HEIGHTS[isCompact ? 'compact' : 'regular'];
   const maxIllustrationHeight = Math.max(height - textHeight, MIN_ILLUSTRATION_HEIGHT);
   const maxIllustrationWidth = Math.floor((maxIllustrationHeight * SCENE_WIDTH) / SCENE_HEIGHT);
 
@@ -40,7 +40,7 @@ export function StepPage({ step, height, isActive }: StepPageProps): ReactElemen
           isAnimated={isActive}
         />
       </Card>
-      <View onLayout={handleTextLayout} style={isCompact ? styles.compactTexts : styles.texts}>
+      <View style={isCompact ? styles.compactTexts : styles.texts}>
         <Text variant="overline" color="accent">
           {position}
         </Text>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ForestArtwork } from '@/components/illustrations/hero/ForestArtwork';
@@ -13,7 +13,9 @@ import { getDayOffset } from '@/lib/domain/biteTimes';
 import { getDayPeriod } from '@/lib/domain/dayPeriod';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 const MAX_CAPTION_FONT_SCALE = 1.5;
 
@@ -26,6 +28,8 @@ interface JournalHeroProps {
 /** Shows the days since `latestBite`, or today's date when there is none. */
 export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
   const { formatShortDate } = useFormatters();
@@ -66,13 +70,13 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
         icon="firstAidFilled"
         label={t('journal.removeTick')}
         onPress={() => openTab('/first-aid')}
-        style={styles.firstAidButton}
+        style={[styles.firstAidButton, isShortWindow && styles.shortWindowButton]}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   hero: { padding: SPACING.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   headline: { marginTop: -SPACING.md, pointerEvents: 'none' },
@@ -83,6 +87,9 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     minHeight: 48,
     marginTop: 40,
+    borderWidth: 1,
+    borderColor: colors.accent,
     borderRadius: RADIUS.sheet,
   },
-});
+  shortWindowButton: { marginTop: SPACING.xl },
+}));

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 
 import { Text } from './Text';
 
@@ -19,9 +20,12 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
+      <View style={[styles.illustration, isShortWindow && styles.smallIllustration]}>
+        {illustration}
+      </View>
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -42,5 +46,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   illustration: { width: 216, maxWidth: '70%', alignItems: 'center', marginBottom: SPACING.sm },
+  smallIllustration: { width: 132, marginBottom: 0 },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.md },
 });
