@@ -34,6 +34,7 @@ export function BitePicker({ bites, selectedBite, onSelect }: BitePickerProps): 
         isVisible={isOpen}
         title={t('overview.chooseBite')}
         bites={bites}
+        selectedBiteId={selectedBite.id}
         onSelect={selectBite}
         onClose={() => setIsOpen(false)}
       />

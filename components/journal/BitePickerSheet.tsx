@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Separator } from '@/components/ui/Separator';
 import { ListSheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/layout';
 import type { BiteSummary } from '@/lib/domain/entities';
 
 import { BiteRow } from './BiteRow';
@@ -11,6 +13,7 @@ interface BitePickerSheetProps {
   isVisible: boolean;
   title: string;
   bites: BiteSummary[];
+  selectedBiteId?: string;
   /** Shown above the bites. */
   header?: ReactElement;
   onSelect: (bite: BiteSummary) => void;
@@ -21,6 +24,7 @@ export function BitePickerSheet({
   isVisible,
   title,
   bites,
+  selectedBiteId,
   header,
   onSelect,
   onClose,
@@ -32,8 +36,20 @@ export function BitePickerSheet({
         keyExtractor={(bite) => bite.id}
         ListHeaderComponent={header}
         ItemSeparatorComponent={Separator}
-        renderItem={({ item }) => <BiteRow bite={item} onPress={() => onSelect(item)} />}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <BiteRow
+              bite={item}
+              trailingIcon={item.id === selectedBiteId ? 'checkCircleFilled' : 'chevronRight'}
+              onPress={() => onSelect(item)}
+            />
+          </View>
+        )}
       />
     </ListSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.xs },
+});

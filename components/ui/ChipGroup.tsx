@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     // At most three chips share a row.
-    minWidth: '26%',
+    minWidth: '31%',
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/layout';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
@@ -41,10 +43,12 @@ export function ConfirmationDialog({
   return (
     <Sheet isVisible={isVisible} onClose={onCancel}>
       <IconTile icon={icon} size={52} color={isDestructive ? 'red' : 'accent'} />
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      <Text color="textSecondary">{message}</Text>
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
       <FieldError message={errorMessage} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
@@ -56,3 +60,7 @@ export function ConfirmationDialog({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  texts: { gap: SPACING.xs, marginBottom: SPACING.sm },
+});

@@ -37,7 +37,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

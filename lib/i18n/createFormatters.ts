@@ -22,7 +22,7 @@ type Time = string | Date;
 export interface Formatters {
   /** 31 May 2027 */
   formatDate: (time: Time) => string;
-  /** 3 June in the year of `now`, otherwise 3 Jun 2026 */
+  /** 3 Jun in the year of `now`, otherwise 3 Jun 2026 */
   formatRecentDate: (time: Time, now: Date) => string;
   /** 3 Jun */
   formatShortDate: (time: Time) => string;
@@ -57,6 +57,10 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 
   function formatMediumDate(time: Time): string {
     return format(time, `${dayPattern} MMM yyyy`, { locale });
+  }
+
+  function formatShortDate(time: Time): string {
+    return format(time, `${dayPattern} MMM`, { locale });
   }
 
   function formatTime(time: Time): string {
@@ -100,10 +104,8 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
   return {
     formatDate,
     formatRecentDate: (time, now) =>
-      isSameYear(time, now)
-        ? format(time, `${dayPattern} MMMM`, { locale })
-        : formatMediumDate(time),
-    formatShortDate: (time) => format(time, `${dayPattern} MMM`, { locale }),
+      isSameYear(time, now) ? formatShortDate(time) : formatMediumDate(time),
+    formatShortDate,
     formatMediumDate,
     formatTime,
     formatDateTime: (time) => `${formatDate(time)}, ${formatTime(time)}`,
