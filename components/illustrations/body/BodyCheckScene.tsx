@@ -20,6 +20,8 @@ const COMMON_SITES: Record<BodyView, Record<string, { x: number; y: number }>> =
     navel: { x: 0, y: 133 },
     leftGroin: { x: 14, y: 167 },
     rightGroin: { x: -14, y: 167 },
+    leftToes: { x: 21, y: 308 },
+    rightToes: { x: -21, y: 308 },
   },
   back: {
     leftEar: { x: -21, y: 34 },

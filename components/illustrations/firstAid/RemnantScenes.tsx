@@ -22,7 +22,7 @@ export function RemnantScene(props: SceneProps): ReactElement {
           d="M-56 34q2-16 14-24M36-34q2-16 14-24M24 66q2-16 14-24"
           stroke={colors.skinDetailStroke}
         />
-        <SkinPatch color={colors.biteFill} scale={0.38} />
+        <SkinPatch color={colors.biteFill} scale={0.2} />
         <Remnant />
       </Magnifier>
     </Scene>
