@@ -18,7 +18,6 @@ test('analysis for a new bite', async ({ page, t, captureScreen }) => {
   await cropTickImage(page, t);
   await captureScreen('analyse-crop');
   await clickButton(page, t('analysis.crop.action'));
-  await captureScreen('analyse-progress');
   await page.getByText(t('analysis.disclaimer')).waitFor();
   await captureScreen('analyse-adult_tick', FULL_HEIGHT);
   await clickButton(page, t('common.close'));
@@ -45,6 +44,15 @@ for (const label of ['nymph', 'engorged_tick', 'not_tick', 'uncertain']) {
     await captureScreen(`analyse-${label}`, FULL_HEIGHT);
   });
 }
+
+test('progress', async ({ page, t, captureScreen }) => {
+  // The request for the model never completes.
+  await page.route(/\.tflite/, () => undefined);
+  await page.goto('/analyse?scenario=empty');
+  await cropTickImage(page, t);
+  await clickButton(page, t('analysis.crop.action'));
+  await captureScreen('analyse-progress');
+});
 
 test('unreadable photo', async ({ page, t, captureScreen }) => {
   await page.addInitScript(() => {

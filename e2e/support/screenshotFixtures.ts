@@ -36,6 +36,8 @@ export const test = base.extend({
       }
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
+        // The page receives the media change with its next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await page.waitForTimeout(THEME_CHANGE_DURATION_MS);
         await page.screenshot({
           path: `screenshots/${colorScheme}-${testInfo.project.name}/${name}.png`,
