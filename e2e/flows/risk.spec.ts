@@ -8,7 +8,7 @@ test('a position captured in the bite form leads from Bite detail to its Risk ch
 }) => {
   await page.goto('/bite/new?scenario=empty&position=48.1374,11.5755,15');
   await clickControl(page, 'radio', 'Leg');
-  await clickButton(page, 'Use my position');
+  await clickButton(page, 'Use my location');
   await expect(page.getByText('München (city)')).toBeVisible();
   await clickButton(page, 'Save');
   await clickButton(page, 'Not now');

@@ -13,7 +13,7 @@ async function openRiskCheck(permissionStatus, position = null) {
 
 async function runRiskCheck(position) {
   await openRiskCheck('requestable', position);
-  await pressButton('Use my position');
+  await pressButton('Use my location');
   await advanceTimers(1000);
 }
 

@@ -148,7 +148,7 @@ describe('the fields', () => {
     const analysis = { uri, label, confidence: 0.81, modelVersion: '1' };
     await attachAnalysis(device.context, biteId, analysis);
 
-    expect(await exportText()).toContain(`Image analysis (automatic estimate) ${expectedText}`);
+    expect(await exportText()).toContain(`Photo analysis (automatic estimate) ${expectedText}`);
   });
 });
 

@@ -22,7 +22,7 @@ describe('the location of a new bite', () => {
   });
 
   it('stores a captured position with its result and the dataset year', async () => {
-    await pressButton('Use my position');
+    await pressButton('Use my location');
     await pressButton('Save');
 
     expect(loadBites(device)).toMatchObject([
@@ -50,7 +50,7 @@ describe('the location of a new bite', () => {
   });
 
   it('can be removed again', async () => {
-    await pressButton('Use my position');
+    await pressButton('Use my location');
     await pressButton('Remove location');
     await pressButton('Save');
 
@@ -60,7 +60,7 @@ describe('the location of a new bite', () => {
   it('does not delay Save while a fix is pending', async () => {
     provider.position = null;
 
-    await pressButton('Use my position');
+    await pressButton('Use my location');
     await pressButton('Save');
 
     expect(loadBites(device)).toMatchObject([UNKNOWN_LOCATION]);

@@ -17,9 +17,9 @@ describe('First aid tab', () => {
     ['No tool with you?', 'Use your fingernails'],
     ['Tick is out: aftercare', 'Is the tick whole?'],
     ['When to get help', 'Call 112 for:'],
-    ['Stuck, or a part stayed in?', 'Grip again and rock gently'],
+    ['Tick stuck or part left in?', 'Grip again and rock gently'],
     ['What not to do', 'Don’t squeeze it'],
-    [/^Sources/, 'No clinician has reviewed this text'],
+    [/^Sources/, 'No clinician has reviewed this advice'],
   ])('opens %s', async (name, expectedText) => {
     await renderApp({ initialUrl: '/first-aid' });
 
@@ -76,11 +76,11 @@ describe('When to get help', () => {
   });
 });
 
-describe('A part stayed in', () => {
+describe('Part is left in', () => {
   it('omits the advice for an attached tick when opened from the aftercare', async () => {
     await renderApp({ initialUrl: '/guide/aftercare' });
 
-    await pressButton('A part stayed in');
+    await pressButton('Part is left in');
 
     expect(screen.getByRole('heading', { name: 'Usually harmless' })).toBeOnTheScreen();
     expect(screen.queryByText('Grip again and rock gently')).not.toBeOnTheScreen();
@@ -92,8 +92,8 @@ describe('Sources', () => {
     await renderApp({ initialUrl: '/help/sources' });
   });
 
-  it('labels a second-hand report', () => {
-    expect(screen.getByRole('button', { name: /^Thieme/ })).toHaveTextContent(/second-hand report/);
+  it('labels a secondary source', () => {
+    expect(screen.getByRole('button', { name: /^Thieme/ })).toHaveTextContent(/secondary source/);
   });
 
   it('opens a source in the browser', async () => {

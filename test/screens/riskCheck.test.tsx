@@ -37,7 +37,7 @@ describe('Risk check', () => {
 
     await openScreen();
 
-    expect(screen.getByText('Your position stays on this phone')).toBeVisible();
+    expect(screen.getByText('Your location stays on this phone')).toBeVisible();
     expect(provider.permission.promptCount).toBe(0);
   });
 
@@ -71,7 +71,7 @@ describe('Risk check', () => {
     await openScreen();
     await advanceTimers(2000);
 
-    expect(announce.mock.calls).toEqual([['Finding your position…'], [GENGENBACH_RESULT]]);
+    expect(announce.mock.calls).toEqual([['Finding your location…'], [GENGENBACH_RESULT]]);
   });
 
   it('describes the map and its outlined district', async () => {
@@ -119,9 +119,9 @@ describe('Risk check', () => {
 
   it.each([
     ['Location services are off', () => (provider.isServiceEnabled = false)],
-    ['No position after 15 seconds', () => (provider.position = null)],
+    ['No location after 15 seconds', () => (provider.position = null)],
     [
-      'The district borders could not be read',
+      'The district boundaries could not be read',
       () => (device.dependencies.loadDistrictGeometry = () => JSON.parse('{')),
     ],
   ])('offers the picker with "%s"', async (expectedTitle, injectFault) => {
