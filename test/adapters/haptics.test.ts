@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 
 import { playLightHaptic } from '@/lib/haptics';
 
-jest.mock('expo-haptics');
-
 describe('playLightHaptic', () => {
   it('uses the touch feedback API of the platform', () => {
     const expectedFunction = Platform.select({

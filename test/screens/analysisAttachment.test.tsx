@@ -34,6 +34,14 @@ describe('attaching to a stored bite', () => {
     expect(screen.getByText('97% confidence')).toBeOnTheScreen();
   });
 
+  it('opens the analysed picture from Bite detail', async () => {
+    await attachResultTo(/^Leg,/);
+
+    await pressButton(/^Adult tick/);
+
+    expect(screen.getByLabelText('The analysed area')).toBeOnTheScreen();
+  });
+
   it('can be undone in Bite detail', async () => {
     await attachResultTo(/^Leg,/);
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 import { addBite, loadBites } from '@/test/support/journalRecords';
+import { HEILBRONN } from '@/test/support/positions';
 import { renderApp } from '@/test/support/renderApp';
 import { createDeviceInGengenbach, pickKiel } from '@/test/support/riskActions';
 import { pressButton, pressControl } from '@/test/support/userActions';
@@ -34,6 +35,15 @@ describe('the location of a new bite', () => {
         riskDatasetYear: DATASET_YEAR,
       },
     ]);
+  });
+
+  it('stores no status for an unreliable position near a status border', async () => {
+    provider.position = { ...HEILBRONN, accuracyMeters: 8000 };
+
+    await pressButton('Use my location');
+    await pressButton('Save');
+
+    expect(loadBites(device)).toMatchObject([UNKNOWN_LOCATION]);
   });
 
   it('stores a picked district', async () => {

@@ -50,6 +50,25 @@ describe('camera permission', () => {
     expect(queryPreview()).toBeOnTheScreen();
   });
 
+  it('asks to save the form first when denied', async () => {
+    device.dependencies.cameraPermission.status = 'denied';
+
+    await renderApp({ device, initialUrl: '/camera?purpose=form' });
+
+    expect(screen.getByText(/save your entry first/)).toBeOnTheScreen();
+  });
+
+  it('skips the system settings when a repeated prompt grants access', async () => {
+    device.dependencies.cameraPermission.status = 'denied';
+    device.dependencies.cameraPermission.requestAccess = async () => 'granted';
+    device.dependencies.openSystemSettings = jest.fn();
+    await openCamera();
+
+    await pressButton('Open system settings');
+
+    expect(device.dependencies.openSystemSettings).not.toHaveBeenCalled();
+  });
+
   it('leads to the system settings when denied', async () => {
     device.dependencies.cameraPermission.status = 'denied';
     device.dependencies.openSystemSettings = jest.fn();

@@ -29,6 +29,14 @@ describe('Journal', () => {
     expect(screen.getByRole('heading', { name: expectedSection })).toBeOnTheScreen();
   });
 
+  it('opens Restore from the empty state', async () => {
+    await renderApp({ device });
+
+    await pressButton('Restore a backup');
+
+    expect(screen.getByRole('button', { name: /^Choose/ })).toBeOnTheScreen();
+  });
+
   it('requests no permission at launch', async () => {
     scheduler.permission.status = 'requestable';
 

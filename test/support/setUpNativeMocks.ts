@@ -6,6 +6,8 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// The preset's mock of this native module lacks the Android function.
+jest.mock('expo-haptics');
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
 // FlashList measures native views. Its own jestSetup.js refers to an export that version 2.0.2 lacks.
