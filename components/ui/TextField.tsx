@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -7,6 +7,8 @@ import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
+
+const MIN_MULTILINE_HEIGHT = 104;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
@@ -22,6 +24,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -36,7 +39,10 @@ export function TextField({
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: MIN_MULTILINE_HEIGHT * fontScale },
+          ],
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
         ]}
@@ -66,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.red },
 }));

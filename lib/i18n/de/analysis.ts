@@ -64,14 +64,14 @@ export const analysis: typeof english = {
     adjustCrop: 'Ausschnitt ändern',
   },
   sizes: {
-    title: 'Größenvergleich',
+    title: 'Größen\u00advergleich',
     trueSize: 'Etwa 1:1',
     drawing:
       'Eine Nymphe, eine erwachsene und eine vollgesogene Zecke etwa in Originalgröße an einer Millimeterskala. Nymphe und erwachsene Zecke sind zusätzlich vergrößert.',
     hint: 'Ein Foto hat keinen Maßstab. Vergleichen Sie deshalb die echte Zecke mit dieser Zeichnung. Die Kreise zeigen die kleinen vergrößert.',
     nymph: { name: 'Nymphe', length: '1–2\u00a0mm' },
     adult: { name: 'Erwachsen', length: '2,5–4\u00a0mm' },
-    engorged: { name: 'Vollgesogen', length: 'etwa 11\u00a0mm' },
+    engorged: { name: 'Voll\u00adgesogen', length: 'etwa 11\u00a0mm' },
   },
   attach: {
     action: 'Speichern',

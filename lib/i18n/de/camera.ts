@@ -22,7 +22,7 @@ export const camera: typeof english = {
   denied: {
     title: 'Kein Zugriff auf die Kamera',
     message:
-      'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den Systemeinstellungen erlauben.',
+      'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den Einstellungen erlauben.',
     saveFirst:
       'Gehen Sie zuerst zurück und speichern Sie Ihren Eintrag. Die Änderung kann die App neu starten.',
   },

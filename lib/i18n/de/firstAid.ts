@@ -150,7 +150,7 @@ export const firstAid: typeof english = {
   emergency: {
     title: '112 bei diesen Zeichen',
     signs: [
-      'Starke Kopfschmerzen, steifer Nacken oder schmerzhafte Lichtempfindlichkeit',
+      'Starke Kopfschmerzen, steifer Nacken oder schmerzhafte Licht\u00adempfindlichkeit',
       'Verwirrtheit, Krampfanfall oder Ohnmacht',
       'Hängender Mundwinkel, undeutliche Sprache oder neu aufgetretene Lähmung',
       'Brustschmerzen, starke Atemnot oder schwere allergische Reaktion',
