@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { TweezersPullScene } from '@/components/illustrations/firstAid/TweezersScenes';
+import { playLightHaptic } from '@/lib/haptics';
 import { renderApp } from '@/test/support/renderApp';
 import { pressButton } from '@/test/support/userActions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('expo-haptics');
+jest.mock('@/lib/haptics');
 
 const PAGE_WIDTH = 390;
 
@@ -123,7 +123,7 @@ describe('guide', () => {
     scrollPager(0.6);
     scrollPager(1);
 
-    expect(impactAsync).toHaveBeenCalledTimes(1);
+    expect(playLightHaptic).toHaveBeenCalledTimes(1);
   });
 
   it('animates the tool on the visible step', () => {
