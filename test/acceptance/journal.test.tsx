@@ -48,9 +48,7 @@ describe('acceptance check 2: a bite dated today with one photo', () => {
   it('appears in the list as green', async () => {
     await navigateBack();
 
-    expect(
-      screen.getByRole('button', { name: /^Leg, 10 June.*No check-in yet/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Leg, 10 Jun.*No check-in yet/ })).toBeOnTheScreen();
     expect(loadBites(device)[0].currentLevel).toBe('green');
   });
 
