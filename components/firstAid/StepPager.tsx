@@ -3,7 +3,6 @@ import {
   ScrollView,
   StyleSheet,
   View,
-  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -35,15 +34,8 @@ export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactE
     }
   }, [stepIndex, width]);
 
-  function handleLayout(event: LayoutChangeEvent): void {
-    // A covered screen can measure 0. Pages of that width would reset the scroll offset.
-    if (event.nativeEvent.layout.width > 0) {
-      onLayout(event);
-    }
-  }
-
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (width === 0 || nativeEvent.layoutMeasurement.width === 0) {
+    if (width === 0) {
       return;
     }
     const pageOffset = nativeEvent.contentOffset.x / width;
@@ -70,7 +62,7 @@ export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactE
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
-      onLayout={handleLayout}
+      onLayout={onLayout}
       onScroll={handleScroll}
       onContentSizeChange={alignCurrentPage}
       style={styles.pager}

@@ -28,6 +28,12 @@
         outline: none;
       }
 
+      /* A covered screen keeps its size and scroll offset, as on a phone. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* Phone frame. The transform makes body the containing block of fixed-position modals. */
       @media (min-width: 560px) {
         html {

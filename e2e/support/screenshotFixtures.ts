@@ -10,7 +10,8 @@ function measureScrollRange() {
   const ranges = [...document.querySelectorAll('div')]
     .filter(
       (element) =>
-        element.checkVisibility() && /auto|scroll/.test(getComputedStyle(element).overflowY),
+        element.checkVisibility({ visibilityProperty: true }) &&
+        /auto|scroll/.test(getComputedStyle(element).overflowY),
     )
     .map((element) => element.scrollHeight - element.clientHeight);
   return Math.max(0, ...ranges);
