@@ -25,7 +25,7 @@ export const settings: typeof english = {
     allow: 'Mitteilungen erlauben',
   },
   defaultPerson: {
-    title: 'Standard\u00adperson',
+    title: 'Standardperson',
     none: 'Keine',
     message:
       'Dieser Name ist bei jedem neuen Stich vorausgefüllt. Lassen Sie das Feld leer, um jedes Mal zu wählen.',
