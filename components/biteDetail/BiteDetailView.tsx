@@ -36,6 +36,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
   const { formatDate } = useFormatters();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const params = { biteId: bite.id };
+  const isRed = bite.currentLevel === 'red';
   const hasCheckIns = bite.checkIns.length > 0;
   const date = formatDate(bite.bittenAt);
   const subtitleParts = [
@@ -70,8 +71,10 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       }
       footer={
         <ButtonRow>
-          <ExportPdfButton biteId={bite.id} variant="secondary" />
+          {/* The doctor panel of a red bite holds this button. */}
+          {!isRed && <ExportPdfButton biteId={bite.id} variant="secondary" />}
           <Button
+            variant={isRed ? 'secondary' : 'primary'}
             label={t('biteDetail.addCheckIn')}
             onPress={() => router.navigate({ pathname: '/bite/[biteId]/check-in', params })}
           />

@@ -36,11 +36,15 @@ export function DoctorPanel({
             {t('advice.doctorPromptly.title')}
           </Text>
         </View>
-        <Text variant="bodyStrong">{reason}</Text>
+        {isPossibleEmergency && (
+          <Text variant="bodyStrong" color="red">
+            {t('advice.possibleEmergency.warning')}
+          </Text>
+        )}
+        <Text variant={isPossibleEmergency ? 'body' : 'bodyStrong'}>{reason}</Text>
         {isPossibleEmergency && (
           // The button precedes the list, so that it needs no scrolling on a small screen.
           <>
-            <Text>{t('advice.possibleEmergency.warning')}</Text>
             <CallButton service="emergency" variant="danger" />
             <EmergencySigns />
             <Separator />
@@ -52,7 +56,7 @@ export function DoctorPanel({
         <Text>{t('advice.doctorPromptly.message')}</Text>
         <ButtonRow>
           <CallButton service="outOfHours" variant="surface" />
-          <ExportPdfButton biteId={biteId} variant="surface" />
+          <ExportPdfButton biteId={biteId} variant={isPossibleEmergency ? 'surface' : 'primary'} />
         </ButtonRow>
       </CardBody>
     </Card>

@@ -18,7 +18,7 @@ export const advice: typeof english = {
   },
   possibleEmergency: {
     warning: 'Das kann ein Notfall sein.',
-    otherwise: 'Wenn es kein Notfall ist',
+    otherwise: 'Auch ohne Notfall: rasch zum Arzt',
   },
   earlierRed: {
     title: 'Warnzeichen am {{date}}',

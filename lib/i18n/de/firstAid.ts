@@ -148,11 +148,11 @@ export const firstAid: typeof english = {
     },
   },
   emergency: {
-    title: '112 bei diesen Zeichen',
+    title: 'Bei diesen Zeichen 112 wählen',
     signs: [
       'Starke Kopfschmerzen, steifer Nacken oder schmerzhafte Licht\u00adempfindlichkeit',
       'Verwirrtheit, Krampfanfall oder Ohnmacht',
-      'Hängender Mundwinkel, undeutliche Sprache oder neu aufgetretene Lähmung',
+      'Hängender Mundwinkel, undeutliche Sprache, neue Muskelschwäche oder Lähmung',
       'Brustschmerzen, starke Atemnot oder schwere allergische Reaktion',
     ],
   },

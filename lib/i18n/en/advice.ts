@@ -16,7 +16,7 @@ export const advice = {
   },
   possibleEmergency: {
     warning: 'This can be an emergency.',
-    otherwise: 'If it is not an emergency:',
+    otherwise: 'Not an emergency? Still see a doctor.',
   },
   earlierRed: {
     title: 'Warning signs on {{date}}',

@@ -28,7 +28,7 @@ export const analysis = {
   },
   insights: {
     adult_tick:
-      'This looks like an adult tick. A photo does not show size, though: a tick of 1–\u20602\u00a0mm is a nymph. Either way, remove it as soon as you can.',
+      'This looks like an adult tick. Remove it as soon as you can.\n\nCheck its size: a tick of 1–2\u00a0mm is a nymph, a young tick.',
     nymph:
       'This looks like a nymph, a young tick. Nymphs are tiny, about 1–2\u00a0mm, and easy to miss. Remove it as soon as you can and check the skin for more.',
     engorged_tick:
