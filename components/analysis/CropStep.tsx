@@ -56,7 +56,7 @@ export function CropStep({
   return (
     <Screen
       title={t('analysis.crop.title')}
-      headerAction={<TextButton label={t('common.discard')} onPress={onDiscard} />}
+      headerAction={<TextButton label={t('analysis.crop.changePhoto')} onPress={onDiscard} />}
       footer={
         <Button
           icon="scan"

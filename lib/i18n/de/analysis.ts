@@ -12,6 +12,7 @@ export const analysis: typeof english = {
     camera: 'Kamera öffnen',
   },
   crop: {
+    changePhoto: 'Neues Foto',
     title: 'Ausschnitt',
     message: 'Zoomen, bis die Stelle den Kreis füllt.',
     photo: 'Das Foto zum Zuschneiden',
@@ -30,9 +31,9 @@ export const analysis: typeof english = {
   },
   insights: {
     adult_tick:
-      'Das sieht nach einer erwachsenen Zecke aus. Misst sie nur 1 bis 2\u00a0mm, ist es eine junge Zecke (Nymphe). Entfernen Sie sie in jedem Fall so bald wie möglich.',
+      'Das sieht nach einer erwachsenen Zecke aus. Entfernen Sie sie so bald wie möglich.\n\nMisst sie nur 1 bis 2\u00a0mm, ist es eine junge Zecke (Nymphe).',
     nymph:
-      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Nymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Entfernen Sie sie so bald wie möglich und suchen Sie die Haut nach weiteren ab.',
+      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Entfernen Sie sie so bald wie möglich.\n\nNymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
       'Das könnte eine vollgesogene Zecke sein. Entfernen Sie sie so bald wie möglich.\n\nDas Stadium wird oft falsch erkannt. Ist die Zecke prall wie unten gezeichnet, hat sie wohl länger gesaugt. Notieren Sie das.',
     not_tick:

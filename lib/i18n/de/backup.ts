@@ -4,7 +4,7 @@ export const backup: typeof english = {
   save: {
     title: 'Sicherung erstellen',
     subtitle: 'Ihr Tagebuch in einer Datei',
-    heading: 'Ihr Tagebuch zieht mit um',
+    heading: 'Nehmen Sie Ihr Tagebuch mit',
     message: 'Im Cloud-Backup ist es nicht enthalten.',
     unencryptedTitle: 'Die Datei ist unverschlüsselt',
     unencryptedMessage:

@@ -12,7 +12,7 @@ export const biteForm: typeof english = {
   biteTimeUnknown: 'Zeitpunkt des Stichs unbekannt',
   addRemovalTime: 'Zeitpunkt des Entfernens angeben',
   clearRemovalTime: 'Zeitpunkt des Entfernens löschen',
-  clear: 'Löschen',
+  clear: 'Zeit löschen',
   who: 'Betroffene Person',
   personName: 'Name',
   optional: 'Optional',

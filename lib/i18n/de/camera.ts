@@ -22,9 +22,9 @@ export const camera: typeof english = {
   denied: {
     title: 'Kein Zugriff auf die Kamera',
     message:
-      'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den Einstellungen erlauben.',
+      'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den System\u00adeinstellungen erlauben.',
     saveFirst:
-      'Gehen Sie zuerst zurück und speichern Sie Ihren Eintrag. Die Änderung kann die App neu starten.',
+      'Gehen Sie zuerst zurück und speichern Sie Ihren Eintrag. Wenn Sie den Zugriff erlauben, startet die App eventuell neu.',
   },
   unavailable: {
     title: 'Die Kamera startet nicht',

@@ -1,7 +1,7 @@
 import type { firstAid as english } from '@/lib/i18n/en/firstAid';
 
 export const firstAid: typeof english = {
-  subtitle: 'Entfernen Sie die Zecke sofort. Was haben Sie zur Hand?',
+  subtitle: 'Entfernen Sie die Zecke sofort.\nWas haben Sie zur Hand?',
   aftercare: 'Nach dem Entfernen',
   disclaimer: 'Allgemeine Hinweise, die keinen ärztlichen Rat ersetzen.',
   noTool: {
@@ -49,7 +49,7 @@ export const firstAid: typeof english = {
     partSection: 'Ein Rest steckt noch',
     dot: {
       title: 'Meist harmlos',
-      text: 'Ein kleiner schwarzer Punkt ist ein Rest der Mundwerkzeuge, oft „Kopf“ genannt. Meist stößt die Haut ihn von selbst ab.',
+      text: 'Ein kleiner schwarzer Punkt ohne Beine ist ein Rest der Mundwerkzeuge, oft „Kopf“ genannt. Meist stößt die Haut ihn von selbst ab.',
       illustration: 'Eine vergrößerte Stichstelle mit einem kleinen schwarzen Punkt in der Mitte.',
     },
     digging: {
@@ -72,7 +72,7 @@ export const firstAid: typeof english = {
   doctor: {
     title: 'Wann Sie Hilfe brauchen',
     introduction:
-      'Ein Stich allein ist kein Fall fürs Krankenhaus. Achten Sie in den Wochen danach auf diese Zeichen.',
+      'Ein Stich allein ist kein Fall fürs Krankenhaus. Achten Sie jetzt und in den nächsten Wochen auf diese Zeichen.',
     signsTitle: 'Ärztlich abklären lassen',
     signs: [
       'Rötung, die größer wird, an der Stichstelle oder anderswo',

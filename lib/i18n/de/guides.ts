@@ -27,7 +27,7 @@ export const guides: typeof english = {
   steps: {
     tweezersChoose: {
       title: 'Spitze Pinzette nehmen',
-      text: 'Feine Spitzen greifen auch eine winzige Zecke. Eine Lupe hilft, falls Sie eine haben.',
+      text: 'Feine Spitzen greifen auch eine winzige Zecke. Ohne spitze Pinzette nehmen Sie die Fingernägel.',
       illustration: 'Eine spitze Pinzette ist als richtig markiert, eine stumpfe als falsch.',
     },
     tweezersStretch: {
@@ -104,7 +104,7 @@ export const guides: typeof english = {
     },
     inspect: {
       title: 'Ist die Zecke vollständig?',
-      text: 'Prüfen Sie Zecke und Stichstelle. Ein schwarzer Punkt in der Haut ist ein Rest der Mundwerkzeuge und meist harmlos.',
+      text: 'Prüfen Sie Zecke und Stichstelle. Ein schwarzer Punkt ohne Beine ist meist ein harmloser Rest der Mundwerkzeuge.',
       illustration: 'Die entfernte Zecke unter einer Lupe, ihre Mundwerkzeuge sind eingekreist.',
     },
     disinfect: {
@@ -154,8 +154,8 @@ export const guides: typeof english = {
     repeatCheck: 'Morgen erneut absuchen. Bei Kindern sitzen Zecken oft am Kopf.',
   },
   links: {
-    stuck: 'Sie löst sich nicht',
-    remnant: 'Ein Rest steckt noch',
+    stuck: 'Zecke löst sich nicht?',
+    remnant: 'Steckt noch ein Rest?',
     doctor: 'Wann Sie Hilfe brauchen',
   },
 };

@@ -9,7 +9,7 @@ export const overview: typeof english = {
   rashChart: {
     title: 'Durchmesser der Rötung',
     threshold:
-      'Ab {{diameter}} rasch ärztlich abklären lassen. Wächst die Rötung, auch schon vorher.',
+      'Ab {{diameter}} rasch ärztlich abklären lassen. Auch eine kleinere Rötung, die wächst, sollte untersucht werden.',
   },
   empty: {
     title: 'Noch keine Kontrollen',

@@ -30,7 +30,8 @@ export const risk: typeof english = {
   },
   intro: {
     title: 'Sind Sie in einem FSME-Risikogebiet?',
-    message: 'Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
+    message:
+      'FSME ist eine Virusinfektion, die Zecken übertragen. Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
     once: 'Fragt den Standort einmal ab, nie im Hintergrund',
     private: 'Ihr Standort bleibt auf diesem Gerät',
     offline: 'Funktioniert ohne Empfang',
@@ -103,7 +104,7 @@ export const risk: typeof english = {
     zoomIn: 'Karte vergrößern',
     zoomOut: 'Ganz Deutschland zeigen',
     riskDistricts: '{{designatedCount}} Risikogebiete',
-    position: 'Sie',
+    position: 'Standort',
     source: 'RKI {{year}}',
   },
   region: {

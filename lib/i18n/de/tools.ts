@@ -4,7 +4,7 @@ export const tools: typeof english = {
   subtitle: 'Für Wald, Wiese und Garten.',
   risk: {
     title: 'Risiko-Check',
-    summary: 'Prüfen Sie das FSME-Risiko vor Ort oder am Reiseziel.',
+    summary: 'Prüfen Sie das FSME-Risiko vor Ort oder für ein Ziel in Deutschland.',
     action: 'Gebiet prüfen',
   },
   camera: {

@@ -10,6 +10,7 @@ export const analysis = {
     camera: 'Take a photo',
   },
   crop: {
+    changePhoto: 'New photo',
     title: 'Crop tightly',
     message: 'Zoom in until the spot fills the circle.',
     photo: 'The photo to crop',
@@ -30,7 +31,7 @@ export const analysis = {
     adult_tick:
       'This looks like an adult tick. Remove it as soon as you can.\n\nCheck its size: a tick of 1–2\u00a0mm is a nymph, a young tick.',
     nymph:
-      'This looks like a nymph, a young tick. Nymphs are tiny, about 1–2\u00a0mm, and easy to miss. Remove it as soon as you can and check the skin for more.',
+      'This looks like a nymph, a young tick. Remove it as soon as you can.\n\nAt about 1–2\u00a0mm, nymphs are tiny and easy to miss. Check the skin for more.',
     engorged_tick:
       'This may be a tick that has fed. Remove it as soon as you can.\n\nThe analysis often misjudges the stage, so compare the tick with the drawing below. A swollen tick suggests a longer attachment time, so note it.',
     not_tick:
@@ -61,7 +62,7 @@ export const analysis = {
     adjustCrop: 'Adjust the crop',
   },
   sizes: {
-    title: 'Compare the size',
+    title: 'Size guide',
     trueSize: 'About life-size',
     drawing:
       'A nymph, an adult and an engorged tick at about life size on a millimetre scale. The nymph and the adult are also shown enlarged.',

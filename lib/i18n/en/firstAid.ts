@@ -1,5 +1,5 @@
 export const firstAid = {
-  subtitle: 'Remove the tick now. What do you have to hand?',
+  subtitle: 'Remove the tick now.\nWhat do you have to hand?',
   aftercare: 'Tick is out: aftercare',
   disclaimer: 'General information that does not replace medical advice.',
   noTool: {
@@ -46,7 +46,7 @@ export const firstAid = {
     partSection: 'Part is left in',
     dot: {
       title: 'Usually harmless',
-      text: 'A small black dot is a piece of the mouthparts, often called the “head”. In most cases the skin sheds it by itself.',
+      text: 'A small black dot with no legs is a piece of the mouthparts, often called the “head”. In most cases the skin sheds it by itself.',
       illustration: 'A magnified bite with a small black dot at its centre.',
     },
     digging: {
@@ -69,7 +69,7 @@ export const firstAid = {
   doctor: {
     title: 'When to get help',
     introduction:
-      'A bite alone is no reason to go to hospital. Watch for these signs in the weeks after it.',
+      'A bite alone is no reason to go to hospital. Watch for these signs now and in the coming weeks.',
     signsTitle: 'See a doctor for:',
     signs: [
       'Redness that spreads, at the bite or elsewhere',
@@ -86,7 +86,7 @@ export const firstAid = {
       reaction: {
         title: 'Bite reaction',
         text: 'Starts within a day and fades within a few days.',
-        advice: 'Keep watching',
+        advice: 'Watch it',
         illustration: {
           light: 'On light skin: a small red spot at a bite on the forearm.',
           dark: 'On dark skin: a small, darker spot at a bite on the forearm.',

@@ -20,7 +20,7 @@ export const guides = {
   steps: {
     tweezersChoose: {
       title: 'Use pointed tweezers',
-      text: 'Fine tips can grip even a tiny tick. A magnifying glass helps, if you have one.',
+      text: 'Fine tips can grip even a tiny tick. If you have none, use your fingernails.',
       illustration: 'Pointed tweezers are marked as right, blunt tweezers as wrong.',
     },
     tweezersStretch: {
@@ -95,7 +95,7 @@ export const guides = {
     },
     inspect: {
       title: 'Is the tick whole?',
-      text: 'Look closely at the tick and the bite. A black dot in the skin is a piece of its mouthparts, and usually harmless.',
+      text: 'Look closely at the tick and the bite. A black dot with no legs is usually a harmless piece of its mouthparts.',
       illustration: 'The removed tick under a magnifying glass, with its mouthparts circled.',
     },
     disinfect: {
@@ -145,7 +145,7 @@ export const guides = {
   },
   links: {
     stuck: 'It won’t come out',
-    remnant: 'Part is left in',
+    remnant: 'Part left in the skin?',
     doctor: 'When to get help',
   },
 };

@@ -11,10 +11,10 @@ export const reminders = {
   },
   prompt: {
     title: 'Want a reminder to check?',
-    message: 'An infection can show weeks after a bite.',
-    schedule: 'Six short reminders in six weeks',
+    message: 'Signs of infection can appear weeks after a bite.',
+    schedule: 'Six reminders in six weeks',
     privacy: 'Nothing personal on your lock screen',
-    settings: 'Change or stop them in Settings',
+    settings: 'Turn them off at any time',
     accept: 'Turn on reminders',
   },
 };
