@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { groupBitesByPerson } from '@/lib/domain/personGroups';
@@ -37,13 +37,7 @@ export function PersonPicker({ bites, selectedName, onSelect }: PersonPickerProp
                 icon="person"
                 title={title}
                 subtitle={subtitle}
-                accessory={
-                  <Icon
-                    name={isSelected ? 'checkCircleFilled' : 'circle'}
-                    size={24}
-                    color={isSelected ? 'accent' : 'outline'}
-                  />
-                }
+                accessory={<RadioIndicator isSelected={isSelected} />}
               />
             </Touchable>
           );

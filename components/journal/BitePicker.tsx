@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/ui/Icon';
 import type { BiteSummary } from '@/lib/domain/entities';
 
 import { BitePickerSheet } from './BitePickerSheet';
@@ -26,7 +27,7 @@ export function BitePicker({ bites, selectedBite, onSelect }: BitePickerProps): 
     <>
       <BiteRow
         bite={selectedBite}
-        trailingIcon="chevronDown"
+        accessory={<Icon name="chevronDown" size={16} />}
         accessibilityHint={t('overview.chooseBite')}
         onPress={() => setIsOpen(true)}
       />

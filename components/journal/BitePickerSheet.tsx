@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Separator } from '@/components/ui/Separator';
 import { ListSheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/layout';
@@ -40,7 +41,11 @@ export function BitePickerSheet({
           <View style={styles.row}>
             <BiteRow
               bite={item}
-              trailingIcon={item.id === selectedBiteId ? 'checkCircleFilled' : 'chevronRight'}
+              accessory={
+                selectedBiteId === undefined ? undefined : (
+                  <RadioIndicator isSelected={item.id === selectedBiteId} />
+                )
+              }
               onPress={() => onSelect(item)}
             />
           </View>

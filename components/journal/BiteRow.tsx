@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
-import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { getDayOffset, getWatchPeriodStart } from '@/lib/domain/biteTimes';
 import type { BiteSummary } from '@/lib/domain/entities';
@@ -28,14 +27,15 @@ function preventLineBreaks(text: string): string {
 interface BiteRowProps {
   bite: BiteSummary;
   onPress: () => void;
-  trailingIcon?: IconName;
+  /** Replaces the chevron. */
+  accessory?: ReactNode;
   accessibilityHint?: string;
 }
 
 export function BiteRow({
   bite,
   onPress,
-  trailingIcon = 'chevronRight',
+  accessory,
   accessibilityHint,
 }: BiteRowProps): ReactElement {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ export function BiteRow({
         </Text>
         <LevelPill level={bite.currentLevel} checkInCount={bite.checkInCount} />
       </View>
-      <Icon name={trailingIcon} size={16} color="textSecondary" />
+      {accessory ?? <Icon name="chevronRight" size={16} color="textSecondary" />}
     </Touchable>
   );
 }

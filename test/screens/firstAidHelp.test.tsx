@@ -80,7 +80,7 @@ describe('Part is left in', () => {
   it('omits the advice for an attached tick when opened from the aftercare', async () => {
     await renderApp({ initialUrl: '/guide/aftercare' });
 
-    await pressButton('Part is left in');
+    await pressButton('Part left in the skin?');
 
     expect(screen.getByRole('heading', { name: 'Usually harmless' })).toBeOnTheScreen();
     expect(screen.queryByText('Grip again and rock gently')).not.toBeOnTheScreen();
