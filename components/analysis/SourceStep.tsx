@@ -30,7 +30,6 @@ export function SourceStep({ onPick }: SourceStepProps): ReactElement {
   const footer = (
     <>
       <FieldError message={galleryPicker.errorMessage} />
-      <Button icon="photos" label={t('analysis.source.gallery')} onPress={pickPhoto} />
       <Button
         isCompact
         variant="secondary"
@@ -38,6 +37,7 @@ export function SourceStep({ onPick }: SourceStepProps): ReactElement {
         label={t('analysis.source.camera')}
         onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'form' } })}
       />
+      <Button icon="photos" label={t('analysis.source.gallery')} onPress={pickPhoto} />
     </>
   );
   return (
@@ -49,9 +49,9 @@ export function SourceStep({ onPick }: SourceStepProps): ReactElement {
       >
         <BenefitList
           benefits={[
+            { icon: 'info', text: t('analysis.source.limits') },
             { icon: 'crop', text: t('analysis.source.crop') },
             { icon: 'lock', text: t('analysis.source.privacy') },
-            { icon: 'info', text: t('analysis.source.limits') },
           ]}
         />
       </EmptyState>

@@ -11,6 +11,8 @@ import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 
 const MIN_COLUMN_WIDTH = 45;
+/** In narrower columns, only the first label has the word "Day". */
+const MIN_FULL_LABEL_WIDTH = 52;
 
 export interface TrendDot {
   id: string;
@@ -60,6 +62,7 @@ export function TrendDots({ dots }: TrendDotsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { width, onLayout } = useLayoutSize();
   const columnWidth = computeColumnWidth(dots.length, width, MIN_COLUMN_WIDTH * fontScale);
+  const hasFullLabels = columnWidth >= MIN_FULL_LABEL_WIDTH * fontScale;
   const nextReminderIndex = dots.findIndex(({ level }) => level === null);
   return (
     <View onLayout={onLayout} style={styles.dots}>
@@ -78,7 +81,7 @@ export function TrendDots({ dots }: TrendDotsProps): ReactElement {
               <View style={[styles.connector, index === dots.length - 1 && styles.hidden]} />
             </View>
             <Text variant="caption" color="textSecondary" align="center">
-              {day}
+              {hasFullLabels || index === 0 ? day : dayOffset}
             </Text>
           </View>
         );

@@ -65,11 +65,6 @@ export function PhotoActions({
   return (
     <>
       <FieldError message={saveTask.error ? t('camera.save.failed') : undefined} />
-      <Button
-        label={t('camera.save.action')}
-        isBusy={isBusy}
-        onPress={() => setIsChoosingBite(true)}
-      />
       <ButtonRow>
         <Button
           isCompact
@@ -86,6 +81,11 @@ export function PhotoActions({
           onPress={onAnalyse}
         />
       </ButtonRow>
+      <Button
+        label={t('camera.save.action')}
+        isBusy={isBusy}
+        onPress={() => setIsChoosingBite(true)}
+      />
       <BiteTargetSheet
         isVisible={isChoosingBite}
         messageGroup="camera.save"

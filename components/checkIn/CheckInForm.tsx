@@ -29,7 +29,7 @@ import { saveCheckIn } from '@/lib/services/checkIns';
 import { CheckInHeader } from './CheckInHeader';
 import { SymptomField } from './SymptomField';
 
-const LOCAL_CODES: SymptomCode[] = ['redness', 'swelling', 'expanding_rash'];
+const LOCAL_CODES: SymptomCode[] = ['redness', 'expanding_rash', 'swelling'];
 const SYMPTOM_GROUPS = [
   { titleKey: 'checkIn.atTheBite', codes: LOCAL_CODES },
   {

@@ -47,6 +47,7 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
     !isToday && bite.personName,
   ];
   const answerLabel = isToday ? t('checkIn.noSymptomsToday') : t('checkIn.noSymptomsThatDay');
+  const answerHint = hasSymptoms ? t('checkIn.symptomsSelected') : t('checkIn.noSymptomsHint');
   return (
     <>
       <View>
@@ -65,7 +66,7 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
       </FieldAnchor>
       <Touchable
         aria-label={answerLabel}
-        accessibilityHint={t('checkIn.noSymptomsHint')}
+        accessibilityHint={answerHint}
         disabled={isSaving || hasSymptoms}
         onPress={onSave}
         style={styles.answer}
@@ -78,10 +79,10 @@ export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): R
         <View style={styles.answerTexts}>
           <Text variant="button">{answerLabel}</Text>
           <Text variant="secondary" color="textSecondary">
-            {t('checkIn.noSymptomsHint')}
+            {answerHint}
           </Text>
         </View>
-        <Icon name="chevronRight" size={16} color="textSecondary" />
+        {!hasSymptoms && <Icon name="chevronRight" size={16} color="textSecondary" />}
       </Touchable>
     </>
   );

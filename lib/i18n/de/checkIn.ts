@@ -10,6 +10,7 @@ export const checkIn: typeof english = {
   noSymptomsToday: 'Heute keine Beschwerden',
   noSymptomsThatDay: 'Keine Beschwerden',
   noSymptomsHint: 'Zum Speichern tippen',
+  symptomsSelected: 'Beschwerden ausgewählt',
   atTheBite: 'An der Stichstelle',
   wholeBody: 'Allgemein',
   hints: {

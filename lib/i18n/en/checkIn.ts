@@ -8,6 +8,7 @@ export const checkIn = {
   noSymptomsToday: 'No symptoms today',
   noSymptomsThatDay: 'No symptoms that day',
   noSymptomsHint: 'Tap to save',
+  symptomsSelected: 'Symptoms are selected below',
   atTheBite: 'At the bite',
   wholeBody: 'Whole body',
   hints: {
