@@ -51,8 +51,8 @@ describe('describeStoredRisk', () => {
 
 describe('formatAccuracy', () => {
   it.each([
-    [11.2, 'Position accurate to 12\u00A0m'],
-    [5001, 'Position accurate to 6\u00A0km'],
+    [11.2, 'Location accurate to 12\u00A0m'],
+    [5001, 'Location accurate to 6\u00A0km'],
   ])('rounds %d m up', (accuracyMeters, expectedText) => {
     expect(formatAccuracy(t, accuracyMeters)).toBe(expectedText);
   });
