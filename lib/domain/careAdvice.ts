@@ -13,13 +13,16 @@ export interface CareAdvice {
   reasons: Symptom[];
 }
 
+function isEmergencySign({ code, severity }: Symptom): boolean {
+  return NEUROLOGICAL_CODES.includes(code) || (code === 'headache' && severity === 3);
+}
+
 /** Stricter than the level: some yellow check-ins already call for a doctor. */
 export function getCareAdvice(symptoms: Symptom[]): CareAdvice {
   const redSymptoms = symptoms.filter(isRedSymptom);
   if (redSymptoms.length > 0) {
-    const isNeurological = redSymptoms.some(({ code }) => NEUROLOGICAL_CODES.includes(code));
     return {
-      urgency: isNeurological ? 'possibleEmergency' : 'doctorPromptly',
+      urgency: redSymptoms.some(isEmergencySign) ? 'possibleEmergency' : 'doctorPromptly',
       reasons: redSymptoms,
     };
   }

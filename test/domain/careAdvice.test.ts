@@ -16,6 +16,13 @@ describe('getCareAdvice', () => {
     expect(getCareAdvice(codes.map((code) => buildSymptom(code))).urgency).toBe(expectedUrgency);
   });
 
+  it.each([
+    ['possibleEmergency', 'headache'],
+    ['doctorPromptly', 'fatigue'],
+  ])('returns %s for severe %s', (expectedUrgency, code) => {
+    expect(getCareAdvice([buildSymptom(code, 3)]).urgency).toBe(expectedUrgency);
+  });
+
   it('omits a single flu-like symptom from the reasons for doctorVisit', () => {
     const fever = buildSymptom('fever');
 
