@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ValueBar } from '@/components/ui/ValueBar';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { RADIUS } from '@/constants/layout';
 import type { ImageFile } from '@/lib/domain/image';
-import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 interface ProgressStepProps {
   /** Null while the crop is being rendered. */
@@ -20,7 +20,6 @@ interface ProgressStepProps {
 export function ProgressStep({ crop, progress }: ProgressStepProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const illustration = (
     <View style={styles.frame}>
       <Icon name="scan" size={56} />
@@ -40,10 +39,7 @@ export function ProgressStep({ crop, progress }: ProgressStepProps): ReactElemen
         title={t('analysis.progress.title')}
         message={t('analysis.progress.message')}
       >
-        <View style={styles.progress}>
-          <ActivityIndicator aria-hidden color={colors.accent} />
-          <ValueBar label={t('analysis.progress.title')} value={progress} style={styles.bar} />
-        </View>
+        <ValueBar label={t('analysis.progress.title')} value={progress} style={styles.bar} />
       </EmptyState>
     </Screen>
   );
@@ -59,6 +55,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surfaceRaised,
   },
-  progress: { flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: SPACING.md },
-  bar: { width: 180 },
+  bar: { alignSelf: 'center', width: 216 },
 }));

@@ -47,7 +47,9 @@ export function ResultStep({
             icon="invert"
             title={t('analysis.nextSteps.inspect')}
             subtitle={t('analysis.nextSteps.inspectHint')}
-            onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'form' } })}
+            onPress={() =>
+              router.navigate({ pathname: '/camera', params: { purpose: 'analysis' } })
+            }
           />
         )}
         <ListRow icon="crop" title={t('analysis.nextSteps.adjustCrop')} onPress={onAdjustCrop} />

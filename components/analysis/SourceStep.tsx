@@ -35,7 +35,7 @@ export function SourceStep({ onPick }: SourceStepProps): ReactElement {
         variant="secondary"
         icon="camera"
         label={t('analysis.source.camera')}
-        onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'form' } })}
+        onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'analysis' } })}
       />
       <Button icon="photos" label={t('analysis.source.gallery')} onPress={pickPhoto} />
     </>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EmptyJournalScene } from '@/components/illustrations/states/EmptyJournalScene';
 import { BitePickerSheet } from '@/components/journal/BitePickerSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { Separator } from '@/components/ui/Separator';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/layout';
 import { useBiteSummaries } from '@/lib/hooks/useJournalQueries';
 
 interface BiteTargetSheetProps {
@@ -30,7 +30,6 @@ export function BiteTargetSheet({
 }: BiteTargetSheetProps): ReactElement {
   const { t } = useTranslation();
   const bitesQuery = useBiteSummaries();
-  const newBiteHint = t(`${messageGroup}.newBiteHint`);
 
   function selectBite(biteId: string): void {
     onClose();
@@ -48,7 +47,7 @@ export function BiteTargetSheet({
         <EmptyState
           illustration={<EmptyJournalScene />}
           title={t('journal.empty.title')}
-          message={newBiteHint}
+          message={t(`${messageGroup}.newBiteHint`)}
         >
           <Button icon="add" label={t('biteForm.newTitle')} onPress={selectNewBite} />
           <Button isCompact variant="plain" label={t('common.cancel')} onPress={onClose} />
@@ -72,20 +71,18 @@ export function BiteTargetSheet({
       />
     </Notice>
   ) : (
-    <>
-      <ListRow
-        icon="add"
-        title={t('biteForm.newTitle')}
-        subtitle={newBiteHint}
-        onPress={selectNewBite}
-      />
-      <Separator />
-    </>
+    <Button
+      variant="secondary"
+      icon="add"
+      label={t('biteForm.newTitle')}
+      onPress={selectNewBite}
+      style={styles.newBiteButton}
+    />
   );
   return (
     <BitePickerSheet
       isVisible={isVisible && bitesQuery.isFetched}
-      title={t(`${messageGroup}.action`)}
+      title={t(`${messageGroup}.title`)}
       bites={bitesQuery.data ?? []}
       header={header}
       onSelect={(bite) => selectBite(bite.id)}
@@ -93,3 +90,7 @@ export function BiteTargetSheet({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  newBiteButton: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+});

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CameraScene } from '@/components/illustrations/states/CameraScene';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MaxFontScaleContext } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -12,21 +11,19 @@ import { CameraLayout } from './CameraLayout';
 
 interface CameraMessageProps {
   messageGroup: 'permission' | 'denied' | 'unavailable';
-  actionLabel: string;
-  onAction: () => void;
+  actions: ReactNode;
   children?: ReactNode;
 }
 
-/** A state without a preview: why there is none, and the action that leads to it. */
+/** A state without a preview: why there is none, and the actions that lead to it. */
 export function CameraMessage({
   messageGroup,
-  actionLabel,
-  onAction,
+  actions,
   children,
 }: CameraMessageProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <CameraLayout footer={<Button label={actionLabel} onPress={onAction} />}>
+    <CameraLayout footer={actions}>
       <ScrollView contentContainerStyle={styles.content}>
         <MaxFontScaleContext value={undefined}>
           <EmptyState

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BenefitList } from '@/components/ui/BenefitList';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/Button';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { usePermission } from '@/lib/hooks/usePermission';
-import { useTask } from '@/lib/hooks/useTask';
 
+import { CameraDenied } from './CameraDenied';
 import { CameraLayout } from './CameraLayout';
 import { CameraMessage } from './CameraMessage';
 import type { CameraPurpose } from './InspectCamera';
@@ -22,14 +22,8 @@ export function CameraPermissionGate({
   children,
 }: CameraPermissionGateProps): ReactElement {
   const { t } = useTranslation();
-  const { cameraPermission, openSystemSettings } = useDependencies();
+  const { cameraPermission } = useDependencies();
   const { status, requestAccess } = usePermission('camera', cameraPermission);
-  const systemSettingsTask = useTask(async () => {
-    // Android also reports a dismissed prompt as denied, although it can show the prompt again.
-    if ((await cameraPermission.requestAccess()) === 'denied') {
-      await openSystemSettings();
-    }
-  });
 
   switch (status) {
     case undefined:
@@ -37,24 +31,12 @@ export function CameraPermissionGate({
     case 'granted':
       return children;
     case 'denied':
-      return (
-        <CameraMessage
-          messageGroup="denied"
-          actionLabel={t('common.openSystemSettings')}
-          onAction={systemSettingsTask.runTask}
-        >
-          {/* iOS terminates the app when its camera permission changes. */}
-          {purpose === 'form' && (
-            <Notice tone="yellow" icon="warningFilled" message={t('camera.denied.saveFirst')} />
-          )}
-        </CameraMessage>
-      );
+      return <CameraDenied purpose={purpose} />;
     case 'requestable':
       return (
         <CameraMessage
           messageGroup="permission"
-          actionLabel={t('camera.permission.action')}
-          onAction={requestAccess}
+          actions={<Button label={t('camera.permission.action')} onPress={requestAccess} />}
         >
           <BenefitList
             benefits={[

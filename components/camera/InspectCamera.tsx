@@ -12,8 +12,8 @@ import { CaptureReview } from './CaptureReview';
 import { LiveCamera } from './LiveCamera';
 import { PhotoActions } from './PhotoActions';
 
-/** `form` returns the capture to the screen that opened the camera. */
-export type CameraPurpose = 'inspect' | 'form';
+/** `form` and `analysis` return the capture to the screen that opened the camera. */
+export type CameraPurpose = 'inspect' | 'form' | 'analysis';
 
 interface InspectCameraProps {
   purpose: CameraPurpose;
@@ -44,7 +44,7 @@ export function InspectCamera({ purpose }: InspectCameraProps): ReactElement {
   if (photo) {
     return (
       <CaptureReview photo={photo}>
-        {purpose === 'form' ? (
+        {purpose !== 'inspect' ? (
           <ButtonRow>
             <Button variant="secondary" label={t('camera.review.retake')} onPress={discardPhoto} />
             <Button label={t('camera.review.usePhoto')} onPress={returnToForm} />

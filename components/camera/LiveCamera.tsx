@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import type { CameraHandle } from '@/lib/dependencies';
 import type { DraftPhoto } from '@/lib/domain/photo';
@@ -49,8 +50,7 @@ export function LiveCamera({
     return (
       <CameraMessage
         messageGroup="unavailable"
-        actionLabel={t('common.retry')}
-        onAction={() => setStatus('starting')}
+        actions={<Button label={t('common.retry')} onPress={() => setStatus('starting')} />}
       />
     );
   }

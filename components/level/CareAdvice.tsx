@@ -32,7 +32,7 @@ function LatestAdvice({ checkIn }: CheckInAdviceProps): ReactElement | null {
           tone="yellow"
           icon={urgency === 'monitor' ? 'eyeFilled' : 'firstAidFilled'}
           title={t(`advice.${urgency}.title`)}
-          message={`${reason} ${t(`advice.${urgency}.message`)}`}
+          message={`${reason}\n${t(`advice.${urgency}.message`)}`}
         />
       );
     case 'doctorPromptly':

@@ -49,7 +49,7 @@ export function DoctorPanel({
             <EmergencySigns />
             <Separator />
             <Text role="heading" variant="bodyStrong">
-              {t('advice.possibleEmergency.otherwise')}
+              {t('advice.possibleEmergency.doctorTitle')}
             </Text>
           </>
         )}

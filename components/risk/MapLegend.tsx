@@ -33,7 +33,7 @@ export function MapLegend({ hasPosition }: MapLegendProps): ReactElement {
           </Text>
         </View>
       )}
-      <Text variant="caption" color="textSecondary" style={styles.source}>
+      <Text variant="caption" color="textSecondary">
         {t('risk.map.source', { year: DATASET_YEAR })}
       </Text>
     </View>
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
@@ -52,5 +53,4 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 12, height: 12, borderRadius: 3 },
   ring: { width: 12, height: 12, borderWidth: 2, borderRadius: 6 },
-  source: { marginLeft: 'auto' },
 });

@@ -104,7 +104,7 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
           <Svg width={20} height={2}>
             <ThresholdLine width={20} y={1} />
           </Svg>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.legendText}>
             {t('overview.rashChart.threshold', { diameter: formatDiameter(RED_RASH_DIAMETER_CM) })}
           </Text>
         </View>
@@ -115,4 +115,5 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  legendText: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export const advice: typeof english = {
   },
   possibleEmergency: {
     warning: 'Das kann ein Notfall sein.',
-    otherwise: 'Auch ohne Notfall: rasch zum Arzt',
+    doctorTitle: 'Gehen Sie in jedem Fall rasch zum Arzt.',
   },
   earlierRed: {
     title: 'Warnzeichen am {{date}}',

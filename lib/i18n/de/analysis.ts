@@ -31,11 +31,11 @@ export const analysis: typeof english = {
   },
   insights: {
     adult_tick:
-      'Das sieht nach einer erwachsenen Zecke aus. Entfernen Sie sie so bald wie möglich.\n\nMisst sie nur 1 bis 2\u00a0mm, ist es eine junge Zecke (Nymphe).',
+      'Das sieht nach einer erwachsenen Zecke aus. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nMisst sie nur 1 bis 2\u00a0mm, ist es eine junge Zecke (Nymphe).',
     nymph:
-      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Entfernen Sie sie so bald wie möglich.\n\nNymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Suchen Sie die Haut nach weiteren ab.',
+      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nNymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
-      'Das könnte eine vollgesogene Zecke sein. Entfernen Sie sie so bald wie möglich.\n\nDas Stadium wird oft falsch erkannt. Ist die Zecke prall wie unten gezeichnet, hat sie wohl länger gesaugt. Notieren Sie das.',
+      'Das könnte eine vollgesogene Zecke sein. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nDas Stadium wird oft falsch erkannt. Ist die Zecke prall, hat sie wohl länger gesaugt. Notieren Sie das.',
     not_tick:
       'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.',
     uncertain:
@@ -75,6 +75,7 @@ export const analysis: typeof english = {
     engorged: { name: 'Voll\u00adgesogen', length: 'etwa 11\u00a0mm' },
   },
   attach: {
+    title: 'Zu einem Stich speichern',
     action: 'Speichern',
     newBiteHint: 'Tragen Sie einen neuen Stich mit diesem Ergebnis ein.',
     failed:

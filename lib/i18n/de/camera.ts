@@ -23,6 +23,7 @@ export const camera: typeof english = {
     title: 'Kein Zugriff auf die Kamera',
     message:
       'Tickmark braucht die Kamera, um die Haut zu zeigen und Stiche zu fotografieren. Sie können das in den System\u00adeinstellungen erlauben.',
+    returnToForm: 'Zurück zum Eintrag',
     saveFirst:
       'Gehen Sie zuerst zurück und speichern Sie Ihren Eintrag. Wenn Sie den Zugriff erlauben, startet die App eventuell neu.',
   },
@@ -40,6 +41,7 @@ export const camera: typeof english = {
     analyse: 'Analysieren',
   },
   save: {
+    title: 'Zu einem Stich speichern',
     action: 'Zu einem Stich speichern',
     newBiteHint: 'Tragen Sie einen neuen Stich mit diesem Foto ein.',
     failed:

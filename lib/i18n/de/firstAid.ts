@@ -49,7 +49,7 @@ export const firstAid: typeof english = {
     partSection: 'Ein Rest steckt noch',
     dot: {
       title: 'Meist harmlos',
-      text: 'Ein kleiner schwarzer Punkt ohne Beine ist ein Rest der Mundwerkzeuge, oft „Kopf“ genannt. Meist stößt die Haut ihn von selbst ab.',
+      text: 'Bleibt nach dem Entfernen ein kleiner schwarzer Punkt ohne Beine, ist das in der Regel ein Rest der Mundwerkzeuge, oft „Kopf“ genannt. Meist stößt die Haut ihn von selbst ab.',
       illustration: 'Eine vergrößerte Stichstelle mit einem kleinen schwarzen Punkt in der Mitte.',
     },
     digging: {
@@ -109,7 +109,7 @@ export const firstAid: typeof english = {
         'Eine wachsende Rötung kann auf Borreliose hinweisen, auch unter 5\u00A0cm oder ohne blasse Mitte.',
         'Sie juckt oder schmerzt nur selten.',
         'Auf brauner oder schwarzer Haut ist sie schwerer zu sehen und kann einem Bluterguss ähneln.',
-        'Zeichnen Sie den Rand mit einem Stift nach, um zu sehen, ob sie wächst.',
+        'Eine Stiftlinie um den Rand zeigt, ob sie wächst.',
       ],
     },
     laterSection: 'Wochen und Monate später',

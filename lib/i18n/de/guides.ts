@@ -48,7 +48,7 @@ export const guides: typeof english = {
     },
     tweezersLoosen: {
       title: 'Raus oder noch fest?',
-      text: 'Sitzt die Zecke noch fest, setzen Sie neu an und bewegen Sie sie sanft hin und her.',
+      text: 'Sitzt die Zecke fest, greifen Sie erneut direkt an der Haut und bewegen Sie sie sanft hin und her.',
       illustration: 'Die Pinzette hält die Zecke an der Haut und bewegt sich sanft hin und her.',
     },
     cardChoose: {
@@ -74,7 +74,7 @@ export const guides: typeof english = {
     },
     cardSwitch: {
       title: 'Raus oder abgerutscht?',
-      text: 'Rutscht die Zecke durch den Schlitz, nehmen Sie eine Pinzette oder die Fingernägel.',
+      text: 'Rutscht die Zecke durch, nehmen Sie eine spitze Pinzette oder die Fingernägel.',
       illustration: 'Ein Pfeil führt von der Zeckenkarte zu einer spitzen Pinzette.',
     },
     loopOpen: {

@@ -31,7 +31,7 @@ export const risk: typeof english = {
   intro: {
     title: 'Sind Sie in einem FSME-Risikogebiet?',
     message:
-      'FSME ist eine Virusinfektion, die Zecken übertragen. Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
+      'Zecken können das FSME-Virus übertragen. Prüfen Sie Ihren Standort oder Ihr Reiseziel.',
     once: 'Fragt den Standort einmal ab, nie im Hintergrund',
     private: 'Ihr Standort bleibt auf diesem Gerät',
     offline: 'Funktioniert ohne Empfang',

@@ -16,7 +16,7 @@ export const advice = {
   },
   possibleEmergency: {
     warning: 'This can be an emergency.',
-    otherwise: 'Not an emergency? Still see a doctor.',
+    doctorTitle: 'In any case, see a doctor promptly.',
   },
   earlierRed: {
     title: 'Warning signs on {{date}}',

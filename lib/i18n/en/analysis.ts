@@ -29,11 +29,11 @@ export const analysis = {
   },
   insights: {
     adult_tick:
-      'This looks like an adult tick. Remove it as soon as you can.\n\nCheck its size: a tick of 1–2\u00a0mm is a nymph, a young tick.',
+      'This looks like an adult tick. If it is still attached, remove it now.\n\nCheck its size: a tick of 1–2\u00a0mm is a nymph, a young tick.',
     nymph:
-      'This looks like a nymph, a young tick. Remove it as soon as you can.\n\nAt about 1–2\u00a0mm, nymphs are tiny and easy to miss. Check the skin for more.',
+      'This looks like a nymph, a young tick. If it is still attached, remove it now.\n\nAt about 1–2\u00a0mm, nymphs are tiny and easy to miss. Check the skin for more.',
     engorged_tick:
-      'This may be a tick that has fed. Remove it as soon as you can.\n\nThe analysis often misjudges the stage, so compare the tick with the drawing below. A swollen tick suggests a longer attachment time, so note it.',
+      'This may be a tick that has fed. If it is still attached, remove it now.\n\nThe analysis often misjudges the stage, so look at the tick itself. A swollen tick suggests a longer attachment time, so note it.',
     not_tick:
       'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.',
     uncertain:
@@ -72,6 +72,7 @@ export const analysis = {
     engorged: { name: 'Engorged', length: 'about 11\u00a0mm' },
   },
   attach: {
+    title: 'Attach to a bite',
     action: 'Attach to a bite',
     newBiteHint: 'Record a new bite with this result.',
     failed: 'Could not save. The result is still here. Check your free storage and try again.',

@@ -21,6 +21,7 @@ export const camera = {
     title: 'Camera access is off',
     message:
       'Tickmark needs the camera to show your skin and take photos of a bite. You can allow it in the system settings.',
+    returnToForm: 'Back to my entry',
     saveFirst: 'Go back and save your entry first. Changing this setting can restart the app.',
   },
   unavailable: {
@@ -36,6 +37,7 @@ export const camera = {
     analyse: 'Analyse',
   },
   save: {
+    title: 'Save to a bite',
     action: 'Save to a bite',
     newBiteHint: 'Record a new bite with this photo.',
     failed: 'Could not save. The photo is still here. Check your free storage and try again.',

@@ -46,7 +46,7 @@ export const firstAid = {
     partSection: 'Part is left in',
     dot: {
       title: 'Usually harmless',
-      text: 'A small black dot with no legs is a piece of the mouthparts, often called the “head”. In most cases the skin sheds it by itself.',
+      text: 'Once the tick is out, a small black dot with no legs is usually a piece of the mouthparts, often called the “head”. In most cases the skin sheds it by itself.',
       illustration: 'A magnified bite with a small black dot at its centre.',
     },
     digging: {
@@ -112,7 +112,7 @@ export const firstAid = {
     laterSection: 'In the weeks and months after',
     relapse: {
       title: 'Feeling better is not an all-clear',
-      text: 'Tick-borne encephalitis, or TBE (FSME), can come back after about a week without symptoms, sometimes up to three weeks.',
+      text: 'Tick-borne encephalitis, or TBE (FSME), can come back after a break in symptoms. The break lasts about a week, sometimes up to three.',
     },
     lateSigns: {
       title: 'Lyme disease can show late',
