@@ -108,9 +108,10 @@ export interface PositionProvider {
 }
 
 export interface Classifier {
-  /** Loads the model on the first call. Rejects when it cannot run on this device. */
-  loadModel: () => Promise<void>;
-  /** `onProgress` receives values from 0 to 1. */
+  /**
+   * Loads the model on the first call, and rejects with a `ModelLoadError` when that fails.
+   * `onProgress` receives values from 0 to 1.
+   */
   classifyImage: (uri: string, onProgress?: (progress: number) => void) => Promise<AnalysisResult>;
 }
 

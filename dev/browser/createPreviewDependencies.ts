@@ -4,6 +4,7 @@ import { createFakePositionProvider } from '@/dev/fakes/fakePositionProvider';
 import { createFakeScheduler } from '@/dev/fakes/fakeScheduler';
 import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import type { Classifier, Dependencies } from '@/lib/dependencies';
+import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
 
 import { browserClassifier } from './browserClassifier';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -26,7 +27,9 @@ async function rejectWithFault(): Promise<never> {
 
 function createPreviewClassifier({ injectedFaults, analysisLabel }: PreviewOptions): Classifier {
   if (injectedFaults.includes('classifier')) {
-    return { loadModel: rejectWithFault, classifyImage: rejectWithFault };
+    return {
+      classifyImage: () => Promise.reject(new ModelLoadError('injectedFaults includes classifier')),
+    };
   }
   return analysisLabel ? createFakeClassifier(analysisLabel) : browserClassifier;
 }

@@ -5,7 +5,6 @@ const INFERENCE_DURATION_MS = 1200;
 
 export function createFakeClassifier(label: AnalysisLabel): Classifier {
   return {
-    loadModel: async () => undefined,
     classifyImage: async (_uri, onProgress) => {
       onProgress?.(0.5);
       await new Promise((resolve) => setTimeout(resolve, INFERENCE_DURATION_MS));

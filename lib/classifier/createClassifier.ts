@@ -2,13 +2,18 @@ import parameters from '@/assets/model/heads.json';
 import type { Classifier } from '@/lib/dependencies';
 import { isBlankImage } from '@/lib/domain/classifier/blankCheck';
 import { computeProbabilities } from '@/lib/domain/classifier/heads';
+import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
 import {
   BLANK_PREDICTION,
   selectPrediction,
   type Prediction,
 } from '@/lib/domain/classifier/prediction';
 
-import { extractFeatures, type ProgressListener, type RunInference } from './extractFeatures';
+import {
+  extractFeatures,
+  type InferenceProgressListener,
+  type RunInference,
+} from './extractFeatures';
 import { readInputPixels, type ImageDependencies } from './readInputPixels';
 
 interface ClassifierDependencies extends ImageDependencies {
@@ -23,12 +28,15 @@ export function createClassifier(dependencies: ClassifierDependencies): Classifi
   function loadModelOnce(): Promise<RunInference> {
     modelPromise ??= dependencies.loadModel().catch((error: unknown) => {
       modelPromise = null;
-      throw error;
+      throw new ModelLoadError(error);
     });
     return modelPromise;
   }
 
-  async function predictLabel(uri: string, onProgress?: ProgressListener): Promise<Prediction> {
+  async function predictLabel(
+    uri: string,
+    onProgress?: InferenceProgressListener,
+  ): Promise<Prediction> {
     const [runInference, pixels] = await Promise.all([
       loadModelOnce(),
       readInputPixels(dependencies, uri),
@@ -44,9 +52,6 @@ export function createClassifier(dependencies: ClassifierDependencies): Classifi
   }
 
   return {
-    loadModel: async () => {
-      await loadModelOnce();
-    },
     classifyImage: async (uri, onProgress) => {
       // The runtime does not serialise inferences, and a cancelled analysis may still be running.
       const analysis = previousAnalysis.then(() => predictLabel(uri, onProgress));

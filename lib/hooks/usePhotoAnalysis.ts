@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
+import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
 import type { CropSelection } from '@/lib/domain/crop';
 import type { ImageFile } from '@/lib/domain/image';
 import type { DraftAnalysis } from '@/lib/domain/photo';
-import { classifyCrop, ModelLoadError, renderCrop } from '@/lib/services/imageAnalysis';
+import { renderCrop } from '@/lib/services/imageRendering';
 
 import { useDraftTransferStore } from './useDraftTransferStore';
 import { useDependencies } from './useDependencies';
@@ -37,7 +38,8 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
     setSelection(nextSelection);
     const image = await renderCrop(dependencies, photoUri, nextSelection);
     setCrop(image);
-    return classifyCrop(dependencies, image.uri, setProgress);
+    const result = await dependencies.classifier.classifyImage(image.uri, setProgress);
+    return { ...result, uri: image.uri };
   });
 
   function returnToCrop(): void {

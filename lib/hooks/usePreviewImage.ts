@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { ImageFile } from '@/lib/domain/image';
-import { renderPreview } from '@/lib/services/imageAnalysis';
+import { renderPreview } from '@/lib/services/imageRendering';
 
 import { useDependencies } from './useDependencies';
 import { useDraftFile } from './useDraftFile';

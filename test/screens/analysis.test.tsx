@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readFakeImage } from '@/dev/node/fakeImages';
+import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
 import {
   analyseCrop,
   analyseGalleryImage,
@@ -87,7 +88,9 @@ describe('analysing', () => {
 
 describe('when the model does not load', () => {
   beforeEach(async () => {
-    jest.spyOn(device.dependencies.classifier, 'loadModel').mockRejectedValue(new Error('ENOMEM'));
+    jest
+      .spyOn(device.dependencies.classifier, 'classifyImage')
+      .mockRejectedValue(new ModelLoadError('ENOMEM'));
     await addBite(device);
     await analyseGalleryImage(device);
   });

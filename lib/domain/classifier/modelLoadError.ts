@@ -1,0 +1,6 @@
+/** The model cannot run on this device. */
+export class ModelLoadError extends Error {
+  constructor(cause: unknown) {
+    super('loadModel rejected', { cause });
+  }
+}
