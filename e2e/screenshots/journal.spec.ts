@@ -66,7 +66,7 @@ test('check-in', async ({ page, t, captureScreen }) => {
   await captureScreen('check-in-invalid', FULL_HEIGHT);
   await page.getByLabel(t('checkIn.rashDiameter')).fill('3,5');
   await clickButton(page, t('common.save'));
-  await page.getByText(t('advice.doctorPromptly.title')).waitFor();
+  await page.getByText(t('advice.possibleEmergency.warning')).waitFor();
   await captureScreen('bite-detail-emergency');
   await clickButton(page, new RegExp(`· ${t('terms.levels.yellow')}`));
   await captureScreen('check-in-edit', FULL_HEIGHT);

@@ -37,7 +37,7 @@ export const analysis: typeof english = {
     engorged_tick:
       'Das könnte eine vollgesogene Zecke sein. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nDas Stadium wird oft falsch erkannt. Ist die Zecke prall, hat sie wohl länger gesaugt. Notieren Sie das.',
     not_tick:
-      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.',
+      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.\n\nSitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
     uncertain:
       'Es kann trotzdem eine Zecke sein. Versuchen Sie einen engeren Ausschnitt oder ein schärferes Foto bei gutem Licht. Sitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
   },
@@ -89,7 +89,8 @@ export const analysis: typeof english = {
   failures: {
     unavailable: {
       title: 'Analyse auf diesem Gerät nicht verfügbar',
-      message: 'Sie können das Foto trotzdem speichern und in der Arztpraxis zeigen.',
+      message:
+        'Sitzt eine Zecke fest, entfernen Sie sie sofort. Das Foto können Sie trotzdem speichern.',
     },
     failed: {
       title: 'Die Analyse wurde nicht abgeschlossen',

@@ -10,7 +10,7 @@ export const checkIn: typeof english = {
   noSymptomsToday: 'Heute keine Beschwerden',
   noSymptomsThatDay: 'Keine Beschwerden',
   noSymptomsHint: 'Zum Speichern tippen',
-  symptomsSelected: 'Beschwerden ausgewählt',
+  symptomsSelected: 'Entfällt wegen Ihrer Auswahl',
   atTheBite: 'An der Stichstelle',
   wholeBody: 'Allgemein',
   hints: {

@@ -107,7 +107,7 @@ export const firstAid: typeof english = {
       },
       notes: [
         'Eine wachsende Rötung kann auf Borreliose hinweisen, auch unter 5\u00A0cm oder ohne blasse Mitte.',
-        'Sie juckt oder schmerzt nur selten.',
+        'Sie juckt oder schmerzt nur selten und kann noch bis zu 3 Monate nach dem Stich auftreten.',
         'Auf brauner oder schwarzer Haut ist sie schwerer zu sehen und kann einem Bluterguss ähneln.',
         'Eine Stiftlinie um den Rand zeigt, ob sie wächst.',
       ],

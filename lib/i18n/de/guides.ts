@@ -16,7 +16,7 @@ export const guides: typeof english = {
   sections: { removal: 'Zecke entfernen', aftercare: 'Nach dem Entfernen' },
   position: {
     removal: 'Schritt {{number}} von {{stepCount}}',
-    aftercare: 'Nach dem Entfernen: {{number}} von {{stepCount}}',
+    aftercare: 'Nachsorge {{number}} von {{stepCount}}',
   },
   progress: 'Fortschritt',
   allSteps: 'Alle Schritte',
@@ -118,8 +118,8 @@ export const guides: typeof english = {
       illustration: 'Die in Klebeband eingeschlossene Zecke kommt in einen Mülleimer.',
     },
     checkBody: {
-      title: 'Weitere Zecken suchen',
-      text: 'Prüfen Sie Kopfhaut, Haaransatz, Ohren, Hals, Achseln, Armbeugen, Nabel, Genitalbereich, Kniekehlen und die Haut zwischen den Zehen.',
+      title: 'Ganzen Körper absuchen',
+      text: 'Weitere Zecken sitzen oft an Kopfhaut, Haaransatz, Ohren, Hals, Achseln, Armbeugen, Nabel, Genitalien, Kniekehlen und zwischen den Zehen.',
       illustration:
         'Ein Körper von vorn und hinten. Die Stellen, die Zecken bevorzugen, sind markiert.',
     },

@@ -40,8 +40,7 @@ export const risk: typeof english = {
     label: 'Kreis (für das FSME-Risiko)',
     hint: 'Ihr Standort bleibt auf diesem Gerät. Verwenden Sie ihn nur, wenn der Stich hier passiert ist.',
     remove: 'Standort entfernen',
-    ambiguous:
-      'Ihr Standort ist zu ungenau, um ein Risikogebiet sicher zu erkennen. Bitte wählen Sie den Kreis.',
+    ambiguous: 'Ihr Standort ist zu ungenau. Bitte wählen Sie den Kreis.',
   },
   lookupStates: {
     locating: {

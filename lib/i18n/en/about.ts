@@ -33,7 +33,7 @@ export const about = {
     medical: { title: 'Medical sources', text: 'What the advice is based on' },
     riskAreas: {
       title: 'TBE (FSME) risk areas',
-      text: 'As designated by the Robert Koch-Institut (RKI) in {{year}}',
+      text: 'As designated by the Robert Koch Institute (RKI) in {{year}}',
     },
     boundaries: {
       title: 'District boundaries',

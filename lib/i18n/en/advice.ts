@@ -21,6 +21,6 @@ export const advice = {
   earlierRed: {
     title: 'Warning signs on {{date}}',
     message:
-      '{{symptoms}}. Feeling better is not an all-clear: see a doctor about this if you haven’t already.',
+      '{{symptoms}}.\nFeeling better is not an all-clear: see a doctor about this if you haven’t already.',
   },
 };

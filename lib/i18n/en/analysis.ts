@@ -35,7 +35,7 @@ export const analysis = {
     engorged_tick:
       'This may be a tick that has fed. If it is still attached, remove it now.\n\nThe analysis often misjudges the stage, so look at the tick itself. A swollen tick suggests a longer attachment time, so note it.',
     not_tick:
-      'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.',
+      'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.\n\nIf something is attached to the skin, treat it as a tick.',
     uncertain:
       'This may still be a tick. Try a tighter crop or a sharper photo in good light. If something is attached to the skin, treat it as a tick.',
   },
@@ -85,7 +85,7 @@ export const analysis = {
   failures: {
     unavailable: {
       title: 'Analysis unavailable on this device',
-      message: 'You can still save the photo to a bite and show it to a doctor.',
+      message: 'If a tick is attached, remove it now. You can still save the photo to a bite.',
     },
     failed: {
       title: 'The analysis did not finish',

@@ -8,7 +8,7 @@ export const checkIn = {
   noSymptomsToday: 'No symptoms today',
   noSymptomsThatDay: 'No symptoms that day',
   noSymptomsHint: 'Tap to save',
-  symptomsSelected: 'Symptoms are selected below',
+  symptomsSelected: 'Unavailable: a symptom is on',
   atTheBite: 'At the bite',
   wholeBody: 'Whole body',
   hints: {

@@ -63,7 +63,7 @@ export const firstAid = {
     },
     stillStuck: {
       title: 'Still stuck, or unsure?',
-      text: 'Call a doctor’s practice now, or 116\u00A0117 when it is closed. For a child, call at any hour. 112 is for emergencies only.',
+      text: 'Call your doctor now, or 116\u00A0117 out of hours. For a child, call even at night. Keep 112 for emergencies.',
     },
   },
   doctor: {
@@ -104,7 +104,7 @@ export const firstAid = {
       },
       notes: [
         'A growing patch can be a sign of Lyme disease, even under 5\u00A0cm or without a pale centre.',
-        'It seldom itches or hurts.',
+        'It seldom itches or hurts, and can appear up to 3 months after the bite.',
         'On brown or black skin it is harder to see and can look like a bruise.',
         'A pen line around its edge shows whether it grows.',
       ],

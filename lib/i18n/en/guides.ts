@@ -109,8 +109,8 @@ export const guides = {
       illustration: 'The tick, sealed in sticky tape, goes into a bin.',
     },
     checkBody: {
-      title: 'Look for more ticks',
-      text: 'Check the scalp, hairline, ears, neck, armpits, inner elbows, navel, genital area, backs of the knees and between the toes.',
+      title: 'Check the whole body',
+      text: 'Look for more ticks, especially at the scalp, hairline, ears, neck, armpits, inner elbows, navel, genital area, backs of the knees and between the toes.',
       illustration: 'A body from the front and the back, with the places that ticks prefer marked.',
     },
     markSite: {

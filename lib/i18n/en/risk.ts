@@ -38,8 +38,7 @@ export const risk = {
     label: 'District (for the TBE risk)',
     hint: 'Use your location only if the bite happened here. It stays on this phone.',
     remove: 'Remove location',
-    ambiguous:
-      'Your location is too imprecise to tell whether you are in a risk district. Please choose the district.',
+    ambiguous: 'Your location is too imprecise. Please choose the district.',
   },
   lookupStates: {
     locating: {
@@ -128,7 +127,7 @@ export const risk = {
     },
   },
   dataset: {
-    version: 'Dataset {{year}}: Robert Koch-Institut, {{version}}',
+    version: 'Dataset {{year}}: Robert Koch Institute, {{version}}',
     borders: 'Boundaries: © GeoBasis-DE / BKG 2017 (Daten verändert)',
   },
   picker: {
