@@ -64,7 +64,7 @@ export const ICONS = {
   restore: { sfSymbol: 'square.and.arrow.down', ionicon: 'download-outline' },
   retry: { sfSymbol: 'arrow.clockwise', ionicon: 'refresh' },
   scan: { sfSymbol: 'viewfinder', ionicon: 'scan-outline' },
-  search: { sfSymbol: 'magnifyingglass', ionicon: 'search' },
+  search: { sfSymbol: 'magnifyingglass', ionicon: 'search-outline' },
   settings: { sfSymbol: 'gearshape', ionicon: 'settings-outline' },
   settingsFilled: { sfSymbol: 'gearshape.fill', ionicon: 'settings' },
   share: { sfSymbol: 'square.and.arrow.up', ionicon: 'share-outline' },

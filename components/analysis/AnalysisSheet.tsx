@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { PhotoImage, type PhotoSource } from '@/components/photos/PhotoImage';
+import { Button } from '@/components/ui/Button';
 import { ListSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { AnalysisResult } from '@/lib/domain/entities';
+import { useOpenTab } from '@/lib/hooks/useOpenTab';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
 
 interface AnalysisSheetProps {
@@ -24,12 +27,30 @@ export function AnalysisSheet({
   onClose,
 }: AnalysisSheetProps): ReactElement {
   const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { deferAction } = useDeferredAction();
+  // Leaving for First aid would discard the form that holds an unsaved analysis.
+  const isStored = 'fileUri' in image;
+
+  function openFirstAid(): void {
+    onClose();
+    deferAction(() => openTab('/first-aid'));
+  }
+
   return (
     <ListSheet isVisible={isVisible} title={t(`analysis.labels.${result.label}`)} onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>
         <PhotoImage photo={image} description={t('analysis.image')} style={styles.image} />
         <Text variant="bodyStrong">{`${formatConfidence(t, result)} · ${t('analysis.disclaimer')}`}</Text>
         <Text>{t(`analysis.insights.${result.label}`)}</Text>
+        {isStored && (
+          <Button
+            variant="secondary"
+            icon="firstAid"
+            label={t('states.openFirstAid')}
+            onPress={openFirstAid}
+          />
+        )}
       </ScrollView>
     </ListSheet>
   );

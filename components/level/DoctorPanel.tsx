@@ -7,7 +7,6 @@ import { CallButton } from '@/components/firstAid/CallButton';
 import { EmergencySigns } from '@/components/firstAid/EmergencySigns';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card, CardBody } from '@/components/ui/Card';
-import { Separator } from '@/components/ui/Separator';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
@@ -37,17 +36,17 @@ export function DoctorPanel({
           </Text>
         </View>
         {isPossibleEmergency && (
-          <Text variant="bodyStrong" color="red">
+          <Text variant="heading" color="red">
             {t('advice.possibleEmergency.warning')}
           </Text>
         )}
-        <Text variant={isPossibleEmergency ? 'body' : 'bodyStrong'}>{reason}</Text>
+        <Text variant="bodyStrong">{reason}</Text>
         {isPossibleEmergency && (
           // The button precedes the list, so that it needs no scrolling on a small screen.
           <>
             <CallButton service="emergency" variant="danger" />
             <EmergencySigns />
-            <Separator />
+            <View style={styles.separator} />
             <Text role="heading" variant="bodyStrong">
               {t('advice.possibleEmergency.doctorTitle')}
             </Text>
@@ -65,5 +64,6 @@ export function DoctorPanel({
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { backgroundColor: colors.redSoft },
+  separator: { height: 1, opacity: 0.3, backgroundColor: colors.red },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   illustration: { width: 216, maxWidth: '70%', alignItems: 'center', marginBottom: SPACING.sm },
-  smallIllustration: { width: 132, marginBottom: 0 },
+  smallIllustration: { width: 132, marginBottom: SPACING.xs },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.md },
 });

@@ -42,6 +42,15 @@ describe('attaching to a stored bite', () => {
     expect(screen.getByLabelText('The analysed area')).toBeOnTheScreen();
   });
 
+  it('leads from the stored result to First aid', async () => {
+    await attachResultTo(/^Leg,/);
+    await pressButton(/^Adult tick/);
+
+    await pressSheetButton('Open First aid');
+
+    expect(screen).toHavePathname('/first-aid');
+  });
+
   it('can be undone in Bite detail', async () => {
     await attachResultTo(/^Leg,/);
 

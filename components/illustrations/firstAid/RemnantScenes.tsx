@@ -46,7 +46,7 @@ export function DiggingScene(props: SceneProps): ReactElement {
           />
         </PinchingHand>
       </Part>
-      <Arrow x={126} y={166} rotation={-56} length={56} isDoubleHeaded />
+      <Arrow x={126} y={166} rotation={-56} length={56} color={colors.red} isDoubleHeaded />
     </ProhibitedScene>
   );
 }
