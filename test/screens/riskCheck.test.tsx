@@ -45,7 +45,7 @@ describe('Risk check', () => {
     [
       'the dataset',
       GENGENBACH,
-      `Dataset ${DATASET_YEAR}: Robert Koch-Institut, ${DATASET_VERSION}`,
+      `Dataset ${DATASET_YEAR}: Robert Koch Institute, ${DATASET_VERSION}`,
     ],
     ['that the dataset is over a year old', GENGENBACH, 'A newer list may exist'],
     ['the designated share of the state', GENGENBACH, '43 of 44'],
