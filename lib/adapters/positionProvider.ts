@@ -30,7 +30,8 @@ async function watchPosition(
   const subscription = await Location.watchPositionAsync(
     WATCH_OPTIONS,
     (fix) => {
-      if (!isStaleFix(fix)) {
+      // iOS updates an approximate fix only a few times an hour.
+      if (isApproximate || !isStaleFix(fix)) {
         const { latitude, longitude, accuracy } = fix.coords;
         onPosition({ lat: latitude, lon: longitude, accuracyMeters: accuracy, isApproximate });
       }

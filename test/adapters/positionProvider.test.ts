@@ -61,6 +61,14 @@ describe('positionProvider', () => {
     expect(onPosition).toHaveBeenCalledTimes(expectedCallCount);
   });
 
+  it('accepts an approximate fix that is ten minutes old', async () => {
+    const { emitLocation } = await startWatch({ ios: { accuracy: 'reduced' } });
+
+    emitLocation({ coords: COORDINATES, timestamp: Date.now() - 600_000 });
+
+    expect(onPosition).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a native failure as an Error', async () => {
     const { emitError } = await startWatch();
 
