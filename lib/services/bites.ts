@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { requireBiteDetail } from '@/lib/db/biteDetailQueries';
 import { deleteBiteRow, updateBiteRow } from '@/lib/db/biteQueries';
 import { insertRows } from '@/lib/db/insertRows';
-import { deleteUnreferencedPersons, updatePersonName } from '@/lib/db/personQueries';
+import { deleteUnreferencedPersons } from '@/lib/db/personQueries';
 import { biteTable } from '@/lib/db/schema';
 import {
   createBiteSchema,
@@ -88,11 +88,7 @@ export async function updateBite(
   };
 
   await commitWithPhotos(context, photoChanges, () => {
-    const personId = resolvePersonId(context, values.personName);
-    // Names match ignoring case, so this stores a corrected capitalisation.
-    if (personId !== null && personId === bite.personId) {
-      updatePersonName(database, personId, values.personName);
-    }
+    const personId = resolvePersonId(context, values.personName, bite.personId);
     updateBiteRow(database, biteId, { ...columns, personId });
     deleteUnreferencedPersons(database);
     writeReminders(context, [{ ...bite, bittenAt: columns.bittenAt, reminders: keptReminders }]);

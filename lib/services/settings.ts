@@ -1,5 +1,5 @@
 import { deleteUnreferencedPersons } from '@/lib/db/personQueries';
-import { upsertSettings } from '@/lib/db/settingQueries';
+import { selectSettings, upsertSettings } from '@/lib/db/settingQueries';
 import type { Settings } from '@/lib/domain/settings';
 import { personNameSchema } from '@/lib/domain/validation';
 
@@ -24,7 +24,8 @@ export function updateDefaultPerson(context: ServiceContext, personName: string)
   const { database } = context;
   const name = personNameSchema.parse(personName);
   database.transaction(() => {
-    upsertSettings(database, { defaultPersonId: resolvePersonId(context, name) });
+    const previousPersonId = selectSettings(database).defaultPersonId;
+    upsertSettings(database, { defaultPersonId: resolvePersonId(context, name, previousPersonId) });
     deleteUnreferencedPersons(database);
   });
 }

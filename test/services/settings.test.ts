@@ -48,6 +48,14 @@ describe('updateDefaultPerson', () => {
     expect(selectDefaultPersonName(device.context.database)).toBe('Mia');
   });
 
+  it('stores a corrected capitalisation of the default person', () => {
+    updateDefaultPerson(device.context, 'anna');
+
+    updateDefaultPerson(device.context, 'Anna');
+
+    expect(listPersonNames()).toEqual(['Anna']);
+  });
+
   it('clears the default person for a blank name', () => {
     updateDefaultPerson(device.context, 'Mia');
 
