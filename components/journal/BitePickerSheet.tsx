@@ -41,6 +41,7 @@ export function BitePickerSheet({
           <View style={styles.row}>
             <BiteRow
               bite={item}
+              isSelected={item.id === selectedBiteId}
               accessory={
                 selectedBiteId === undefined ? undefined : (
                   <RadioIndicator isSelected={item.id === selectedBiteId} />

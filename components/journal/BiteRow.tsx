@@ -30,6 +30,7 @@ interface BiteRowProps {
   /** Replaces the chevron. */
   accessory?: ReactNode;
   accessibilityHint?: string;
+  isSelected?: boolean;
 }
 
 export function BiteRow({
@@ -37,6 +38,7 @@ export function BiteRow({
   onPress,
   accessory,
   accessibilityHint,
+  isSelected,
 }: BiteRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -56,6 +58,7 @@ export function BiteRow({
   return (
     <Touchable
       aria-label={`${title}, ${subtitle}, ${t(getLevelKey(bite.currentLevel, bite.checkInCount))}`}
+      aria-selected={isSelected}
       accessibilityHint={accessibilityHint}
       onPress={onPress}
       style={styles.row}

@@ -50,6 +50,12 @@ describe('Symptom overview', () => {
     expect(screen.getByRole('img', { name: /^8 Jun: 3.5\scm$/ })).toBeOnTheScreen();
   });
 
+  it('marks the shown bite as selected in the picker', async () => {
+    await pressButton(/^Leg · Mia/);
+
+    expect(screen.getByRole('button', { name: /^Leg · Mia/, selected: true })).toBeOnTheScreen();
+  });
+
   it('switches to the picked bite', async () => {
     await pressButton(/^Leg · Mia/);
     await pressButton(/^Arm/);
