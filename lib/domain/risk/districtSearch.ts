@@ -47,12 +47,12 @@ function hasWordPrefix(text: string, prefix: string): boolean {
 }
 
 /** Also drops an incomplete stop word, so that a match stays listed during typing. */
-function splitQuery(query: string): string[] {
-  return query
-    .split(' ')
-    .filter(
-      (word, index) => index === 0 || !STOP_WORDS.some((stopWord) => stopWord.startsWith(word)),
-    );
+function removeStopWords(query: string): string {
+  const [firstWord, ...otherWords] = query.split(' ');
+  const keptWords = otherWords.filter(
+    (word) => !STOP_WORDS.some((stopWord) => stopWord.startsWith(word)),
+  );
+  return [firstWord, ...keptWords].join(' ');
 }
 
 interface SearchEntry {
@@ -64,7 +64,7 @@ interface SearchEntry {
 
 /** Returns the rank of the best kind of match, starting at 0, or `NO_MATCH`. */
 function rankMatch({ nameText, stateText, typeKeywords }: SearchEntry, query: string): number {
-  const words = splitQuery(query);
+  const words = query.split(' ');
   if (nameText.startsWith(query)) {
     return 0;
   }
@@ -89,12 +89,17 @@ export function createDistrictSearch(): (query: string) => RiskDistrict[] {
     typeKeywords: district.isCity ? CITY_KEYWORDS : RURAL_KEYWORDS,
   }));
 
-  return function searchDistricts(query) {
-    const normalizedQuery = normalizeText(query);
+  function listMatches(normalizedQuery: string): RiskDistrict[] {
     return entries
       .map((entry, index) => ({ ...entry, index, rank: rankMatch(entry, normalizedQuery) }))
       .filter(({ rank }) => rank !== NO_MATCH)
       .sort((first, second) => first.rank - second.rank || first.index - second.index)
       .map(({ district }) => district);
+  }
+
+  return function searchDistricts(query) {
+    const normalizedQuery = normalizeText(query);
+    const matches = listMatches(normalizedQuery);
+    return matches.length > 0 ? matches : listMatches(removeStopWords(normalizedQuery));
   };
 }

@@ -22,6 +22,7 @@ describe('searchDistricts', () => {
     ['Kempten im Allgäu', 'Kempten (Allgäu)'],
     ['Halle an de', 'Halle (Saale)'],
     ['Frankfurt an der Oder', 'Frankfurt (Oder)'],
+    ['Landkreis Am', 'Amberg-Sulzbach'],
     ['sauerland', 'Hochsauerlandkreis'],
     ['essen', 'Essen'],
   ])('for "%s" lists %s first', (query, expectedName) => {
