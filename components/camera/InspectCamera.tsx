@@ -28,8 +28,8 @@ export function InspectCamera({ purpose }: InspectCameraProps): ReactElement {
   const [zoom, setZoom] = useState(0);
   const { photo, setPhoto, transferPhoto, discardPhoto } = useDraftPhoto();
 
-  function returnToForm(): void {
-    // The second tap of a double tap must not close the form as well.
+  function returnPhoto(): void {
+    // The second tap of a double tap must not close the previous screen as well.
     if (navigation.isFocused()) {
       transferPhoto();
       navigation.goBack();
@@ -47,7 +47,7 @@ export function InspectCamera({ purpose }: InspectCameraProps): ReactElement {
         {purpose !== 'inspect' ? (
           <ButtonRow>
             <Button variant="secondary" label={t('camera.review.retake')} onPress={discardPhoto} />
-            <Button label={t('camera.review.usePhoto')} onPress={returnToForm} />
+            <Button label={t('camera.review.usePhoto')} onPress={returnPhoto} />
           </ButtonRow>
         ) : (
           <PhotoActions

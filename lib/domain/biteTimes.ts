@@ -19,7 +19,7 @@ export function getWatchPeriodStart(now: Date): string {
   return startOfDay(subDays(now, WATCH_PERIOD_DAYS)).toISOString();
 }
 
-/** Returns null when the start or the end of the attachment is unknown. */
+/** Returns null when the start or the end is unknown, and below `MIN_ATTACHMENT_MINUTES`. */
 export function getAttachmentMinutes({
   bittenAt,
   removedAt,
