@@ -21,7 +21,7 @@ export function SymptomField({ code }: SymptomFieldProps): ReactElement {
     rules: { deps: ['rashDiameter', 'otherText'] },
   });
   const symptom = t(`terms.symptoms.${code}`);
-  const hasHint = code === 'redness' || code === 'facial_weakness';
+  const hasHint = code === 'redness' || code === 'expanding_rash' || code === 'facial_weakness';
   return (
     <View>
       <SwitchRow

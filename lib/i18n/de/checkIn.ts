@@ -15,6 +15,7 @@ export const checkIn: typeof english = {
   wholeBody: 'Allgemein',
   hints: {
     redness: 'Wächst sie oder erreicht sie 5\u00a0cm, wählen Sie „Rötung, die größer wird“.',
+    expanding_rash: 'Zählt auch an anderen Körperstellen',
     facial_weakness: 'Etwa ein hängender Mundwinkel',
   },
   severity: 'Stärke: {{symptom}}',

@@ -8,11 +8,12 @@ export const checkIn = {
   noSymptomsToday: 'No symptoms today',
   noSymptomsThatDay: 'No symptoms that day',
   noSymptomsHint: 'Tap to save',
-  symptomsSelected: 'Unavailable: a symptom is on',
+  symptomsSelected: 'You have selected a symptom',
   atTheBite: 'At the bite',
   wholeBody: 'Whole body',
   hints: {
     redness: 'If it grows or reaches 5\u00a0cm, choose Expanding rash.',
+    expanding_rash: 'Also counts anywhere else on the body',
     facial_weakness: 'Such as a drooping corner of the mouth',
   },
   severity: 'Severity: {{symptom}}',
