@@ -27,7 +27,7 @@ export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps):
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isRow = !useHasLargeText();
-  const { title, text, caution, announcement } = translateStep(step, t);
+  const { title, text, caution, tip, announcement } = translateStep(step, t);
   const { Illustration } = STEP_CONTENT[step.id];
   return (
     <Touchable
@@ -58,6 +58,7 @@ export function StepListEntry({ step, isCurrent, onPress }: StepListEntryProps):
       </View>
       <Text color="textSecondary">{text}</Text>
       {caution !== undefined && <StepNote kind="caution" message={caution} isCompact />}
+      {tip !== undefined && <StepNote kind="tip" message={tip} isCompact />}
     </Touchable>
   );
 }

@@ -10,7 +10,7 @@ interface StepMessages {
   text: string;
   caution: string | undefined;
   tip: string | undefined;
-  /** The position, title, text and caution as one string for screen readers. */
+  /** The position, title, text, caution and tip as one string for screen readers. */
   announcement: string;
 }
 
@@ -24,6 +24,6 @@ export function translateStep(step: GuideStep, t: TFunction): StepMessages {
   const text = t(`guides.steps.${step.id}.text`);
   const caution = cautionKey && t(`guides.cautions.${cautionKey}`);
   const tip = tipKey && t(`guides.tips.${tipKey}`);
-  const announcement = [position, title, text, caution].filter(Boolean).join('\n');
+  const announcement = [position, title, text, caution, tip].filter(Boolean).join('\n');
   return { position, title, text, caution, tip, announcement };
 }

@@ -146,10 +146,15 @@ export function WatchScene(props: SceneProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <Scene {...props}>
-      <Eye x={62} y={62} />
-      <Path d="M62 96V122M44 94L36 126M80 94L88 126" stroke={colors.accent} strokeDasharray="3 7" />
-      <Circle cx={62} cy={176} r={44} fill={colors.skinFill} />
-      <MarkedSite x={62} y={176} />
+      <Eye x={62} y={52} />
+      <Arrow x={62} y={90} rotation={90} length={36} />
+      <Rect x={14} y={140} width={96} height={90} rx={14} fill={colors.skinFill} />
+      <Path
+        d="M23 163q1-8 7-12M94 221q1-8 7-12M24 219q1-8 7-12"
+        stroke={colors.skinDetailStroke}
+        strokeWidth={1.5}
+      />
+      <MarkedSite x={62} y={185} />
       <Calendar x={126} y={20} width={180} height={210}>
         {WEEK_INDEXES.map((weekIndex) => (
           <WeekRow
@@ -170,7 +175,6 @@ function MarkedSite(transform: PartProps): ReactElement {
   const colors = useIllustrationColors();
   return (
     <Part {...transform}>
-      <Circle r={12} fill={colors.biteFill} fillOpacity={0.35} stroke="none" />
       <Circle r={5} fill={colors.biteFill} stroke="none" />
       <Path
         d="M12-23C-8-32-27-18-26 1S-10 27 3 26S30 10 23-15"

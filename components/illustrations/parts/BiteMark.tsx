@@ -11,8 +11,7 @@ export function BiteMark(transform: PartProps): ReactElement {
   return (
     <Part {...transform}>
       <G fill={colors.biteFill} stroke="none">
-        <Ellipse rx={29} ry={11} fillOpacity={0.25} />
-        <Ellipse rx={17} ry={6.5} fillOpacity={0.45} />
+        <Ellipse rx={21} ry={8} fillOpacity={0.4} />
         <Ellipse rx={7} ry={3} />
       </G>
     </Part>

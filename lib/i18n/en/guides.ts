@@ -40,7 +40,7 @@ export const guides = {
     },
     tweezersLoosen: {
       title: 'Out, or still stuck?',
-      text: 'If the tick is out, go on to aftercare. If it holds fast, grip it again at the skin and rock it gently.',
+      text: 'If the tick holds fast, grip it again at the skin and rock it gently.',
       illustration: 'The tweezers hold the tick at the skin and rock gently from side to side.',
     },
     cardChoose: {
@@ -65,7 +65,7 @@ export const guides = {
     },
     cardSwitch: {
       title: 'Out, or did it slip?',
-      text: 'If the tick is out, go on to aftercare. If it slips through the slot, change to pointed tweezers or your fingernails.',
+      text: 'If the tick slips through the slot, change to pointed tweezers or your fingernails.',
       illustration: 'An arrow leads from the tick card to pointed tweezers.',
     },
     loopOpen: {
@@ -90,7 +90,7 @@ export const guides = {
     },
     loopRetry: {
       title: 'Out, or did it slip?',
-      text: 'If the tick is out, go on to aftercare. If the loop slipped off, open it and start again.',
+      text: 'If the loop slipped off, open it and start again.',
       illustration: 'The reopened loop is passed over the tick once more.',
     },
     inspect: {
