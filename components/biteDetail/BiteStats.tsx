@@ -33,7 +33,7 @@ export function BiteStats({ bite }: BiteStatsProps): ReactElement {
   if (bite.removalMethod !== 'unknown') {
     tiles.push({
       icon: 'firstAid',
-      label: t('biteForm.removalMethod'),
+      label: t('biteDetail.method'),
       value: t(`terms.removalMethods.${bite.removalMethod}`),
     });
   }

@@ -32,7 +32,8 @@ function LatestAdvice({ checkIn }: CheckInAdviceProps): ReactElement | null {
           tone="yellow"
           icon={urgency === 'monitor' ? 'eyeFilled' : 'firstAidFilled'}
           title={t(`advice.${urgency}.title`)}
-          message={`${reason}\n${t(`advice.${urgency}.message`)}`}
+          subtitle={reason}
+          message={t(`advice.${urgency}.message`)}
         />
       );
     case 'doctorPromptly':
@@ -56,7 +57,8 @@ function EarlierRedNotice({ checkIn }: CheckInAdviceProps): ReactElement {
       tone="red"
       icon="warningFilled"
       title={t('advice.earlierRed.title', { date: formatDate(checkIn.at) })}
-      message={t('advice.earlierRed.message', { symptoms })}
+      subtitle={symptoms}
+      message={t('advice.earlierRed.message')}
     />
   );
 }

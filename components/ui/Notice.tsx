@@ -13,6 +13,7 @@ import { TONE_COLORS, type Tone } from './tones';
 interface NoticeProps {
   message: string;
   title?: string;
+  subtitle?: string;
   tone?: Tone;
   icon?: IconName;
   /** Actions or details below the message. */
@@ -22,6 +23,7 @@ interface NoticeProps {
 export function Notice({
   message,
   title,
+  subtitle,
   tone = 'neutral',
   icon = 'info',
   children,
@@ -35,6 +37,11 @@ export function Notice({
         <Icon name={icon} size={22} color={content} />
         <View style={[styles.texts, isRow && styles.rowTexts]}>
           {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+          {subtitle !== undefined && (
+            <Text variant="secondaryStrong" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          )}
           <Text variant={title === undefined ? 'body' : 'secondary'}>{message}</Text>
         </View>
       </View>
@@ -53,5 +60,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   texts: { gap: 2 },
+  subtitle: { marginBottom: SPACING.xs },
   rowTexts: { flex: 1 },
 });

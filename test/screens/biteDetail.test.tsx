@@ -47,7 +47,7 @@ describe('Bite detail', () => {
 
     await openBite();
 
-    expect(screen.queryByText('Removed with')).toBeNull();
+    expect(screen.queryByText('Method')).toBeNull();
   });
 
   it('keeps an earlier red check-in visible with its date', async () => {

@@ -23,6 +23,6 @@ export const advice: typeof english = {
   earlierRed: {
     title: 'Warnzeichen am {{date}}',
     message:
-      '{{symptoms}}.\nEine Besserung ist keine Entwarnung: Lassen Sie das ärztlich abklären, falls noch nicht geschehen.',
+      'Eine Besserung ist keine Entwarnung: Lassen Sie das ärztlich abklären, falls noch nicht geschehen.',
   },
 };

@@ -35,11 +35,11 @@ export const analysis: typeof english = {
     nymph:
       'Das sieht nach einer Nymphe aus, einer jungen Zecke. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nNymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
-      'Das könnte eine vollgesogene Zecke sein. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nDas Stadium wird oft falsch erkannt. Ist die Zecke prall, hat sie wohl länger gesaugt. Notieren Sie das.',
+      'Das könnte eine vollgesogene Zecke sein. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nDie Analyse irrt sich hier oft. Ist die Zecke tatsächlich prall, hat sie wohl länger gesaugt. Notieren Sie das.',
     not_tick:
       'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.\n\nSitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
     uncertain:
-      'Es kann trotzdem eine Zecke sein. Versuchen Sie einen engeren Ausschnitt oder ein schärferes Foto bei gutem Licht. Sitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
+      'Es kann trotzdem eine Zecke sein. Versuchen Sie einen engeren Ausschnitt oder ein schärferes Foto bei gutem Licht.\n\nSitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
   },
   image: 'Der analysierte Ausschnitt',
   confidence: {

@@ -3,6 +3,7 @@ import type { biteDetail as english } from '@/lib/i18n/en/biteDetail';
 export const biteDetail: typeof english = {
   title: 'Stich',
   attached: 'Saugdauer',
+  method: 'Methode',
   cameOut: 'Entfernt',
   whole: 'Ganz',
   inParts: 'Teilweise',

@@ -115,7 +115,7 @@ export const firstAid: typeof english = {
     laterSection: 'Wochen und Monate später',
     relapse: {
       title: 'Besserung ist keine Entwarnung',
-      text: 'FSME kann nach einer beschwerdefreien Pause zurückkehren: meist nach etwa einer Woche, manchmal nach bis zu drei Wochen.',
+      text: 'FSME (Frühsommer-Meningo\u00adenzephalitis) kann nach einer beschwerdefreien Pause zurückkehren: meist nach etwa einer Woche, manchmal nach bis zu drei Wochen.',
     },
     lateSigns: {
       title: 'Borreliose kann sich spät zeigen',

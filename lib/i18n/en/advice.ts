@@ -20,7 +20,6 @@ export const advice = {
   },
   earlierRed: {
     title: 'Warning signs on {{date}}',
-    message:
-      '{{symptoms}}.\nFeeling better is not an all-clear: see a doctor about this if you haven’t already.',
+    message: 'Feeling better is not an all-clear: see a doctor about this if you haven’t already.',
   },
 };

@@ -33,11 +33,11 @@ export const analysis = {
     nymph:
       'This looks like a nymph, a young tick. If it is still attached, remove it now.\n\nAt about 1–2\u00a0mm, nymphs are tiny and easy to miss. Check the skin for more.',
     engorged_tick:
-      'This may be a tick that has fed. If it is still attached, remove it now.\n\nThe analysis often misjudges the stage, so look at the tick itself. A swollen tick suggests a longer attachment time, so note it.',
+      'This may be a tick that has fed. If it is still attached, remove it now.\n\nThe analysis often gets this wrong, so look at the tick itself. A swollen tick suggests a longer attachment time, so note it.',
     not_tick:
       'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.\n\nIf something is attached to the skin, treat it as a tick.',
     uncertain:
-      'This may still be a tick. Try a tighter crop or a sharper photo in good light. If something is attached to the skin, treat it as a tick.',
+      'This may still be a tick. Try a tighter crop or a sharper photo in good light.\n\nIf something is attached to the skin, treat it as a tick.',
   },
   image: 'The analysed area',
   confidence: {

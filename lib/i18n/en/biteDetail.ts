@@ -1,8 +1,9 @@
 export const biteDetail = {
   title: 'Bite',
   attached: 'Attached',
-  cameOut: 'Came out',
-  whole: 'Whole',
+  method: 'Method',
+  cameOut: 'Removed',
+  whole: 'Fully',
   inParts: 'Partly',
   checkInCount_one: 'Check-in',
   checkInCount_other: 'Check-ins',
