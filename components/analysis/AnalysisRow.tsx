@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACING.md,
+    paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center' },

@@ -45,7 +45,7 @@ export function BiteStats({ bite }: BiteStatsProps): ReactElement {
     });
   }
   tiles.push({
-    icon: 'checkCircle',
+    icon: 'list',
     label: t('biteDetail.checkInCount', { count: bite.checkIns.length }),
     value: String(bite.checkIns.length),
   });

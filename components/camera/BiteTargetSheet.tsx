@@ -48,10 +48,9 @@ export function BiteTargetSheet({
           illustration={<EmptyJournalScene />}
           title={t('journal.empty.title')}
           message={t(`${messageGroup}.newBiteHint`)}
-        >
-          <Button icon="add" label={t('biteForm.newTitle')} onPress={selectNewBite} />
-          <Button isCompact variant="plain" label={t('common.cancel')} onPress={onClose} />
-        </EmptyState>
+        />
+        <Button icon="add" label={t('biteForm.newTitle')} onPress={selectNewBite} />
+        <Button isCompact variant="plain" label={t('common.cancel')} onPress={onClose} />
       </Sheet>
     );
   }

@@ -32,7 +32,7 @@ export function EmptyState({
       <Text color="textSecondary" align="center">
         {message}
       </Text>
-      <View style={styles.actions}>{children}</View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }

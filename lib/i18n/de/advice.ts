@@ -1,7 +1,7 @@
 import type { advice as english } from '@/lib/i18n/en/advice';
 
 export const advice: typeof english = {
-  reason: 'Eingetragen am {{date}}: {{symptoms}}.',
+  reason: 'Eingetragen am {{date}}:\n{{symptoms}}',
   monitor: {
     title: 'Weiter beobachten',
     message: 'Holen Sie ärztlichen Rat ein, wenn die Beschwerden anhalten oder zunehmen.',

@@ -9,7 +9,7 @@ export const biteDetail: typeof english = {
   inParts: 'Teilweise',
   checkInCount_one: 'Kontrolle',
   checkInCount_other: 'Kontrollen',
-  nextCheckIn: 'Fällig am',
+  nextCheckIn: 'Fällig',
   trend: 'Verlauf',
   plannedCheckIn: 'Kontrolle geplant',
   checkIns: 'Kontrollen',

@@ -7,7 +7,7 @@ export const checkIn: typeof english = {
   questionForPerson: 'Wie geht es {{name}} heute?',
   questionForPastDay: 'Gab es Beschwerden?',
   when: 'Kontrolliert',
-  noSymptomsToday: 'Heute keine Beschwerden',
+  noSymptomsToday: 'Keine Beschwerden',
   noSymptomsThatDay: 'Keine Beschwerden',
   noSymptomsHint: 'Zum Speichern tippen',
   symptomsSelected: 'Entfällt wegen Ihrer Auswahl',

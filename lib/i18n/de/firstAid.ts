@@ -75,7 +75,7 @@ export const firstAid: typeof english = {
       'Ein Stich allein ist kein Fall fürs Krankenhaus. Achten Sie jetzt und in den nächsten Wochen auf diese Zeichen.',
     signsTitle: 'Ärztlich abklären lassen',
     signs: [
-      'Rötung, die größer wird, an der Stichstelle oder anderswo',
+      'Rötung, die größer wird oder 5\u00A0cm erreicht, an der Stichstelle oder anderswo',
       'Fieber oder Grippegefühl (etwa Kopfschmerzen, Abgeschlagenheit, Gliederschmerzen)',
       'Stichstelle, die stark anschwillt, schmerzt, heiß wird oder pocht',
       'Schmerzloser blauroter Knoten an Ohr, Brustwarze oder Hodensack, vor allem bei Kindern',
@@ -115,7 +115,7 @@ export const firstAid: typeof english = {
     laterSection: 'Wochen und Monate später',
     relapse: {
       title: 'Besserung ist keine Entwarnung',
-      text: 'FSME (Frühsommer-Meningo\u00adenzephalitis) kann nach einer beschwerdefreien Pause zurückkehren: meist nach etwa einer Woche, manchmal nach bis zu drei Wochen.',
+      text: 'FSME (Frühsommer-Meningo\u00adenzephalitis) kann nach einer beschwerdefreien Pause zurückkehren: meist nach etwa einer Woche, manchmal nach bis zu drei Wochen. Holen Sie ärztlichen Rat ein, auch wenn das Fieber vorbei ist.',
     },
     lateSigns: {
       title: 'Borreliose kann sich spät zeigen',

@@ -104,7 +104,7 @@ export const guides: typeof english = {
     },
     inspect: {
       title: 'Ist die Zecke vollständig?',
-      text: 'Prüfen Sie Zecke und Stichstelle. Ein schwarzer Punkt ohne Beine ist meist ein harmloser Rest der Mundwerkzeuge.',
+      text: 'Bleibt in der Haut ein schwarzer Punkt ohne Beine, ist das meist ein harmloser Rest der Mundwerkzeuge.',
       illustration: 'Die entfernte Zecke unter einer Lupe, ihre Mundwerkzeuge sind eingekreist.',
     },
     disinfect: {

@@ -1,5 +1,5 @@
 export const advice = {
-  reason: 'Recorded on {{date}}: {{symptoms}}.',
+  reason: 'Recorded on {{date}}:\n{{symptoms}}',
   monitor: {
     title: 'Keep an eye on it',
     message: 'See a doctor if this persists or gets worse.',

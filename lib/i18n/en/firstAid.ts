@@ -72,7 +72,7 @@ export const firstAid = {
       'A bite alone is no reason to go to hospital. Watch for these signs now and in the coming weeks.',
     signsTitle: 'See a doctor for:',
     signs: [
-      'Redness that spreads, at the bite or elsewhere',
+      'Redness that spreads or reaches 5\u00A0cm, at the bite or elsewhere',
       'Fever, or flu-like symptoms such as headache, fatigue or aching muscles',
       'A bite that swells markedly, hurts, feels hot or throbs',
       'A painless bluish-red lump on the ear, nipple or scrotum, mostly in children',
@@ -112,7 +112,7 @@ export const firstAid = {
     laterSection: 'In the weeks and months after',
     relapse: {
       title: 'Feeling better is not an all-clear',
-      text: 'Tick-borne encephalitis, or TBE (FSME), can come back after a break in symptoms. The break lasts about a week, sometimes up to three.',
+      text: 'Tick-borne encephalitis, or TBE (FSME), can come back after a break in symptoms. The break lasts about a week, sometimes up to three. See a doctor even if the fever has passed.',
     },
     lateSigns: {
       title: 'Lyme disease can show late',

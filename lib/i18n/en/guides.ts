@@ -95,7 +95,7 @@ export const guides = {
     },
     inspect: {
       title: 'Is the tick whole?',
-      text: 'Look closely at the tick and the bite. A black dot with no legs is usually a harmless piece of its mouthparts.',
+      text: 'Check the tick and the bite. A black dot in the skin, with no legs, is usually a harmless piece of its mouthparts.',
       illustration: 'The removed tick under a magnifying glass, with its mouthparts circled.',
     },
     disinfect: {
