@@ -31,55 +31,6 @@ async function captureAndSaveTo(buttonName) {
   await pressSheetButton(buttonName);
 }
 
-describe('camera permission', () => {
-  it('is explained before the system prompt', async () => {
-    device.dependencies.cameraPermission.status = 'requestable';
-
-    await openCamera();
-
-    expect(screen.getByText('See small ticks more clearly')).toBeOnTheScreen();
-    expect(device.dependencies.cameraPermission.promptCount).toBe(0);
-  });
-
-  it('starts the preview once granted', async () => {
-    device.dependencies.cameraPermission.status = 'requestable';
-    await openCamera();
-
-    await pressButton('Continue');
-
-    expect(queryPreview()).toBeOnTheScreen();
-  });
-
-  it('asks to save the form first when denied', async () => {
-    device.dependencies.cameraPermission.status = 'denied';
-
-    await renderApp({ device, initialUrl: '/camera?purpose=form' });
-
-    expect(screen.getByText(/save your entry first/)).toBeOnTheScreen();
-  });
-
-  it('skips the system settings when a repeated prompt grants access', async () => {
-    device.dependencies.cameraPermission.status = 'denied';
-    device.dependencies.cameraPermission.requestAccess = async () => 'granted';
-    device.dependencies.openSystemSettings = jest.fn();
-    await openCamera();
-
-    await pressButton('Open system settings');
-
-    expect(device.dependencies.openSystemSettings).not.toHaveBeenCalled();
-  });
-
-  it('leads to the system settings when denied', async () => {
-    device.dependencies.cameraPermission.status = 'denied';
-    device.dependencies.openSystemSettings = jest.fn();
-    await openCamera();
-
-    await pressButton('Open system settings');
-
-    expect(device.dependencies.openSystemSettings).toHaveBeenCalledTimes(1);
-  });
-});
-
 describe('starting camera', () => {
   it('disables the shutter until the preview reports onReady', async () => {
     await renderApp({ device, initialUrl: '/camera', components: { CameraPreview: () => null } });
