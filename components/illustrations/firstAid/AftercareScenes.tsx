@@ -148,7 +148,9 @@ export function WatchScene(props: SceneProps): ReactElement {
     <Scene {...props}>
       <Eye x={62} y={52} />
       <Arrow x={62} y={90} rotation={90} length={36} />
-      <Rect x={14} y={140} width={96} height={90} rx={14} fill={colors.skinFill} />
+      <Part x={14} y={140}>
+        <Rect width={96} height={90} rx={14} fill={colors.skinFill} />
+      </Part>
       <Path
         d="M23 163q1-8 7-12M94 221q1-8 7-12M24 219q1-8 7-12"
         stroke={colors.skinDetailStroke}
