@@ -5,17 +5,18 @@ export function getErrorMessage(error: unknown): string {
 }
 
 /**
- * Calls `command` with the command-line arguments as absolute paths, one for each of its parameters.
+ * Calls `command` with the command-line arguments as absolute paths, one for each of `argumentNames`.
  * A failure prints its message without a stack trace.
  */
 export function runCommand(
-  usage: string,
+  scriptName: string,
+  argumentNames: string[],
   command: (...paths: string[]) => void | Promise<void>,
 ): void {
   // npm runs a script in the project root and passes the user's working directory as INIT_CWD.
   const paths = process.argv.slice(2).map((path) => resolve(process.env.INIT_CWD ?? '.', path));
-  if (paths.length !== command.length) {
-    console.error(`Usage: ${usage}`);
+  if (paths.length !== argumentNames.length) {
+    console.error(`Usage: npm run ${scriptName} -- ${argumentNames.join(' ')}`);
     process.exit(2);
   }
   Promise.resolve()

@@ -40,4 +40,4 @@ async function buildModel(): Promise<void> {
   console.log(`Wrote ${MODEL_PATH}, SHA-256 ${computeSha256(model)}`);
 }
 
-runCommand('npm run build:model', buildModel);
+runCommand('build:model', [], buildModel);

@@ -48,4 +48,4 @@ async function evaluateClassifier(manifestPath: string, outputPath: string): Pro
   console.log(formatReliability(results));
 }
 
-runCommand('npm run evaluate:classifier -- MANIFEST.csv OUTPUT.csv', evaluateClassifier);
+runCommand('evaluate:classifier', ['MANIFEST.csv', 'OUTPUT.csv'], evaluateClassifier);

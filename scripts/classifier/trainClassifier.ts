@@ -59,4 +59,4 @@ async function trainClassifier(trainingPath: string, calibrationPath: string): P
   console.log(formatReliability(outcomes));
 }
 
-runCommand('npm run train:classifier -- TRAINING.csv CALIBRATION.csv', trainClassifier);
+runCommand('train:classifier', ['TRAINING.csv', 'CALIBRATION.csv'], trainClassifier);

@@ -69,7 +69,7 @@ function writeAsset(fileName: string, content: unknown): void {
   writeFileSync(join(ASSET_DIRECTORY, fileName), `${JSON.stringify(content, null, 2)}\n`);
 }
 
-runCommand('npm run build:districts', () => {
+runCommand('build:districts', [], () => {
   const designationsPath = join(ASSET_DIRECTORY, 'tbe-designations.csv');
   downloadSourcePackage();
   const districts = readSourceDistricts().sort(compareDistricts);

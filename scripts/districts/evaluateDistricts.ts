@@ -19,7 +19,7 @@ function loadCachedGeometry(districtId: string): Geometry {
   return geometry;
 }
 
-runCommand('npm run evaluate:districts -- POINTS.csv OUTPUT.csv', (pointsPath, outputPath) => {
+runCommand('evaluate:districts', ['POINTS.csv', 'OUTPUT.csv'], (pointsPath, outputPath) => {
   if (pointsPath === outputPath) {
     throw new Error(`OUTPUT.csv would overwrite POINTS.csv: ${pointsPath}`);
   }
