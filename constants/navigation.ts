@@ -22,8 +22,7 @@ export const TABS = [
   },
 ] as const;
 
-/** Options that a native stack needs before the screen mounts, by route name. */
-export const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
+const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   '(tabs)': { headerShown: false },
   index: { headerShown: false },
   'bite/new': { presentation: 'modal' },
@@ -33,7 +32,17 @@ export const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   camera: { presentation: 'fullScreenModal', headerShown: false },
   analyse: { presentation: 'fullScreenModal' },
   'guide/[guideId]': { presentation: 'fullScreenModal' },
-  // Guides link to these. Above a modal, iOS presents every screen as a modal, without a back button.
-  'help/doctor': { presentation: 'modal' },
-  'help/remnant': { presentation: 'modal' },
 };
+
+/** Returns the options that a native stack needs before the screen of `routeName` mounts. */
+export function getRouteOptions(routeName: string): NativeStackNavigationOptions {
+  // Modals link to these. Above a modal, iOS presents every screen as a modal, without a back button.
+  if (routeName.startsWith('help/')) {
+    return { presentation: 'modal' };
+  }
+  return ROUTE_OPTIONS[routeName] ?? {};
+}
+
+export function isModalRoute(routeName: string): boolean {
+  return getRouteOptions(routeName).presentation !== undefined;
+}

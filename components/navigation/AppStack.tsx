@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { ROUTE_OPTIONS } from '@/constants/navigation';
+import { getRouteOptions, isModalRoute } from '@/constants/navigation';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/lib/hooks/useTheme';
 
@@ -27,9 +27,9 @@ export function AppStack(): ReactElement {
         headerTintColor: colors.accent,
         headerStyle: { backgroundColor: colors.background },
         headerTitleStyle: { color: colors.text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 17 },
-        headerLeft: ROUTE_OPTIONS[route.name]?.presentation ? renderCloseButton : undefined,
+        headerLeft: isModalRoute(route.name) ? renderCloseButton : undefined,
         contentStyle: { backgroundColor: colors.background },
-        ...ROUTE_OPTIONS[route.name],
+        ...getRouteOptions(route.name),
       })}
     />
   );

@@ -1,7 +1,7 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { ROUTE_OPTIONS } from '@/constants/navigation';
+import { isModalRoute } from '@/constants/navigation';
 import { findNotificationTarget, type NotificationTarget } from '@/lib/services/notificationTarget';
 
 import { useDependencies } from './useDependencies';
@@ -13,7 +13,7 @@ export function useNotificationTaps(): void {
   const { notificationScheduler } = useDependencies();
   const loadContext = useServiceContext();
   const openTab = useOpenTab();
-  const isModalOpen = ROUTE_OPTIONS[useSegments().join('/')]?.presentation !== undefined;
+  const isModalOpen = isModalRoute(useSegments().join('/'));
 
   function openTarget(target: NotificationTarget): void {
     switch (target.screen) {
@@ -37,7 +37,7 @@ export function useNotificationTaps(): void {
   const handleTap = useEffectEvent((notificationId: string) => {
     loadContext()
       .then((context) => openTarget(findNotificationTarget(context, notificationId)))
-      // The Journal shows a database failure with its retry.
+      // The Journal shows a database failure with its retry, and the query cache logs it.
       .catch(() => openTab('/'));
   });
 
