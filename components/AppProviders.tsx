@@ -15,7 +15,7 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ dependencies, children }: AppProvidersProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(dependencies.logError));
   const language = selectLanguage(useLocales().map((locale) => locale.languageCode));
   const i18n = useMemo(() => createI18n(language), [language]);
   return (

@@ -18,6 +18,7 @@ export const LICENCES: Licence[] = [
     url: 'https://spdx.org/licenses/Apache-2.0.html',
     works: [
       { title: 'Inception V3, TensorFlow Lite, LiteRT', credit: 'Google, The TensorFlow Authors' },
+      { title: 'crc-32', credit: '© 2014–present SheetJS LLC' },
       { title: 'drizzle-orm', credit: 'Drizzle Team' },
       { title: 'jpeg-js (decoder)', credit: '© 2011 notmasteryet' },
     ],
@@ -43,6 +44,7 @@ export const LICENCES: Licence[] = [
       { title: '@react-native-community/datetimepicker', credit: '© 2019 React Native Community' },
       { title: '@shopify/flash-list', credit: '© 2022–present Shopify Inc.' },
       { title: '@tanstack/react-query', credit: '© 2021–present Tanner Linsley' },
+      { title: '@date-fns/utc', credit: '© 2022 Sasha Koss' },
       { title: 'date-fns', credit: '© 2021 Sasha Koss and Lesha Koss' },
       { title: 'fflate', credit: '© 2026 Arjun Barrett' },
       { title: 'i18next, react-i18next', credit: '© 2011–present i18next' },

@@ -169,6 +169,8 @@ export interface Dependencies {
   documentPicker: DocumentPicker;
   cameraPermission: Permission;
   openSystemSettings: () => Promise<void>;
+  /** Records an error on the phone, without record content. `operationName` is a fixed text. */
+  logError: (operationName: string, error: unknown) => void;
   getCurrentTime: () => Date;
   createId: () => string;
   CameraPreview: ComponentType<CameraPreviewProps>;

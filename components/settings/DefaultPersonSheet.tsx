@@ -24,10 +24,7 @@ interface DefaultPersonSheetProps {
 export function DefaultPersonSheet({ personName, onClose }: DefaultPersonSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm({ personName }, () => formSchema);
-  const saveTask = useServiceMutation((context, name: string) => {
-    updateDefaultPerson(context, name);
-    return Promise.resolve();
-  });
+  const saveTask = useServiceMutation(updateDefaultPerson);
   const submitForm = form.handleSubmit((values) => saveTask.runTask(values.personName, onClose));
 
   return (

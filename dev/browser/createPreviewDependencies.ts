@@ -77,6 +77,7 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
     documentPicker: browserDocumentPicker,
     cameraPermission: createPermission('camera'),
     openSystemSettings,
+    logError: console.warn,
     getCurrentTime: injectedFaults.includes('clock') ? throwFault : () => new Date(),
     createId: () => crypto.randomUUID(),
     CameraPreview: createWebcamPreview(options),

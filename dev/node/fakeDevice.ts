@@ -40,6 +40,7 @@ export interface FakeDevice {
   /** What the user selects next in the document picker. */
   documentSelection: string | null;
   sharedFiles: { uri: string; mimeType: string }[];
+  loggedOperationNames: string[];
   /** Runs before each SQL statement. It can count statements, or throw to fail one. */
   onStatement: (statement: string) => void;
 }
@@ -61,6 +62,7 @@ export async function createFakeDevice(
     gallerySelection: [],
     documentSelection: null,
     sharedFiles: [],
+    loggedOperationNames: [],
     onStatement: () => undefined,
     dependencies: {
       openDatabase: async () =>
@@ -89,6 +91,7 @@ export async function createFakeDevice(
       documentPicker: { pickDocument: async () => device.documentSelection },
       cameraPermission: createFakePermission('granted'),
       openSystemSettings: async () => undefined,
+      logError: (operationName) => device.loggedOperationNames.push(operationName),
       getCurrentTime: () => device.now,
       createId: randomUUID,
       CameraPreview: () => null,

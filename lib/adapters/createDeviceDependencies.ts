@@ -13,6 +13,7 @@ import { fileSharer } from './fileSharer';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
 import { IosDateTimePicker } from './IosDateTimePicker';
+import { logError } from './logError';
 import { createNotificationScheduler } from './notificationScheduler';
 import { openDatabase } from './openDatabase';
 import { pdfPrinter } from './pdfPrinter';
@@ -38,6 +39,7 @@ export function createDeviceDependencies(): Dependencies {
     documentPicker,
     cameraPermission,
     openSystemSettings: () => Linking.openSettings(),
+    logError,
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     CameraPreview,

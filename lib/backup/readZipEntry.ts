@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { buf as computeCrc } from 'crc-32';
+import { Inflate } from 'fflate';
 
 import type { RandomAccessReader } from '@/lib/dependencies';
 
@@ -11,14 +12,6 @@ const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 /** Deflate expands at most 1,032 times, so one chunk yields at most 17 MB. */
 const INFLATE_CHUNK_LENGTH = 16_384;
-
-/** fflate verifies no checksum, and exposes its CRC-32 only through this stream. */
-function computeCrc(bytes: Uint8Array): number {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => undefined;
-  stream.push(bytes, true);
-  return stream.crc >>> 0;
-}
 
 function inflateEntry(entry: ZipEntry, input: Uint8Array): Uint8Array {
   const output = new Uint8Array(entry.size);
@@ -47,7 +40,7 @@ async function findDataOffset(reader: RandomAccessReader, entry: ZipEntry): Prom
   return entry.headerOffset + LOCAL_HEADER_LENGTH + nameLength + extraLength;
 }
 
-/** Returns the uncompressed content of `entry` after verifying its checksum. */
+/** Returns the uncompressed content of `entry` after verifying its checksum, which fflate skips. */
 export async function readZipEntry(
   reader: RandomAccessReader,
   entry: ZipEntry,

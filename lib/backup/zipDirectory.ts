@@ -22,6 +22,7 @@ export interface ZipEntry {
   name: string;
   isEncrypted: boolean;
   compressionMethod: number;
+  /** Signed, as the crc-32 package returns it. */
   crc: number;
   compressedSize: number;
   size: number;
@@ -70,7 +71,7 @@ function parseCentralHeader(view: DataView, offset: number): { entry: ZipEntry; 
       name: name.replace(/\\/g, '/'),
       isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTION_FLAG) !== 0,
       compressionMethod: view.getUint16(offset + 10, true),
-      crc: view.getUint32(offset + 16, true),
+      crc: view.getInt32(offset + 16, true),
       compressedSize: getSizeField(view, offset + 20),
       size: getSizeField(view, offset + 24),
       headerOffset: getSizeField(view, offset + 42),

@@ -9,7 +9,6 @@ import { biteTable, checkInTable, personTable, photoTable } from './schema';
 export function selectBiteSummaries(database: Database): BiteSummary[] {
   const photosOfBite = sql`${photoTable} where ${photoTable.biteId} = ${biteTable.id}`;
   const newestPhoto = sql`${photosOfBite} order by ${photoTable.takenAt} desc limit 1`;
-  const photosWithoutCheckIn = sql`${photosOfBite} and ${photoTable.checkInId} is null`;
   const checkInsOfBite = sql`${checkInTable} where ${checkInTable.biteId} = ${biteTable.id}`;
   return database
     .select({
@@ -22,7 +21,6 @@ export function selectBiteSummaries(database: Database): BiteSummary[] {
       bodySiteText: biteTable.bodySiteText,
       currentLevel: biteTable.currentLevel,
       thumbnailFileUri: sql<string | null>`(select ${photoTable.fileUri} from ${newestPhoto})`,
-      bitePhotoCount: sql<number>`(select count(*) from ${photosWithoutCheckIn})`,
       checkInCount: sql<number>`(select count(*) from ${checkInsOfBite})`,
     })
     .from(biteTable)

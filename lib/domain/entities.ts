@@ -166,7 +166,5 @@ export interface BiteSummary extends Pick<
   personName: string | null;
   /** The newest photo, relative to the document directory. */
   thumbnailFileUri: string | null;
-  /** Photos without a `checkInId`. */
-  bitePhotoCount: number;
   checkInCount: number;
 }

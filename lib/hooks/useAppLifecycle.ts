@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { ignoreFailure } from '@/lib/services/ignoreFailure';
+import { logFailure } from '@/lib/services/logFailure';
 import { refreshReminders } from '@/lib/services/notifications';
 
 import { useDependencies } from './useDependencies';
@@ -9,12 +9,12 @@ import { useServiceMutation } from './useServiceMutation';
 
 /** Clears the cache at launch, and refreshes reminders and queries at launch and on foreground. */
 export function useAppLifecycle(): void {
-  const { temporaryStorage } = useDependencies();
+  const dependencies = useDependencies();
   const { runTask: runRefresh } = useServiceMutation(refreshReminders);
 
   useEffect(() => {
-    void ignoreFailure(temporaryStorage.deleteAllFiles());
+    void logFailure(dependencies, 'deleteAllFiles', dependencies.temporaryStorage.deleteAllFiles());
     runRefresh();
-  }, [temporaryStorage, runRefresh]);
+  }, [dependencies, runRefresh]);
   useForegroundEffect(runRefresh);
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { ignoreFailure } from '@/lib/services/ignoreFailure';
+import { logFailure } from '@/lib/services/logFailure';
 import { inspectBackup, restoreBackup, type BackupSummary } from '@/lib/services/restoreBackup';
 
 import { useCancellableProgress } from './useCancellableProgress';
@@ -22,15 +22,15 @@ export interface BackupRestore {
 
 /** Picks, validates and restores a backup, and deletes the picker's copy of it afterwards. */
 export function useBackupRestore(): BackupRestore {
-  const { documentPicker, temporaryStorage } = useDependencies();
+  const { documentPicker, temporaryStorage, logError } = useDependencies();
   const loadContext = useServiceContext();
   const { progress, trackProgress } = useCancellableProgress();
   const pickTask = useTask(() => documentPicker.pickDocument());
   const inspectTask = useTask((uri: string) =>
-    trackProgress(async (onProgress) => inspectBackup(await loadContext(), uri, onProgress)),
+    trackProgress(async (options) => inspectBackup(await loadContext(), uri, options)),
   );
   const restoreTask = useServiceMutation((context, uri: string) =>
-    trackProgress((onProgress) => restoreBackup(context, uri, onProgress)),
+    trackProgress((options) => restoreBackup(context, uri, options)),
   );
   const pickedUri = pickTask.result;
 
@@ -38,8 +38,9 @@ export function useBackupRestore(): BackupRestore {
     if (!pickedUri) {
       return;
     }
-    return () => void ignoreFailure(temporaryStorage.deleteFile(pickedUri));
-  }, [pickedUri, temporaryStorage]);
+    return () =>
+      void logFailure({ logError }, 'deleteFile', temporaryStorage.deleteFile(pickedUri));
+  }, [pickedUri, temporaryStorage, logError]);
 
   function pickFile(): void {
     inspectTask.resetTask();

@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import type { ProgressListener } from '@/lib/services/forEachWithProgress';
+import type { ProgressOptions } from '@/lib/services/forEachWithProgress';
 
-type Operation<Result> = (onProgress: ProgressListener) => Promise<Result>;
+import { useAbortController } from './useAbortController';
+
+type Operation<Result> = (options: ProgressOptions) => Promise<Result>;
 
 interface CancellableProgress {
   /** From 0 to 1, or null while no operation runs. */
@@ -10,30 +12,21 @@ interface CancellableProgress {
   trackProgress: <Result>(operation: Operation<Result>) => Promise<Result>;
 }
 
-/** Tracks a long operation, and fails it at its next step once the component has unmounted. */
+/** Tracks a long operation. Unmounting aborts it. */
 export function useCancellableProgress(): CancellableProgress {
   const [progress, setProgress] = useState<number | null>(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const { createSignal } = useAbortController();
 
   async function reportProgress(value: number): Promise<void> {
     setProgress(value);
     // File access is synchronous. The timer yields to the event loop for rendering and touches.
     await new Promise<void>((resolve) => setTimeout(resolve, 0));
-    if (!isMountedRef.current) {
-      throw new Error(`The component unmounted at progress ${value}`);
-    }
   }
 
   async function trackProgress<Result>(operation: Operation<Result>): Promise<Result> {
+    const signal = createSignal();
     await reportProgress(0);
-    return operation(reportProgress).finally(() => setProgress(null));
+    return operation({ signal, onProgress: reportProgress }).finally(() => setProgress(null));
   }
 
   return { progress, trackProgress };

@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
 
 import { exportReport, type ReportProgress } from '@/lib/services/report';
 
+import { useAbortController } from './useAbortController';
 import { useServiceContext } from './useServiceContext';
 import { useTask } from './useTask';
 
@@ -25,15 +25,12 @@ function setProgress(progress: ReportProgress | null): void {
 export function useReportExport(biteIds: string[]): ReportExport {
   const loadContext = useServiceContext();
   const progress = useProgressStore((state) => state.progress);
-  const controllerRef = useRef<AbortController>(null);
+  const { createSignal } = useAbortController();
 
   const { runTask, resetTask, isPending, error } = useTask(async () => {
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+    const signal = createSignal();
     await exportReport(await loadContext(), biteIds, { signal, onProgress: setProgress });
   });
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
     startExport: () => runTask(),

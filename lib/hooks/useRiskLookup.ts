@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { RiskDistrict } from '@/lib/domain/risk/districts';
 import { assessDistrict, assessPosition, type RiskResult } from '@/lib/domain/risk/riskResult';
-import { ignoreFailure } from '@/lib/services/ignoreFailure';
+import { logFailure } from '@/lib/services/logFailure';
 import { requestPosition, type PositionFailure } from '@/lib/services/requestPosition';
 
+import { useAbortController } from './useAbortController';
 import { useDependencies } from './useDependencies';
 import { useForegroundEffect } from './useForegroundEffect';
 
@@ -19,50 +20,45 @@ export interface RiskLookup {
 
 /** Obtains a risk result from the device position or from a picked district. */
 export function useRiskLookup(onResult: (result: RiskResult) => void): RiskLookup {
-  const { positionProvider, loadDistrictGeometry } = useDependencies();
+  const dependencies = useDependencies();
   const [state, setState] = useState<LookupState>('idle');
-  const controllerRef = useRef<AbortController>(null);
+  const { createSignal, abortOperation } = useAbortController();
 
-  async function locateDevice(): Promise<void> {
-    const controller = new AbortController();
-    controllerRef.current?.abort();
-    controllerRef.current = controller;
+  async function locateDevice(signal: AbortSignal): Promise<void> {
     setState('locating');
 
-    const outcome = await requestPosition(positionProvider, controller.signal);
-    if (controller.signal.aborted) {
+    const outcome = await requestPosition(dependencies, signal);
+    if (signal.aborted) {
       return;
     }
     if ('failure' in outcome) {
       setState(outcome.failure);
       return;
     }
-    const result = assessPosition(outcome.position, loadDistrictGeometry);
+    const result = assessPosition(outcome.position, dependencies.loadDistrictGeometry);
     setState(result.status === 'unknown' ? 'geometry' : 'idle');
     onResult(result);
   }
 
   function selectDistrict(district: RiskDistrict): void {
-    controllerRef.current?.abort();
+    abortOperation();
     setState('idle');
     onResult(assessDistrict(district));
   }
 
-  async function retryIfGranted(): Promise<void> {
-    const status = await positionProvider.permission.getStatus();
-    if (status === 'granted' && !controllerRef.current?.signal.aborted) {
-      await locateDevice();
+  async function retryIfGranted(signal: AbortSignal): Promise<void> {
+    const status = await dependencies.positionProvider.permission.getStatus();
+    if (status === 'granted' && !signal.aborted) {
+      await locateDevice(signal);
     }
   }
 
   // The user may be returning from the system settings.
   useForegroundEffect(() => {
     if (state === 'denied' || state === 'servicesOff') {
-      void ignoreFailure(retryIfGranted());
+      void logFailure(dependencies, 'retryIfGranted', retryIfGranted(createSignal()));
     }
   });
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  return { state, startLocating: () => void locateDevice(), selectDistrict };
+  return { state, startLocating: () => void locateDevice(createSignal()), selectDistrict };
 }

@@ -7,7 +7,7 @@ import { useTask, type Task } from './useTask';
 
 /** Runs a service that writes. Writes run one at a time, and each invalidates all queries. */
 export function useServiceMutation<Input = void, Result = void>(
-  writeData: (context: ServiceContext, input: Input) => Promise<Result>,
+  writeData: (context: ServiceContext, input: Input) => Result | Promise<Result>,
 ): Task<Input, Result> {
   const loadContext = useServiceContext();
   const queryClient = useQueryClient();

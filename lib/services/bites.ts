@@ -65,7 +65,7 @@ export async function createBite(
     insertRows(context.database, biteTable, [bite]);
     writeReminders(context, [{ ...bite, checkIns: [], reminders: [] }]);
   });
-  await reconcileNotifications(context);
+  reconcileNotifications(context);
   return biteId;
 }
 
@@ -93,7 +93,7 @@ export async function updateBite(
     deleteUnreferencedPersons(database);
     writeReminders(context, [{ ...bite, bittenAt: columns.bittenAt, reminders: keptReminders }]);
   });
-  await reconcileNotifications(context);
+  reconcileNotifications(context);
 }
 
 export async function deleteBite(context: ServiceContext, biteId: string): Promise<void> {
@@ -108,5 +108,5 @@ export async function deleteBite(context: ServiceContext, biteId: string): Promi
     ...photos.map((photo) => photo.fileUri),
     ...analyses.map((analysis) => analysis.imageUri),
   ]);
-  await reconcileNotifications(context);
+  reconcileNotifications(context);
 }

@@ -62,7 +62,7 @@ export async function saveCheckIn(
     upsertCheckIn(database, checkIn, symptoms);
     updateDerivedRows(context, bite);
   });
-  await reconcileNotifications(context);
+  reconcileNotifications(context);
   return checkIn.id;
 }
 
@@ -82,5 +82,5 @@ export async function deleteCheckIn(
     context,
     photos.map((photo) => photo.fileUri),
   );
-  await reconcileNotifications(context);
+  reconcileNotifications(context);
 }

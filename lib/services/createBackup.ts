@@ -6,8 +6,8 @@ import { selectSettings } from '@/lib/db/settingQueries';
 import type { BiteDetail } from '@/lib/domain/entities';
 import { formatLocalIsoDate } from '@/lib/domain/localDate';
 
-import { forEachWithProgress, type ProgressListener } from './forEachWithProgress';
-import { ignoreFailure } from './ignoreFailure';
+import { forEachWithProgress, type ProgressOptions } from './forEachWithProgress';
+import { logFailure } from './logFailure';
 import type { ServiceContext } from './serviceContext';
 
 export const BACKUP_MIME_TYPE = 'application/zip';
@@ -35,17 +35,18 @@ function omitImages(bite: BiteDetail, imageIds: Set<string>): BiteDetail {
 
 /** Returns the number of missing images. */
 async function writeArchive(
-  { database, photoStorage, getCurrentTime }: ServiceContext,
+  context: ServiceContext,
   zipWriter: ZipWriter,
-  onProgress?: ProgressListener,
+  options: ProgressOptions,
 ): Promise<number> {
+  const { database, photoStorage, getCurrentTime } = context;
   const bites = selectBiteDetails(database);
   const persons = selectPersons(database);
   const settings = selectSettings(database);
   const missingIds = new Set<string>();
 
-  await forEachWithProgress(bites.flatMap(listImages), onProgress, async ({ id, path }) => {
-    const bytes = await photoStorage.readFile(path).catch(() => null);
+  await forEachWithProgress(bites.flatMap(listImages), options, async ({ id, path }) => {
+    const bytes = await logFailure(context, 'readFile', photoStorage.readFile(path));
     if (bytes && isJpeg(bytes)) {
       addImageEntry(zipWriter, id, bytes);
     } else {
@@ -65,7 +66,7 @@ async function writeArchive(
 /** Writes the whole journal to a zip file that replaces the earlier exports. */
 export async function createBackup(
   context: ServiceContext,
-  onProgress?: ProgressListener,
+  options: ProgressOptions = {},
 ): Promise<CreatedBackup> {
   const { temporaryStorage, getCurrentTime } = context;
   await temporaryStorage.deleteExports();
@@ -74,9 +75,9 @@ export async function createBackup(
   );
   let missingPhotoCount: number;
   try {
-    missingPhotoCount = await writeArchive(context, createZipWriter(file.appendBytes), onProgress);
+    missingPhotoCount = await writeArchive(context, createZipWriter(file.appendBytes), options);
   } catch (error) {
-    await ignoreFailure(temporaryStorage.deleteFile(file.closeFile()));
+    await logFailure(context, 'deleteFile', temporaryStorage.deleteFile(file.closeFile()));
     throw error;
   }
   return { uri: file.closeFile(), missingPhotoCount };

@@ -1,47 +1,58 @@
 import { deleteAllRows, vacuumDatabase } from '@/lib/db/journalQueries';
+import { withTimeout } from '@/lib/withTimeout';
 
-import { reconcileNotifications } from './notifications';
+import { deleteStoredFiles } from './imageFiles';
+import { SCHEDULER_TIMEOUT_MS, waitForReconciliation } from './notifications';
 import type { ServiceContext } from './serviceContext';
 
 /** The records are deleted, but files or notifications may remain. A retry removes them. */
 export class PartialDeletionError extends Error {
-  constructor(cause: unknown) {
-    super('A cleanup step failed after the rows were deleted', { cause });
+  constructor(failedStepNames: string[]) {
+    super(`${failedStepNames.join(', ')} failed after the rows were deleted`);
   }
 }
 
-/** Unlike `Promise.all`, this waits for every task before it rejects. */
-async function awaitAllTasks(tasks: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(tasks);
-  await Promise.all(tasks);
+async function deletePhotoFiles(context: ServiceContext): Promise<void> {
+  await deleteStoredFiles(context, await context.photoStorage.listPaths());
+  const remainingPaths = await context.photoStorage.listPaths();
+  if (remainingPaths.length > 0) {
+    throw new Error(`remainingPaths.length is ${remainingPaths.length}, expected 0`);
+  }
 }
 
-async function deletePhotoFiles({ photoStorage }: ServiceContext): Promise<void> {
-  const paths = await photoStorage.listPaths();
-  await awaitAllTasks(paths.map((path) => photoStorage.deleteFile(path)));
-}
-
-async function deleteNotifications(context: ServiceContext): Promise<void> {
-  const { notificationScheduler: scheduler } = context;
-  // Waits for a reconciliation that read the rows before their deletion. It reports no failure.
-  await reconcileNotifications(context);
+async function deleteNotifications({
+  notificationScheduler: scheduler,
+}: ServiceContext): Promise<void> {
+  // A running reconciliation may have read the rows before their deletion.
+  await waitForReconciliation();
   await scheduler.cancelAllNotifications();
   const deliveredIds = await scheduler.listDeliveredIds();
-  await awaitAllTasks(deliveredIds.map((id) => scheduler.dismissNotification(id)));
+  await Promise.all(deliveredIds.map((id) => scheduler.dismissNotification(id)));
 }
+
+const CLEANUP_STEPS: Record<string, (context: ServiceContext) => Promise<void> | void> = {
+  deletePhotoFiles,
+  deleteTemporaryFiles: ({ temporaryStorage }) => temporaryStorage.deleteAllFiles(),
+  deleteNotifications: (context) =>
+    withTimeout('deleteNotifications', SCHEDULER_TIMEOUT_MS, deleteNotifications(context)),
+  // Last, because it needs free storage.
+  vacuumDatabase: ({ database }) => vacuumDatabase(database),
+};
 
 /** Any rejection other than a PartialDeletionError means that nothing was deleted. */
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   deleteAllRows(context.database);
-  try {
-    await awaitAllTasks([
-      deletePhotoFiles(context),
-      context.temporaryStorage.deleteAllFiles(),
-      deleteNotifications(context),
-    ]);
-    // Last, because it needs free storage.
-    vacuumDatabase(context.database);
-  } catch (error) {
-    throw new PartialDeletionError(error);
+
+  const failedStepNames: string[] = [];
+  for (const [stepName, runStep] of Object.entries(CLEANUP_STEPS)) {
+    try {
+      await runStep(context);
+    } catch (error) {
+      context.logError(stepName, error);
+      failedStepNames.push(stepName);
+    }
+  }
+  if (failedStepNames.length > 0) {
+    throw new PartialDeletionError(failedStepNames);
   }
 }

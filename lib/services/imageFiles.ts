@@ -4,6 +4,7 @@ import { planLongEdgeLimit, type ImageSize } from '@/lib/domain/image';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@/lib/domain/photo';
 import { getPhotoPath } from '@/lib/domain/storagePaths';
 
+import { logFailure } from './logFailure';
 import type { ServiceContext } from './serviceContext';
 
 export interface StoredImage<Draft> extends ImageSize {
@@ -23,21 +24,27 @@ export class ImageRenderError extends Error {
 
 /** A file that cannot be deleted now is unreferenced, and the next launch removes it. */
 export async function deleteStoredFiles(
-  { photoStorage }: Pick<ServiceContext, 'photoStorage'>,
+  context: Pick<ServiceContext, 'photoStorage' | 'logError'>,
   paths: string[],
 ): Promise<void> {
-  await Promise.allSettled(paths.map((path) => photoStorage.deleteFile(path)));
+  await Promise.all(
+    paths.map((path) => logFailure(context, 'deleteFile', context.photoStorage.deleteFile(path))),
+  );
 }
 
 export async function deleteDraftFiles(
-  { temporaryStorage }: Pick<ServiceContext, 'temporaryStorage'>,
+  context: Pick<ServiceContext, 'temporaryStorage' | 'logError'>,
   drafts: { uri: string }[],
 ): Promise<void> {
-  await Promise.allSettled(drafts.map((draft) => temporaryStorage.deleteFile(draft.uri)));
+  await Promise.all(
+    drafts.map(({ uri }) =>
+      logFailure(context, 'deleteFile', context.temporaryStorage.deleteFile(uri)),
+    ),
+  );
 }
 
 export async function deleteUnreferencedFiles(
-  context: Pick<ServiceContext, 'database' | 'photoStorage'>,
+  context: Pick<ServiceContext, 'database' | 'photoStorage' | 'logError'>,
 ): Promise<void> {
   const referencedPaths = new Set(selectReferencedPaths(context.database));
   const storedPaths = await context.photoStorage.listPaths();

@@ -31,5 +31,5 @@ export async function answerNotificationPrompt(
   if (isAccepted) {
     await context.notificationScheduler.permission.requestAccess();
   }
-  await updateSettings(context, { notificationPromptAt: context.getCurrentTime().toISOString() });
+  updateSettings(context, { notificationPromptAt: context.getCurrentTime().toISOString() });
 }

@@ -2,8 +2,9 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { selectOpenDueTimes } from '@/lib/db/reminderQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
+import { withTimeout } from '@/lib/withTimeout';
 
-import { ignoreFailure } from './ignoreFailure';
+import { logFailure } from './logFailure';
 import { rewriteOpenReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
@@ -11,15 +12,12 @@ import type { ServiceContext } from './serviceContext';
 const MAX_PENDING_COUNT = 60;
 /** iOS rejects a trigger whose time has passed when the request reaches it. */
 const MIN_LEAD_SECONDS = 5;
+export const SCHEDULER_TIMEOUT_MS = 20_000;
 
 let reconciliationQueue = Promise.resolve();
 
-async function applyNotificationSchedule({
-  database,
-  notificationScheduler: scheduler,
-  getCurrentTime,
-  t,
-}: ServiceContext): Promise<void> {
+async function applyNotificationSchedule(context: ServiceContext): Promise<void> {
+  const { database, notificationScheduler: scheduler, getCurrentTime, t } = context;
   await scheduler.registerChannel(t('reminders.channelName'));
   const [permissionStatus, pendingIds, deliveredIds] = await Promise.all([
     scheduler.permission.getStatus(),
@@ -36,39 +34,50 @@ async function applyNotificationSchedule({
   const upcomingIds = upcomingTimes.map((time) => time.notificationId);
   const openIds = dueTimes.map((time) => time.notificationId);
 
-  await Promise.allSettled([
+  await Promise.all([
     ...pendingIds
       .filter((id) => !upcomingIds.includes(id))
-      .map((id) => scheduler.cancelNotification(id)),
+      .map((id) => logFailure(context, 'cancelNotification', scheduler.cancelNotification(id))),
     ...deliveredIds
       .filter((id) => !openIds.includes(id))
-      .map((id) => scheduler.dismissNotification(id)),
+      .map((id) => logFailure(context, 'dismissNotification', scheduler.dismissNotification(id))),
   ]);
   // Android still lists requests that a force stop removed, so each one is scheduled again.
   const content = {
     title: t('reminders.notification.title'),
     body: t('reminders.notification.body'),
   };
-  await Promise.allSettled(
+  await Promise.all(
     upcomingTimes.map(({ notificationId, dueAt }) =>
-      scheduler.scheduleNotification({ id: notificationId, date: new Date(dueAt), ...content }),
+      logFailure(
+        context,
+        'scheduleNotification',
+        scheduler.scheduleNotification({ id: notificationId, date: new Date(dueAt), ...content }),
+      ),
     ),
   );
 }
 
-/** Makes the system's notifications match the Reminder rows. Runs one at a time and never rejects. */
-export function reconcileNotifications(context: ServiceContext): Promise<void> {
-  reconciliationQueue = reconciliationQueue.then(() =>
-    ignoreFailure(applyNotificationSchedule(context)),
-  );
+/** Makes the system's notifications match the Reminder rows, in the background and one run at a time. */
+export function reconcileNotifications(context: ServiceContext): void {
+  const operationName = 'reconcileNotifications';
+  reconciliationQueue = reconciliationQueue
+    .then(() =>
+      withTimeout(operationName, SCHEDULER_TIMEOUT_MS, applyNotificationSchedule(context)),
+    )
+    .catch((error: unknown) => context.logError(operationName, error));
+}
+
+/** Resolves once every reconciliation that has been started has ended. */
+export function waitForReconciliation(): Promise<void> {
   return reconciliationQueue;
 }
 
 /** Runs at launch and on foreground, when the time or the permission may have changed. */
-export async function refreshReminders(context: ServiceContext): Promise<void> {
+export function refreshReminders(context: ServiceContext): void {
   try {
     context.database.transaction(() => rewriteOpenReminders(context));
   } finally {
-    await reconcileNotifications(context);
+    reconcileNotifications(context);
   }
 }

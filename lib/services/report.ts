@@ -2,9 +2,11 @@ import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
 import { formatLocalIsoDate } from '@/lib/domain/localDate';
 import { buildReportHtml } from '@/lib/report/buildReportHtml';
 import type { ReportBite } from '@/lib/report/reportData';
+import { withTimeout } from '@/lib/withTimeout';
 
 import { embedPhotos } from './reportPhotos';
 import type { ServiceContext } from './serviceContext';
+import { throwIfAborted } from './throwIfAborted';
 
 const BASE_PRINT_TIMEOUT_MS = 45_000;
 const PRINT_TIMEOUT_PER_BITE_MS = 500;
@@ -13,7 +15,7 @@ export type ReportProgress =
   { phase: 'photos'; photoNumber: number; photoCount: number } | { phase: 'printing' };
 
 interface ExportOptions {
-  /** After an abort, the export resolves without opening the share sheet. */
+  /** An abort rejects the export without opening the share sheet. */
   signal?: AbortSignal;
   /** Receives null once the PDF is finished, has failed or is aborted. */
   onProgress?: (progress: ReportProgress | null) => void;
@@ -26,16 +28,7 @@ function printReport(context: ServiceContext, bites: ReportBite[]): Promise<stri
   const { language, t, pdfPrinter } = context;
   const html = buildReportHtml(bites, { language, t, generatedAt: context.getCurrentTime() });
   const timeoutMs = BASE_PRINT_TIMEOUT_MS + PRINT_TIMEOUT_PER_BITE_MS * bites.length;
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`printToFile exceeded timeoutMs ${timeoutMs}`)),
-      timeoutMs,
-    );
-    void pdfPrinter
-      .printToFile(html)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return withTimeout('printToFile', timeoutMs, pdfPrinter.printToFile(html));
 }
 
 /** An export is kept until the next one, since an app may read it after the share sheet closes. */
@@ -46,12 +39,12 @@ async function replaceExports(context: ServiceContext, printedUri: string): Prom
   return temporaryStorage.moveToExports(printedUri, fileName);
 }
 
-/** Returns the URI of the PDF, or null after an abort. */
+/** Returns the URI of the PDF. */
 async function createPdf(
   context: ServiceContext,
   biteIds: string[],
   { signal, onProgress }: ExportOptions,
-): Promise<string | null> {
+): Promise<string> {
   const bites = selectBiteDetails(context.database, biteIds);
   if (bites.length === 0) {
     throw new Error(`No bite row has one of biteIds [${biteIds.join(', ')}]`);
@@ -61,16 +54,13 @@ async function createPdf(
     onPhoto: (photoNumber, photoCount) =>
       onProgress?.({ phase: 'photos', photoNumber, photoCount }),
   });
-  if (signal?.aborted) {
-    return null;
-  }
 
   onProgress?.({ phase: 'printing' });
   const printedUri = await printReport(context, reportBites);
   if (signal?.aborted) {
     await context.temporaryStorage.deleteFile(printedUri);
-    return null;
   }
+  throwIfAborted(signal);
   return replaceExports(context, printedUri);
 }
 
@@ -91,7 +81,5 @@ export async function exportReport(
     isCreatingPdf = false;
     options.onProgress?.(null);
   });
-  if (uri !== null) {
-    await context.fileSharer.shareFile(uri, 'application/pdf');
-  }
+  await context.fileSharer.shareFile(uri, 'application/pdf');
 }

@@ -10,7 +10,9 @@ import {
 import type { EmbeddedPhoto, ReportBite } from '@/lib/report/reportData';
 
 import { deleteDraftFiles } from './imageFiles';
+import { logFailure } from './logFailure';
 import type { ServiceContext } from './serviceContext';
+import { throwIfAborted } from './throwIfAborted';
 
 interface EmbedOptions {
   signal?: AbortSignal;
@@ -24,12 +26,14 @@ async function encodePhoto(
   photo: Photo,
   longEdge: number,
 ): Promise<string | null> {
-  const image = await context.imageProcessor
-    .renderJpeg(context.photoStorage.resolveUri(photo.fileUri), {
+  const image = await logFailure(
+    context,
+    'renderJpeg',
+    context.imageProcessor.renderJpeg(context.photoStorage.resolveUri(photo.fileUri), {
       planEdits: (size) => planLongEdgeLimit(size, longEdge),
       quality: REPORT_JPEG_QUALITY,
-    })
-    .catch(() => null);
+    }),
+  );
   if (image === null) {
     return null;
   }
@@ -58,7 +62,8 @@ export async function embedPhotos(
     onPhoto(index + 1, photos.length);
     const jpegBase64 = await encodePhoto(context, photo, longEdge);
     byteCount += jpegBase64?.length ?? 0;
-    if (signal?.aborted || byteCount > MAX_REPORT_PHOTO_BYTES) {
+    throwIfAborted(signal);
+    if (byteCount > MAX_REPORT_PHOTO_BYTES) {
       break;
     }
     if (jpegBase64 !== null) {

@@ -21,7 +21,7 @@ import type { BiteSummary, Person } from '@/lib/domain/entities';
 import { isSamePersonName } from '@/lib/domain/personName';
 import { getPhotoPath } from '@/lib/domain/storagePaths';
 
-import { forEachWithProgress, type ProgressListener } from './forEachWithProgress';
+import { forEachWithProgress, type ProgressOptions } from './forEachWithProgress';
 import { deleteStoredFiles } from './imageFiles';
 import { reconcileNotifications } from './notifications';
 import { writeReminders } from './reminders';
@@ -105,11 +105,11 @@ function insertRecords(context: ServiceContext, { settings, persons, bites }: Ma
 export function inspectBackup(
   context: ServiceContext,
   uri: string,
-  onProgress?: ProgressListener,
+  options: ProgressOptions = {},
 ): Promise<BackupSummary> {
   return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
     const imageIds = listImageIds(manifest.bites);
-    await forEachWithProgress(imageIds, onProgress, async (imageId) => {
+    await forEachWithProgress(imageIds, options, async (imageId) => {
       await readImage(imageId);
     });
     return {
@@ -132,14 +132,14 @@ export function inspectBackup(
 export function restoreBackup(
   context: ServiceContext,
   uri: string,
-  onProgress?: ProgressListener,
+  options: ProgressOptions = {},
 ): Promise<number> {
   const { database, photoStorage } = context;
   return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
     const bites = findMissingBites(database, manifest);
     const imageIds = listImageIds(bites);
     try {
-      await forEachWithProgress(imageIds, onProgress, async (imageId) =>
+      await forEachWithProgress(imageIds, options, async (imageId) =>
         photoStorage.writeFile(getPhotoPath(imageId), await readImage(imageId)),
       );
       database.transaction(() => insertRecords(context, { ...manifest, bites }));
@@ -147,7 +147,7 @@ export function restoreBackup(
       await deleteStoredFiles(context, imageIds.map(getPhotoPath));
       throw error;
     }
-    await reconcileNotifications(context);
+    reconcileNotifications(context);
     return bites.length;
   });
 }

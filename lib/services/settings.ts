@@ -8,15 +8,12 @@ import { resolvePersonId } from './persons';
 import { rewriteOpenReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
-export async function updateSettings(
-  context: ServiceContext,
-  changes: Partial<Settings>,
-): Promise<void> {
+export function updateSettings(context: ServiceContext, changes: Partial<Settings>): void {
   context.database.transaction(() => {
     upsertSettings(context.database, changes);
     rewriteOpenReminders(context);
   });
-  await reconcileNotifications(context);
+  reconcileNotifications(context);
 }
 
 /** An empty `personName` clears the default person. */

@@ -41,8 +41,8 @@ describe('acceptance check 12: Delete all data with several bites', () => {
     expect(screen.getByText('No bites recorded')).toBeOnTheScreen();
   });
 
-  it('leaves no notification', () => {
-    expect(listPendingNotifications(device)).toEqual([]);
+  it('leaves no notification', async () => {
+    expect(await listPendingNotifications(device)).toEqual([]);
   });
 
   it('empties the photo directory', async () => {

@@ -56,8 +56,8 @@ describe('acceptance check 2: a bite dated today with one photo', () => {
     expect(await listPhotoPaths(device)).toEqual([loadBites(device)[0].photos[0].fileUri]);
   });
 
-  it('has 6 scheduled reminders', () => {
-    expect(listPendingNotifications(device)).toHaveLength(6);
+  it('has 6 scheduled reminders', async () => {
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 });
 

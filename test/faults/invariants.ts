@@ -48,7 +48,7 @@ async function expectFilesMatchRows(device, storedBites) {
   expect((await listPhotoPaths(device)).sort()).toEqual(referencedPaths.sort());
 }
 
-function expectNotificationsMatchRows(device, { remindersOn, reminderHour }, storedBites) {
+async function expectNotificationsMatchRows(device, { remindersOn, reminderHour }, storedBites) {
   const futureDueTimes = storedBites
     .flatMap(({ bittenAt, reminders }) =>
       reminders
@@ -58,7 +58,7 @@ function expectNotificationsMatchRows(device, { remindersOn, reminderHour }, sto
     .map((dueDate) => set(dueDate, { hours: reminderHour, minutes: 0 }).toISOString())
     .filter((dueAt) => dueAt > device.now.toISOString());
   const expectedTimes = remindersOn ? [...new Set(futureDueTimes)].sort() : [];
-  expect(listPendingNotifications(device).map(({ date }) => date.toISOString())).toEqual(
+  expect((await listPendingNotifications(device)).map(({ date }) => date.toISOString())).toEqual(
     expectedTimes,
   );
 }
@@ -67,5 +67,5 @@ export async function expectInvariants(device, model) {
   const storedBites = loadBites(device);
   expectRecordsMatchModel(device, model, storedBites);
   await expectFilesMatchRows(device, storedBites);
-  expectNotificationsMatchRows(device, model.settings, storedBites);
+  await expectNotificationsMatchRows(device, model.settings, storedBites);
 }

@@ -25,6 +25,6 @@ describe('app lifecycle', () => {
 
     await returnToForeground();
 
-    expect(listPendingNotifications(device)).toHaveLength(6);
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 });

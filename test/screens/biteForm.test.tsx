@@ -83,7 +83,7 @@ describe('New bite', () => {
     await pickDateTime(/^Bitten, Time/, '2027-06-10T00:30');
     await pressButton('Save');
 
-    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T19:00'));
+    expect((await listPendingNotifications(device))[0].date).toEqual(new Date('2027-06-13T19:00'));
   });
 
   it('asks for the body site', async () => {
@@ -213,7 +213,7 @@ describe('the reminder explanation after the first bite', () => {
   it('schedules the notifications once the user agrees', async () => {
     await pressButton('Turn on reminders');
 
-    expect(listPendingNotifications(device)).toHaveLength(6);
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('shows no system prompt after "Not now"', async () => {

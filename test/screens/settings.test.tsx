@@ -28,7 +28,7 @@ describe('reminder settings', () => {
   it('cancel the notifications when switched off', async () => {
     await pressControl('switch', 'Check-in reminders');
 
-    expect(listPendingNotifications(device)).toEqual([]);
+    expect(await listPendingNotifications(device)).toEqual([]);
   });
 
   it('schedule the notifications when switched on again', async () => {
@@ -36,13 +36,13 @@ describe('reminder settings', () => {
 
     await pressControl('switch', 'Check-in reminders');
 
-    expect(listPendingNotifications(device)).toHaveLength(6);
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('move the notifications to a new time of day', async () => {
     await pickDateTime('Time of day, 19:00', '2027-06-10T07:45');
 
-    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T07:45'));
+    expect((await listPendingNotifications(device))[0].date).toEqual(new Date('2027-06-13T07:45'));
   });
 
   it('report a failed write and keep the stored value', async () => {
@@ -62,7 +62,7 @@ describe('the notification notice', () => {
 
     await pressButton('Allow notifications');
 
-    expect(listPendingNotifications(device)).toHaveLength(6);
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('opens the system settings when notifications are blocked', async () => {

@@ -31,7 +31,7 @@ describe('createBite', () => {
 
     await addBite(device, { bittenAt: new Date('2027-06-10T00:30') });
 
-    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T19:00'));
+    expect((await listPendingNotifications(device))[0].date).toEqual(new Date('2027-06-13T19:00'));
   });
 
   it.each([' jürgen ', 'JÜRGEN', 'Ju\u0308rgen'])(
@@ -57,7 +57,7 @@ describe('updateBite', () => {
 
     await editBite(device, biteId, { bittenAt: new Date('2027-05-15T09:00') });
 
-    expect(listPendingNotifications(device).map(({ date }) => date)).toEqual([
+    expect((await listPendingNotifications(device)).map(({ date }) => date)).toEqual([
       new Date('2027-06-12T19:00'),
       new Date('2027-06-26T19:00'),
     ]);
@@ -135,7 +135,7 @@ describe('deleteBite', () => {
     expect(await listPhotoPaths(device)).toEqual([]);
   });
 
-  it('cancels the notifications', () => {
-    expect(listPendingNotifications(device)).toEqual([]);
+  it('cancels the notifications', async () => {
+    expect(await listPendingNotifications(device)).toEqual([]);
   });
 });

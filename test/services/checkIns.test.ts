@@ -47,7 +47,7 @@ describe('saveCheckIn', () => {
   it('cancels the notification of the reminder that it completes', async () => {
     await addCheckIn(device, biteId);
 
-    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-08T19:00'));
+    expect((await listPendingNotifications(device))[0].date).toEqual(new Date('2027-06-08T19:00'));
   });
 
   it('recomputes the level when a check-in is edited', async () => {
@@ -91,8 +91,8 @@ describe('deleteCheckIn', () => {
     expect(loadBite(device, biteId).currentLevel).toBe('green');
   });
 
-  it('schedules the reminder that the check-in had completed', () => {
-    expect(listPendingNotifications(device)).toHaveLength(6);
+  it('schedules the reminder that the check-in had completed', async () => {
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('deletes the photo files', async () => {

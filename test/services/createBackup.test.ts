@@ -41,7 +41,7 @@ describe('createBackup', () => {
   it('reports progress after each image', async () => {
     const onProgress = jest.fn();
 
-    await createBackup(device.context, onProgress);
+    await createBackup(device.context, { onProgress });
 
     expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
   });

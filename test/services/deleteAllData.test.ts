@@ -27,7 +27,9 @@ beforeEach(async () => {
   device = await createTestDevice();
   await addSampleRecords(device);
   updateDefaultPerson(device.context, 'Jonas');
-  device.context.notificationScheduler.deliverNotification(listPendingNotifications(device)[0].id);
+  device.context.notificationScheduler.deliverNotification(
+    (await listPendingNotifications(device))[0].id,
+  );
 });
 
 describe('deleteAllData', () => {
@@ -102,8 +104,8 @@ describe('deleteAllData', () => {
       expect(await listPhotoPaths(device)).toHaveLength(1);
     });
 
-    it('cancels the notifications', () => {
-      expect(listPendingNotifications(device)).toEqual([]);
+    it('cancels the notifications', async () => {
+      expect(await listPendingNotifications(device)).toEqual([]);
     });
 
     it('deletes it on a retry', async () => {

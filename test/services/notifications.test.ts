@@ -33,7 +33,7 @@ describe('reconcileNotifications', () => {
     await addBites(11, 0);
 
     expect(countRows(device, 'reminder')).toBe(66);
-    expect(listPendingNotifications(device)).toHaveLength(6);
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('keeps the shared notifications when one of the bites is deleted', async () => {
@@ -41,19 +41,19 @@ describe('reconcileNotifications', () => {
 
     await deleteBite(device.context, biteId);
 
-    expect(listPendingNotifications(device)).toHaveLength(6);
+    expect(await listPendingNotifications(device)).toHaveLength(6);
   });
 
   it('restores each future notification once after the system schedule was emptied', async () => {
     await addBite(device);
-    const expectedNotifications = listPendingNotifications(device).slice(1);
+    const expectedNotifications = (await listPendingNotifications(device)).slice(1);
     await scheduler.cancelAllNotifications();
     device.now = new Date('2027-06-14T12:00');
 
     await launchServices(device);
     await launchServices(device);
 
-    expect(listPendingNotifications(device)).toEqual(expectedNotifications);
+    expect(await listPendingNotifications(device)).toEqual(expectedNotifications);
   });
 
   it('keeps at most 60 notifications pending after the clock is set back', async () => {
@@ -62,13 +62,13 @@ describe('reconcileNotifications', () => {
 
     await launchServices(device);
 
-    expect(listPendingNotifications(device)).toHaveLength(60);
+    expect(await listPendingNotifications(device)).toHaveLength(60);
   });
 
   it('puts no record content in a notification', async () => {
     await addBite(device, { personName: 'Mia', bodySite: 'groin' });
 
-    expect(JSON.stringify(listPendingNotifications(device))).not.toMatch(/mia|groin/i);
+    expect(JSON.stringify(await listPendingNotifications(device))).not.toMatch(/mia|groin/i);
   });
 
   it('stores rows but schedules nothing while permission is denied', async () => {
@@ -77,7 +77,7 @@ describe('reconcileNotifications', () => {
     await addBite(device);
 
     expect(countRows(device, 'reminder')).toBe(6);
-    expect(listPendingNotifications(device)).toEqual([]);
+    expect(await listPendingNotifications(device)).toEqual([]);
   });
 
   it.each(['scheduleNotification', 'listPendingIds'])(
@@ -109,5 +109,20 @@ describe('refreshReminders', () => {
     await launchServices(device);
 
     expect(loadBite(device, biteId).reminders[0].status).toBe('skipped');
+  });
+});
+
+describe('a scheduler that does not respond', () => {
+  let resumeScheduler;
+
+  beforeEach(() => {
+    const response = new Promise((resolve) => (resumeScheduler = resolve));
+    device.dependencies.notificationScheduler.registerChannel = () => response;
+  });
+
+  afterEach(() => resumeScheduler());
+
+  it('does not delay a save', async () => {
+    await expect(addBite(device)).resolves.toEqual(expect.any(String));
   });
 });

@@ -102,13 +102,13 @@ describe('exportReport', () => {
   });
 
   it.each(['photos', 'printing'])('shares nothing after an abort in phase %s', async (phase) => {
-    await exportAndAbortAt(phase);
+    await expect(exportAndAbortAt(phase)).rejects.toThrow('signal.aborted');
 
     expect(device.sharedFiles).toEqual([]);
   });
 
   it.each(['photos', 'printing'])('leaves no file after an abort in phase %s', async (phase) => {
-    await exportAndAbortAt(phase);
+    await expect(exportAndAbortAt(phase)).rejects.toThrow('signal.aborted');
 
     expect(listCacheFiles(device)).toEqual([]);
   });

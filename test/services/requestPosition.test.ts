@@ -15,7 +15,9 @@ beforeEach(() => {
 /** Returns the outcome after `durationMs`, or undefined while the request is pending. */
 async function runRequest(durationMs) {
   let outcome;
-  void requestPosition(provider, controller.signal).then((value) => (outcome = value));
+  void requestPosition({ positionProvider: provider, logError: jest.fn() }, controller.signal).then(
+    (value) => (outcome = value),
+  );
   await jest.advanceTimersByTimeAsync(durationMs);
   return outcome;
 }

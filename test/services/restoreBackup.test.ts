@@ -98,7 +98,7 @@ describe('restoreBackup', () => {
 
     await restoreBytes(newDevice, await createBackupBytes(device));
 
-    expect(listPendingNotifications(newDevice).map(({ date }) => date)).toEqual([
+    expect((await listPendingNotifications(newDevice)).map(({ date }) => date)).toEqual([
       new Date('2027-07-11T19:00'),
       new Date('2027-07-20T19:00'),
     ]);

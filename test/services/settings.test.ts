@@ -19,7 +19,7 @@ describe('updateSettings', () => {
 
     await updateSettings(device.context, { reminderHour: 7, reminderMinute: 30 });
 
-    expect(listPendingNotifications(device)[0].date).toEqual(new Date('2027-06-13T07:30'));
+    expect((await listPendingNotifications(device))[0].date).toEqual(new Date('2027-06-13T07:30'));
   });
 
   it('cancels the notifications when reminders are switched off', async () => {
@@ -27,7 +27,7 @@ describe('updateSettings', () => {
 
     await updateSettings(device.context, { remindersOn: false });
 
-    expect(listPendingNotifications(device)).toEqual([]);
+    expect(await listPendingNotifications(device)).toEqual([]);
   });
 
   it('keeps the reminder rows when reminders are switched off', async () => {
