@@ -109,8 +109,8 @@ export interface PositionProvider {
 
 export interface Classifier {
   /**
-   * Loads the model on the first call, and rejects with a `ModelLoadError` when that fails.
-   * `onProgress` receives values from 0 to 1.
+   * Loads the model on the first call, and rejects with a `ModelLoadError` when that fails or
+   * exceeds `MODEL_LOAD_TIMEOUT_MS`. `onProgress` receives values from 0 to 1.
    */
   classifyImage: (uri: string, onProgress?: (progress: number) => void) => Promise<AnalysisResult>;
 }

@@ -8,6 +8,7 @@ import {
   selectPrediction,
   type Prediction,
 } from '@/lib/domain/classifier/prediction';
+import { withTimeout } from '@/lib/withTimeout';
 
 import {
   extractFeatures,
@@ -15,6 +16,9 @@ import {
   type RunInference,
 } from './extractFeatures';
 import { readInputPixels, type ImageDependencies } from './readInputPixels';
+
+/** The first load on Android also copies the 24 MB model out of the app package. */
+export const MODEL_LOAD_TIMEOUT_MS = 30_000;
 
 interface ClassifierDependencies extends ImageDependencies {
   loadModel: () => Promise<RunInference>;
@@ -24,9 +28,13 @@ export function createClassifier(dependencies: ClassifierDependencies): Classifi
   let modelPromise: Promise<RunInference> | null = null;
   let previousAnalysis: Promise<unknown> = Promise.resolve();
 
-  /** A failed load is not cached, so the next call tries again. */
+  /** A load that fails or times out is not cached, so the next call tries again. */
   function loadModelOnce(): Promise<RunInference> {
-    modelPromise ??= dependencies.loadModel().catch((error: unknown) => {
+    modelPromise ??= withTimeout(
+      'loadModel',
+      MODEL_LOAD_TIMEOUT_MS,
+      dependencies.loadModel(),
+    ).catch((error: unknown) => {
       modelPromise = null;
       throw new ModelLoadError(error);
     });

@@ -1,7 +1,7 @@
 import { encode } from 'jpeg-js';
 
 import parameters from '@/assets/model/heads.json';
-import { createClassifier } from '@/lib/classifier/createClassifier';
+import { createClassifier, MODEL_LOAD_TIMEOUT_MS } from '@/lib/classifier/createClassifier';
 import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
 import { FEATURE_COUNT, INPUT_BYTE_LENGTH, INPUT_SIZE } from '@/lib/domain/classifier/modelShape';
 
@@ -124,5 +124,31 @@ describe('createClassifier', () => {
 
     await expect(classifier.classifyImage('broken.jpg')).rejects.toThrow('Cannot decode');
     await expect(classifier.classifyImage('crop.jpg')).resolves.toHaveProperty('label');
+  });
+});
+
+describe('a model load that never settles', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function classifyUntilTimeout({ classifier, loadModel }) {
+    loadModel.mockReturnValueOnce(new Promise(() => undefined));
+    const onError = jest.fn();
+    classifier.classifyImage('crop.jpg').catch(onError);
+    await jest.advanceTimersByTimeAsync(MODEL_LOAD_TIMEOUT_MS);
+    return onError;
+  }
+
+  it('rejects with ModelLoadError after MODEL_LOAD_TIMEOUT_MS', async () => {
+    const onError = await classifyUntilTimeout(createSubject());
+
+    expect(onError).toHaveBeenCalledWith(expect.any(ModelLoadError));
+  });
+
+  it('does not block the next analysis', async () => {
+    const subject = createSubject();
+    await classifyUntilTimeout(subject);
+
+    await expect(subject.classifier.classifyImage('crop.jpg')).resolves.toHaveProperty('label');
   });
 });

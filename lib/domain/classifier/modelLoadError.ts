@@ -1,6 +1,6 @@
 /** The model cannot run on this device. */
 export class ModelLoadError extends Error {
   constructor(cause: unknown) {
-    super('loadModel rejected', { cause });
+    super('loadModel rejected or timed out', { cause });
   }
 }
