@@ -29,6 +29,7 @@ const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
   'bite/[biteId]/edit': { presentation: 'modal' },
   'bite/[biteId]/check-in': { presentation: 'modal' },
   'bite/[biteId]/edit-check-in': { presentation: 'modal' },
+  'data/restore': { presentation: 'modal' },
   camera: { presentation: 'fullScreenModal', headerShown: false },
   analyse: { presentation: 'fullScreenModal' },
   'guide/[guideId]': { presentation: 'fullScreenModal' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BiteForm } from '@/components/biteForm/BiteForm';
 import { QueryScreen } from '@/components/states/QueryScreen';
+import { useDraftValues } from '@/lib/hooks/useDrafts';
 import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
@@ -13,6 +14,7 @@ import { loadNewBiteValues, type NewBiteParameters } from '@/lib/services/newBit
 export default function NewBiteScreen(): ReactElement {
   const { t } = useTranslation();
   const openBite = useOpenBite();
+  const draftValues = useDraftValues();
   const parameters = useLocalSearchParams<NewBiteParameters>();
   const valuesQuery = useServiceSnapshot(['newBiteValues', parameters], (context) =>
     loadNewBiteValues(context, parameters),
@@ -25,7 +27,7 @@ export default function NewBiteScreen(): ReactElement {
       {(initialValues) => (
         <BiteForm
           title={title}
-          initialValues={initialValues}
+          initialValues={{ ...initialValues, ...draftValues }}
           saveTask={saveTask}
           onSaved={(biteId) => openBite({ biteId, source: 'new' })}
         />

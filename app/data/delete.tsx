@@ -6,13 +6,14 @@ import { CompletionScreen } from '@/components/settings/CompletionScreen';
 import { DeleteDataForm } from '@/components/settings/DeleteDataForm';
 import { QueryScreen } from '@/components/states/QueryScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useDeleteAllData } from '@/lib/hooks/useDeleteAllData';
+import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useRecordCounts } from '@/lib/hooks/useSettingsQueries';
+import { deleteAllData } from '@/lib/services/deleteAllData';
 
 export default function DeleteDataScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useRecordCounts();
-  const deleteTask = useDeleteAllData();
+  const deleteTask = useServiceMutation(deleteAllData);
   const title = t('settings.deleteAll.title');
 
   if (deleteTask.isSuccess) {

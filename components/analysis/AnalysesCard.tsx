@@ -57,7 +57,7 @@ export function AnalysesCard({ analyses }: AnalysesCardProps): ReactElement {
         errorMessage={deleteTask.error ? t('analysis.attached.removeFailed') : undefined}
         isBusy={deleteTask.isPending}
         onConfirm={deleteSelectedAnalysis}
-        onCancel={closeDialog}
+        onClose={closeDialog}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { PhotoImage, type PhotoSource } from '@/components/photos/PhotoImage';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSheet } from '@/components/ui/useSheet';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { AnalysisResult } from '@/lib/domain/entities';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
@@ -21,13 +22,13 @@ interface AnalysisRowProps {
 
 export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps): ReactElement {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useSheet();
   const label = t(`analysis.labels.${result.label}`);
   return (
     <View style={styles.row}>
       <Touchable
         accessibilityHint={t('analysis.attached.openHint')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.openSheet}
         style={styles.summary}
       >
         <PhotoImage photo={image} style={styles.image} />
@@ -49,12 +50,7 @@ export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps)
         label={t('analysis.attached.remove', { label })}
         onPress={onRemove}
       />
-      <AnalysisSheet
-        isVisible={isSheetVisible}
-        result={result}
-        image={image}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <AnalysisSheet sheet={sheet} result={result} image={image} />
     </View>
   );
 }

@@ -6,39 +6,31 @@ import { PhotoImage, type PhotoSource } from '@/components/photos/PhotoImage';
 import { Button } from '@/components/ui/Button';
 import { ListSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import type { SheetControls } from '@/components/ui/useSheet';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { AnalysisResult } from '@/lib/domain/entities';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
 
 interface AnalysisSheetProps {
-  isVisible: boolean;
+  sheet: SheetControls;
   result: AnalysisResult;
   image: PhotoSource;
-  onClose: () => void;
 }
 
 /** An attached analysis with its picture at full width. */
 export function AnalysisSheet({
-  isVisible,
+  sheet: { sheetState, closeSheet },
   result,
   image,
-  onClose,
 }: AnalysisSheetProps): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { deferAction } = useDeferredAction();
   // Leaving for First aid would discard the form that holds an unsaved analysis.
   const isStored = 'fileUri' in image;
 
-  function openFirstAid(): void {
-    onClose();
-    deferAction(() => openTab('/first-aid'));
-  }
-
   return (
-    <ListSheet isVisible={isVisible} title={t(`analysis.labels.${result.label}`)} onClose={onClose}>
+    <ListSheet {...sheetState} title={t(`analysis.labels.${result.label}`)}>
       <ScrollView contentContainerStyle={styles.content}>
         <PhotoImage photo={image} description={t('analysis.image')} style={styles.image} />
         <Text variant="bodyStrong">{`${formatConfidence(t, result)} · ${t('analysis.disclaimer')}`}</Text>
@@ -48,7 +40,7 @@ export function AnalysisSheet({
             variant="secondary"
             icon="firstAid"
             label={t('states.openFirstAid')}
-            onPress={openFirstAid}
+            onPress={() => closeSheet(() => openTab('/first-aid'))}
           />
         )}
       </ScrollView>

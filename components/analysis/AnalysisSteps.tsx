@@ -13,14 +13,13 @@ import { ResultStep } from './ResultStep';
 
 interface AnalysisStepsProps {
   photo: DraftPhoto;
-  /** Puts `photo` into the store, just before a form replaces this screen. */
-  onTransfer: () => void;
+  onRetake: () => void;
   onDiscard: () => void;
 }
 
-export function AnalysisSteps({ photo, onTransfer, onDiscard }: AnalysisStepsProps): ReactElement {
+export function AnalysisSteps({ photo, onRetake, onDiscard }: AnalysisStepsProps): ReactElement {
   const { t } = useTranslation();
-  const { state, analyseSelection, returnToCrop, transferAnalysis } = usePhotoAnalysis(photo.uri);
+  const { state, analyseSelection, returnToCrop } = usePhotoAnalysis(photo.uri);
 
   switch (state.step) {
     case 'crop':
@@ -39,7 +38,7 @@ export function AnalysisSteps({ photo, onTransfer, onDiscard }: AnalysisStepsPro
         <ResultStep
           analysis={state.analysis}
           onAdjustCrop={returnToCrop}
-          onTransfer={transferAnalysis}
+          onRetake={onRetake}
           onDiscard={onDiscard}
         />
       );
@@ -57,7 +56,6 @@ export function AnalysisSteps({ photo, onTransfer, onDiscard }: AnalysisStepsPro
             photo={photo}
             analyseLabel={t('common.retry')}
             onAnalyse={returnToCrop}
-            onTransfer={onTransfer}
             onDiscard={onDiscard}
           />
         </FailureStep>

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BiteTargetSheet } from '@/components/camera/BiteTargetSheet';
@@ -7,46 +7,36 @@ import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FieldError } from '@/components/ui/FieldError';
-import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { useSheet } from '@/components/ui/useSheet';
 import type { DraftAnalysis } from '@/lib/domain/photo';
+import { useDraftStore } from '@/lib/hooks/useDrafts';
 import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
+import { useTaskResult } from '@/lib/hooks/useTask';
 import { attachAnalysis } from '@/lib/services/analyses';
 
 interface ResultActionsProps {
   analysis: DraftAnalysis;
-  /** Puts `analysis` into the store, just before New bite replaces this screen. */
-  onTransfer: () => void;
   onDiscard: () => void;
 }
 
 /** Attach or discard a result. A failed save keeps it, and any other exit asks first. */
-export function ResultActions({
-  analysis,
-  onTransfer,
-  onDiscard,
-}: ResultActionsProps): ReactElement {
+export function ResultActions({ analysis, onDiscard }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const openBite = useOpenBite();
   const isFocused = useIsFocused();
-  const { deferAction } = useDeferredAction();
-  const [isChoosingBite, setIsChoosingBite] = useState(false);
-  const [isTransferring, setIsTransferring] = useState(false);
-  const attachTask = useServiceMutation((context, biteId: string) =>
-    attachAnalysis(context, biteId, analysis),
-  );
-  const isBusy = attachTask.isPending || attachTask.isSuccess || isTransferring;
+  const { shareValues } = useDraftStore();
+  const targetSheet = useSheet();
+  const attachTask = useServiceMutation(async (context, biteId: string) => {
+    await attachAnalysis(context, biteId, analysis);
+    return biteId;
+  });
+  const isBusy = attachTask.isPending || attachTask.isSuccess;
 
-  function attachToBite(biteId: string): void {
-    attachTask.runTask(biteId, () => deferAction(() => openBite({ biteId })));
-  }
+  useTaskResult(attachTask, (biteId) => openBite({ biteId }));
 
   function openNewBite(): void {
-    setIsTransferring(true);
-    deferAction(() => {
-      onTransfer();
-      router.replace('/bite/new');
-    });
+    router.navigate({ pathname: '/bite/new', params: { draftId: shareValues({ analysis }) } });
   }
 
   return (
@@ -62,17 +52,20 @@ export function ResultActions({
         <Button
           label={t('analysis.attach.action')}
           isBusy={isBusy}
-          onPress={() => setIsChoosingBite(true)}
+          onPress={targetSheet.openSheet}
         />
       </ButtonRow>
       <BiteTargetSheet
-        isVisible={isChoosingBite}
+        sheet={targetSheet}
         messageGroup="analysis.attach"
-        onSelectBite={attachToBite}
+        onSelectBite={attachTask.runTask}
         onSelectNewBite={openNewBite}
-        onClose={() => setIsChoosingBite(false)}
       />
-      <DiscardGuard messageGroup="analysis" hasUnsavedChanges={isFocused && !isBusy} />
+      <DiscardGuard
+        messageGroup="analysis"
+        hasUnsavedChanges={isFocused && !isBusy}
+        isSaving={attachTask.isPending}
+      />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,14 +16,14 @@ import { SizeCard } from './SizeCard';
 interface ResultStepProps {
   analysis: DraftAnalysis;
   onAdjustCrop: () => void;
-  onTransfer: () => void;
+  onRetake: () => void;
   onDiscard: () => void;
 }
 
 export function ResultStep({
   analysis,
   onAdjustCrop,
-  onTransfer,
+  onRetake,
   onDiscard,
 }: ResultStepProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ export function ResultStep({
   return (
     <Screen
       title={t('analysis.title')}
-      footer={<ResultActions analysis={analysis} onTransfer={onTransfer} onDiscard={onDiscard} />}
+      footer={<ResultActions analysis={analysis} onDiscard={onDiscard} />}
     >
       <ResultSummary analysis={analysis} />
       <Card>
@@ -47,9 +46,7 @@ export function ResultStep({
             icon="invert"
             title={t('analysis.nextSteps.inspect')}
             subtitle={t('analysis.nextSteps.inspectHint')}
-            onPress={() =>
-              router.navigate({ pathname: '/camera', params: { purpose: 'analysis' } })
-            }
+            onPress={onRetake}
           />
         )}
         <ListRow icon="crop" title={t('analysis.nextSteps.adjustCrop')} onPress={onAdjustCrop} />

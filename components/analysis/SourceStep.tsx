@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +12,10 @@ import { useGalleryPicker } from '@/lib/hooks/useGalleryPicker';
 
 interface SourceStepProps {
   onPick: (photo: DraftPhoto) => void;
+  onOpenCamera: () => void;
 }
 
-export function SourceStep({ onPick }: SourceStepProps): ReactElement {
+export function SourceStep({ onPick, onOpenCamera }: SourceStepProps): ReactElement {
   const { t } = useTranslation();
   const galleryPicker = useGalleryPicker();
 
@@ -35,7 +35,7 @@ export function SourceStep({ onPick }: SourceStepProps): ReactElement {
         variant="secondary"
         icon="camera"
         label={t('analysis.source.camera')}
-        onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'analysis' } })}
+        onPress={onOpenCamera}
       />
       <Button icon="photos" label={t('analysis.source.gallery')} onPress={pickPhoto} />
     </>

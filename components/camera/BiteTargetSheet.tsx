@@ -8,49 +8,41 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import type { SheetControls } from '@/components/ui/useSheet';
 import { SPACING } from '@/constants/layout';
 import { useBiteSummaries } from '@/lib/hooks/useJournalQueries';
 
 interface BiteTargetSheetProps {
-  isVisible: boolean;
+  sheet: SheetControls;
   messageGroup: 'camera.save' | 'analysis.attach';
   onSelectBite: (biteId: string) => void;
   onSelectNewBite: () => void;
-  /** Also called before either selection callback. */
-  onClose: () => void;
 }
 
 /** Asks which bite receives a photo or an analysis: a stored one or a new one. */
 export function BiteTargetSheet({
-  isVisible,
+  sheet: { sheetState, closeSheet },
   messageGroup,
   onSelectBite,
   onSelectNewBite,
-  onClose,
 }: BiteTargetSheetProps): ReactElement {
   const { t } = useTranslation();
   const bitesQuery = useBiteSummaries();
 
-  function selectBite(biteId: string): void {
-    onClose();
-    onSelectBite(biteId);
-  }
-
   function selectNewBite(): void {
-    onClose();
-    onSelectNewBite();
+    closeSheet(onSelectNewBite);
   }
 
   if (bitesQuery.data?.length === 0) {
     return (
-      <Sheet isVisible={isVisible} onClose={onClose}>
+      <Sheet {...sheetState}>
         <EmptyState
           illustration={<EmptyJournalScene />}
           title={t('journal.empty.title')}
           message={t(`${messageGroup}.newBiteHint`)}
         />
         <Button icon="add" label={t('biteForm.newTitle')} onPress={selectNewBite} />
-        <Button isCompact variant="plain" label={t('common.cancel')} onPress={onClose} />
+        <Button isCompact variant="plain" label={t('common.cancel')} onPress={sheetState.onClose} />
       </Sheet>
     );
   }
@@ -80,12 +72,12 @@ export function BiteTargetSheet({
   );
   return (
     <BitePickerSheet
-      isVisible={isVisible && bitesQuery.isFetched}
+      {...sheetState}
+      isVisible={sheetState.isVisible && bitesQuery.isFetched}
       title={t(`${messageGroup}.title`)}
       bites={bitesQuery.data ?? []}
       header={header}
-      onSelect={(bite) => selectBite(bite.id)}
-      onClose={onClose}
+      onSelect={(bite) => closeSheet(() => onSelectBite(bite.id))}
     />
   );
 }

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import type { DraftPhoto } from '@/lib/domain/photo';
 import { multiplyCameraZoom } from '@/lib/domain/zoom';
-import { useDraftPhoto } from '@/lib/hooks/useDraftPhoto';
+import { useDraftStore } from '@/lib/hooks/useDrafts';
 
 import { CameraLayout } from './CameraLayout';
 import { CaptureReview } from './CaptureReview';
@@ -26,19 +27,22 @@ export function InspectCamera({ purpose }: InspectCameraProps): ReactElement {
   const isFocused = useIsFocused();
   const [isInverted, setIsInverted] = useState(false);
   const [zoom, setZoom] = useState(0);
-  const { photo, setPhoto, transferPhoto, discardPhoto } = useDraftPhoto();
+  const [photo, setPhoto] = useState<DraftPhoto | null>(null);
+  const { deliverPhoto, discardDraft, shareValues } = useDraftStore();
 
-  function returnPhoto(): void {
-    // The second tap of a double tap must not close the previous screen as well.
-    if (navigation.isFocused()) {
-      transferPhoto();
-      navigation.goBack();
-    }
+  function discardPhoto(discardedPhoto: DraftPhoto): void {
+    setPhoto(null);
+    discardDraft(discardedPhoto);
   }
 
-  function openAnalysis(): void {
-    transferPhoto();
-    router.replace('/analyse');
+  function returnPhoto(acceptedPhoto: DraftPhoto): void {
+    deliverPhoto(acceptedPhoto);
+    navigation.goBack();
+  }
+
+  function openAnalysis(acceptedPhoto: DraftPhoto): void {
+    const draftId = shareValues({ photos: [acceptedPhoto] });
+    router.replace({ pathname: '/analyse', params: { draftId } });
   }
 
   if (photo) {
@@ -46,16 +50,19 @@ export function InspectCamera({ purpose }: InspectCameraProps): ReactElement {
       <CaptureReview photo={photo}>
         {purpose !== 'inspect' ? (
           <ButtonRow>
-            <Button variant="secondary" label={t('camera.review.retake')} onPress={discardPhoto} />
-            <Button label={t('camera.review.usePhoto')} onPress={returnPhoto} />
+            <Button
+              variant="secondary"
+              label={t('camera.review.retake')}
+              onPress={() => discardPhoto(photo)}
+            />
+            <Button label={t('camera.review.usePhoto')} onPress={() => returnPhoto(photo)} />
           </ButtonRow>
         ) : (
           <PhotoActions
             photo={photo}
             analyseLabel={t('camera.review.analyse')}
-            onAnalyse={openAnalysis}
-            onTransfer={transferPhoto}
-            onDiscard={discardPhoto}
+            onAnalyse={() => openAnalysis(photo)}
+            onDiscard={() => discardPhoto(photo)}
           />
         )}
       </CaptureReview>

@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/layout';
 import type { CameraHandle } from '@/lib/dependencies';
 import type { DraftPhoto } from '@/lib/domain/photo';
 import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useDraftStore } from '@/lib/hooks/useDrafts';
 import { useTask } from '@/lib/hooks/useTask';
 
 import { CameraLayout } from './CameraLayout';
@@ -35,8 +36,9 @@ export function LiveCamera({
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'unavailable'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const { registerDraft } = useDraftStore();
   const captureTask = useTask(async (camera: CameraHandle): Promise<DraftPhoto> => {
-    const { uri } = await camera.capturePhoto();
+    const { uri } = registerDraft(await camera.capturePhoto());
     return { uri, takenAt: getCurrentTime().toISOString(), inverted: isInverted };
   });
 

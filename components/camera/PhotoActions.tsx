@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { FieldError } from '@/components/ui/FieldError';
-import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { useSheet } from '@/components/ui/useSheet';
 import type { DraftPhoto } from '@/lib/domain/photo';
 import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
+import { useDraftStore } from '@/lib/hooks/useDrafts';
 import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { addBitePhoto } from '@/lib/services/photos';
@@ -19,8 +20,6 @@ interface PhotoActionsProps {
   photo: DraftPhoto;
   analyseLabel: string;
   onAnalyse: () => void;
-  /** Puts `photo` into the store, just before a form replaces this screen. */
-  onTransfer: () => void;
   onDiscard: () => void;
 }
 
@@ -29,37 +28,37 @@ export function PhotoActions({
   photo,
   analyseLabel,
   onAnalyse,
-  onTransfer,
   onDiscard,
 }: PhotoActionsProps): ReactElement {
   const { t } = useTranslation();
   const openBite = useOpenBite();
-  const { deferAction, isActionPending } = useDeferredAction();
-  const [isChoosingBite, setIsChoosingBite] = useState(false);
-  const [fullBiteId, setFullBiteId] = useState<string | null>(null);
+  const { shareValues } = useDraftStore();
+  const targetSheet = useSheet();
+  const limitSheet = useSheet();
+  const [selectedBiteId, setSelectedBiteId] = useState('');
   const saveTask = useServiceMutation((context, biteId: string) =>
     addBitePhoto(context, biteId, photo),
   );
-  const isBusy = saveTask.isPending || isActionPending;
+  const isBusy = saveTask.isPending;
 
   function saveToBite(biteId: string): void {
+    setSelectedBiteId(biteId);
     saveTask.runTask(biteId, (outcome) =>
-      deferAction(() => (outcome === 'saved' ? openBite({ biteId }) : setFullBiteId(biteId))),
+      outcome === 'saved' ? openBite({ biteId }) : limitSheet.openSheet(),
     );
   }
 
-  function openForm(href: Href): void {
-    deferAction(() => {
-      onTransfer();
-      router.replace(href);
-    });
+  function openNewBite(): void {
+    const draftId = shareValues({ photos: [photo] });
+    router.navigate({ pathname: '/bite/new', params: { draftId } });
   }
 
   function openCheckIn(): void {
-    if (fullBiteId !== null) {
-      setFullBiteId(null);
-      openForm({ pathname: '/bite/[biteId]/check-in', params: { biteId: fullBiteId } });
-    }
+    const draftId = shareValues({ photos: [photo] });
+    router.navigate({
+      pathname: '/bite/[biteId]/check-in',
+      params: { biteId: selectedBiteId, draftId },
+    });
   }
 
   return (
@@ -81,27 +80,21 @@ export function PhotoActions({
           onPress={onAnalyse}
         />
       </ButtonRow>
-      <Button
-        label={t('camera.save.action')}
-        isBusy={isBusy}
-        onPress={() => setIsChoosingBite(true)}
-      />
+      <Button label={t('camera.save.action')} isBusy={isBusy} onPress={targetSheet.openSheet} />
       <BiteTargetSheet
-        isVisible={isChoosingBite}
+        sheet={targetSheet}
         messageGroup="camera.save"
         onSelectBite={saveToBite}
-        onSelectNewBite={() => openForm('/bite/new')}
-        onClose={() => setIsChoosingBite(false)}
+        onSelectNewBite={openNewBite}
       />
       <ConfirmationDialog
-        isVisible={fullBiteId !== null}
+        {...limitSheet.sheetState}
         isDestructive={false}
         icon="photos"
         title={t('camera.biteFull.title', { maxCount: MAX_BITE_PHOTO_COUNT })}
         message={t('camera.biteFull.message')}
         confirmLabel={t('camera.biteFull.addCheckIn')}
-        onConfirm={openCheckIn}
-        onCancel={() => setFullBiteId(null)}
+        onConfirm={() => limitSheet.closeSheet(openCheckIn)}
       />
     </>
   );

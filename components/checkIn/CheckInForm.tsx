@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +19,9 @@ import {
   type SymptomCode,
 } from '@/lib/domain/entities';
 import { MAX_CHECK_IN_PHOTO_COUNT } from '@/lib/domain/limits';
+import { useDraftValues } from '@/lib/hooks/useDrafts';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import type { Task } from '@/lib/hooks/useTask';
@@ -55,25 +56,24 @@ export function CheckInForm({
   deleteTask,
 }: CheckInFormProps): ReactElement {
   const { t } = useTranslation();
+  const openBite = useOpenBite();
+  const { photos = checkIn?.photos ?? [] } = useDraftValues();
   const { formatNumber } = useFormatters();
-  const form = useSchemaForm<CheckInFormValues>(getCheckInValues(checkIn, formatNumber), (now) =>
-    createCheckInSchema(now, bite.bittenAt),
+  const form = useSchemaForm<CheckInFormValues>(
+    { ...getCheckInValues(checkIn, formatNumber), photos },
+    (now) => createCheckInSchema(now, bite.bittenAt),
   );
   const saveTask = useServiceMutation((context, values: CheckInFormValues) =>
     saveCheckIn(context, { biteId: bite.id, checkInId: checkIn?.id, fromReminder }, values),
   );
-
-  function openBiteDetail(): void {
-    router.dismissTo({ pathname: '/bite/[biteId]', params: { biteId: bite.id } });
-  }
 
   return (
     <RecordForm
       title={title}
       form={form}
       saveTask={saveTask}
-      isDeleted={deleteTask?.isSuccess}
-      onSaved={openBiteDetail}
+      deleteTask={deleteTask}
+      onSaved={() => openBite({ biteId: bite.id })}
     >
       <CheckInHeader
         bite={bite}

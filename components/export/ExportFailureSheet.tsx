@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { useDeferredAction } from '@/components/ui/useDeferredAction';
 import type { ReportExport } from '@/lib/hooks/useReportExport';
 
 interface ExportFailureSheetProps {
@@ -11,16 +10,22 @@ interface ExportFailureSheetProps {
 }
 
 export function ExportFailureSheet({
-  reportExport,
+  reportExport: { startExport, dismissFailure, hasFailed },
   biteCount,
 }: ExportFailureSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { deferAction } = useDeferredAction();
-  const { startExport, dismissFailure, hasFailed } = reportExport;
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  function handleClosed(): void {
+    if (isRetrying) {
+      setIsRetrying(false);
+      startExport();
+    }
+  }
 
   function retryExport(): void {
+    setIsRetrying(true);
     dismissFailure();
-    deferAction(startExport);
   }
 
   return (
@@ -32,7 +37,8 @@ export function ExportFailureSheet({
       message={t('report.export.failure.message', { count: biteCount })}
       confirmLabel={t('common.retry')}
       onConfirm={retryExport}
-      onCancel={dismissFailure}
+      onClose={dismissFailure}
+      onClosed={handleClosed}
     />
   );
 }

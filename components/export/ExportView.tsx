@@ -6,6 +6,7 @@ import { BitePicker } from '@/components/journal/BitePicker';
 import { CountTiles, type TileCounts } from '@/components/journal/CountTiles';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ControlLockContext } from '@/components/ui/ControlLockContext';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { Section } from '@/components/ui/Section';
@@ -70,22 +71,24 @@ export function ExportView({ bites, defaultBite }: ExportViewProps): ReactElemen
         title={t('report.export.heading')}
         message={t('report.export.introduction')}
       />
-      <Section title={t('report.export.scope')}>
-        <ChipGroup
-          variant="segments"
-          label={t('report.export.scope')}
-          options={SCOPES.map((value) => ({ value, label: t(`report.export.scopes.${value}`) }))}
-          value={scope}
-          onChange={setScope}
-        />
-        {scope === 'bite' && (
-          <BitePicker bites={bites} selectedBite={selectedBite} onSelect={setBiteId} />
-        )}
-        {scope === 'person' && (
-          <PersonPicker bites={bites} selectedName={personName} onSelect={setPersonName} />
-        )}
-        {scope === 'all' && <CountTiles counts={countRecords(bites)} />}
-      </Section>
+      <ControlLockContext value={reportExport.isBusy}>
+        <Section title={t('report.export.scope')}>
+          <ChipGroup
+            variant="segments"
+            label={t('report.export.scope')}
+            options={SCOPES.map((value) => ({ value, label: t(`report.export.scopes.${value}`) }))}
+            value={scope}
+            onChange={setScope}
+          />
+          {scope === 'bite' && (
+            <BitePicker bites={bites} selectedBite={selectedBite} onSelect={setBiteId} />
+          )}
+          {scope === 'person' && (
+            <PersonPicker bites={bites} selectedName={personName} onSelect={setPersonName} />
+          )}
+          {scope === 'all' && <CountTiles counts={countRecords(bites)} />}
+        </Section>
+      </ControlLockContext>
       <ReportContents />
       <ExportFailureSheet reportExport={reportExport} biteCount={biteIds.length} />
     </Screen>

@@ -1,8 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardBody } from '@/components/ui/Card';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
+import { useSheet } from '@/components/ui/useSheet';
 import type { Task } from '@/lib/hooks/useTask';
 
 interface DeleteRecordRowProps {
@@ -10,26 +14,36 @@ interface DeleteRecordRowProps {
   deleteTask: Task<void, void>;
 }
 
+/** Asks, deletes the record of the current screen, and leaves the screen. */
 export function DeleteRecordRow({ messageGroup, deleteTask }: DeleteRecordRowProps): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { sheetState, openSheet, closeSheet } = useSheet();
+
+  function askForConfirmation(): void {
+    deleteTask.resetTask();
+    openSheet();
+  }
+
   return (
     <>
+      {deleteTask.error && (
+        <CardBody>
+          <FieldError message={t(`${messageGroup}.delete.error`)} />
+        </CardBody>
+      )}
       <ListRow
         isDestructive
         icon="delete"
         title={t(`${messageGroup}.delete.action`)}
-        onPress={() => setIsConfirming(true)}
+        isDisabled={deleteTask.isPending}
+        onPress={askForConfirmation}
       />
       <ConfirmationDialog
-        isVisible={isConfirming && !deleteTask.isSuccess}
+        {...sheetState}
         title={t(`${messageGroup}.delete.title`)}
         message={t(`${messageGroup}.delete.message`)}
         confirmLabel={t('common.delete')}
-        errorMessage={deleteTask.error ? t(`${messageGroup}.delete.error`) : undefined}
-        isBusy={deleteTask.isPending}
-        onConfirm={deleteTask.runTask}
-        onCancel={() => setIsConfirming(false)}
+        onConfirm={() => closeSheet(() => deleteTask.runTask(undefined, router.back))}
       />
     </>
   );

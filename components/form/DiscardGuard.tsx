@@ -5,47 +5,48 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { useDeferredAction } from '@/components/ui/useDeferredAction';
+import { useSheet } from '@/components/ui/useSheet';
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
+  /** A running save cannot be discarded, so the screen stays without a question. */
+  isSaving?: boolean;
   messageGroup?: 'form' | 'analysis';
-  onDiscard?: () => void;
 }
 
 /** Asks before the close button, a swipe or Android's back button leaves unsaved input. */
 export function DiscardGuard({
   hasUnsavedChanges,
+  isSaving = false,
   messageGroup = 'form',
-  onDiscard,
 }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deferAction } = useDeferredAction();
+  const { sheetState, openSheet, closeSheet } = useSheet();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
+  usePreventRemove(hasUnsavedChanges || isSaving, ({ data }) => {
+    if (!isSaving) {
+      Keyboard.dismiss();
+      setBlockedAction(data.action);
+      openSheet();
+    }
   });
 
-  function discardChanges(): void {
+  function leaveScreen(): void {
     if (blockedAction) {
-      setBlockedAction(null);
-      onDiscard?.();
-      deferAction(() => navigation.dispatch(blockedAction));
+      navigation.dispatch(blockedAction);
     }
   }
 
   return (
     <ConfirmationDialog
-      isVisible={blockedAction !== null}
+      {...sheetState}
       title={t(`${messageGroup}.discard.title`)}
       message={t(`${messageGroup}.discard.message`)}
       confirmLabel={t('common.discard')}
       cancelLabel={t(`${messageGroup}.discard.cancel`)}
-      onConfirm={discardChanges}
-      onCancel={() => setBlockedAction(null)}
+      onConfirm={() => closeSheet(leaveScreen)}
     />
   );
 }

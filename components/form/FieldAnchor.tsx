@@ -1,15 +1,7 @@
-import {
-  createContext,
-  use,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
-export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
+import { useRecordForm } from './RecordFormContext';
 
 interface FieldAnchorProps {
   ref: Ref<{ focus: () => void }>;
@@ -18,13 +10,13 @@ interface FieldAnchorProps {
 
 /** react-hook-form focuses the first invalid field. For a field without text input, that scrolls to it. */
 export function FieldAnchor({ ref, children }: FieldAnchorProps): ReactElement {
-  const scrollToField = use(ScrollToFieldContext);
+  const { scrollToField } = useRecordForm();
   const viewRef = useRef<View>(null);
 
   useImperativeHandle(ref, () => ({
     focus: () => {
       if (viewRef.current) {
-        scrollToField?.(viewRef.current);
+        scrollToField(viewRef.current);
       }
     },
   }));

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { ControlLockContext } from '@/components/ui/ControlLockContext';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useValidationMessage } from '@/lib/hooks/useValidationMessage';
 
@@ -18,10 +19,12 @@ export function FormTextField({ name, ...textFieldProps }: FormTextFieldProps): 
     fieldState,
   } = useController<Record<TextFieldName, string>>({ name });
   const errorMessage = useValidationMessage(fieldState.error);
+  const isLocked = use(ControlLockContext);
   return (
     <TextField
       ref={ref}
       value={value}
+      editable={!isLocked}
       onChangeText={onChange}
       errorMessage={errorMessage}
       {...textFieldProps}

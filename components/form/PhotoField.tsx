@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,13 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { isDraftPhoto, type DraftPhoto, type FormPhoto } from '@/lib/domain/photo';
-import { useReceivedDraft } from '@/lib/hooks/useDraftTransferStore';
-import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useDraftStore } from '@/lib/hooks/useDrafts';
 import { useGalleryPicker } from '@/lib/hooks/useGalleryPicker';
+import { useOpenCamera } from '@/lib/hooks/useOpenCamera';
 import { useValidationMessage } from '@/lib/hooks/useValidationMessage';
-import { deleteDraftFiles } from '@/lib/services/imageFiles';
+import { ImageRenderError } from '@/lib/services/imageFiles';
 
+import { useRecordForm } from './RecordFormContext';
 import { RemovablePhoto } from './RemovablePhoto';
 
 interface PhotoFieldProps {
@@ -26,7 +26,8 @@ interface PhotoFieldProps {
 
 export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const dependencies = useDependencies();
+  const { discardDraft } = useDraftStore();
+  const { saveError } = useRecordForm();
   const { control, getValues } = useFormContext<{ photos: FormPhoto[] }>();
   const {
     field: { value: photos, onChange },
@@ -34,21 +35,27 @@ export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
   } = useController({ control, name: 'photos' });
   const validationMessage = useValidationMessage(fieldState.error);
   const galleryPicker = useGalleryPicker();
+  const openCamera = useOpenCamera('form', (photo) => addPhotos([photo]));
   const remainingCount = maxCount - photos.length;
 
   function addPhotos(addedPhotos: DraftPhoto[]): void {
     onChange([...getValues('photos'), ...addedPhotos]);
   }
 
-  function removePhoto(photoIndex: number): void {
-    onChange(photos.filter((_, index) => index !== photoIndex));
-    void deleteDraftFiles(
-      dependencies,
-      photos.slice(photoIndex, photoIndex + 1).filter(isDraftPhoto),
-    );
+  function removePhoto(removedPhoto: FormPhoto): void {
+    onChange(photos.filter((photo) => photo !== removedPhoto));
+    if (isDraftPhoto(removedPhoto)) {
+      discardDraft(removedPhoto);
+    }
   }
 
-  useReceivedDraft('capturedPhoto', (photo) => addPhotos([photo]));
+  function getUnreadableMessage(): string | undefined {
+    const unreadableUri = saveError instanceof ImageRenderError ? saveError.uri : null;
+    const photoIndex = photos.findIndex(
+      (photo) => isDraftPhoto(photo) && photo.uri === unreadableUri,
+    );
+    return photoIndex < 0 ? undefined : t('form.photoUnreadable', { number: photoIndex + 1 });
+  }
 
   return (
     <Card>
@@ -69,12 +76,14 @@ export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
                 key={isDraftPhoto(photo) ? photo.uri : photo.id}
                 photo={photo}
                 photoNumber={index + 1}
-                onRemove={() => removePhoto(index)}
+                onRemove={() => removePhoto(photo)}
               />
             ))}
           </View>
         )}
-        <FieldError message={validationMessage ?? galleryPicker.errorMessage} />
+        <FieldError
+          message={validationMessage ?? galleryPicker.errorMessage ?? getUnreadableMessage()}
+        />
         <ButtonRow>
           <Button
             isCompact
@@ -82,7 +91,7 @@ export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
             icon="camera"
             label={t('photos.camera')}
             isDisabled={remainingCount <= 0}
-            onPress={() => router.navigate({ pathname: '/camera', params: { purpose: 'form' } })}
+            onPress={openCamera}
           />
           <Button
             isCompact

@@ -1,59 +1,54 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
+import { ControlLockContext } from '@/components/ui/ControlLockContext';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import { isDraftPhoto, type DraftAnalysis, type FormPhoto } from '@/lib/domain/photo';
-import { useDependencies } from '@/lib/hooks/useDependencies';
-import type { Task } from '@/lib/hooks/useTask';
-import { deleteDraftFiles, ImageRenderError } from '@/lib/services/imageFiles';
+import { useTaskResult, type Task } from '@/lib/hooks/useTask';
 
 import { DiscardGuard } from './DiscardGuard';
-import { ScrollToFieldContext } from './FieldAnchor';
+import { RecordFormContext, type SaveQuestionHandle } from './RecordFormContext';
+import { SaveBar } from './SaveBar';
 
-interface ImageValues {
-  photos: FormPhoto[];
-  analysis?: DraftAnalysis | null;
+interface FormGuardProps {
+  isSaving: boolean;
+  isFinished: boolean;
 }
 
-interface RecordFormProps<Values extends ImageValues> {
+/** Reads `isDirty` here, so that the first change does not render every field again. */
+function FormGuard({ isSaving, isFinished }: FormGuardProps): ReactElement {
+  const { isDirty } = useFormState();
+  return <DiscardGuard hasUnsavedChanges={isDirty && !isFinished} isSaving={isSaving} />;
+}
+
+interface RecordFormProps<Values extends FieldValues, Result> {
   title: string;
   form: UseFormReturn<Values>;
-  /** Its result is the id of the saved record. */
-  saveTask: Task<Values, string>;
-  onSaved: (recordId: string) => void;
-  /** The record no longer exists, so leaving needs no confirmation. */
-  isDeleted?: boolean;
+  saveTask: Task<Values, Result>;
+  onSaved: (result: Result) => void;
+  deleteTask?: Task<void, void>;
   children: ReactNode;
 }
 
-/** The frame of the bite and check-in forms: Save, its errors, and the question before discarding. */
-export function RecordForm<Values extends ImageValues>({
+/** The frame of a form: Save, its errors, the lock while it runs, and the question before discarding. */
+export function RecordForm<Values extends FieldValues, Result>({
   title,
   form,
   saveTask,
   onSaved,
-  isDeleted = false,
+  deleteTask,
   children,
-}: RecordFormProps<Values>): ReactElement {
-  const { t } = useTranslation();
-  const dependencies = useDependencies();
+}: RecordFormProps<Values, Result>): ReactElement {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const fieldsRef = useRef<View>(null);
-  const { isDirty, errors } = form.formState;
+  const questionRef = useRef<SaveQuestionHandle>(null);
+  const isDeleting = deleteTask !== undefined && (deleteTask.isPending || deleteTask.isSuccess);
+  const isFinished = saveTask.isSuccess || isDeleting;
+  const isLocked = saveTask.isPending || isFinished;
 
-  // An effect, so that navigation starts after the render that lifts the discard guard.
-  const handleSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (saveTask.result !== undefined) {
-      handleSaved(saveTask.result);
-    }
-  }, [saveTask.result]);
+  useTaskResult(saveTask, onSaved);
 
   function scrollToField(field: View): void {
     if (fieldsRef.current) {
@@ -61,49 +56,38 @@ export function RecordForm<Values extends ImageValues>({
     }
   }
 
-  function getErrorMessage(): string | undefined {
-    const { error } = saveTask;
-    if (Object.keys(errors).length > 0) {
-      return t('form.invalid');
-    }
-    if (error instanceof ImageRenderError && error.uri !== form.getValues().analysis?.uri) {
-      const photoIndex = form
-        .getValues()
-        .photos.findIndex((photo) => isDraftPhoto(photo) && photo.uri === error.uri);
-      return photoIndex < 0 ? undefined : t('form.photoUnreadable', { number: photoIndex + 1 });
-    }
-    return error ? t('form.saveFailed') : undefined;
+  function saveForm(): void {
+    void form.handleSubmit((values) => saveTask.runTask(values))();
   }
 
-  function deleteDrafts(): void {
-    const { photos, analysis } = form.getValues();
-    const draftPhotos = photos.filter(isDraftPhoto);
-    void deleteDraftFiles(dependencies, analysis ? [...draftPhotos, analysis] : draftPhotos);
+  function askOrSave(): void {
+    void form.handleSubmit((values) => {
+      if (questionRef.current?.isNeeded()) {
+        questionRef.current.askQuestion();
+      } else {
+        saveTask.runTask(values);
+      }
+    })();
   }
 
-  const footer = (
-    <>
-      <FieldError message={getErrorMessage()} />
-      <Button
-        label={saveTask.error ? t('common.retry') : t('common.save')}
-        isBusy={saveTask.isPending || saveTask.isSuccess}
-        onPress={() => void form.handleSubmit((values) => saveTask.runTask(values))()}
-      />
-    </>
-  );
   return (
     <FormProvider {...form}>
-      <Screen title={title} footer={footer} scrollRef={scrollRef}>
-        <ScrollToFieldContext value={scrollToField}>
-          <View ref={fieldsRef} collapsable={false} style={styles.fields}>
-            {children}
-          </View>
-        </ScrollToFieldContext>
+      <Screen
+        title={title}
+        scrollRef={scrollRef}
+        footer={<SaveBar saveError={saveTask.error} isBusy={isLocked} onSave={askOrSave} />}
+      >
+        <View ref={fieldsRef} collapsable={false} style={styles.fields}>
+          <ControlLockContext value={isLocked}>
+            <RecordFormContext
+              value={{ questionRef, saveForm, scrollToField, saveError: saveTask.error }}
+            >
+              {children}
+            </RecordFormContext>
+          </ControlLockContext>
+        </View>
       </Screen>
-      <DiscardGuard
-        hasUnsavedChanges={isDirty && !saveTask.isSuccess && !isDeleted}
-        onDiscard={deleteDrafts}
-      />
+      <FormGuard isSaving={saveTask.isPending} isFinished={isFinished} />
     </FormProvider>
   );
 }

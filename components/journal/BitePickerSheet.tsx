@@ -5,33 +5,31 @@ import { StyleSheet, View } from 'react-native';
 import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Separator } from '@/components/ui/Separator';
 import { ListSheet } from '@/components/ui/Sheet';
+import type { SheetState } from '@/components/ui/SheetModal';
 import { SPACING } from '@/constants/layout';
 import type { BiteSummary } from '@/lib/domain/entities';
 
 import { BiteRow } from './BiteRow';
 
-interface BitePickerSheetProps {
-  isVisible: boolean;
+interface BitePickerSheetProps extends SheetState {
   title: string;
   bites: BiteSummary[];
   selectedBiteId?: string;
   /** Shown above the bites. */
   header?: ReactElement;
   onSelect: (bite: BiteSummary) => void;
-  onClose: () => void;
 }
 
 export function BitePickerSheet({
-  isVisible,
   title,
   bites,
   selectedBiteId,
   header,
   onSelect,
-  onClose,
+  ...sheetState
 }: BitePickerSheetProps): ReactElement {
   return (
-    <ListSheet isVisible={isVisible} title={title} onClose={onClose}>
+    <ListSheet {...sheetState} title={title}>
       <FlashList
         data={bites}
         keyExtractor={(bite) => bite.id}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppLifecycle } from '@/lib/hooks/useAppLifecycle';
-import { useUnclaimedDraftCleanup } from '@/lib/hooks/useDraftTransferStore';
+import { useDraftSweep } from '@/lib/hooks/useDraftSweep';
 import { useNotificationTaps } from '@/lib/hooks/useNotificationTaps';
 
 import { AppStack } from './AppStack';
@@ -10,6 +10,6 @@ import { AppStack } from './AppStack';
 export function RootStack(): ReactElement {
   useAppLifecycle();
   useNotificationTaps();
-  useUnclaimedDraftCleanup();
+  useDraftSweep();
   return <AppStack />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +9,10 @@ import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
+import type { SheetState } from './SheetModal';
 import { Text } from './Text';
 
-interface ConfirmationDialogProps {
-  isVisible: boolean;
+interface ConfirmationDialogProps extends SheetState {
   title: string;
   message: string;
   confirmLabel: string;
@@ -22,12 +22,12 @@ interface ConfirmationDialogProps {
   errorMessage?: string;
   isBusy?: boolean;
   onConfirm: () => void;
-  onCancel: () => void;
+  /** Further actions, between the two buttons. */
+  children?: ReactNode;
 }
 
 /** A sheet that asks before an action. */
 export function ConfirmationDialog({
-  isVisible,
   title,
   message,
   confirmLabel,
@@ -37,11 +37,12 @@ export function ConfirmationDialog({
   errorMessage,
   isBusy,
   onConfirm,
-  onCancel,
+  children,
+  ...sheetState
 }: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isVisible={isVisible} onClose={onCancel}>
+    <Sheet {...sheetState}>
       <IconTile icon={icon} size={52} color={isDestructive ? 'red' : 'accent'} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
@@ -56,7 +57,12 @@ export function ConfirmationDialog({
         isBusy={isBusy}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      {children}
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={sheetState.onClose}
+      />
     </Sheet>
   );
 }

@@ -11,11 +11,11 @@ import { SheetModal, type SheetProps } from './SheetModal';
 import { Text } from './Text';
 
 /** A bottom sheet as tall as its content. */
-export function Sheet({ isVisible, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ children, ...sheetState }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <SheetModal isVisible={isVisible} onClose={onClose}>
+    <SheetModal {...sheetState}>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
@@ -33,18 +33,18 @@ interface ListSheetProps extends SheetProps {
 }
 
 /** A tall bottom sheet whose child is a list that scrolls by itself. */
-export function ListSheet({ isVisible, onClose, title, children }: ListSheetProps): ReactElement {
+export function ListSheet({ title, children, ...sheetState }: ListSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <SheetModal isVisible={isVisible} onClose={onClose}>
+    <SheetModal {...sheetState}>
       <View style={[styles.sheet, styles.tallSheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <IconButton icon="close" label={t('common.close')} onPress={sheetState.onClose} />
         </View>
         {children}
       </View>

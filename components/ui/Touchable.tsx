@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -10,12 +11,15 @@ import {
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { playLightHaptic } from '@/lib/haptics';
 
+import { ControlLockContext } from './ControlLockContext';
+import { usePressGuard } from './usePressGuard';
+
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, the minimum touch target, a pressed state and a haptic. */
+/** The base of every control: a role, a touch target, a pressed state, a haptic and the press guard. */
 export function Touchable({
   onPress,
   role = 'button',
@@ -23,15 +27,21 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
-  function handlePress(): void {
-    playLightHaptic();
-    onPress();
+  const isLocked = use(ControlLockContext);
+  const acceptPress = usePressGuard(pressableProps['aria-label'], role);
+
+  /** A programmatic press has no `event`. */
+  function handlePress(event?: GestureResponderEvent): void {
+    if (!event || acceptPress(event)) {
+      playLightHaptic();
+      onPress();
+    }
   }
 
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      disabled={isLocked || disabled}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,

@@ -4,6 +4,7 @@ import type { BiteDetail } from '@/lib/domain/entities';
 import { groupBy } from '@/lib/domain/groupBy';
 
 import type { Database } from './database';
+import { MissingRecordError } from './missingRecordError';
 import {
   analysisTable,
   biteTable,
@@ -91,7 +92,7 @@ export function selectBiteDetail(database: Database, biteId: string): BiteDetail
 export function requireBiteDetail(database: Database, biteId: string): BiteDetail {
   const bite = selectBiteDetail(database, biteId);
   if (bite === null) {
-    throw new Error(`No bite row has biteId ${biteId}`);
+    throw new MissingRecordError('biteId', biteId);
   }
   return bite;
 }

@@ -1,10 +1,8 @@
-import { useEffect } from 'react';
-
-import { logFailure } from '@/lib/services/logFailure';
 import { inspectBackup, restoreBackup, type BackupSummary } from '@/lib/services/restoreBackup';
 
 import { useCancellableProgress } from './useCancellableProgress';
 import { useDependencies } from './useDependencies';
+import { useDraftStore } from './useDrafts';
 import { useServiceContext } from './useServiceContext';
 import { useServiceMutation } from './useServiceMutation';
 import { useTask } from './useTask';
@@ -20,9 +18,10 @@ export interface BackupRestore {
   error: Error | null;
 }
 
-/** Picks, validates and restores a backup, and deletes the picker's copy of it afterwards. */
+/** Picks, validates and restores a backup. */
 export function useBackupRestore(): BackupRestore {
-  const { documentPicker, temporaryStorage, logError } = useDependencies();
+  const { documentPicker } = useDependencies();
+  const { registerDraft } = useDraftStore();
   const loadContext = useServiceContext();
   const { progress, trackProgress } = useCancellableProgress();
   const pickTask = useTask(() => documentPicker.pickDocument());
@@ -34,19 +33,12 @@ export function useBackupRestore(): BackupRestore {
   );
   const pickedUri = pickTask.result;
 
-  useEffect(() => {
-    if (!pickedUri) {
-      return;
-    }
-    return () =>
-      void logFailure({ logError }, 'deleteFile', temporaryStorage.deleteFile(pickedUri));
-  }, [pickedUri, temporaryStorage, logError]);
-
   function pickFile(): void {
     inspectTask.resetTask();
     restoreTask.resetTask();
     pickTask.runTask(undefined, (uri) => {
       if (uri !== null) {
+        registerDraft({ uri });
         inspectTask.runTask(uri);
       }
     });

@@ -5,6 +5,7 @@ import type { DraftPhoto } from '@/lib/domain/photo';
 import { pickGalleryPhotos } from '@/lib/services/gallery';
 
 import { useDependencies } from './useDependencies';
+import { useDraftStore } from './useDrafts';
 import { useTask } from './useTask';
 
 interface GalleryPicker {
@@ -15,9 +16,12 @@ interface GalleryPicker {
 export function useGalleryPicker(): GalleryPicker {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const { runTask, result, error } = useTask((maxCount: number) =>
-    pickGalleryPhotos(dependencies, maxCount),
-  );
+  const { registerDraft } = useDraftStore();
+  const { runTask, result, error } = useTask(async (maxCount: number) => {
+    const selection = await pickGalleryPhotos(dependencies, maxCount);
+    selection.photos.forEach((photo) => registerDraft(photo));
+    return selection;
+  });
 
   function pickPhotos(maxCount: number, onPicked: (photos: DraftPhoto[]) => void): void {
     runTask(maxCount, ({ photos }) => onPicked(photos));

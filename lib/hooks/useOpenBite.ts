@@ -1,12 +1,23 @@
 import { router } from 'expo-router';
 
 import { useOpenTab } from './useOpenTab';
+import { useStackRoutes } from './useStackRoutes';
 
-/** Closes every modal and opens the bite above the Journal, so that Back shows its row. */
+/** Returns to the bite's open detail screen, or else opens it above the Journal. Every modal closes. */
 export function useOpenBite(): (params: { biteId: string; source?: 'new' }) => void {
   const openTab = useOpenTab();
+  const listStackRoutes = useStackRoutes();
+
   return function openBite(params) {
-    openTab('/');
-    router.push({ pathname: '/bite/[biteId]', params });
+    const href = { pathname: '/bite/[biteId]', params } as const;
+    const isOpen = listStackRoutes().some(
+      (route) => route.name === 'bite/[biteId]/index' && route.params?.biteId === params.biteId,
+    );
+    if (isOpen) {
+      router.dismissTo(href);
+    } else {
+      openTab('/');
+      router.push(href);
+    }
   };
 }

@@ -6,9 +6,8 @@ import type { ImageFile } from '@/lib/domain/image';
 import type { DraftAnalysis } from '@/lib/domain/photo';
 import { renderCrop } from '@/lib/services/imageRendering';
 
-import { useDraftTransferStore } from './useDraftTransferStore';
 import { useDependencies } from './useDependencies';
-import { useDraftFile } from './useDraftFile';
+import { useDraftStore } from './useDrafts';
 import { usePreviewImage } from './usePreviewImage';
 import { useTask } from './useTask';
 
@@ -22,21 +21,20 @@ interface PhotoAnalysis {
   state: AnalysisState;
   analyseSelection: (selection: CropSelection) => void;
   returnToCrop: () => void;
-  /** Passes the result to the screen that gains focus next. */
-  transferAnalysis: () => void;
 }
 
-/** Tracks the crop and analysis of `photoUri`, and owns their temporary files. */
+/** Tracks the crop and analysis of `photoUri`. */
 export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
   const dependencies = useDependencies();
   const { preview, hasFailed: isUnreadable } = usePreviewImage(photoUri);
-  const [crop, setCrop, releaseCrop] = useDraftFile<ImageFile>();
+  const { registerDraft } = useDraftStore();
+  const [crop, setCrop] = useState<ImageFile | null>(null);
   const [selection, setSelection] = useState<CropSelection | null>(null);
   const [progress, setProgress] = useState(0);
 
   const analysisTask = useTask(async (nextSelection: CropSelection) => {
     setSelection(nextSelection);
-    const image = await renderCrop(dependencies, photoUri, nextSelection);
+    const image = registerDraft(await renderCrop(dependencies, photoUri, nextSelection), photoUri);
     setCrop(image);
     const result = await dependencies.classifier.classifyImage(image.uri, setProgress);
     return { ...result, uri: image.uri };
@@ -46,11 +44,6 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
     analysisTask.resetTask();
     setCrop(null);
     setProgress(0);
-  }
-
-  function transferAnalysis(): void {
-    releaseCrop();
-    useDraftTransferStore.setState({ draftAnalysis: analysisTask.result ?? null });
   }
 
   function getState(): AnalysisState {
@@ -71,6 +64,5 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
     state: getState(),
     analyseSelection: analysisTask.runTask,
     returnToCrop,
-    transferAnalysis,
   };
 }

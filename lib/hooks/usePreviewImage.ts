@@ -4,7 +4,7 @@ import type { ImageFile } from '@/lib/domain/image';
 import { renderPreview } from '@/lib/services/imageRendering';
 
 import { useDependencies } from './useDependencies';
-import { useDraftFile } from './useDraftFile';
+import { useDraftStore } from './useDrafts';
 import { useTask } from './useTask';
 
 interface PreviewImageState {
@@ -13,13 +13,15 @@ interface PreviewImageState {
   hasFailed: boolean;
 }
 
-/** Owns a reduced copy of `photoUri` to zoom into. Android cannot draw a bitmap above 100 MB. */
+/** Renders a reduced copy of `photoUri` to zoom into. Android cannot draw a bitmap above 100 MB. */
 export function usePreviewImage(photoUri: string): PreviewImageState {
   const dependencies = useDependencies();
-  const [preview, setPreview] = useDraftFile<ImageFile>();
-  const { runTask, error } = useTask((uri: string) => renderPreview(dependencies, uri));
+  const { registerDraft } = useDraftStore();
+  const { runTask, result, error } = useTask(async (uri: string) =>
+    registerDraft(await renderPreview(dependencies, uri), uri),
+  );
 
-  useEffect(() => runTask(photoUri, setPreview), [runTask, photoUri, setPreview]);
+  useEffect(() => runTask(photoUri), [runTask, photoUri]);
 
-  return { preview, hasFailed: error !== null };
+  return { preview: result ?? null, hasFailed: error !== null };
 }

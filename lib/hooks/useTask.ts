@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 export interface Task<Input, Result> {
   /** Does nothing while a run is pending. `onSuccess` is dropped if the component has unmounted. */
@@ -45,4 +45,17 @@ export function useTask<Input = void, Result = void>(
   }, [reset]);
 
   return { runTask, resetTask, result: data, error, isPending, isSuccess };
+}
+
+/** Calls `onResult` after the render that shows the success, in which a discard guard is lifted. */
+export function useTaskResult<Result>(
+  { result }: Pick<Task<never, Result>, 'result'>,
+  onResult: (result: Result) => void,
+): void {
+  const handleResult = useEffectEvent(onResult);
+  useEffect(() => {
+    if (result !== undefined) {
+      handleResult(result);
+    }
+  }, [result]);
 }

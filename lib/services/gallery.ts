@@ -2,7 +2,7 @@ import type { Dependencies } from '@/lib/dependencies';
 import { isImageOversized } from '@/lib/domain/image';
 import { resolveTakenAt, type DraftPhoto } from '@/lib/domain/photo';
 
-import { deleteDraftFiles } from './imageFiles';
+import { deleteTemporaryFiles } from './imageFiles';
 
 interface GallerySelection {
   photos: DraftPhoto[];
@@ -15,7 +15,10 @@ export async function pickGalleryPhotos(
 ): Promise<GallerySelection> {
   const images = await dependencies.imagePicker.pickImages(maxCount);
   const oversizedImages = images.filter(isImageOversized);
-  await deleteDraftFiles(dependencies, oversizedImages);
+  await deleteTemporaryFiles(
+    dependencies,
+    oversizedImages.map(({ uri }) => uri),
+  );
 
   const now = dependencies.getCurrentTime();
   const photos = images

@@ -32,14 +32,12 @@ export async function deleteStoredFiles(
   );
 }
 
-export async function deleteDraftFiles(
+export async function deleteTemporaryFiles(
   context: Pick<ServiceContext, 'temporaryStorage' | 'logError'>,
-  drafts: { uri: string }[],
+  uris: string[],
 ): Promise<void> {
   await Promise.all(
-    drafts.map(({ uri }) =>
-      logFailure(context, 'deleteFile', context.temporaryStorage.deleteFile(uri)),
-    ),
+    uris.map((uri) => logFailure(context, 'deleteFile', context.temporaryStorage.deleteFile(uri))),
   );
 }
 
@@ -70,17 +68,14 @@ async function storeImage<Draft extends { uri: string }>(
   try {
     await context.photoStorage.importFile(renderedImage.uri, path);
   } catch (error) {
-    await deleteDraftFiles(context, [renderedImage]);
+    await deleteTemporaryFiles(context, [renderedImage.uri]);
     await deleteStoredFiles(context, [path]);
     throw error;
   }
   return { id, path, width: renderedImage.width, height: renderedImage.height, draft };
 }
 
-/**
- * Stores `drafts` one at a time, then calls `writeRows`. On failure it removes the new files and
- * keeps the drafts for a retry; on success it removes the drafts.
- */
+/** Stores copies of `drafts` one at a time, then calls `writeRows`. A failure removes the copies. */
 export async function storeImages<Draft extends { uri: string }>(
   context: ServiceContext,
   drafts: Draft[],
@@ -99,5 +94,4 @@ export async function storeImages<Draft extends { uri: string }>(
     );
     throw error;
   }
-  await deleteDraftFiles(context, drafts);
 }

@@ -9,7 +9,7 @@ import {
 } from '@/lib/domain/reportPhotos';
 import type { EmbeddedPhoto, ReportBite } from '@/lib/report/reportData';
 
-import { deleteDraftFiles } from './imageFiles';
+import { deleteTemporaryFiles } from './imageFiles';
 import { logFailure } from './logFailure';
 import type { ServiceContext } from './serviceContext';
 import { throwIfAborted } from './throwIfAborted';
@@ -40,7 +40,7 @@ async function encodePhoto(
   try {
     return await context.temporaryStorage.readBase64(image.uri);
   } finally {
-    await deleteDraftFiles(context, [image]);
+    await deleteTemporaryFiles(context, [image.uri]);
   }
 }
 

@@ -5,7 +5,7 @@ import { analyseCrop, pickImageToAnalyse } from '@/test/support/analysisActions'
 import { addBite, loadBite } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDevice } from '@/test/support/testDevice';
-import { pressButton, pressControl, pressSheetButton } from '@/test/support/userActions';
+import { pressButton, pressControl } from '@/test/support/userActions';
 
 describe('acceptance check 9: the Inspect camera with Invert on', () => {
   let device;
@@ -14,7 +14,7 @@ describe('acceptance check 9: the Inspect camera with Invert on', () => {
   async function captureAndSavePhoto() {
     await pressButton('Take photo');
     await pressButton('Save to a bite');
-    await pressSheetButton(/^Leg,/);
+    await pressButton(/^Leg,/);
   }
 
   beforeEach(async () => {

@@ -2,7 +2,7 @@ import { addBite, addCheckIn, createDraftPhoto } from '@/test/support/journalRec
 import { renderApp } from '@/test/support/renderApp';
 import { readSharedPhotos, readSharedText } from '@/test/support/sharedReport';
 import { createTestDevice } from '@/test/support/testDevice';
-import { doubleTapButton, pressButton, pressSheetButton } from '@/test/support/userActions';
+import { doubleTapButton, pressButton } from '@/test/support/userActions';
 
 describe('acceptance check 11: Export PDF for a bite with 2 check-ins', () => {
   let device;
@@ -83,7 +83,7 @@ describe('acceptance check 11: Export PDF for a bite with 2 check-ins', () => {
     await openBite();
     await pressButton('Export PDF');
 
-    await pressSheetButton('Try again');
+    await pressButton('Try again');
 
     expect(device.sharedFiles).toHaveLength(1);
   });

@@ -10,7 +10,7 @@ import {
 } from '@/test/support/analysisActions';
 import { addBite, loadBites } from '@/test/support/journalRecords';
 import { createTestDevice } from '@/test/support/testDevice';
-import { pressButton, pressSheetButton } from '@/test/support/userActions';
+import { pressButton } from '@/test/support/userActions';
 
 let device;
 
@@ -101,7 +101,7 @@ describe('when the model does not load', () => {
 
   it('still saves the photo', async () => {
     await pressButton('Save to a bite');
-    await pressSheetButton(/^Leg,/);
+    await pressButton(/^Leg,/);
 
     expect(loadBites(device)[0].photos).toHaveLength(1);
   });

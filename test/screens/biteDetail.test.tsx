@@ -4,7 +4,7 @@ import { addBite, addCheckIn, createDraftPhotos, loadBites } from '@/test/suppor
 import { listLabels } from '@/test/support/listLabels';
 import { renderApp } from '@/test/support/renderApp';
 import { failNextStatement } from '@/test/support/testDevice';
-import { pressButton, pressControl, pressSheetButton } from '@/test/support/userActions';
+import { pressButton, pressControl } from '@/test/support/userActions';
 import { setUpWeekOldBite } from '@/test/support/weekOldBite';
 
 let device;
@@ -96,7 +96,7 @@ describe('Bite detail', () => {
     await openBite();
 
     await pressButton('Delete bite');
-    await pressSheetButton('Delete');
+    await pressButton('Delete');
 
     expect(screen.getByText('No bites recorded')).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('Bite detail', () => {
     failNextStatement(device, 'delete from "bite"');
 
     await pressButton('Delete bite');
-    await pressSheetButton('Delete');
+    await pressButton('Delete');
 
     expect(screen.getByText(/^The bite could not be deleted/)).toBeOnTheScreen();
   });

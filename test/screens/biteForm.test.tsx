@@ -21,7 +21,6 @@ import {
   pickDateTime,
   pressButton,
   pressControl,
-  pressSheetButton,
   typeText,
 } from '@/test/support/userActions';
 
@@ -111,6 +110,16 @@ describe('New bite', () => {
     expect(loadBites(device)).toHaveLength(1);
   });
 
+  it('deletes the draft photos after saving', async () => {
+    await openFormAndChooseLeg();
+    selectGalleryImage(device);
+    await pressButton('Gallery');
+
+    await pressButton('Save');
+
+    expect(listCacheFiles(device)).toEqual([]);
+  });
+
   it('keeps the input for a retry after a failed write', async () => {
     await openFormAndChooseLeg();
     await typeText('Note', 'Tiny');
@@ -144,6 +153,30 @@ describe('New bite', () => {
   });
 });
 
+describe('a form whose save is running', () => {
+  beforeEach(async () => {
+    await openFormAndChooseLeg();
+    selectGalleryImage(device);
+    await pressButton('Gallery');
+    device.dependencies.imageProcessor.renderJpeg = () => new Promise(jest.fn());
+    await pressButton('Save');
+  });
+
+  it('accepts no text', () => {
+    expect(screen.getByLabelText('Note')).toBeDisabled();
+  });
+
+  it('disables its controls', () => {
+    expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeDisabled();
+  });
+
+  it('stays open when the user goes back', async () => {
+    await navigateBack();
+
+    expect(screen).toHavePathname('/bite/new');
+  });
+});
+
 describe('leaving a changed form', () => {
   beforeEach(async () => {
     await openFormAndChooseLeg();
@@ -153,19 +186,19 @@ describe('leaving a changed form', () => {
   });
 
   it('keeps the input after "Keep editing"', async () => {
-    await pressSheetButton('Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByRole('radio', { name: 'Leg' })).toBeChecked();
   });
 
   it('returns to the Journal after "Discard"', async () => {
-    await pressSheetButton('Discard');
+    await pressButton('Discard');
 
     expect(screen).toHavePathname('/');
   });
 
   it('deletes the draft photos after "Discard"', async () => {
-    await pressSheetButton('Discard');
+    await pressButton('Discard');
 
     expect(listCacheFiles(device)).toEqual([]);
   });

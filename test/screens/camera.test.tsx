@@ -4,12 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { addBite, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
 import { navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
 import { createTestDevice, failNextStatement, listCacheFiles } from '@/test/support/testDevice';
-import {
-  doubleTapButton,
-  pressButton,
-  pressControl,
-  pressSheetButton,
-} from '@/test/support/userActions';
+import { doubleTapButton, pressButton, pressControl } from '@/test/support/userActions';
 
 let device;
 
@@ -28,7 +23,7 @@ function queryPreview() {
 async function captureAndSaveTo(buttonName) {
   await pressButton('Take photo');
   await pressButton('Save to a bite');
-  await pressSheetButton(buttonName);
+  await pressButton(buttonName);
 }
 
 describe('starting camera', () => {
@@ -137,7 +132,7 @@ describe('a capture', () => {
     await openCamera();
 
     await captureAndSaveTo(/^Leg,/);
-    await pressSheetButton('Add to a new check-in');
+    await pressButton('Add to a new check-in');
     await pressButton('Save');
 
     expect(loadBites(device)[0].checkIns[0].photos).toHaveLength(1);
@@ -158,7 +153,7 @@ describe('a capture whose save fails', () => {
 
   it('can be saved again', async () => {
     await pressButton('Save to a bite');
-    await pressSheetButton(/^Leg,/);
+    await pressButton(/^Leg,/);
 
     expect(loadBites(device)[0].photos).toHaveLength(1);
   });
@@ -170,7 +165,7 @@ describe('a capture whose form fails to load', () => {
     await pressButton('Take photo');
     await pressButton('Save to a bite');
     failNextStatement(device, 'select');
-    await pressSheetButton('New bite');
+    await pressButton('New bite');
   });
 
   it('leads to the read error', () => {

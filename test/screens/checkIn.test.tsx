@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addCheckIn, loadBite } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
-import { pressButton, pressControl, pressSheetButton, typeText } from '@/test/support/userActions';
+import { pressButton, pressControl, typeText } from '@/test/support/userActions';
 import { setUpWeekOldBite } from '@/test/support/weekOldBite';
 
 let device;
@@ -72,7 +72,7 @@ describe('Check-in', () => {
     await openCheckInFromTimeline(/Day 7 · No symptoms/);
 
     await pressButton('Delete check-in');
-    await pressSheetButton('Delete');
+    await pressButton('Delete');
 
     expect(screen.getByText('No check-in yet')).toBeOnTheScreen();
   });

@@ -44,8 +44,8 @@ describe('an analysis that is attached to a bite', () => {
     expect(await listPhotoPaths(device)).toEqual([loadBite(device, biteId).analyses[0].imageUri]);
   });
 
-  it('leaves no temporary file', () => {
-    expect(listCacheFiles(device)).toEqual([]);
+  it('leaves only the draft in the cache', () => {
+    expect(listCacheFiles(device)).toHaveLength(1);
   });
 
   it.each([

@@ -18,6 +18,7 @@ function getFirstPhotoUri() {
 beforeEach(async () => {
   device = await createTestDevice();
   biteId = await addSampleRecords(device);
+  await device.context.temporaryStorage.deleteAllFiles();
 });
 
 describe('createBackup', () => {

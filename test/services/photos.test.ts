@@ -74,10 +74,10 @@ describe('storing a photo', () => {
     expect(fileUri).toBe(`journal/photos/${id}.jpg`);
   });
 
-  it('leaves no temporary file', async () => {
+  it('leaves only the draft in the cache', async () => {
     await storePhoto();
 
-    expect(listCacheFiles(device)).toEqual([]);
+    expect(listCacheFiles(device)).toHaveLength(1);
   });
 
   it('deletes the file of a photo that an edit removes', async () => {

@@ -18,6 +18,7 @@ let printToFile;
 beforeEach(async () => {
   device = await createTestDevice('2027-06-10T00:30');
   biteId = await addBite(device, { photos: createDraftPhotos(device, 2) });
+  await device.context.temporaryStorage.deleteAllFiles();
   printToFile = jest.spyOn(device.dependencies.pdfPrinter, 'printToFile');
 });
 

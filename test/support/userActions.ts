@@ -1,26 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers } from './renderApp';
+import { tapElement } from './tapElement';
 
-export async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+export async function pressControl(role, name, tapOptions) {
+  tapElement(screen.getByRole(role, { name }), tapOptions);
   await advanceTimers();
 }
 
-export function pressButton(name) {
-  return pressControl('button', name);
-}
-
-/** Also waits for the action that follows once the sheet has faded out. */
-export async function pressSheetButton(name) {
-  await pressButton(name);
-  await advanceTimers(2000);
+export function pressButton(name, tapOptions) {
+  return pressControl('button', name, tapOptions);
 }
 
 export async function doubleTapButton(name) {
   const button = screen.getByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
+  tapElement(button);
+  tapElement(button, { intervalMs: 120 });
   await advanceTimers();
 }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BiteDetailView } from '@/components/biteDetail/BiteDetailView';
 import { NotificationPrompt } from '@/components/biteDetail/NotificationPrompt';
-import { useDeleteTask } from '@/components/form/useDeleteTask';
 import { QueryScreen } from '@/components/states/QueryScreen';
 import { useBiteDetail } from '@/lib/hooks/useJournalQueries';
+import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { deleteBite } from '@/lib/services/bites';
 
 export default function BiteDetailScreen(): ReactElement | null {
@@ -14,8 +14,9 @@ export default function BiteDetailScreen(): ReactElement | null {
   const { biteId, source } = useLocalSearchParams<{ biteId: string; source?: 'new' }>();
   const isFocused = useIsFocused();
   const biteQuery = useBiteDetail(biteId);
-  const deleteTask = useDeleteTask((context) => deleteBite(context, biteId));
-  if (deleteTask.isSuccess) {
+  const deleteTask = useServiceMutation((context) => deleteBite(context, biteId));
+  // The screen is about to close, so the missing-record state must not appear.
+  if (biteQuery.data === null && (deleteTask.isPending || deleteTask.isSuccess)) {
     return null;
   }
   return (

@@ -6,6 +6,8 @@ export const form: typeof english = {
   invalid: 'Noch nicht gespeichert. Bitte prüfen Sie das markierte Feld.',
   saveFailed:
     'Speichern fehlgeschlagen. Ihre Eingaben sind noch da. Prüfen Sie den freien Speicher.',
+  recordMissing: 'Speichern nicht möglich, weil dieser Eintrag gelöscht wurde.',
+  imageUnreadable: 'Noch nicht gespeichert. Ein Bild lässt sich nicht lesen.',
   photoUnreadable:
     'Foto {{number}} lässt sich nicht lesen. Entfernen Sie es oder versuchen Sie es erneut.',
   discard: {

@@ -4,6 +4,8 @@ export const form = {
   invalid: 'Not saved yet. Please check the marked field.',
   saveFailed:
     'Could not save. Your entries are still here. Check your phone’s free storage and try again.',
+  recordMissing: 'Could not save, because this entry has been deleted.',
+  imageUnreadable: 'Not saved yet. A picture could not be read.',
   photoUnreadable: 'Photo {{number}} could not be read. Remove it, or try again.',
   discard: {
     title: 'Discard your changes?',

@@ -1,0 +1,5 @@
+export class MissingRecordError extends Error {
+  constructor(idName: string, id: string) {
+    super(`No row has ${idName} ${id}`);
+  }
+}
