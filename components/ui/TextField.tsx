@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -8,6 +9,7 @@ import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
+const BORDER_WIDTH = 1.5;
 const MIN_MULTILINE_HEIGHT = 104;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -26,28 +28,36 @@ export function TextField({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { colors } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const isInvalid = errorMessage !== undefined;
+  // On iOS, a React commit while the keyboard opens skips KeyboardStickyView's animation.
+  const isFocused = useSharedValue(false);
+  const focusStyle = useAnimatedStyle(() => ({ opacity: isFocused.get() ? 1 : 0 }));
   return (
     <View style={styles.field}>
       <Text variant="secondaryStrong">{label}</Text>
-      <TextInput
-        aria-label={label}
-        accessibilityHint={hint}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          inputProps.multiline && [
-            styles.multiline,
-            { minHeight: MIN_MULTILINE_HEIGHT * fontScale },
-          ],
-          isFocused && styles.focused,
-          errorMessage !== undefined && styles.invalid,
-        ]}
-        {...inputProps}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={hint}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          onFocus={() => isFocused.set(true)}
+          onBlur={() => isFocused.set(false)}
+          style={[
+            styles.input,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: MIN_MULTILINE_HEIGHT * fontScale },
+            ],
+            isInvalid && styles.invalid,
+          ]}
+          {...inputProps}
+        />
+        <Animated.View
+          testID="focus-border"
+          style={[styles.focusBorder, isInvalid && styles.invalid, focusStyle]}
+        />
+      </View>
       <FieldError message={errorMessage} />
       {hint !== undefined && (
         <Text variant="caption" color="textSecondary">
@@ -64,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 50,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
-    borderWidth: 1.5,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.surfaceRaised,
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.surfaceRaised,
@@ -73,6 +83,13 @@ const useStyles = createThemedStyles((colors) => ({
     fontSize: TEXT_STYLES.body.fontSize,
   },
   multiline: { textAlignVertical: 'top' },
-  focused: { borderColor: colors.accent },
+  focusBorder: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.accent,
+    borderRadius: RADIUS.thumbnail,
+    pointerEvents: 'none',
+  },
   invalid: { borderColor: colors.red },
 }));
