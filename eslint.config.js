@@ -32,6 +32,17 @@ const JSX_TEXT_LITERAL = {
     'JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
   message: 'Text belongs in lib/i18n. Outside Text, even a space is an error on a phone.',
 };
+/** `lib` in tsconfig.json excludes the other built-ins that Hermes lacks. */
+const HERMES_RESTRICTIONS = [
+  {
+    selector: 'MemberExpression[property.name="toSorted"]',
+    message: 'Hermes lacks toSorted. Call sort on a copy.',
+  },
+  {
+    selector: 'Literal[regex.flags=/v/], [callee.name="RegExp"][arguments.1.value=/v/]',
+    message: 'Hermes lacks the regular expression flag v. Use u.',
+  },
+];
 
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -93,10 +104,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['index.tsx', ...PRODUCT_FILES],
+    rules: { 'no-restricted-syntax': ['error', ASYNC_TRANSACTION, ...HERMES_RESTRICTIONS] },
+  },
+  {
     files: PRODUCT_FILES,
     ignores: ['constants/**'],
     rules: {
-      'no-restricted-syntax': ['error', ASYNC_TRANSACTION, COLOR_LITERAL, JSX_TEXT_LITERAL],
+      'no-restricted-syntax': [
+        'error',
+        ASYNC_TRANSACTION,
+        ...HERMES_RESTRICTIONS,
+        COLOR_LITERAL,
+        JSX_TEXT_LITERAL,
+      ],
     },
   },
   {
