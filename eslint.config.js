@@ -132,6 +132,4 @@ module.exports = defineConfig([
     'lib/{adapters,backup,classifier,i18n,report}',
     LAYERS.slice(0, LAYERS.indexOf('lib/db')),
   ),
-  // A native component is presented with the app's own UI components.
-  restrictImports(['lib/adapters/*.tsx'], [DEVELOPMENT_IMPORTS, PARENT_IMPORTS]),
 ]);

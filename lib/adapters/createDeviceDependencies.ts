@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { createClassifier } from '@/lib/classifier/createClassifier';
 import type { Dependencies } from '@/lib/dependencies';
 
-import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { cameraPermission } from './cameraPermission';
 import { CameraPreview } from './CameraPreview';
 import { loadDistrictGeometry } from './districtGeometry';
@@ -12,7 +11,6 @@ import { documentPicker } from './documentPicker';
 import { fileSharer } from './fileSharer';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
-import { IosDateTimePicker } from './IosDateTimePicker';
 import { logError } from './logError';
 import { createNotificationScheduler } from './notificationScheduler';
 import { openDatabase } from './openDatabase';
@@ -23,7 +21,7 @@ import { temporaryStorage } from './temporaryStorage';
 import { loadTfliteModel } from './tfliteModel';
 
 /** Touches no storage, so that First aid opens even when storage fails. */
-export function createDeviceDependencies(): Dependencies {
+export function createDeviceDependencies(): Omit<Dependencies, 'DateTimePicker'> {
   return {
     openDatabase,
     photoStorage,
@@ -43,6 +41,5 @@ export function createDeviceDependencies(): Dependencies {
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     CameraPreview,
-    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
   };
 }

@@ -5,6 +5,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { withPickerSheet } from '@/components/form/withPickerSheet';
 import { AndroidDateTimePicker } from '@/lib/adapters/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/lib/adapters/IosDateTimePicker';
 import { createI18n } from '@/lib/i18n/createI18n';
@@ -70,12 +71,14 @@ describe('AndroidDateTimePicker', () => {
   });
 });
 
-describe('IosDateTimePicker', () => {
+describe('IosDateTimePicker in its sheet', () => {
+  const PickerSheet = withPickerSheet(IosDateTimePicker);
+
   function openSheet(language = 'en') {
     render(
       <I18nextProvider i18n={createI18n(language)}>
         <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-          <IosDateTimePicker {...props} />
+          <PickerSheet {...props} />
         </SafeAreaInsetsContext>
       </I18nextProvider>,
     );
