@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     './plugins/withoutUnusedPermissions.ts',
     './plugins/withJournalBackupExclusion.ts',
     './plugins/withAndroidAccentColor.ts',
+    // iOS 27 terminates an app built with Xcode 27 unless it adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-camera',

@@ -70,6 +70,12 @@ describe('resolved iOS config', () => {
     expect(ios.entitlements).toEqual({});
   });
 
+  it('adopts the scene life cycle, which iOS 27 requires at launch', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('has no background mode', () => {
     expect(ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
   });
