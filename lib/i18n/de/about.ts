@@ -48,9 +48,30 @@ export const about: typeof english = {
   },
   licences: {
     title: 'Lizenzen',
-    subtitle: 'Schrift, Symbole, Bibliotheken und Fotos',
+    subtitle: 'Daten, Fotos, Schrift und Software',
     introduction:
-      'Tickmark baut auf der frei verfügbaren Arbeit anderer auf. Die Links brauchen eine Internetverbindung.',
-    readText: 'Lizenztext lesen',
+      'Tickmark baut auf der frei verfügbaren Arbeit anderer auf. Die Lizenztexte sind auf Englisch.',
+    librariesSection: 'Software',
+    libraryTitle: 'Lizenz',
+    purposes: {
+      boundaries: {
+        title: 'Kreisgrenzen',
+        text: 'Grenzen und Gemeindenamen des Bundesamts für Kartographie und Geodäsie, zu den heutigen Kreisen zusammengefasst und vereinfacht. Die Verordnung GeoNutzV erlaubt die Nutzung mit diesem Quellenvermerk.',
+      },
+      localities: {
+        title: 'Ortsnamen',
+        text: 'Die Ortssuche nutzt einen Auszug der Orte in Deutschland, angepasst und ihren Kreisen zugeordnet.',
+      },
+      model: {
+        title: 'Fotoanalyse',
+        text: 'Tickmark nutzt eine veränderte Kopie dieses Bildmodells.',
+      },
+      trainingPhotos: {
+        title: 'Trainingsfotos',
+        text: 'Die Fotoanalyse hat aus diesen und aus gemeinfreien Fotos gelernt. Keines davon ist Teil der App.',
+      },
+      font: { title: 'Schrift', text: 'Die Schriftart dieser App.' },
+      icons: { title: 'Symbole', text: 'Tickmark enthält diese Symbolsammlung.' },
+    },
   },
 };

@@ -46,9 +46,29 @@ export const about = {
   },
   licences: {
     title: 'Licences',
-    subtitle: 'Font, icons, libraries and photos',
-    introduction:
-      'Tickmark is built on the open work of others. The links need an internet connection.',
-    readText: 'Read the licence',
+    subtitle: 'Data, photos, font and software',
+    introduction: 'Tickmark is built on the open work of others.',
+    librariesSection: 'Software',
+    libraryTitle: 'Licence',
+    purposes: {
+      boundaries: {
+        title: 'District boundaries',
+        text: 'Boundaries and municipality names from Germany’s Federal Agency for Cartography and Geodesy, merged into today’s districts and simplified. The GeoNutzV regulation allows their use with this credit.',
+      },
+      localities: {
+        title: 'Place names',
+        text: 'The place search uses an extract of the places in Germany, adapted and assigned to their districts.',
+      },
+      model: {
+        title: 'Photo analysis',
+        text: 'Tickmark uses a modified copy of this image model.',
+      },
+      trainingPhotos: {
+        title: 'Training photos',
+        text: 'The photo analysis learned from these photos and from others in the public domain. None of them is part of the app.',
+      },
+      font: { title: 'Font', text: 'The typeface of this app.' },
+      icons: { title: 'Icons', text: 'Tickmark includes this icon set.' },
+    },
   },
 };
