@@ -91,9 +91,9 @@ export function PhotoActions({
         {...limitSheet.sheetState}
         isDestructive={false}
         icon="photos"
-        title={t('camera.biteFull.title', { maxCount: MAX_BITE_PHOTO_COUNT })}
-        message={t('camera.biteFull.message')}
-        confirmLabel={t('camera.biteFull.addCheckIn')}
+        title={t('camera.photoLimitReached.title', { maxCount: MAX_BITE_PHOTO_COUNT })}
+        message={t('camera.photoLimitReached.message')}
+        confirmLabel={t('camera.photoLimitReached.addCheckIn')}
         onConfirm={() => limitSheet.closeSheet(openCheckIn)}
       />
     </>

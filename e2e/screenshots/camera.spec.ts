@@ -56,7 +56,7 @@ test('full bite', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('camera.save.action'));
   await captureScreen('camera-choose-bite');
   await clickButton(page, new RegExp(`^${t('terms.bodySites.leg')},`));
-  await page.getByText(t('camera.biteFull.message')).waitFor();
+  await page.getByText(t('camera.photoLimitReached.message')).waitFor();
   await captureScreen('camera-bite-full');
 });
 

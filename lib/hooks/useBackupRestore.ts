@@ -3,7 +3,7 @@ import { inspectBackup, restoreBackup, type BackupSummary } from '@/lib/services
 import { useCancellableProgress } from './useCancellableProgress';
 import { useDependencies } from './useDependencies';
 import { useDraftStore } from './useDrafts';
-import { useServiceContext } from './useServiceContext';
+import { useServiceContextLoader } from './useServiceContextLoader';
 import { useServiceMutation } from './useServiceMutation';
 import { useTask } from './useTask';
 
@@ -22,7 +22,7 @@ export interface BackupRestore {
 export function useBackupRestore(): BackupRestore {
   const { documentPicker } = useDependencies();
   const { registerDraft } = useDraftStore();
-  const loadContext = useServiceContext();
+  const loadContext = useServiceContextLoader();
   const { progress, trackProgress } = useCancellableProgress();
   const pickTask = useTask(() => documentPicker.pickDocument());
   const inspectTask = useTask((uri: string) =>

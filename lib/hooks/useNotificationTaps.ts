@@ -6,12 +6,12 @@ import { findNotificationTarget, type NotificationTarget } from '@/lib/services/
 
 import { useDependencies } from './useDependencies';
 import { useOpenTab } from './useOpenTab';
-import { useServiceContext } from './useServiceContext';
+import { useServiceContextLoader } from './useServiceContextLoader';
 
 /** Handles a tap only once no modal is open, because a modal can hold unsaved input. */
 export function useNotificationTaps(): void {
   const { notificationScheduler } = useDependencies();
-  const loadContext = useServiceContext();
+  const loadContext = useServiceContextLoader();
   const openTab = useOpenTab();
   const isModalOpen = isModalRoute(useSegments().join('/'));
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { exportReport, type ReportProgress } from '@/lib/services/report';
 
 import { useAbortController } from './useAbortController';
-import { useServiceContext } from './useServiceContext';
+import { useServiceContextLoader } from './useServiceContextLoader';
 import { useTask } from './useTask';
 
 export interface ReportExport {
@@ -23,7 +23,7 @@ function setProgress(progress: ReportProgress | null): void {
 
 /** Unmounting aborts the export, so that no share sheet opens after the user has left the screen. */
 export function useReportExport(biteIds: string[]): ReportExport {
-  const loadContext = useServiceContext();
+  const loadContext = useServiceContextLoader();
   const progress = useProgressStore((state) => state.progress);
   const { createSignal } = useAbortController();
 

@@ -7,7 +7,7 @@ import {
 
 import type { ServiceContext } from '@/lib/services/serviceContext';
 
-import { useServiceContext } from './useServiceContext';
+import { useServiceContextLoader } from './useServiceContextLoader';
 
 type DataReader<Data> = (context: ServiceContext) => Data | Promise<Data>;
 
@@ -16,7 +16,7 @@ export function useServiceQuery<Data>(
   readData: DataReader<Data>,
   options?: Pick<UseQueryOptions<Data>, 'staleTime'>,
 ): UseQueryResult<Data> {
-  const loadContext = useServiceContext();
+  const loadContext = useServiceContextLoader();
   return useQuery({ queryKey, queryFn: async () => readData(await loadContext()), ...options });
 }
 

@@ -12,7 +12,7 @@ const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 const MAX_DURATION_IN_HOURS = 72;
 
-const CONVENTIONS = {
+const LOCALE_FORMATS = {
   en: { locale: enGB, dayPattern: 'd', decimalSeparator: '.' },
   de: { locale: de, dayPattern: 'd.', decimalSeparator: ',' },
 };
@@ -49,7 +49,7 @@ export interface Formatters {
 }
 
 export function createFormatters(language: Language, t: TFunction): Formatters {
-  const { locale, dayPattern, decimalSeparator } = CONVENTIONS[language];
+  const { locale, dayPattern, decimalSeparator } = LOCALE_FORMATS[language];
 
   function formatDate(time: Time): string {
     return format(time, `${dayPattern} MMMM yyyy`, { locale });

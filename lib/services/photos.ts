@@ -69,15 +69,15 @@ export async function commitWithPhotos(
   );
 }
 
-/** On `biteFull`, nothing is stored and the file of `photo` is kept. */
+/** On `photoLimitReached`, nothing is stored and the file of `photo` is kept. */
 export async function addBitePhoto(
   context: ServiceContext,
   biteId: string,
   photo: DraftPhoto,
-): Promise<'saved' | 'biteFull'> {
+): Promise<'saved' | 'photoLimitReached'> {
   const bite = requireBiteDetail(context.database, biteId);
   if (selectBitePhotos(bite.photos).length >= MAX_BITE_PHOTO_COUNT) {
-    return 'biteFull';
+    return 'photoLimitReached';
   }
   await storeImages(context, [photo], (images) =>
     insertPhotos(context, { biteId, checkInId: null }, images),

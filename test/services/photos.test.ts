@@ -168,7 +168,7 @@ describe('launch', () => {
 describe('addBitePhoto', () => {
   it.each([
     [5, 'saved'],
-    [6, 'biteFull'],
+    [6, 'photoLimitReached'],
   ])('with %d stored photos returns %s and leaves six', async (photoCount, expectedOutcome) => {
     const biteId = await addBite(device, { photos: createDraftPhotos(device, photoCount) });
 

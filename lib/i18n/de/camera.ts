@@ -47,7 +47,7 @@ export const camera: typeof english = {
     failed:
       'Nicht gespeichert. Das Foto ist noch da. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
   },
-  biteFull: {
+  photoLimitReached: {
     title: 'Dieser Stich hat schon {{maxCount}} Fotos',
     message:
       'Ihr Foto ist noch da. Speichern Sie es in einer neuen Kontrolle, um den Verlauf festzuhalten.',

@@ -42,7 +42,7 @@ export const camera = {
     newBiteHint: 'Record a new bite with this photo.',
     failed: 'Could not save. The photo is still here. Check your free storage and try again.',
   },
-  biteFull: {
+  photoLimitReached: {
     title: 'This bite already has {{maxCount}} photos',
     message: 'Your photo is still here. Add it to a new check-in to show how the spot is changing.',
     addCheckIn: 'Add to a new check-in',

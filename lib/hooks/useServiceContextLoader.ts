@@ -9,7 +9,7 @@ import { useDependencies } from './useDependencies';
 import { useLanguage } from './useLanguage';
 
 /** Returns a loader that opens the database once. After a failure, its next call tries again. */
-export function useServiceContext(): () => Promise<ServiceContext> {
+export function useServiceContextLoader(): () => Promise<ServiceContext> {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
   const language = useLanguage();
