@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BitePicker } from '@/components/journal/BitePicker';
-import { MissingRecordState } from '@/components/states/MissingRecordState';
 import { NoBitesState } from '@/components/states/NoBitesState';
 import { QueryScreen } from '@/components/states/QueryScreen';
 import { SymptomOverview } from '@/components/symptoms/SymptomOverview';
@@ -20,11 +19,9 @@ export default function SymptomOverviewScreen(): ReactElement {
   const bitesQuery = useBiteSummaries();
 
   function renderContent(bites: BiteSummary[]): ReactElement {
-    const selectedBite = biteId
-      ? bites.find(({ id }) => id === biteId)
-      : findMostUrgentBite(bites, now);
+    const selectedBite = bites.find(({ id }) => id === biteId) ?? findMostUrgentBite(bites, now);
     if (!selectedBite) {
-      return biteId ? <MissingRecordState /> : <NoBitesState />;
+      return <NoBitesState />;
     }
     return (
       <>

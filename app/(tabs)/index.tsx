@@ -3,35 +3,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { BiteList } from '@/components/journal/BiteList';
 import { JournalHero } from '@/components/journal/JournalHero';
-import { ReminderBanner } from '@/components/journal/ReminderBanner';
+import { JournalStatus } from '@/components/journal/JournalStatus';
 import { NoBitesState } from '@/components/states/NoBitesState';
 import { ReadErrorState } from '@/components/states/ReadErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { StatusBarBackdrop } from '@/components/ui/StatusBarBackdrop';
 import { SPACING } from '@/constants/layout';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
-import { useBiteSummaries, useOpenReminders } from '@/lib/hooks/useJournalQueries';
+import { useServiceQuery } from '@/lib/hooks/useServiceQuery';
+import { loadJournalOverview } from '@/lib/services/followUp';
 
 // A crash stays inside this tab, so that First aid remains reachable.
 export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
 export default function JournalScreen(): ReactElement {
   const now = useCurrentTime();
-  const bitesQuery = useBiteSummaries();
-  const remindersQuery = useOpenReminders();
+  const query = useServiceQuery(['journalOverview'], loadJournalOverview);
   const [isScrolled, setIsScrolled] = useState(false);
-  const error = bitesQuery.error ?? remindersQuery.error;
-  const isLoaded = bitesQuery.isSuccess && !error;
-  const bites = isLoaded ? bitesQuery.data : [];
+  const bites = query.isSuccess ? query.data.bites : [];
 
   const header = (
     <>
-      <JournalHero latestBite={bites[0]} isLoading={bitesQuery.isPending} now={now} />
+      <JournalHero latestBite={bites[0]} isLoading={query.isPending} now={now} />
       <View style={styles.status}>
-        {bitesQuery.isPending && <LoadingState />}
-        {error && <ReadErrorState error={error} />}
-        {isLoaded && bites.length === 0 && <NoBitesState />}
-        <ReminderBanner bites={bites} openReminders={remindersQuery.data ?? []} now={now} />
+        {query.isPending && <LoadingState />}
+        {query.isError && <ReadErrorState error={query.error} />}
+        {query.isSuccess && bites.length === 0 && <NoBitesState />}
+        {query.isSuccess && <JournalStatus overview={query.data} now={now} />}
       </View>
     </>
   );
@@ -49,5 +47,5 @@ export default function JournalScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -43,7 +43,7 @@ export function AnalysesCard({ analyses }: AnalysesCardProps): ReactElement {
               key={analysis.id}
               result={analysis}
               image={{ fileUri: analysis.imageUri }}
-              date={formatDate(analysis.at)}
+              date={formatDate(analysis)}
               onRemove={() => setSelectedAnalysis(analysis)}
             />
           ))}

@@ -33,7 +33,7 @@ export function ResultActions({ analysis, onDiscard }: ResultActionsProps): Reac
   });
   const isBusy = attachTask.isPending || attachTask.isSuccess;
 
-  useTaskResult(attachTask, (biteId) => openBite({ biteId }));
+  useTaskResult(attachTask, openBite);
 
   function openNewBite(): void {
     router.navigate({ pathname: '/bite/new', params: { draftId: shareValues({ analysis }) } });

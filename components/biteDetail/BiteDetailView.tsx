@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AnalysesCard } from '@/components/analysis/AnalysesCard';
@@ -14,12 +13,11 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import type { BiteDetail } from '@/lib/domain/entities';
-import { useFormatters } from '@/lib/hooks/useFormatters';
 import type { Task } from '@/lib/hooks/useTask';
+import type { BiteFollowUp } from '@/lib/services/followUp';
 
+import { BiteHeading } from './BiteHeading';
 import { BiteStats } from './BiteStats';
 import { DetailsCard } from './DetailsCard';
 import { PhotosCard } from './PhotosCard';
@@ -27,31 +25,24 @@ import { TimelineCard } from './TimelineCard';
 import { TrendCard } from './TrendCard';
 
 interface BiteDetailViewProps {
-  bite: BiteDetail;
+  bite: BiteFollowUp;
   deleteTask: Task<void, void>;
 }
 
 export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const params = { biteId: bite.id };
-  const isRed = bite.currentLevel === 'red';
+  const hasOpenAdvice = bite.openAdvice.length > 0;
   const hasCheckIns = bite.checkIns.length > 0;
-  const date = formatDate(bite.bittenAt);
-  const subtitleParts = [
-    bite.bodySiteText,
-    bite.personName,
-    bite.isBiteTimeUnknown ? t('journal.foundOn', { date }) : date,
-  ];
 
   // The advice is at the top, and must be in view after a check-in changes it.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [bite.checkIns]);
+  }, [bite.checkIns, bite.openAdvice]);
 
   // Further ticks are recorded right after the first, so this row is near the top until a check-in.
-  const anotherTickRow = (
+  const anotherTickRow = bite.timeBasis !== 'noticed' && (
     <ListRow
       icon="copy"
       title={t('biteDetail.addAnotherTick')}
@@ -71,34 +62,39 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       }
       footer={
         <ButtonRow>
-          {/* The doctor panel of a red bite holds this button. */}
-          {!isRed && <ExportPdfButton biteId={bite.id} variant="secondary" />}
+          {/* The doctor panel holds this button. */}
+          {!hasOpenAdvice && <ExportPdfButton biteId={bite.id} variant="secondary" />}
           <Button
-            variant={isRed ? 'secondary' : 'primary'}
+            variant={hasOpenAdvice ? 'secondary' : 'primary'}
             label={t('biteDetail.addCheckIn')}
             onPress={() => router.navigate({ pathname: '/bite/[biteId]/check-in', params })}
           />
         </ButtonRow>
       }
     >
-      <View>
-        <Text role="heading" variant="title">
-          {t(`terms.bodySites.${bite.bodySite}`)}
-        </Text>
-        <Text color="textSecondary">{subtitleParts.filter(Boolean).join(' · ')}</Text>
-      </View>
-      <CareAdvice checkIns={bite.checkIns} />
-      <EmergencyAdvice checkIns={bite.checkIns} />
+      <BiteHeading bite={bite} />
+      <CareAdvice bite={bite} />
+      <EmergencyAdvice bite={bite} />
       <BiteStats bite={bite} />
-      {!hasCheckIns && <Card>{anotherTickRow}</Card>}
+      {!hasCheckIns && anotherTickRow && <Card>{anotherTickRow}</Card>}
       <TrendCard bite={bite} />
       {bite.photos.length > 0 && <PhotosCard bite={bite} />}
       <AnalysesCard analyses={bite.analyses} />
       <StoredRiskCard location={bite} />
-      {hasCheckIns && <TimelineCard bite={bite} />}
+      {(hasCheckIns || bite.doctorVisits.length > 0) && <TimelineCard bite={bite} />}
       <DetailsCard bite={bite} />
       <Card>
         {hasCheckIns && anotherTickRow}
+        <ListRow
+          icon="doctor"
+          title={t('doctorVisit.add')}
+          onPress={() =>
+            router.navigate({
+              pathname: '/doctor-visit',
+              params: { personId: bite.personId ?? undefined },
+            })
+          }
+        />
         <DeleteRecordRow messageGroup="biteDetail" deleteTask={deleteTask} />
       </Card>
     </Screen>

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatTiles, type StatTile } from '@/components/ui/StatTiles';
-import { getAttachmentMinutes } from '@/lib/domain/biteTimes';
+import { getAttachmentMinutes, getBiteTime } from '@/lib/domain/biteTimes';
 import type { BiteDetail } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
-import { getBittenAtKey } from '@/lib/i18n/messageKeys';
 
 const MAX_TILE_COUNT = 3;
 
@@ -28,7 +27,11 @@ export function BiteStats({ bite }: BiteStatsProps): ReactElement {
       value: formatDuration(attachmentMinutes),
     });
   } else {
-    tiles.push({ icon: 'clock', label: t(getBittenAtKey(bite)), value: formatTime(bite.bittenAt) });
+    tiles.push({
+      icon: 'clock',
+      label: t(`terms.timeBases.${bite.timeBasis}`),
+      value: formatTime(getBiteTime(bite)),
+    });
   }
   if (bite.removalMethod !== 'unknown') {
     tiles.push({
@@ -53,7 +56,7 @@ export function BiteStats({ bite }: BiteStatsProps): ReactElement {
     tiles.push({
       icon: 'bell',
       label: t('biteDetail.nextCheckIn'),
-      value: formatShortDate(nextReminder.dueAt),
+      value: formatShortDate(new Date(nextReminder.dueAt)),
     });
   }
   return <StatTiles tiles={tiles.slice(0, MAX_TILE_COUNT)} />;

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { getBiteTime, getRemovalTime } from '@/lib/domain/biteTimes';
 import type { Bite } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
-import { getBittenAtKey } from '@/lib/i18n/messageKeys';
 
 interface DetailsCardProps {
   bite: Bite;
@@ -15,9 +15,10 @@ interface DetailsCardProps {
 export function DetailsCard({ bite }: DetailsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const removalTime = getRemovalTime(bite);
   const fields = [
-    { label: t(getBittenAtKey(bite)), value: formatDateTime(bite.bittenAt) },
-    { label: t('terms.removed'), value: bite.removedAt && formatDateTime(bite.removedAt) },
+    { label: t(`terms.timeBases.${bite.timeBasis}`), value: formatDateTime(getBiteTime(bite)) },
+    { label: t('terms.removed'), value: removalTime && formatDateTime(removalTime) },
     { label: t('biteForm.bodySiteText'), value: bite.bodySiteText },
     { label: t('biteForm.placeText'), value: bite.placeText },
     { label: t('terms.note'), value: bite.note },
@@ -26,6 +27,7 @@ export function DetailsCard({ bite }: DetailsCardProps): ReactElement {
     <Card>
       <CardHeader icon="note" title={t('biteDetail.details')} />
       <CardBody>
+        {bite.timeBasis === 'noticed' && <Text>{t('terms.noTickSeen')}</Text>}
         {fields.map(({ label, value }) => (
           <View key={label}>
             <Text variant="secondary" color="textSecondary">

@@ -7,20 +7,21 @@ import { Card, CardHeader } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { getDayOffset } from '@/lib/domain/biteTimes';
 import type { BiteDetail } from '@/lib/domain/entities';
+import type { BiteFollowUp } from '@/lib/services/followUp';
 
 import { TrendDots, type TrendDot } from './TrendDots';
 
 /** Returns one dot per check-in, followed by the reminders that are still open. */
-function listTrendDots({ bittenAt, checkIns, reminders }: BiteDetail): TrendDot[] {
-  const openReminders = reminders.filter(({ status }) => status === 'scheduled');
+function listTrendDots(bite: BiteDetail): TrendDot[] {
+  const openReminders = bite.reminders.filter(({ status }) => status === 'scheduled');
   return [
-    ...checkIns.map(({ id, at, level }) => ({ id, level, dayOffset: getDayOffset(bittenAt, at) })),
+    ...bite.checkIns.map((checkIn) => ({ ...checkIn, dayOffset: getDayOffset(bite, checkIn) })),
     ...openReminders.map(({ id, dayOffset }) => ({ id, level: null, dayOffset })),
   ];
 }
 
 interface TrendCardProps {
-  bite: BiteDetail;
+  bite: BiteFollowUp;
 }
 
 export function TrendCard({ bite }: TrendCardProps): ReactElement {
@@ -31,7 +32,9 @@ export function TrendCard({ bite }: TrendCardProps): ReactElement {
       <CardHeader
         icon="trend"
         title={t('biteDetail.trend')}
-        accessory={<LevelPill level={bite.currentLevel} checkInCount={bite.checkIns.length} />}
+        accessory={
+          <LevelPill level={bite.currentLevel} hasCheckIn={bite.latestCheckIn !== undefined} />
+        }
       />
       {dots.length > 0 && <TrendDots dots={dots} />}
       <ListRow

@@ -1,55 +1,64 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AnalysisField } from '@/components/analysis/AnalysisField';
 import { NoteField } from '@/components/form/NoteField';
-import { PersonField } from '@/components/form/PersonField';
 import { PhotoField } from '@/components/form/PhotoField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { createBiteSchema, type BiteFormValues } from '@/lib/domain/biteSchema';
+import type { CheckIn } from '@/lib/domain/entities';
 import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import type { Task } from '@/lib/hooks/useTask';
 
-import { BiteTimeFields } from './BiteTimeFields';
 import { BodySiteField } from './BodySiteField';
-import { LocationFields } from './LocationFields';
-import { RemovalFields } from './RemovalFields';
+import { DetailRows } from './DetailRows';
+import { DetailsNote } from './DetailsNote';
+import { PersonField } from './PersonField';
 
-interface BiteFormProps {
+interface BiteFormProps<Result> {
   title: string;
   initialValues: BiteFormValues;
-  firstCheckInAt?: string;
-  saveTask: Task<BiteFormValues, string>;
-  onSaved: (biteId: string) => void;
+  /** Of the bite that is edited, in time order. */
+  checkIns?: CheckIn[];
+  saveTask: Task<BiteFormValues, Result>;
+  onSaved: (result: Result) => void;
 }
 
-export function BiteForm({
+export function BiteForm<Result>({
   title,
   initialValues,
-  firstCheckInAt,
+  checkIns = [],
   saveTask,
   onSaved,
-}: BiteFormProps): ReactElement {
+}: BiteFormProps<Result>): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm<BiteFormValues>(initialValues, (now) =>
-    createBiteSchema(now, firstCheckInAt),
+    createBiteSchema(now, checkIns[0]?.at),
   );
+  const [rowsBottom, setRowsBottom] = useState(0);
   return (
-    <RecordForm title={title} form={form} saveTask={saveTask} onSaved={onSaved}>
-      <AnalysisField />
+    <RecordForm
+      title={title}
+      form={form}
+      saveTask={saveTask}
+      onSaved={onSaved}
+      footerNote={<DetailsNote rowsBottom={rowsBottom} />}
+    >
+      <PersonField checkInCount={checkIns.length} />
       <BodySiteField />
+      <View onLayout={({ nativeEvent: { layout } }) => setRowsBottom(layout.y + layout.height)}>
+        <DetailRows />
+      </View>
       <Card>
-        <CardHeader icon="person" title={t('biteForm.who')} />
+        <CardHeader icon="photos" title={t('photos.title')} />
         <CardBody>
-          <PersonField />
+          <PhotoField name="photos" maxCount={MAX_BITE_PHOTO_COUNT} />
         </CardBody>
       </Card>
-      <BiteTimeFields />
-      <PhotoField maxCount={MAX_BITE_PHOTO_COUNT} />
-      <RemovalFields />
-      <LocationFields />
+      <AnalysisField />
       <NoteField placeholder={t('biteForm.notePlaceholder')} />
     </RecordForm>
   );

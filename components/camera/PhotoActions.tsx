@@ -44,7 +44,7 @@ export function PhotoActions({
   function saveToBite(biteId: string): void {
     setSelectedBiteId(biteId);
     saveTask.runTask(biteId, (outcome) =>
-      outcome === 'saved' ? openBite({ biteId }) : limitSheet.openSheet(),
+      outcome === 'saved' ? openBite(biteId) : limitSheet.openSheet(),
     );
   }
 

@@ -1,101 +1,90 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
 import { NoteField } from '@/components/form/NoteField';
-import { PhotoField } from '@/components/form/PhotoField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import {
-  createCheckInSchema,
   getCheckInValues,
-  type CheckInFormValues,
-} from '@/lib/domain/checkInSchema';
-import {
-  SYMPTOM_CODES,
-  type BiteDetail,
-  type CheckInDetail,
-  type SymptomCode,
-} from '@/lib/domain/entities';
-import { MAX_CHECK_IN_PHOTO_COUNT } from '@/lib/domain/limits';
+  listBiteAnswers,
+  type CheckInScope,
+} from '@/lib/domain/checkInFormValues';
+import { createCheckInSchema, type CheckInFormValues } from '@/lib/domain/checkInSchema';
+import { WHOLE_BODY_SYMPTOM_CODES } from '@/lib/domain/entities';
+import type { Time } from '@/lib/domain/recordedTime';
+import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useDraftValues } from '@/lib/hooks/useDrafts';
 import { useFormatters } from '@/lib/hooks/useFormatters';
-import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import type { Task } from '@/lib/hooks/useTask';
-import { saveCheckIn } from '@/lib/services/checkIns';
+import { saveCheckIn, type SavedCheckIn } from '@/lib/services/checkIns';
 
+import { BiteAnswerList } from './BiteAnswerList';
 import { CheckInHeader } from './CheckInHeader';
+import { NoSymptomsQuestion } from './NoSymptomsQuestion';
+import { PinsCard } from './PinsCard';
 import { SymptomField } from './SymptomField';
-
-const LOCAL_CODES: SymptomCode[] = ['redness', 'expanding_rash', 'swelling'];
-const SYMPTOM_GROUPS = [
-  { titleKey: 'checkIn.atTheBite', codes: LOCAL_CODES },
-  {
-    titleKey: 'checkIn.wholeBody',
-    codes: SYMPTOM_CODES.filter((code) => !LOCAL_CODES.includes(code)),
-  },
-] as const;
 
 interface CheckInFormProps {
   title: string;
-  bite: BiteDetail;
+  scope: CheckInScope;
   fromReminder?: boolean;
-  /** Present, with `deleteTask`, when a stored check-in is edited. */
-  checkIn?: CheckInDetail;
+  headerAction?: ReactNode;
+  /** Present when a stored check-in is edited. */
   deleteTask?: Task<void, void>;
+  onSaved: (checkIn: SavedCheckIn) => void;
 }
 
 export function CheckInForm({
-  title,
-  bite,
+  scope,
   fromReminder,
-  checkIn,
-  deleteTask,
+  ...frameProps
 }: CheckInFormProps): ReactElement {
   const { t } = useTranslation();
-  const openBite = useOpenBite();
-  const { photos = checkIn?.photos ?? [] } = useDraftValues();
+  const { getCurrentTime } = useDependencies();
   const { formatNumber } = useFormatters();
-  const form = useSchemaForm<CheckInFormValues>(
-    { ...getCheckInValues(checkIn, formatNumber), photos },
-    (now) => createCheckInSchema(now, bite.bittenAt),
+  const { photos } = useDraftValues();
+  const [initialValues] = useState(() =>
+    getCheckInValues(scope, getCurrentTime(), { formatNumber, photos }),
   );
+  const [listedIds, setListedIds] = useState(Object.keys(initialValues.bites));
+  const form = useSchemaForm<CheckInFormValues>(initialValues, (now) =>
+    createCheckInSchema(now, scope.bites),
+  );
+  const groupId = scope.storedRows[0]?.groupId;
   const saveTask = useServiceMutation((context, values: CheckInFormValues) =>
-    saveCheckIn(context, { biteId: bite.id, checkInId: checkIn?.id, fromReminder }, values),
+    saveCheckIn(context, values, { groupId, fromReminder }),
   );
+  const bites = scope.bites.filter(({ id }) => listedIds.includes(id));
+
+  function updateListedBites(time: Time): void {
+    const answers = listBiteAnswers(scope, time, form.getValues('bites'));
+    form.setValue('bites', answers);
+    setListedIds(Object.keys(answers));
+  }
 
   return (
-    <RecordForm
-      title={title}
-      form={form}
-      saveTask={saveTask}
-      deleteTask={deleteTask}
-      onSaved={() => openBite({ biteId: bite.id })}
-    >
-      <CheckInHeader
-        bite={bite}
-        isSaving={saveTask.isPending || saveTask.isSuccess}
-        onSave={() => void form.handleSubmit((values) => saveTask.runTask(values))()}
-      />
-      {SYMPTOM_GROUPS.map(({ titleKey, codes }) => (
-        <Section key={titleKey} title={t(titleKey)}>
-          <Card>
-            {codes.map((code) => (
-              <SymptomField key={code} code={code} />
-            ))}
-          </Card>
-        </Section>
-      ))}
-      <PhotoField maxCount={MAX_CHECK_IN_PHOTO_COUNT} />
-      <NoteField placeholder={t('checkIn.notePlaceholder')} />
-      {deleteTask && (
+    <RecordForm form={form} saveTask={saveTask} {...frameProps}>
+      <CheckInHeader personName={scope.personName} onTimeChange={updateListedBites} />
+      <PinsCard bites={bites} personName={scope.personName} />
+      <BiteAnswerList bites={bites} groupId={groupId} />
+      <Section title={t('checkIn.wholeBody')}>
         <Card>
-          <DeleteRecordRow messageGroup="checkIn" deleteTask={deleteTask} />
+          {WHOLE_BODY_SYMPTOM_CODES.map((code) => (
+            <SymptomField key={code} code={code} path="symptoms" />
+          ))}
+        </Card>
+      </Section>
+      <NoteField placeholder={t('checkIn.notePlaceholder')} />
+      {frameProps.deleteTask && (
+        <Card>
+          <DeleteRecordRow messageGroup="checkIn" deleteTask={frameProps.deleteTask} />
         </Card>
       )}
+      <NoSymptomsQuestion />
     </RecordForm>
   );
 }

@@ -1,103 +1,88 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useExpansion } from '@/components/form/CollapsibleFields';
 import { DateTimeInput } from '@/components/form/DateTimeInput';
 import { FieldAnchor } from '@/components/form/FieldAnchor';
-import { LevelIcon } from '@/components/level/LevelIndicators';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { getDayOffset } from '@/lib/domain/biteTimes';
+import { SPACING } from '@/constants/layout';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
-import type { BiteDetail } from '@/lib/domain/entities';
-import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
-import { createThemedStyles } from '@/lib/hooks/useTheme';
+import type { Time } from '@/lib/domain/recordedTime';
+import { useFormatters } from '@/lib/hooks/useFormatters';
+
+import { useCheckInTime, useIncludedBiteCount } from './useCheckInState';
 
 interface CheckInHeaderProps {
-  bite: BiteDetail;
-  isSaving: boolean;
-  onSave: () => void;
+  personName: string | null;
+  onTimeChange: (time: Time) => void;
 }
 
-/** The question, the time, and the one-tap answer, which is disabled once a symptom is on. */
-export function CheckInHeader({ bite, isSaving, onSave }: CheckInHeaderProps): ReactElement {
+/** The question, and a line with the number of bites and the time, which opens the time fields. */
+export function CheckInHeader({ personName, onTimeChange }: CheckInHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const now = useCurrentTime();
+  const { formatRecentDateTime } = useFormatters();
+  const { time, now, isToday } = useCheckInTime();
+  const biteCount = useIncludedBiteCount();
   const {
-    field: { ref, value, onChange },
+    field: { ref, onChange },
     fieldState,
   } = useController<CheckInFormValues, 'at'>({ name: 'at' });
-  const severities = useWatch<CheckInFormValues, 'severities'>({ name: 'severities' });
-  const hasSymptoms = Object.values(severities).some(Boolean);
-  const at = value ?? now;
-  const isToday = isSameDay(at, now);
-  const todayQuestion =
-    bite.personName === null
-      ? t('checkIn.question')
-      : t('checkIn.questionForPerson', { name: bite.personName });
-  const subtitleParts = [
-    t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, at) }),
-    t(`terms.bodySites.${bite.bodySite}`),
-    bite.bodySiteText,
-    !isToday && bite.personName,
-  ];
-  const answerLabel = isToday ? t('checkIn.noSymptomsToday') : t('checkIn.noSymptomsThatDay');
-  const answerHint = hasSymptoms ? t('checkIn.symptomsSelected') : t('checkIn.noSymptomsHint');
+  const { isExpanded, toggleExpansion } = useExpansion(false, fieldState.invalid);
+  const messageGroup = isToday ? 'checkIn.today' : 'checkIn.pastDay';
+  const timeText = formatRecentDateTime(time, now);
+
+  function changeTime(newTime: Time): void {
+    onTimeChange(newTime);
+    onChange(newTime);
+  }
+
   return (
-    <>
-      <View>
-        <Text role="heading" variant="title">
-          {isToday ? todayQuestion : t('checkIn.questionForPastDay')}
+    <FieldAnchor ref={ref}>
+      <Text role="heading" variant="title">
+        {personName === null
+          ? t(`${messageGroup}.question`)
+          : t(`${messageGroup}.questionForPerson`, { name: personName })}
+      </Text>
+      <Touchable
+        aria-label={`${t('checkIn.when')}: ${timeText}`}
+        aria-expanded={isExpanded}
+        onPress={toggleExpansion}
+        style={[styles.timeLine, !isExpanded && styles.collapsedTimeLine]}
+      >
+        {biteCount > 1 && (
+          <Text color="textSecondary">{`${t('terms.biteCount', { count: biteCount })} ·`}</Text>
+        )}
+        <Text variant="bodyStrong" color="accent">
+          {timeText}
         </Text>
-        <Text color="textSecondary">{subtitleParts.filter(Boolean).join(' · ')}</Text>
-      </View>
-      <FieldAnchor ref={ref}>
+        <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={14} />
+      </Touchable>
+      {isExpanded && (
         <DateTimeInput
           label={t('checkIn.when')}
-          value={at}
+          value={time}
           error={fieldState.error}
-          onChange={onChange}
+          onChange={changeTime}
         />
-      </FieldAnchor>
-      <Touchable
-        aria-label={answerLabel}
-        accessibilityHint={answerHint}
-        disabled={isSaving || hasSymptoms}
-        onPress={onSave}
-        style={styles.answer}
-      >
-        {hasSymptoms ? (
-          <Icon name="remove" size={26} color="textSecondary" />
-        ) : (
-          <LevelIcon level="green" size={26} />
-        )}
-        <View style={styles.answerTexts}>
-          <Text variant="button">{answerLabel}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {answerHint}
-          </Text>
-        </View>
-        {!hasSymptoms && <Icon name="chevronRight" size={16} color="textSecondary" />}
-      </Touchable>
-    </>
+      )}
+    </FieldAnchor>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  answer: {
+// The negative margins offset the height that the touch target adds to the line.
+const styles = StyleSheet.create({
+  timeLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 64,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
+    columnGap: SPACING.xs,
+    marginTop: -SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
-  answerTexts: { flex: 1 },
-}));
+  collapsedTimeLine: { marginBottom: -SPACING.sm },
+});

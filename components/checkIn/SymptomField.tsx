@@ -1,36 +1,49 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FormTextField } from '@/components/form/FormTextField';
+import { FieldAnchor } from '@/components/form/FieldAnchor';
 import { CardBody } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FieldError } from '@/components/ui/FieldError';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
 import { SEVERITIES, type SymptomCode } from '@/lib/domain/entities';
+import { DETAIL_TYPES, EMPTY_ANSWER } from '@/lib/domain/symptomAnswers';
+import { useValidationMessage } from '@/lib/hooks/useValidationMessage';
+
+type AnswersPath = 'symptoms' | `bites.${string}.symptoms`;
 
 interface SymptomFieldProps {
   code: SymptomCode;
+  path: AnswersPath;
 }
 
-export function SymptomField({ code }: SymptomFieldProps): ReactElement {
+/** A switch that reveals the severity, which has no default, and the symptom's measurement or text. */
+export function SymptomField({ code, path }: SymptomFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController<CheckInFormValues, `severities.${SymptomCode}`>({
-    name: `severities.${code}`,
-    rules: { deps: ['rashDiameter', 'otherText'] },
+  const {
+    field: { ref, value: answer = EMPTY_ANSWER, onChange },
+    fieldState: { error },
+  } = useController<CheckInFormValues, `${AnswersPath}.${SymptomCode}`>({
+    name: `${path}.${code}`,
   });
+  const errorMessage = useValidationMessage(error);
+  const isSeverityMissing = answer.severity === null;
   const symptom = t(`terms.symptoms.${code}`);
+  const detailType = DETAIL_TYPES[code];
   const hasHint = code === 'redness' || code === 'expanding_rash' || code === 'facial_weakness';
   return (
-    <View>
+    <FieldAnchor ref={ref}>
       <SwitchRow
         title={symptom}
         subtitle={hasHint ? t(`checkIn.hints.${code}`) : undefined}
-        value={Boolean(field.value)}
-        onChange={(isPresent) => field.onChange(isPresent ? 1 : null)}
+        value={answer.isPresent}
+        onChange={(isPresent) => onChange({ ...answer, isPresent })}
       />
-      {Boolean(field.value) && (
+      {answer.isPresent && (
         <CardBody style={styles.details}>
           <ChipGroup
             variant="segments"
@@ -39,21 +52,23 @@ export function SymptomField({ code }: SymptomFieldProps): ReactElement {
               value: severity,
               label: `${severity} ${t(`terms.severities.grade${severity}`)}`,
             }))}
-            value={field.value}
-            onChange={field.onChange}
+            value={answer.severity}
+            onChange={(severity) => onChange({ ...answer, severity })}
           />
-          {code === 'expanding_rash' && (
-            <FormTextField
-              name="rashDiameter"
-              inputMode="decimal"
-              label={t('checkIn.rashDiameter')}
-              placeholder={t('checkIn.rashDiameterPlaceholder')}
+          <FieldError message={isSeverityMissing ? errorMessage : undefined} />
+          {detailType && (
+            <TextField
+              label={t(`checkIn.details.${detailType}`)}
+              inputMode={detailType === 'text' ? 'text' : 'decimal'}
+              placeholder={detailType === 'text' ? undefined : t('checkIn.notMeasured')}
+              value={answer.detail}
+              errorMessage={isSeverityMissing ? undefined : errorMessage}
+              onChangeText={(detail) => onChange({ ...answer, detail })}
             />
           )}
-          {code === 'other' && <FormTextField name="otherText" label={t('checkIn.otherText')} />}
         </CardBody>
       )}
-    </View>
+    </FieldAnchor>
   );
 }
 

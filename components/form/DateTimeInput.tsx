@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { DateTimePickerProps } from '@/lib/dependencies';
+import { applyPickerDate, convertToPickerDate, type Time } from '@/lib/domain/recordedTime';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
@@ -18,9 +19,9 @@ type PickerMode = DateTimePickerProps['mode'];
 
 interface DateTimeInputProps {
   label: string;
-  value: Date;
+  value: Time;
   error: FormFieldError | undefined;
-  onChange: (value: Date) => void;
+  onChange: (value: Time) => void;
 }
 
 /** A date button and a time button. Android has no picker for both at once. */
@@ -43,7 +44,7 @@ export function DateTimeInput({ label, value, error, onChange }: DateTimeInputPr
 
   function confirmValue(pickedValue: Date): void {
     setPickerMode(null);
-    onChange(pickedValue);
+    onChange(applyPickerDate(value, pickedValue));
   }
 
   return (
@@ -66,7 +67,7 @@ export function DateTimeInput({ label, value, error, onChange }: DateTimeInputPr
         <DateTimePicker
           mode={pickerMode}
           title={label}
-          value={value}
+          value={convertToPickerDate(value)}
           onConfirm={confirmValue}
           onCancel={() => setPickerMode(null)}
         />

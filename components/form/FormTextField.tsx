@@ -1,12 +1,10 @@
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { ControlLockContext } from '@/components/ui/ControlLockContext';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { useValidationMessage } from '@/lib/hooks/useValidationMessage';
 
-type TextFieldName =
-  'personName' | 'bodySiteText' | 'placeText' | 'rashDiameter' | 'otherText' | 'note';
+type TextFieldName = 'personName' | 'bodySiteText' | 'placeText' | 'lastDoseYear' | 'note';
 
 interface FormTextFieldProps extends TextFieldProps {
   name: TextFieldName;
@@ -19,12 +17,10 @@ export function FormTextField({ name, ...textFieldProps }: FormTextFieldProps): 
     fieldState,
   } = useController<Record<TextFieldName, string>>({ name });
   const errorMessage = useValidationMessage(fieldState.error);
-  const isLocked = use(ControlLockContext);
   return (
     <TextField
       ref={ref}
       value={value}
-      editable={!isLocked}
       onChangeText={onChange}
       errorMessage={errorMessage}
       {...textFieldProps}

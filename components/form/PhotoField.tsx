@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { isDraftPhoto, type DraftPhoto, type FormPhoto } from '@/lib/domain/photo';
@@ -20,26 +18,33 @@ import { ImageRenderError } from '@/lib/services/imageFiles';
 import { useRecordForm } from './RecordFormContext';
 import { RemovablePhoto } from './RemovablePhoto';
 
+interface PhotoValues {
+  photos: FormPhoto[];
+}
+
 interface PhotoFieldProps {
+  name: 'photos' | `bites.${string}.photos`;
   maxCount: number;
 }
 
-export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
+export function PhotoField({ name, maxCount }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { discardDraft } = useDraftStore();
   const { saveError } = useRecordForm();
-  const { control, getValues } = useFormContext<{ photos: FormPhoto[] }>();
+  const { control, getValues } = useFormContext<
+    PhotoValues & { bites: Record<string, PhotoValues> }
+  >();
   const {
     field: { value: photos, onChange },
     fieldState,
-  } = useController({ control, name: 'photos' });
+  } = useController({ control, name });
   const validationMessage = useValidationMessage(fieldState.error);
   const galleryPicker = useGalleryPicker();
   const openCamera = useOpenCamera('form', (photo) => addPhotos([photo]));
   const remainingCount = maxCount - photos.length;
 
   function addPhotos(addedPhotos: DraftPhoto[]): void {
-    onChange([...getValues('photos'), ...addedPhotos]);
+    onChange([...getValues(name), ...addedPhotos]);
   }
 
   function removePhoto(removedPhoto: FormPhoto): void {
@@ -58,52 +63,50 @@ export function PhotoField({ maxCount }: PhotoFieldProps): ReactElement {
   }
 
   return (
-    <Card>
-      <CardHeader
-        icon="photos"
-        title={t('photos.title')}
-        accessory={<Pill label={t('photos.count', { photoCount: photos.length, maxCount })} />}
+    <>
+      {photos.length === 0 ? (
+        <Text variant="secondary" color="textSecondary">
+          {t('photos.hint')}
+        </Text>
+      ) : (
+        <View style={styles.grid}>
+          {photos.map((photo, index) => (
+            <RemovablePhoto
+              key={isDraftPhoto(photo) ? photo.uri : photo.id}
+              photo={photo}
+              photoNumber={index + 1}
+              onRemove={() => removePhoto(photo)}
+            />
+          ))}
+        </View>
+      )}
+      {remainingCount <= 0 && (
+        <Text variant="secondary" color="textSecondary">
+          {t('photos.limit', { maxCount })}
+        </Text>
+      )}
+      <FieldError
+        message={validationMessage ?? galleryPicker.errorMessage ?? getUnreadableMessage()}
       />
-      <CardBody>
-        {photos.length === 0 ? (
-          <Text variant="secondary" color="textSecondary">
-            {t('photos.hint')}
-          </Text>
-        ) : (
-          <View style={styles.grid}>
-            {photos.map((photo, index) => (
-              <RemovablePhoto
-                key={isDraftPhoto(photo) ? photo.uri : photo.id}
-                photo={photo}
-                photoNumber={index + 1}
-                onRemove={() => removePhoto(photo)}
-              />
-            ))}
-          </View>
-        )}
-        <FieldError
-          message={validationMessage ?? galleryPicker.errorMessage ?? getUnreadableMessage()}
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="camera"
+          label={t('photos.camera')}
+          isDisabled={remainingCount <= 0}
+          onPress={openCamera}
         />
-        <ButtonRow>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="camera"
-            label={t('photos.camera')}
-            isDisabled={remainingCount <= 0}
-            onPress={openCamera}
-          />
-          <Button
-            isCompact
-            variant="secondary"
-            icon="photos"
-            label={t('photos.gallery')}
-            isDisabled={remainingCount <= 0}
-            onPress={() => galleryPicker.pickPhotos(remainingCount, addPhotos)}
-          />
-        </ButtonRow>
-      </CardBody>
-    </Card>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="photos"
+          label={t('photos.gallery')}
+          isDisabled={remainingCount <= 0}
+          onPress={() => galleryPicker.pickPhotos(remainingCount, addPhotos)}
+        />
+      </ButtonRow>
+    </>
   );
 }
 

@@ -29,6 +29,9 @@ interface RecordFormProps<Values extends FieldValues, Result> {
   saveTask: Task<Values, Result>;
   onSaved: (result: Result) => void;
   deleteTask?: Task<void, void>;
+  headerAction?: ReactNode;
+  /** Shown above Save. */
+  footerNote?: ReactNode;
   children: ReactNode;
 }
 
@@ -39,6 +42,8 @@ export function RecordForm<Values extends FieldValues, Result>({
   saveTask,
   onSaved,
   deleteTask,
+  headerAction,
+  footerNote,
   children,
 }: RecordFormProps<Values, Result>): ReactElement {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -75,7 +80,13 @@ export function RecordForm<Values extends FieldValues, Result>({
       <Screen
         title={title}
         scrollRef={scrollRef}
-        footer={<SaveBar saveError={saveTask.error} isBusy={isLocked} onSave={askOrSave} />}
+        headerAction={headerAction}
+        footer={
+          <>
+            {footerNote}
+            <SaveBar saveError={saveTask.error} isBusy={isLocked} onSave={askOrSave} />
+          </>
+        }
       >
         <View ref={fieldsRef} collapsable={false} style={styles.fields}>
           <ControlLockContext value={isLocked}>

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
-import { getWatchPeriodStart } from '@/lib/domain/biteTimes';
+import { hasWatchEnded } from '@/lib/domain/biteTimes';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { groupBy } from '@/lib/domain/groupBy';
 
@@ -18,9 +18,8 @@ type SectionName = 'watching' | 'earlier';
 type ListItem = SectionName | BiteSummary;
 
 function buildListItems(bites: BiteSummary[], now: Date): ListItem[] {
-  const watchPeriodStart = getWatchPeriodStart(now);
   const sections = groupBy(bites, (bite): SectionName =>
-    bite.bittenAt >= watchPeriodStart ? 'watching' : 'earlier',
+    hasWatchEnded(bite, now) ? 'earlier' : 'watching',
   );
   return [...sections].flatMap(([sectionName, sectionBites]) => [sectionName, ...sectionBites]);
 }

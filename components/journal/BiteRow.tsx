@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { getDayOffset, getWatchPeriodStart } from '@/lib/domain/biteTimes';
+import { getBiteTime, isWatched } from '@/lib/domain/biteTimes';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useFormatters } from '@/lib/hooks/useFormatters';
@@ -44,20 +44,25 @@ export function BiteRow({
   const styles = useStyles();
   const hasExtraLargeText = useHasExtraLargeText();
   const now = useCurrentTime();
-  const { formatBiteTitle, formatRecentDate } = useFormatters();
+  const { formatBiteTitle, formatDay, formatRecentDate } = useFormatters();
   const title = formatBiteTitle(bite);
-  const date = preventLineBreaks(formatRecentDate(bite.bittenAt, now));
-  const isWatched = bite.bittenAt >= getWatchPeriodStart(now);
+  const date = preventLineBreaks(formatRecentDate(getBiteTime(bite), now));
   const subtitle = [
-    bite.bodySiteText,
-    bite.isBiteTimeUnknown ? t('journal.foundOn', { date }) : date,
-    isWatched && preventLineBreaks(t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, now) })),
+    t(`terms.biteDates.${bite.timeBasis}`, { date }),
+    isWatched(bite, now) && preventLineBreaks(formatDay(bite, now)),
   ]
     .filter(Boolean)
     .join(' · ');
+  const hasCheckIn = bite.checkInCount > 0;
+  const labelParts = [
+    title,
+    bite.bodySiteText,
+    subtitle,
+    t(getLevelKey(bite.currentLevel, hasCheckIn)),
+  ];
   return (
     <Touchable
-      aria-label={`${title}, ${subtitle}, ${t(getLevelKey(bite.currentLevel, bite.checkInCount))}`}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       accessibilityHint={accessibilityHint}
       onPress={onPress}
@@ -66,7 +71,7 @@ export function BiteRow({
       {!hasExtraLargeText && (
         <Thumbnail>
           {bite.thumbnailFileUri === null ? (
-            <BodySiteThumbnail bodySite={bite.bodySite} size={THUMBNAIL_SIZE} />
+            <BodySiteThumbnail location={bite} size={THUMBNAIL_SIZE} />
           ) : (
             <PhotoImage photo={{ fileUri: bite.thumbnailFileUri }} style={styles.photo} />
           )}
@@ -74,10 +79,15 @@ export function BiteRow({
       )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={3} style={styles.subtitle}>
+        {bite.bodySiteText !== null && (
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {bite.bodySiteText}
+          </Text>
+        )}
+        <Text variant="secondary" color="textSecondary" style={styles.subtitle}>
           {subtitle}
         </Text>
-        <LevelPill level={bite.currentLevel} checkInCount={bite.checkInCount} />
+        <LevelPill level={bite.currentLevel} hasCheckIn={hasCheckIn} />
       </View>
       {accessory ?? <Icon name="chevronRight" size={16} color="textSecondary" />}
     </Touchable>

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { getDayOffset } from '@/lib/domain/biteTimes';
 import { getDayPeriod } from '@/lib/domain/dayPeriod';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
@@ -32,10 +31,8 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
   const isShortWindow = useIsShortWindow();
   const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
-  const { formatShortDate } = useFormatters();
-  const biteCaption = latestBite?.isBiteTimeUnknown
-    ? t('journal.sinceFound')
-    : t('journal.sinceBite');
+  const { formatDay, formatShortDate } = useFormatters();
+  const biteCaption = t(`journal.since.${latestBite?.timeBasis ?? 'found'}`);
   // While loading, the hidden caption reserves the height of a journal with bites.
   const caption = latestBite || isLoading ? biteCaption : t('journal.noBiteCaption');
   return (
@@ -55,11 +52,7 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
         />
       </View>
       <View aria-hidden={isLoading} style={[styles.headline, isLoading && styles.hidden]}>
-        <Text variant="hero">
-          {latestBite
-            ? t('terms.day', { dayOffset: getDayOffset(latestBite.bittenAt, now) })
-            : formatShortDate(now)}
-        </Text>
+        <Text variant="hero">{latestBite ? formatDay(latestBite, now) : formatShortDate(now)}</Text>
         <Text maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.caption}>
           {caption}
         </Text>

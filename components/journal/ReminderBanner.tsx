@@ -8,10 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
-import type { BiteSummary, Reminder } from '@/lib/domain/entities';
-import { getDaysUntilDue } from '@/lib/domain/reminders';
+import { listDuePersons, type OpenReminder } from '@/lib/domain/duePersons';
+import type { BiteSummary } from '@/lib/domain/entities';
+import { getDaysUntilDue, isDue } from '@/lib/domain/reminders';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
+import { formatPersonBites } from '@/lib/i18n/formatPersonBites';
 
 const MIN_SUMMARY_WIDTH = 190;
 
@@ -27,7 +29,7 @@ function getBannerTitle(t: TFunction, daysUntilDue: number): string {
 interface ReminderBannerProps {
   bites: BiteSummary[];
   /** Earliest first. */
-  openReminders: Reminder[];
+  openReminders: OpenReminder[];
   now: Date;
 }
 
@@ -40,41 +42,37 @@ export function ReminderBanner({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { formatBiteTitle } = useFormatters();
-  const [reminder, ...laterReminders] = openReminders;
-  const bite = bites.find(({ id }) => id === reminder?.biteId);
-  if (!reminder || !bite) {
+  const [firstReminder] = openReminders;
+  const firstBite = bites.find(({ id }) => id === firstReminder?.biteId);
+  if (!firstReminder || !firstBite) {
     return null;
   }
 
-  const daysUntilDue = getDaysUntilDue(reminder, now);
-  const isDue = daysUntilDue <= 0;
-  const otherDueCount = laterReminders.filter((later) => getDaysUntilDue(later, now) <= 0).length;
+  const daysUntilDue = getDaysUntilDue(firstReminder, now);
+  const isAnyoneDue = isDue(firstReminder, now);
+  const persons = listDuePersons(openReminders, isAnyoneDue ? now : new Date(firstReminder.dueAt));
+  const subtitle =
+    persons.flatMap(({ biteIds }) => biteIds).length === 1
+      ? `${t('terms.day', { dayOffset: firstReminder.dayOffset })} · ${formatBiteTitle(firstBite)}`
+      : persons
+          .map((person) => formatPersonBites(t, person.personName, person.biteIds.length))
+          .join(', ');
   return (
-    <View style={[styles.banner, isDue && styles.dueBanner]}>
+    <View style={[styles.banner, isAnyoneDue && styles.dueBanner]}>
       <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
-        <Icon name={isDue ? 'bellFilled' : 'bell'} size={22} />
+        <Icon name={isAnyoneDue ? 'bellFilled' : 'bell'} size={22} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{getBannerTitle(t, daysUntilDue)}</Text>
           <Text variant="secondary" color="textSecondary">
-            {`${t('terms.day', { dayOffset: reminder.dayOffset })} · ${formatBiteTitle(bite)}`}
+            {subtitle}
           </Text>
-          {otherDueCount > 0 && (
-            <Text variant="label" color="accent">
-              {t('reminders.banner.moreDue', { count: otherDueCount })}
-            </Text>
-          )}
         </View>
       </View>
-      {isDue && (
+      {isAnyoneDue && (
         <Button
           isCompact
           label={t('reminders.banner.action')}
-          onPress={() =>
-            router.navigate({
-              pathname: '/bite/[biteId]/check-in',
-              params: { biteId: bite.id, source: 'reminder' },
-            })
-          }
+          onPress={() => router.navigate('/check-in')}
           style={styles.action}
         />
       )}

@@ -3,84 +3,57 @@ import { useTranslation } from 'react-i18next';
 
 import { EmergencyCard } from '@/components/firstAid/EmergencyCard';
 import { Notice } from '@/components/ui/Notice';
-import { findEarlierRedCheckIn, getCareAdvice } from '@/lib/domain/careAdvice';
-import type { CheckInDetail } from '@/lib/domain/entities';
+import { startsWithEmergency } from '@/lib/domain/openAdvice';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import type { BiteFollowUp } from '@/lib/services/followUp';
 
 import { DoctorPanel } from './DoctorPanel';
-
-interface CheckInAdviceProps {
-  checkIn: CheckInDetail;
-}
-
-function LatestAdvice({ checkIn }: CheckInAdviceProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatDate, formatSymptom } = useFormatters();
-  const { urgency, reasons } = getCareAdvice(checkIn.symptoms);
-  const reason = t('advice.reason', {
-    date: formatDate(checkIn.at),
-    symptoms: reasons.map(formatSymptom).join(', '),
-  });
-
-  switch (urgency) {
-    case 'none':
-      return null;
-    case 'monitor':
-    case 'doctorVisit':
-      return (
-        <Notice
-          tone="yellow"
-          icon={urgency === 'monitor' ? 'eyeFilled' : 'firstAidFilled'}
-          title={t(`advice.${urgency}.title`)}
-          subtitle={reason}
-          message={t(`advice.${urgency}.message`)}
-        />
-      );
-    case 'doctorPromptly':
-    case 'possibleEmergency':
-      return (
-        <DoctorPanel
-          biteId={checkIn.biteId}
-          reason={reason}
-          isPossibleEmergency={urgency === 'possibleEmergency'}
-        />
-      );
-  }
-}
-
-function EarlierRedNotice({ checkIn }: CheckInAdviceProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate, formatSymptom } = useFormatters();
-  const symptoms = getCareAdvice(checkIn.symptoms).reasons.map(formatSymptom).join(', ');
-  return (
-    <Notice
-      tone="red"
-      icon="warningFilled"
-      title={t('advice.earlierRed.title', { date: formatDate(checkIn.at) })}
-      subtitle={symptoms}
-      message={t('advice.earlierRed.message')}
-    />
-  );
-}
+import { EmergencySignsLink } from './EmergencySignsLink';
 
 interface CareAdviceProps {
-  checkIns: CheckInDetail[];
+  bite: BiteFollowUp;
 }
 
-/** A screen that shows this also shows `EmergencyAdvice`. */
-export function CareAdvice({ checkIns }: CareAdviceProps): ReactElement {
-  const latestCheckIn = checkIns.at(-1);
-  const earlierRedCheckIn = findEarlierRedCheckIn(checkIns);
+/** The open advice, or else that of the latest check-in. Show `EmergencyAdvice` on the same screen. */
+export function CareAdvice({ bite }: CareAdviceProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate, formatSymptom } = useFormatters();
+  const {
+    latestCheckIn,
+    closingVisit,
+    openAdvice: [mainAdvice],
+  } = bite;
+  if (mainAdvice) {
+    return <DoctorPanel bite={bite} mainAdvice={mainAdvice} />;
+  }
+  if (!latestCheckIn || latestCheckIn.level === 'green') {
+    return null;
+  }
+
+  const reason = t('advice.reason', {
+    date: formatDate(latestCheckIn),
+    symptoms: latestCheckIn.symptoms.map(formatSymptom).join(', '),
+  });
   return (
-    <>
-      {latestCheckIn && <LatestAdvice checkIn={latestCheckIn} />}
-      {earlierRedCheckIn && <EarlierRedNotice checkIn={earlierRedCheckIn} />}
-    </>
+    <Notice
+      tone={latestCheckIn.level}
+      icon={closingVisit ? 'doctor' : 'eyeFilled'}
+      title={
+        closingVisit
+          ? t('advice.doctorSeen.title', { date: formatDate(closingVisit) })
+          : t('advice.monitor.title')
+      }
+      subtitle={reason}
+      message={t(closingVisit ? 'advice.doctorSeen.message' : 'advice.monitor.message')}
+    >
+      <EmergencySignsLink />
+    </Notice>
   );
 }
 
-/** The emergency signs for a red bite, unless its doctor panel already starts with them. */
-export function EmergencyAdvice({ checkIns }: CareAdviceProps): ReactElement | null {
-  const { urgency } = getCareAdvice(checkIns.at(-1)?.symptoms ?? []);
-  return urgency === 'doctorPromptly' ? <EmergencyCard /> : null;
+/** The emergency signs for a red bite or red advice, unless the doctor panel already starts with them. */
+export function EmergencyAdvice({ bite }: CareAdviceProps): ReactElement | null {
+  const [mainAdvice] = bite.openAdvice;
+  const isRed = bite.currentLevel === 'red' || mainAdvice?.checkIn.level === 'red';
+  return isRed && !startsWithEmergency(mainAdvice, bite.latestCheckIn) ? <EmergencyCard /> : null;
 }

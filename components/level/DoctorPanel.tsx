@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,32 +8,38 @@ import { CallButton } from '@/components/firstAid/CallButton';
 import { EmergencySigns } from '@/components/firstAid/EmergencySigns';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card, CardBody } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
+import { hasImproved, startsWithEmergency, type OpenAdvice } from '@/lib/domain/openAdvice';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
+import type { BiteFollowUp } from '@/lib/services/followUp';
 
-import { LevelIcon } from './LevelIndicators';
+import { AdviceReasons } from './AdviceReasons';
+import { EmergencySignsLink } from './EmergencySignsLink';
 
 interface DoctorPanelProps {
-  biteId: string;
-  reason: string;
-  isPossibleEmergency: boolean;
+  bite: BiteFollowUp;
+  /** The first of `bite.openAdvice`. */
+  mainAdvice: OpenAdvice;
 }
 
-export function DoctorPanel({
-  biteId,
-  reason,
-  isPossibleEmergency,
-}: DoctorPanelProps): ReactElement {
+export function DoctorPanel({ bite, mainAdvice }: DoctorPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { openAdvice, latestCheckIn, personId } = bite;
+  const { level } = mainAdvice.checkIn;
+  const messageGroup = level === 'red' ? 'advice.doctorPromptly' : 'advice.doctorVisit';
+  const isPossibleEmergency = startsWithEmergency(mainAdvice, latestCheckIn);
+  const hasFever = openAdvice.some(({ reasons }) => reasons.some(({ code }) => code === 'fever'));
   return (
-    <Card style={styles.panel}>
-      <CardBody>
+    <Card style={level === 'red' ? styles.redPanel : styles.yellowPanel}>
+      <CardBody style={styles.body}>
         <View style={styles.title}>
-          <LevelIcon level="red" />
+          <Icon name={level === 'red' ? 'warningFilled' : 'phoneFilled'} size={24} color={level} />
           <Text role="heading" variant="heading">
-            {t('advice.doctorPromptly.title')}
+            {t(`${messageGroup}.title`)}
           </Text>
         </View>
         {isPossibleEmergency && (
@@ -40,11 +47,13 @@ export function DoctorPanel({
             {t('advice.possibleEmergency.warning')}
           </Text>
         )}
-        <Text variant="bodyStrong">{reason}</Text>
         {isPossibleEmergency && (
-          // The button precedes the list, so that it needs no scrolling on a small screen.
+          // The button precedes the texts, so that it needs no scrolling on a small screen.
+          <CallButton service="emergency" variant="danger" />
+        )}
+        <AdviceReasons openAdvice={openAdvice} shownBiteId={bite.id} />
+        {isPossibleEmergency && (
           <>
-            <CallButton service="emergency" variant="danger" />
             <EmergencySigns />
             <View style={styles.separator} />
             <Text role="heading" variant="bodyStrong">
@@ -52,18 +61,41 @@ export function DoctorPanel({
             </Text>
           </>
         )}
-        <Text>{t('advice.doctorPromptly.message')}</Text>
+        {hasImproved(mainAdvice, latestCheckIn) && <Text>{t('advice.noAllClear')}</Text>}
+        <Text>{t(`${messageGroup}.message`)}</Text>
+        {hasFever && <Text>{t('advice.babyFever')}</Text>}
         <ButtonRow>
           <CallButton service="outOfHours" variant="surface" />
-          <ExportPdfButton biteId={biteId} variant={isPossibleEmergency ? 'surface' : 'primary'} />
+          <ExportPdfButton biteId={bite.id} variant={isPossibleEmergency ? 'surface' : 'primary'} />
         </ButtonRow>
+        <View style={styles.links}>
+          {level !== 'red' && <EmergencySignsLink />}
+          <TextButton
+            label={t('advice.recordVisit')}
+            onPress={() =>
+              router.navigate({
+                pathname: '/doctor-visit',
+                params: { personId: personId ?? undefined },
+              })
+            }
+          />
+        </View>
       </CardBody>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { backgroundColor: colors.redSoft },
+  redPanel: { backgroundColor: colors.redSoft },
+  yellowPanel: { backgroundColor: colors.yellowSoft },
+  body: { paddingBottom: SPACING.sm },
   separator: { height: 1, opacity: 0.3, backgroundColor: colors.red },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: SPACING.lg,
+    marginTop: -SPACING.xs,
+  },
 }));

@@ -24,16 +24,16 @@ export function LevelIcon({ level, size = 24 }: LevelIconProps): ReactElement {
 
 interface LevelPillProps {
   level: Level;
-  checkInCount: number;
+  hasCheckIn: boolean;
 }
 
-export function LevelPill({ level, checkInCount }: LevelPillProps): ReactElement {
+export function LevelPill({ level, hasCheckIn }: LevelPillProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Pill
       tone={level}
-      icon={checkInCount > 0 ? LEVEL_ICONS[level] : 'clock'}
-      label={t(getLevelKey(level, checkInCount))}
+      icon={hasCheckIn ? LEVEL_ICONS[level] : 'clock'}
+      label={t(getLevelKey(level, hasCheckIn))}
     />
   );
 }

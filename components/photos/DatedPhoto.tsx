@@ -4,22 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
-import { getDayOffset } from '@/lib/domain/biteTimes';
+import { getDayOffset, type BiteTimeFields } from '@/lib/domain/biteTimes';
 import type { Photo } from '@/lib/domain/entities';
+import { getPhotoTime } from '@/lib/domain/photo';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface DatedPhotoProps {
   photo: Photo;
-  bittenAt: string;
+  bite: BiteTimeFields;
 }
 
-export function DatedPhoto({ photo, bittenAt }: DatedPhotoProps): ReactElement {
+export function DatedPhoto({ photo, bite }: DatedPhotoProps): ReactElement {
   const { t } = useTranslation();
   const { formatMediumDateTime } = useFormatters();
-  const date = formatMediumDateTime(photo.takenAt);
-  const dayOffset = getDayOffset(bittenAt, photo.takenAt);
+  const date = formatMediumDateTime(getPhotoTime(photo));
+  const dayOffset = getDayOffset(bite, getPhotoTime(photo));
   return (
     <View style={styles.container}>
       <View>

@@ -16,9 +16,8 @@ interface PhotoComparisonProps {
 }
 
 /** Starts with the oldest photo on the left and the newest on the right. */
-export function PhotoComparison({
-  bite: { photos, bittenAt },
-}: PhotoComparisonProps): ReactElement {
+export function PhotoComparison({ bite }: PhotoComparisonProps): ReactElement {
+  const { photos } = bite;
   const { t } = useTranslation();
   const [leftPhotoId, setLeftPhotoId] = useState(photos[0]?.id);
   const [rightPhotoId, setRightPhotoId] = useState(photos.at(-1)?.id);
@@ -31,10 +30,10 @@ export function PhotoComparison({
     <>
       <View style={styles.row}>
         <View style={styles.column}>
-          <DatedPhoto photo={leftPhoto} bittenAt={bittenAt} />
+          <DatedPhoto photo={leftPhoto} bite={bite} />
         </View>
         <View style={styles.column}>
-          <DatedPhoto photo={rightPhoto} bittenAt={bittenAt} />
+          <DatedPhoto photo={rightPhoto} bite={bite} />
         </View>
       </View>
       <ZoomHint />

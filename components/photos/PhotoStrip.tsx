@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { Photo } from '@/lib/domain/entities';
+import { getPhotoTime } from '@/lib/domain/photo';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
@@ -51,7 +52,7 @@ export function PhotoStrip({
         return (
           <Touchable
             key={photo.id}
-            aria-label={t('photos.takenOn', { date: formatDateTime(photo.takenAt) })}
+            aria-label={t('photos.takenOn', { date: formatDateTime(getPhotoTime(photo)) })}
             aria-selected={isSelected}
             onPress={() => onSelect(photo.id)}
             style={styles.item}
@@ -67,7 +68,7 @@ export function PhotoStrip({
               color={isSelected ? 'accent' : 'textSecondary'}
               style={styles.date}
             >
-              {formatShortDate(photo.takenAt)}
+              {formatShortDate(getPhotoTime(photo))}
             </Text>
           </Touchable>
         );

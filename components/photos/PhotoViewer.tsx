@@ -21,7 +21,7 @@ export function PhotoViewer({ bite, initialPhotoId }: PhotoViewerProps): ReactEl
   }
   return (
     <>
-      <DatedPhoto photo={photo} bittenAt={bite.bittenAt} />
+      <DatedPhoto photo={photo} bite={bite} />
       <ZoomHint />
       {bite.photos.length > 1 && (
         <Card>

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-
-import { DefaultPersonSheet } from './DefaultPersonSheet';
 
 const LINKS = [
   { icon: 'document', messageGroup: 'settings.export', href: '/export' },
@@ -20,15 +18,18 @@ interface JournalSectionProps {
 
 export function JournalSection({ defaultPersonName }: JournalSectionProps): ReactElement {
   const { t } = useTranslation();
-  const [isEditingPerson, setIsEditingPerson] = useState(false);
   return (
     <Section title={t('settings.journalSection')}>
       <Card>
         <ListRow
-          icon="person"
-          title={t('settings.defaultPerson.title')}
-          subtitle={defaultPersonName || t('settings.defaultPerson.none')}
-          onPress={() => setIsEditingPerson(true)}
+          icon="people"
+          title={t('people.title')}
+          subtitle={
+            defaultPersonName
+              ? t('settings.defaultPerson', { name: defaultPersonName })
+              : t('settings.noDefaultPerson')
+          }
+          onPress={() => router.navigate('/people')}
         />
         {LINKS.map(({ icon, messageGroup, href }) => (
           <ListRow
@@ -40,12 +41,6 @@ export function JournalSection({ defaultPersonName }: JournalSectionProps): Reac
           />
         ))}
       </Card>
-      {isEditingPerson && (
-        <DefaultPersonSheet
-          personName={defaultPersonName}
-          onClose={() => setIsEditingPerson(false)}
-        />
-      )}
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { getBiteTime } from '@/lib/domain/biteTimes';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import type { BackupSummary } from '@/lib/services/restoreBackup';
 
@@ -26,7 +27,7 @@ export function MissingBiteList({ bites }: MissingBiteListProps): ReactElement {
             key={bite.id}
             icon="bandage"
             title={formatBiteTitle(bite)}
-            subtitle={formatDate(bite.bittenAt)}
+            subtitle={formatDate(getBiteTime(bite))}
           />
         ))}
       </Card>

@@ -54,7 +54,7 @@ export function RestorePreview({ restore, summary }: RestorePreviewProps): React
         <Text role="heading" variant="title">
           {t('backup.preview.heading')}
         </Text>
-        <Text color="textSecondary">{formatDateTime(summary.createdAt)}</Text>
+        <Text color="textSecondary">{formatDateTime(new Date(summary.createdAt))}</Text>
       </View>
       <CountTiles counts={summary} />
       {count > 0 ? (

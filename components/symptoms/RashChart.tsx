@@ -1,119 +1,129 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { MaxFontScaleContext, Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { RED_RASH_DIAMETER_CM } from '@/lib/domain/level';
+import { listScaleValues } from '@/lib/domain/rashScale';
 import type { RashMeasurement } from '@/lib/domain/symptomHistory';
 import { useFormatters } from '@/lib/hooks/useFormatters';
-import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
 
-import { CHART_HEIGHT, computeChartLayout, PLOT } from './rashChartLayout';
+import { RashBar } from './RashBar';
+import { RashChartLegend } from './RashChartLegend';
 
-const LABEL_STYLE = {
-  fontFamily: FONT_FAMILIES.semiBold,
-  fontSize: 13,
-  textAnchor: 'middle',
-} as const;
-
-interface ThresholdLineProps {
-  width: number;
-  y: number;
-}
-
-function ThresholdLine({ width, y }: ThresholdLineProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Line x2={width} y1={y} y2={y} stroke={colors.red} strokeWidth={1.5} strokeDasharray="4 4" />
-  );
-}
+const PLOT_HEIGHT = 130;
+/** Of the value above a bar, and of the date below it. */
+const LABEL_HEIGHT = 28;
+const MIN_COLUMN_WIDTH = 56;
+const SCALE_WIDTH = 36;
 
 interface RashChartProps {
   measurements: RashMeasurement[];
 }
 
+/** One labelled bar for each measurement. The bars scroll in front of the scale, starting at the newest. */
 export function RashChart({ measurements }: RashChartProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { formatDiameter, formatShortDate } = useFormatters();
-  const { width, onLayout } = useLayoutSize();
-  const { points, thresholdY } = computeChartLayout(measurements, width);
-  const endPoints = points.filter((_, index) => index === 0 || index === points.length - 1);
-  const description = points
-    .map(({ at, diameterCm }) => `${formatShortDate(at)}: ${formatDiameter(diameterCm)}`)
-    .join(', ');
+  const styles = useStyles();
+  const { formatDiameter, formatNumber, formatShortDate } = useFormatters();
+  const minWidth =
+    MIN_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
+  const scrollRef = useRef<ScrollView>(null);
+  const scaleValues = listScaleValues(measurements.map(({ diameterCm }) => diameterCm));
+  const pointsPerCm = PLOT_HEIGHT / Math.max(...scaleValues);
+
+  function getLinePosition(diameterCm: number): { bottom: number } {
+    return { bottom: LABEL_HEIGHT / 2 + diameterCm * pointsPerCm };
+  }
+
+  function renderColumn(measurement: RashMeasurement, index: number): ReactElement {
+    const { code, diameterCm } = measurement;
+    const date = formatShortDate(measurement);
+    const diameter = formatDiameter(diameterCm);
+    return (
+      <View
+        key={index}
+        accessible
+        aria-label={`${t(`terms.symptoms.${code}`)}, ${date}: ${diameter}`}
+        style={[styles.column, { minWidth }]}
+      >
+        <Text variant="label" style={styles.value}>
+          {diameter}
+        </Text>
+        <RashBar code={code} height={diameterCm * pointsPerCm} />
+        <View style={styles.date}>
+          <Text variant="caption" color="textSecondary">
+            {date}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+
   return (
     <Card>
       <CardHeader icon="diameter" title={t('overview.rashChart.title')} />
       <CardBody>
-        <View accessible role="img" aria-label={description} onLayout={onLayout}>
-          <Svg width={width} height={CHART_HEIGHT}>
-            <Rect
-              width={width}
-              height={thresholdY}
-              rx={RADIUS.small}
-              fill={colors.redSoft}
-              opacity={0.6}
-            />
-            <ThresholdLine width={width} y={thresholdY} />
-            <Line
-              x2={width}
-              y1={PLOT.bottom}
-              y2={PLOT.bottom}
-              stroke={colors.separator}
-              strokeWidth={1.5}
-            />
-            <Polyline
-              points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
-              fill="none"
-              stroke={colors.accent}
-              strokeWidth={2.5}
-              strokeLinejoin="round"
-            />
-            {points.map(({ x, y }, index) => (
-              <Circle key={index} cx={x} cy={y} r={4.5} fill={colors.accent} />
-            ))}
-            {endPoints.map(({ x, labelY, diameterCm }, index) => (
-              <SvgText
-                key={index}
-                transform={`translate(${x} ${labelY})`}
-                fill={colors.text}
-                {...LABEL_STYLE}
+        <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+          <View style={styles.chart}>
+            {scaleValues.map((diameterCm) => (
+              <View
+                key={diameterCm}
+                aria-hidden
+                style={[styles.scaleRow, getLinePosition(diameterCm)]}
               >
-                {formatDiameter(diameterCm)}
-              </SvgText>
+                <Text variant="caption" color="textSecondary" style={styles.scaleLabel}>
+                  {formatNumber(diameterCm)}
+                </Text>
+                <View style={styles.gridLine} />
+              </View>
             ))}
-            {endPoints.map(({ x, at }, index) => (
-              <SvgText
-                key={index}
-                transform={`translate(${x} ${CHART_HEIGHT - 6})`}
-                fill={colors.textSecondary}
-                {...LABEL_STYLE}
-              >
-                {formatShortDate(at)}
-              </SvgText>
-            ))}
-          </Svg>
-        </View>
-        <View style={styles.legend}>
-          <Svg width={20} height={2}>
-            <ThresholdLine width={20} y={1} />
-          </Svg>
-          <Text variant="caption" color="textSecondary" style={styles.legendText}>
-            {t('overview.rashChart.threshold', { diameter: formatDiameter(RED_RASH_DIAMETER_CM) })}
-          </Text>
-        </View>
+            <View style={[styles.scaleRow, getLinePosition(RED_RASH_DIAMETER_CM)]}>
+              <View style={styles.thresholdLine} />
+            </View>
+            <ScrollView
+              ref={scrollRef}
+              horizontal
+              persistentScrollbar
+              style={styles.columns}
+              contentContainerStyle={styles.columnsContent}
+              onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+            >
+              {measurements.map(renderColumn)}
+            </ScrollView>
+          </View>
+        </MaxFontScaleContext>
+        <RashChartLegend codes={[...new Set(measurements.map(({ code }) => code))]} />
       </CardBody>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  legendText: { flex: 1 },
-});
+const useStyles = createThemedStyles((colors) => ({
+  chart: { height: PLOT_HEIGHT + 2 * LABEL_HEIGHT },
+  scaleRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: LABEL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  scaleLabel: { width: SCALE_WIDTH },
+  gridLine: { flex: 1, height: 1, backgroundColor: colors.separator },
+  thresholdLine: { flex: 1, height: 2, marginLeft: SCALE_WIDTH, backgroundColor: colors.red },
+  columns: { marginLeft: SCALE_WIDTH },
+  columnsContent: { flexGrow: 1 },
+  column: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  value: {
+    marginBottom: 2,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.surface,
+  },
+  date: { height: LABEL_HEIGHT, justifyContent: 'center' },
+}));

@@ -2,15 +2,13 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LevelIcon } from '@/components/level/LevelIndicators';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { CheckInDetail } from '@/lib/domain/entities';
-import { buildSymptomHistories } from '@/lib/domain/symptomHistory';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 
-import { SeverityCell } from './SeverityCell';
+import { useGridRows } from './useGridRows';
 
 const ROW_HEIGHT = 42;
 const COLUMN_WIDTH = 44;
@@ -31,34 +29,26 @@ export function SymptomGrid({ checkIns }: SymptomGridProps): ReactElement {
   const columnWidth = COLUMN_WIDTH * fontScale;
   const isScrollable =
     viewportWidth > 0 && checkIns.length * columnWidth > viewportWidth + SPACING.sm;
-  const histories = buildSymptomHistories(checkIns);
+  const rows = useGridRows(checkIns);
+  const dates = checkIns.map(formatShortDate);
   // Both halves need equal row heights, so the height follows the font scale instead of the text.
   const nameStyle = [styles.name, { height: ROW_HEIGHT * fontScale }];
   const cellStyle = [styles.cell, { width: columnWidth, height: ROW_HEIGHT * fontScale }];
-
-  function formatCellLabel(rowName: string, at: string, value: string): string {
-    return `${rowName}, ${formatShortDate(at)}: ${value}`;
-  }
 
   return (
     <View>
       <View style={styles.grid}>
         <View aria-hidden style={styles.names}>
           <View style={nameStyle} />
-          <View style={nameStyle}>
-            <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
-              {t('overview.overall')}
-            </Text>
-          </View>
-          {histories.map(({ code }) => (
-            <View key={code} style={nameStyle}>
+          {rows.map(({ key, name }, index) => (
+            <View key={key} style={nameStyle}>
               <Text
-                variant="secondary"
+                variant={index === 0 ? 'secondaryStrong' : 'secondary'}
                 numberOfLines={2}
                 maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
                 adjustsFontSizeToFit
               >
-                {t(`terms.symptoms.${code}`)}
+                {name}
               </Text>
             </View>
           ))}
@@ -72,40 +62,24 @@ export function SymptomGrid({ checkIns }: SymptomGridProps): ReactElement {
           onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         >
           <View aria-hidden style={styles.row}>
-            {checkIns.map(({ id, at }) => (
-              <View key={id} style={cellStyle}>
+            {dates.map((date, index) => (
+              <View key={index} style={cellStyle}>
                 <Text variant="caption" color="textSecondary" align="center">
-                  {formatShortDate(at).replace(' ', '\n')}
+                  {date.replace(' ', '\n')}
                 </Text>
               </View>
             ))}
           </View>
-          <View style={styles.row}>
-            {checkIns.map(({ id, at, level }) => (
-              <View
-                key={id}
-                accessible
-                aria-label={formatCellLabel(t('overview.overall'), at, t(`terms.levels.${level}`))}
-                style={cellStyle}
-              >
-                <LevelIcon level={level} />
-              </View>
-            ))}
-          </View>
-          {histories.map(({ code, entries }) => (
-            <View key={code} style={styles.row}>
-              {entries.map(({ checkIn, severity }) => (
+          {rows.map(({ key, name, cells }) => (
+            <View key={key} style={styles.row}>
+              {cells.map(({ valueText, content }, index) => (
                 <View
-                  key={checkIn.id}
+                  key={index}
                   accessible
-                  aria-label={formatCellLabel(
-                    t(`terms.symptoms.${code}`),
-                    checkIn.at,
-                    severity ? t(`terms.severities.grade${severity}`) : t('overview.absent'),
-                  )}
+                  aria-label={`${name}, ${dates[index] ?? ''}: ${valueText}`}
                   style={cellStyle}
                 >
-                  <SeverityCell severity={severity} />
+                  {content}
                 </View>
               ))}
             </View>

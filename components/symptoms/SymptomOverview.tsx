@@ -53,13 +53,13 @@ export function SymptomOverview({ biteId }: SymptomOverviewProps): ReactElement 
   const measurements = listRashMeasurements(bite.checkIns);
   return (
     <>
-      <CareAdvice checkIns={bite.checkIns} />
+      <CareAdvice bite={bite} />
       <Card>
         <SymptomGrid checkIns={bite.checkIns} />
         <GridLegend />
       </Card>
       {measurements.length > 0 && <RashChart measurements={measurements} />}
-      <EmergencyAdvice checkIns={bite.checkIns} />
+      <EmergencyAdvice bite={bite} />
     </>
   );
 }

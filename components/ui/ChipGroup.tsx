@@ -12,8 +12,8 @@ interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
-  /** `segments` fills the width with one shared track. */
-  variant?: 'chips' | 'segments';
+  /** `segments` fills the width with one shared track. `compact` fits four short chips in a row. */
+  variant?: 'chips' | 'compact' | 'segments';
 }
 
 /** A single choice among a few options. */
@@ -37,7 +37,12 @@ export function ChipGroup<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isSegmented && styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.chip,
+              variant === 'compact' && styles.compact,
+              isSegmented && styles.segment,
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="secondaryStrong" color={isSelected ? 'onAccent' : 'text'} align="center">
               {option.label}
@@ -63,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surfaceRaised,
   },
+  compact: { minWidth: '22%' },
   segment: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.thumbnail },
   selected: { backgroundColor: colors.accent },
 }));

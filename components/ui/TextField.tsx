@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 
+import { ControlLockContext } from './ControlLockContext';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
@@ -26,6 +27,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const isLocked = use(ControlLockContext);
   const { fontScale } = useWindowDimensions();
   const { colors } = useTheme();
   const isInvalid = errorMessage !== undefined;
@@ -38,6 +40,7 @@ export function TextField({
       <View>
         <TextInput
           aria-label={label}
+          editable={!isLocked}
           accessibilityHint={hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}

@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { subDays } from 'date-fns/subDays';
 
 import { insertRows } from '@/lib/db/insertRows';
 import { biteTable, checkInTable, symptomEntryTable } from '@/lib/db/schema';
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
+import { resolveBodyLocation } from '@/lib/domain/bodyPin';
 import {
-  BODY_SITES,
+  BODY_VIEWS,
   REMOVAL_METHODS,
   type Bite,
   type CheckIn,
@@ -14,13 +14,14 @@ import {
   type SymptomEntry,
 } from '@/lib/domain/entities';
 import { computeLevel } from '@/lib/domain/level';
+import { recordTime } from '@/lib/domain/recordedTime';
+import { updateActiveBites, updateDerivedRows } from '@/lib/services/derivedRows';
 import { resolvePersonId } from '@/lib/services/persons';
-import { rewriteOpenReminders, writeReminders } from '@/lib/services/reminders';
 import type { ServiceContext } from '@/lib/services/serviceContext';
 
 const CHECK_IN_COUNT = 6;
 const PERSON_NAMES = ['Mia', 'Jonas', 'Lena', ''];
-const NO_DETAILS = { rashDiameterCm: null, otherText: null };
+const NO_DETAILS = { rashDiameterCm: null, temperatureCelsius: null, otherText: null };
 const SYMPTOM_SETS: Symptom[][] = [
   [],
   [{ ...NO_DETAILS, code: 'redness', severity: 1 }],
@@ -48,9 +49,9 @@ function buildBiteRows(
   personId: string | null,
 ): BiteRows {
   const biteId = createId();
-  const bittenAt = startOfMinute(
+  const { at: bittenAt, atOffset: bittenAtOffset } = recordTime(
     subDays(getCurrentTime(), CHECK_IN_COUNT + biteIndex),
-  ).toISOString();
+  );
   const checkIns = Array.from({ length: CHECK_IN_COUNT }, (_, checkInIndex) => {
     const id = createId();
     const symptoms = getCyclicItem(SYMPTOM_SETS, biteIndex + checkInIndex).map((symptom) => ({
@@ -58,11 +59,13 @@ function buildBiteRows(
       id: createId(),
       checkInId: id,
     }));
-    const at = addDays(bittenAt, checkInIndex + 1).toISOString();
+    const time = recordTime(addDays(bittenAt, checkInIndex + 1));
     return {
       id,
       biteId,
-      at,
+      groupId: id,
+      ...time,
+      updatedAt: time.at,
       level: computeLevel(symptoms),
       note: '',
       fromReminder: false,
@@ -74,9 +77,14 @@ function buildBiteRows(
     id: biteId,
     personId,
     bittenAt,
-    isBiteTimeUnknown: true,
+    bittenAtOffset,
+    timeBasis: 'found',
     removedAt: bittenAt,
-    bodySite: getCyclicItem(BODY_SITES, biteIndex),
+    removedAtOffset: bittenAtOffset,
+    ...resolveBodyLocation(getCyclicItem(BODY_VIEWS, biteIndex), {
+      x: ((biteIndex * 37) % 90) - 45,
+      y: 20 + ((biteIndex * 71) % 280),
+    }),
     bodySiteText: null,
     removalMethod: getCyclicItem(REMOVAL_METHODS, biteIndex),
     tickIntact: true,
@@ -106,10 +114,10 @@ export function seedLargeJournal(context: ServiceContext, biteCount: number): vo
       checkIns.flatMap((checkIn) => checkIn.symptoms),
     );
     // Planned from a time before every bite, so that past offsets get their rows too.
-    writeReminders(
+    updateDerivedRows(
       { ...context, getCurrentTime: () => new Date(0) },
-      bites.map((bite) => ({ ...bite, reminders: [] })),
+      bites.map(({ id }) => id),
     );
-    rewriteOpenReminders(context);
+    updateActiveBites(context);
   });
 }

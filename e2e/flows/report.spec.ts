@@ -4,7 +4,12 @@ import { execFileSync } from 'node:child_process';
 import { expect } from '@playwright/test';
 
 import { test } from '@/e2e/support/fixtures';
-import { clickButton, clickControl, openSampleBite } from '@/e2e/support/pageActions';
+import {
+  clickBodySite,
+  clickButton,
+  clickControl,
+  openSampleBite,
+} from '@/e2e/support/pageActions';
 
 /** Clicks `buttonName` and returns the path of the printed PDF. */
 async function exportPdf(page, buttonName) {
@@ -49,7 +54,7 @@ test('a note prints exactly as typed', async ({ page }) => {
   const note = 'Rötung <b>3,5 cm & "warm" 🙂\nzweite Zeile';
   await page.goto('/?scenario=empty');
   await clickButton(page, 'New bite');
-  await clickControl(page, 'radio', 'Leg');
+  await clickBodySite(page, 'leg');
   await page.getByLabel('Note', { exact: true }).fill(note);
   await clickButton(page, 'Save');
   await clickButton(page, 'Not now');

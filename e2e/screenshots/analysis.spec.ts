@@ -1,5 +1,5 @@
 import { generateTickImage, pickImage } from '@/e2e/support/generatedImages';
-import { clickButton, clickControl } from '@/e2e/support/pageActions';
+import { clickBodySite, clickButton } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -27,7 +27,7 @@ test('analysis for a new bite', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('biteForm.newTitle'));
   await page.getByText(t('analysis.attached.title')).waitFor();
   await captureScreen('analyse-new-bite');
-  await clickControl(page, 'radio', t('terms.bodySites.leg'));
+  await clickBodySite(page, 'leg');
   await clickButton(page, t('common.save'));
   await clickButton(page, t('common.notNow'));
   await captureScreen('analyse-attached', FULL_HEIGHT);

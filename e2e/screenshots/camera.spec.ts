@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { generateTickImage, pickImage, setWebcamImage } from '@/e2e/support/generatedImages';
-import { clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
+import { clickBodySite, clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
 import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
 
@@ -13,7 +13,7 @@ async function startCamera(page, t) {
 async function addFullBite(page, t) {
   const image = await generateTickImage();
   await page.goto('/bite/new?scenario=empty');
-  await clickControl(page, 'radio', t('terms.bodySites.leg'));
+  await clickBodySite(page, 'leg');
   for (let index = 0; index < MAX_BITE_PHOTO_COUNT; index += 1) {
     await pickImage(page, t('photos.gallery'), image);
     await findControl(page, 'button', t('photos.remove', { number: index + 1 })).waitFor();

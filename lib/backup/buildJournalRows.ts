@@ -1,6 +1,5 @@
 import type { Analysis, Bite, CheckIn, Photo, SymptomEntry } from '@/lib/domain/entities';
-import { groupBy } from '@/lib/domain/groupBy';
-import { computeLevel, getCurrentLevel } from '@/lib/domain/level';
+import { computeLevel } from '@/lib/domain/level';
 import { getPhotoPath } from '@/lib/domain/storagePaths';
 
 import type { ManifestBite } from './manifest';
@@ -22,12 +21,8 @@ export function buildJournalRows(bites: ManifestBite[]): JournalRows {
       level: computeLevel(checkIn.symptoms),
     })),
   );
-  const checkInsByBite = groupBy(checkIns, (checkIn) => checkIn.biteId);
   return {
-    bites: bites.map((bite) => ({
-      ...bite,
-      currentLevel: getCurrentLevel(checkInsByBite.get(bite.id) ?? []),
-    })),
+    bites: bites.map((bite) => ({ ...bite, currentLevel: 'green' })),
     checkIns,
     symptoms: checkIns.flatMap(({ id: checkInId, symptoms }) =>
       symptoms.map((symptom) => ({ ...symptom, checkInId })),

@@ -4,33 +4,65 @@ import { z } from 'zod';
 
 import {
   ANALYSIS_LABELS,
+  BODY_SIDES,
   BODY_SITES,
+  BODY_VIEWS,
   REMOVAL_METHODS,
   RISK_STATUSES,
   SEVERITIES,
   SYMPTOM_CODES,
+  TIME_BASES,
+  VACCINATION_STATUSES,
 } from '@/lib/domain/entities';
-import { MAX_RASH_DIAMETER_CM } from '@/lib/domain/limits';
+import {
+  MAX_PERSON_NAME_LENGTH,
+  MAX_RASH_DIAMETER_CM,
+  MAX_TEMPERATURE_CELSIUS,
+  MIN_TEMPERATURE_CELSIUS,
+} from '@/lib/domain/limits';
 import { settingsSchema } from '@/lib/domain/settings';
-import { noteSchema, personNameSchema, shortTextSchema } from '@/lib/domain/validation';
+import { noteSchema, shortTextSchema } from '@/lib/domain/validation';
 
 import { BackupError } from './backupError';
+import { version1UpgradeSchema } from './upgradeManifest';
 
 const FORMAT_NAME = 'tickmark-backup';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** An image's id becomes its file name, so an id has no separator, dot or upper-case letter. */
 const idSchema = z.string().regex(/^[0-9a-z-]{1,64}$/);
 const timeSchema = z.iso.datetime({ precision: 3 });
+const MAX_OFFSET_MINUTES = 18 * 60;
+const offsetSchema = z.int().min(-MAX_OFFSET_MINUTES).max(MAX_OFFSET_MINUTES);
 
-function hasDuplicates(values: string[]): boolean {
-  return new Set(values).size < values.length;
+function addDuplicateIssue(context: z.RefinementCtx, fieldName: string, values: string[]): void {
+  const seenValues = new Set<string>();
+  for (const value of values) {
+    if (seenValues.has(value)) {
+      context.addIssue(`${fieldName} ${value} occurs more than once`);
+      return;
+    }
+    seenValues.add(value);
+  }
 }
 
 const personSchema = z.object({
   id: idSchema,
-  name: personNameSchema.min(1),
+  name: z.string().min(1).max(MAX_PERSON_NAME_LENGTH),
+  birthDate: z.iso.date().nullable(),
+  tbeVaccination: z.enum(VACCINATION_STATUSES).nullable(),
+  lastDoseYear: z.int().nullable(),
   createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+
+const doctorVisitSchema = z.object({
+  id: idSchema,
+  personId: idSchema.nullable(),
+  at: timeSchema,
+  atOffset: offsetSchema,
+  note: noteSchema,
+  updatedAt: timeSchema,
 });
 
 const symptomSchema = z.object({
@@ -38,23 +70,37 @@ const symptomSchema = z.object({
   code: z.enum(SYMPTOM_CODES),
   severity: z.literal(SEVERITIES),
   rashDiameterCm: z.number().min(0).max(MAX_RASH_DIAMETER_CM).nullable(),
+  temperatureCelsius: z
+    .number()
+    .min(MIN_TEMPERATURE_CELSIUS)
+    .max(MAX_TEMPERATURE_CELSIUS)
+    .nullable(),
   otherText: shortTextSchema.nullable(),
 });
 
 const checkInSchema = z.object({
   id: idSchema,
+  groupId: idSchema,
   at: timeSchema,
+  atOffset: offsetSchema,
   note: noteSchema,
   fromReminder: z.boolean(),
-  symptoms: z
-    .array(symptomSchema)
-    .refine((symptoms) => !hasDuplicates(symptoms.map(({ code }) => code)), 'Duplicate code'),
+  updatedAt: timeSchema,
+  symptoms: z.array(symptomSchema).superRefine((symptoms, context) =>
+    addDuplicateIssue(
+      context,
+      'code',
+      symptoms.map(({ code }) => code),
+    ),
+  ),
 });
 
 const photoSchema = z.object({
   id: idSchema,
   checkInId: idSchema.nullable(),
   takenAt: timeSchema,
+  takenAtOffset: offsetSchema,
+  hasCaptureTime: z.boolean(),
   inverted: z.boolean(),
   width: z.int().positive(),
   height: z.int().positive(),
@@ -65,17 +111,24 @@ const analysisSchema = z.object({
   label: z.enum(ANALYSIS_LABELS),
   confidence: z.number().min(0).max(1),
   modelVersion: z.string(),
+  isSizeAnswered: z.boolean(),
   at: timeSchema,
+  atOffset: offsetSchema,
+  updatedAt: timeSchema,
 });
 
 const biteSchema = z
   .object({
     id: idSchema,
     personId: idSchema.nullable(),
+    timeBasis: z.enum(TIME_BASES),
     bittenAt: timeSchema,
-    isBiteTimeUnknown: z.boolean(),
+    bittenAtOffset: offsetSchema,
     removedAt: timeSchema.nullable(),
+    removedAtOffset: offsetSchema.nullable(),
     bodySite: z.enum(BODY_SITES),
+    bodySide: z.enum(BODY_SIDES).nullable(),
+    bodyPin: z.object({ view: z.enum(BODY_VIEWS), x: z.number(), y: z.number() }).nullable(),
     bodySiteText: shortTextSchema.nullable(),
     removalMethod: z.enum(REMOVAL_METHODS),
     tickIntact: z.boolean().nullable(),
@@ -114,18 +167,19 @@ const contentSchema = z.object({
     defaultPersonId: true,
   }),
   persons: z.array(personSchema),
+  doctorVisits: z.array(doctorVisitSchema),
   bites: z.array(biteSchema),
 });
 
 const manifestSchema = headerSchema
   .extend(contentSchema.shape)
   .refine(
-    ({ settings, persons, bites }) =>
+    ({ settings, persons, doctorVisits, bites }) =>
       isResolvable(settings.defaultPersonId, persons) &&
-      bites.every(({ personId }) => isResolvable(personId, persons)),
+      [...bites, ...doctorVisits].every(({ personId }) => isResolvable(personId, persons)),
     'Unknown personId',
   )
-  .refine((content) => !hasDuplicates(listRecordIds(content)), 'Duplicate id');
+  .superRefine((content, context) => addDuplicateIssue(context, 'id', listRecordIds(content)));
 
 export type ManifestBite = z.output<typeof biteSchema>;
 export type Manifest = z.output<typeof contentSchema>;
@@ -134,7 +188,7 @@ function isResolvable(referencedId: string | null, records: { id: string }[]): b
   return referencedId === null || records.some(({ id }) => id === referencedId);
 }
 
-function listRecordIds({ persons, bites }: Manifest): string[] {
+function listRecordIds({ persons, doctorVisits, bites }: Manifest): string[] {
   const biteRecords = bites.flatMap((bite) => [
     bite,
     ...bite.checkIns,
@@ -143,7 +197,7 @@ function listRecordIds({ persons, bites }: Manifest): string[] {
     ...bite.analyses,
     ...bite.reminders,
   ]);
-  return [...persons, ...biteRecords].map(({ id }) => id);
+  return [...persons, ...doctorVisits, ...biteRecords].map(({ id }) => id);
 }
 
 /** Returns the ids of the photos and analyses of `bites`. Each has one image file. */
@@ -178,7 +232,9 @@ export function parseManifest(text: string): Manifest {
       `version is ${header.data.version}, expected at most ${FORMAT_VERSION}`,
     );
   }
-  const manifest = manifestSchema.safeParse(json);
+  const schema =
+    header.data.version === 1 ? version1UpgradeSchema.pipe(manifestSchema) : manifestSchema;
+  const manifest = schema.safeParse(json);
   if (!manifest.success) {
     throw new BackupError('corrupted', z.prettifyError(manifest.error));
   }

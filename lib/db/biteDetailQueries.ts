@@ -3,6 +3,7 @@ import { desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { BiteDetail } from '@/lib/domain/entities';
 import { groupBy } from '@/lib/domain/groupBy';
 
+import { CHECK_IN_ORDER } from './checkInQueries';
 import type { Database } from './database';
 import { MissingRecordError } from './missingRecordError';
 import {
@@ -38,7 +39,7 @@ export function selectBiteDetails(database: Database, selectedIds?: string[]): B
     .select()
     .from(checkInTable)
     .where(inArray(checkInTable.biteId, biteIds))
-    .orderBy(checkInTable.at, INSERTION_ORDER)
+    .orderBy(...CHECK_IN_ORDER)
     .all();
   const symptoms = database
     .select()

@@ -1,27 +1,32 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, gte, inArray, or, sql } from 'drizzle-orm';
 
 import type { Bite, BiteSummary } from '@/lib/domain/entities';
 
 import type { Database } from './database';
-import { biteTable, checkInTable, personTable, photoTable } from './schema';
+import { matchPerson } from './matchPerson';
+import { biteTable, checkInTable, personTable, photoTable, reminderTable } from './schema';
 
 /** Returns all bites, newest first, in one query. */
-export function selectBiteSummaries(database: Database): BiteSummary[] {
+export function selectBiteSummaries(database: Database, now: Date): BiteSummary[] {
   const photosOfBite = sql`${photoTable} where ${photoTable.biteId} = ${biteTable.id}`;
   const newestPhoto = sql`${photosOfBite} order by ${photoTable.takenAt} desc limit 1`;
   const checkInsOfBite = sql`${checkInTable} where ${checkInTable.biteId} = ${biteTable.id}`;
+  const pastCheckIns = sql`${checkInsOfBite} and ${checkInTable.at} <= ${now.toISOString()}`;
   return database
     .select({
       id: biteTable.id,
       personId: biteTable.personId,
       personName: personTable.name,
       bittenAt: biteTable.bittenAt,
-      isBiteTimeUnknown: biteTable.isBiteTimeUnknown,
+      bittenAtOffset: biteTable.bittenAtOffset,
+      timeBasis: biteTable.timeBasis,
       bodySite: biteTable.bodySite,
+      bodySide: biteTable.bodySide,
+      bodyPin: biteTable.bodyPin,
       bodySiteText: biteTable.bodySiteText,
       currentLevel: biteTable.currentLevel,
       thumbnailFileUri: sql<string | null>`(select ${photoTable.fileUri} from ${newestPhoto})`,
-      checkInCount: sql<number>`(select count(*) from ${checkInsOfBite})`,
+      checkInCount: sql<number>`(select count(*) from ${pastCheckIns})`,
     })
     .from(biteTable)
     .leftJoin(personTable, eq(biteTable.personId, personTable.id))
@@ -37,8 +42,58 @@ export function selectBiteIds(database: Database): string[] {
     .map(({ id }) => id);
 }
 
-export function updateBiteRow(database: Database, biteId: string, changes: Partial<Bite>): void {
-  database.update(biteTable).set(changes).where(eq(biteTable.id, biteId)).run();
+const OLDEST_FIRST = [biteTable.bittenAt, biteTable.createdAt, sql`rowid`];
+
+/** Returns the bites with `biteIds`, oldest first. */
+export function selectBites(database: Database, biteIds: string[]): Bite[] {
+  return database
+    .select()
+    .from(biteTable)
+    .where(inArray(biteTable.id, biteIds))
+    .orderBy(...OLDEST_FIRST)
+    .all();
+}
+
+/** Returns the bites of `personId`, oldest first. */
+export function selectPersonBites(database: Database, personId: string | null): Bite[] {
+  return database
+    .select()
+    .from(biteTable)
+    .where(matchPerson(biteTable.personId, personId))
+    .orderBy(...OLDEST_FIRST)
+    .all();
+}
+
+/** Returns the bites that have an open reminder, or whose time or a check-in is after `since`. */
+export function selectActiveBiteIds(database: Database, since: string): string[] {
+  const withOpenReminder = database
+    .select({ id: reminderTable.biteId })
+    .from(reminderTable)
+    .where(eq(reminderTable.status, 'scheduled'));
+  const withRecentCheckIn = database
+    .select({ id: checkInTable.biteId })
+    .from(checkInTable)
+    .where(gte(checkInTable.at, since));
+  return database
+    .select({ id: biteTable.id })
+    .from(biteTable)
+    .where(
+      or(
+        gte(biteTable.bittenAt, since),
+        inArray(biteTable.id, withOpenReminder),
+        inArray(biteTable.id, withRecentCheckIn),
+      ),
+    )
+    .all()
+    .map(({ id }) => id);
+}
+
+export function updateBiteRows(
+  database: Database,
+  biteIds: string[],
+  changes: Partial<Bite>,
+): void {
+  database.update(biteTable).set(changes).where(inArray(biteTable.id, biteIds)).run();
 }
 
 /** Cascades to the bite's check-ins, symptoms, photos, reminders and analyses. */

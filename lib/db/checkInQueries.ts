@@ -1,33 +1,89 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, ne, sql } from 'drizzle-orm';
 
-import type { CheckIn, SymptomEntry } from '@/lib/domain/entities';
+import type { CheckInWithBite } from '@/lib/domain/checkInGroups';
+import type { CheckIn, CheckInDetail } from '@/lib/domain/entities';
+import { groupBy } from '@/lib/domain/groupBy';
 
 import type { Database } from './database';
-import { insertRows } from './insertRows';
-import { checkInTable, symptomEntryTable } from './schema';
+import { matchPerson } from './matchPerson';
+import { biteTable, checkInTable, photoTable, symptomEntryTable } from './schema';
 
-/** Returns the check-ins of `biteId` in insertion order. */
-export function selectCheckIns(database: Database, biteId: string): CheckIn[] {
+/** Of two check-ins in one minute, the one saved last is the later. */
+export const CHECK_IN_ORDER = [checkInTable.at, checkInTable.updatedAt, sql`${checkInTable}.rowid`];
+
+/** Returns the check-ins of `biteIds` in time order. */
+export function selectCheckIns(database: Database, biteIds: string[]): CheckIn[] {
   return database
     .select()
     .from(checkInTable)
-    .where(eq(checkInTable.biteId, biteId))
-    .orderBy(sql`rowid`)
+    .where(inArray(checkInTable.biteId, biteIds))
+    .orderBy(...CHECK_IN_ORDER)
     .all();
 }
 
-export function upsertCheckIn(
+export function selectGroupRows(database: Database, groupId: string): CheckInDetail[] {
+  const rows = database.select().from(checkInTable).where(eq(checkInTable.groupId, groupId)).all();
+  const rowIds = rows.map(({ id }) => id);
+  const symptoms = database
+    .select()
+    .from(symptomEntryTable)
+    .where(inArray(symptomEntryTable.checkInId, rowIds))
+    .all();
+  const photos = database
+    .select()
+    .from(photoTable)
+    .where(inArray(photoTable.checkInId, rowIds))
+    .orderBy(photoTable.takenAt)
+    .all();
+  return rows.map((row) => ({
+    ...row,
+    symptoms: symptoms.filter(({ checkInId }) => checkInId === row.id),
+    photos: photos.filter(({ checkInId }) => checkInId === row.id),
+  }));
+}
+
+/** Returns the check-ins with a symptom from `since` on, of `personId` or of everyone, in one query. */
+export function selectSymptomaticCheckIns(
   database: Database,
-  checkIn: CheckIn,
-  symptoms: SymptomEntry[],
+  since: string,
+  personId?: string | null,
+): CheckInWithBite[] {
+  const { id, bodySite, bodySide } = biteTable;
+  const rows = database
+    .select({
+      checkIn: checkInTable,
+      symptom: symptomEntryTable,
+      bite: { id, personId: biteTable.personId, bodySite, bodySide },
+    })
+    .from(checkInTable)
+    .innerJoin(biteTable, eq(checkInTable.biteId, biteTable.id))
+    .innerJoin(symptomEntryTable, eq(symptomEntryTable.checkInId, checkInTable.id))
+    .where(
+      and(
+        gte(checkInTable.at, since),
+        ne(checkInTable.level, 'green'),
+        personId === undefined ? undefined : matchPerson(biteTable.personId, personId),
+      ),
+    )
+    .orderBy(...CHECK_IN_ORDER)
+    .all();
+  return [...groupBy(rows, ({ checkIn }) => checkIn.id).values()].map((symptomRows) => ({
+    ...symptomRows[0].checkIn,
+    bite: symptomRows[0].bite,
+    symptoms: symptomRows.map(({ symptom }) => symptom),
+  }));
+}
+
+export function updateCheckInRow(
+  database: Database,
+  checkInId: string,
+  changes: Partial<CheckIn>,
 ): void {
-  database
-    .insert(checkInTable)
-    .values(checkIn)
-    .onConflictDoUpdate({ target: checkInTable.id, set: checkIn })
-    .run();
-  database.delete(symptomEntryTable).where(eq(symptomEntryTable.checkInId, checkIn.id)).run();
-  insertRows(database, symptomEntryTable, symptoms);
+  database.update(checkInTable).set(changes).where(eq(checkInTable.id, checkInId)).run();
+}
+
+export function deleteSymptomRows(database: Database, checkInId: string): void {
+  database.delete(symptomEntryTable).where(eq(symptomEntryTable.checkInId, checkInId)).run();
 }
 
 /** Cascades to the check-in's symptoms and photos. */

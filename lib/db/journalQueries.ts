@@ -6,6 +6,7 @@ import {
   analysisTable,
   biteTable,
   checkInTable,
+  doctorVisitTable,
   personTable,
   photoTable,
   settingTable,
@@ -33,7 +34,7 @@ export function selectRecordCounts(database: Database): RecordCounts {
 /** Deleting the bites cascades to every table that is not listed. */
 export function deleteAllRows(database: Database): void {
   database.transaction(() => {
-    for (const table of [analysisTable, biteTable, personTable, settingTable]) {
+    for (const table of [analysisTable, biteTable, doctorVisitTable, personTable, settingTable]) {
       database.delete(table).run();
     }
   });

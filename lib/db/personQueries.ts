@@ -1,34 +1,68 @@
-import { and, eq, ne, notExists } from 'drizzle-orm';
+import { and, count, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
 
 import type { Person } from '@/lib/domain/entities';
 
 import type { Database } from './database';
-import { biteTable, personTable } from './schema';
+import { biteTable, doctorVisitTable, personTable } from './schema';
 import { selectSettings } from './settingQueries';
 
 export function selectPersons(database: Database): Person[] {
-  return database.select().from(personTable).orderBy(personTable.createdAt).all();
+  return database
+    .select()
+    .from(personTable)
+    .orderBy(personTable.createdAt, sql`rowid`)
+    .all();
 }
 
-export function updatePersonName(database: Database, personId: string, name: string): void {
-  database.update(personTable).set({ name }).where(eq(personTable.id, personId)).run();
+/** Returns null for the unnamed person. */
+export function selectPerson(database: Database, personId: string | null): Person | null {
+  return selectPersons(database).find(({ id }) => id === personId) ?? null;
 }
 
-/** Deletes each person who has no bite and is not the default person. */
+export function upsertPerson(database: Database, person: Person): void {
+  database
+    .insert(personTable)
+    .values(person)
+    .onConflictDoUpdate({ target: personTable.id, set: person })
+    .run();
+}
+
+export function deletePersonRow(database: Database, personId: string): void {
+  database.delete(personTable).where(eq(personTable.id, personId)).run();
+}
+
+/** The key of the unnamed person is null. */
+export function selectBiteCountsByPerson(database: Database): Map<string | null, number> {
+  const rows = database
+    .select({ personId: biteTable.personId, biteCount: count() })
+    .from(biteTable)
+    .groupBy(biteTable.personId)
+    .all();
+  return new Map(rows.map(({ personId, biteCount }) => [personId, biteCount]));
+}
+
+/** Deletes each person of whom only a name is left, except the default person. */
 export function deleteUnreferencedPersons(database: Database): void {
   const { defaultPersonId } = selectSettings(database);
-  const bitesOfPerson = database
-    .select({ id: biteTable.id })
-    .from(biteTable)
-    .where(eq(biteTable.personId, personTable.id));
+  const referenceConditions = [biteTable, doctorVisitTable].map((table) =>
+    notExists(
+      database.select({ id: table.id }).from(table).where(eq(table.personId, personTable.id)),
+    ),
+  );
   database
     .delete(personTable)
-    .where(and(ne(personTable.id, defaultPersonId ?? ''), notExists(bitesOfPerson)))
+    .where(
+      and(
+        ne(personTable.id, defaultPersonId ?? ''),
+        isNull(personTable.birthDate),
+        isNull(personTable.tbeVaccination),
+        ...referenceConditions,
+      ),
+    )
     .run();
 }
 
 /** Returns an empty name when no default person is set. */
 export function selectDefaultPersonName(database: Database): string {
-  const { defaultPersonId } = selectSettings(database);
-  return selectPersons(database).find((person) => person.id === defaultPersonId)?.name ?? '';
+  return selectPerson(database, selectSettings(database).defaultPersonId)?.name ?? '';
 }

@@ -13,15 +13,25 @@ import {
 
 import {
   ANALYSIS_LABELS,
+  BODY_SIDES,
   BODY_SITES,
   LEVELS,
   REMINDER_STATUSES,
   REMOVAL_METHODS,
   RISK_STATUSES,
   SYMPTOM_CODES,
+  TIME_BASES,
+  VACCINATION_STATUSES,
+  type BodyPin,
   type Severity,
 } from '@/lib/domain/entities';
-import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH, MAX_RASH_DIAMETER_CM } from '@/lib/domain/limits';
+import {
+  MAX_NOTE_LENGTH,
+  MAX_PERSON_NAME_LENGTH,
+  MAX_RASH_DIAMETER_CM,
+  MAX_TEMPERATURE_CELSIUS,
+  MIN_TEMPERATURE_CELSIUS,
+} from '@/lib/domain/limits';
 
 function checkEnum(column: SQLiteColumn): CheckBuilder {
   const literals = (column.enumValues ?? []).map((value) => `'${value}'`).join(', ');
@@ -44,9 +54,26 @@ export const personTable = sqliteTable(
   {
     id: text('id').primaryKey(),
     name: text('name').notNull(),
+    birthDate: text('birth_date'),
+    tbeVaccination: text('tbe_vaccination', { enum: VACCINATION_STATUSES }),
+    lastDoseYear: integer('last_dose_year'),
     createdAt: text('created_at').notNull(),
+    updatedAt: text('updated_at').notNull(),
   },
-  (table) => [checkLength(table.name, 1, MAX_PERSON_NAME_LENGTH)],
+  (table) => [checkLength(table.name, 1, MAX_PERSON_NAME_LENGTH), checkEnum(table.tbeVaccination)],
+);
+
+export const doctorVisitTable = sqliteTable(
+  'doctor_visit',
+  {
+    id: text('id').primaryKey(),
+    personId: text('person_id').references(() => personTable.id),
+    at: text('at').notNull(),
+    atOffset: integer('at_offset').notNull(),
+    note: text('note').notNull(),
+    updatedAt: text('updated_at').notNull(),
+  },
+  (table) => [checkLength(table.note, 0, MAX_NOTE_LENGTH)],
 );
 
 export const biteTable = sqliteTable(
@@ -54,10 +81,14 @@ export const biteTable = sqliteTable(
   {
     id: text('id').primaryKey(),
     personId: text('person_id').references(() => personTable.id),
+    timeBasis: text('time_basis', { enum: TIME_BASES }).notNull(),
     bittenAt: text('bitten_at').notNull(),
-    isBiteTimeUnknown: integer('is_bite_time_unknown', { mode: 'boolean' }).notNull(),
+    bittenAtOffset: integer('bitten_at_offset').notNull(),
     removedAt: text('removed_at'),
+    removedAtOffset: integer('removed_at_offset'),
     bodySite: text('body_site', { enum: BODY_SITES }).notNull(),
+    bodySide: text('body_side', { enum: BODY_SIDES }),
+    bodyPin: text('body_pin', { mode: 'json' }).$type<BodyPin>(),
     bodySiteText: text('body_site_text'),
     removalMethod: text('removal_method', { enum: REMOVAL_METHODS }).notNull(),
     tickIntact: integer('tick_intact', { mode: 'boolean' }),
@@ -75,7 +106,9 @@ export const biteTable = sqliteTable(
   (table) => [
     index('bite_bitten_at').on(table.bittenAt),
     index('bite_person_id').on(table.personId),
+    checkEnum(table.timeBasis),
     checkEnum(table.bodySite),
+    checkEnum(table.bodySide),
     checkEnum(table.removalMethod),
     checkEnum(table.riskStatus),
     checkEnum(table.currentLevel),
@@ -93,13 +126,18 @@ export const checkInTable = sqliteTable(
     biteId: text('bite_id')
       .notNull()
       .references(() => biteTable.id, { onDelete: 'cascade' }),
+    groupId: text('group_id').notNull(),
     at: text('at').notNull(),
+    atOffset: integer('at_offset').notNull(),
     level: text('level', { enum: LEVELS }).notNull(),
     note: text('note').notNull(),
     fromReminder: integer('from_reminder', { mode: 'boolean' }).notNull(),
+    updatedAt: text('updated_at').notNull(),
   },
   (table) => [
     index('check_in_bite_id_at').on(table.biteId, table.at),
+    index('check_in_group_id').on(table.groupId),
+    index('check_in_at').on(table.at),
     checkEnum(table.level),
     checkLength(table.note, 0, MAX_NOTE_LENGTH),
   ],
@@ -115,6 +153,7 @@ export const symptomEntryTable = sqliteTable(
     code: text('code', { enum: SYMPTOM_CODES }).notNull(),
     severity: integer('severity').$type<Severity>().notNull(),
     rashDiameterCm: real('rash_diameter_cm'),
+    temperatureCelsius: real('temperature_celsius'),
     otherText: text('other_text'),
   },
   (table) => [
@@ -122,6 +161,7 @@ export const symptomEntryTable = sqliteTable(
     checkEnum(table.code),
     checkRange(table.severity, 1, 3),
     checkRange(table.rashDiameterCm, 0, MAX_RASH_DIAMETER_CM),
+    checkRange(table.temperatureCelsius, MIN_TEMPERATURE_CELSIUS, MAX_TEMPERATURE_CELSIUS),
   ],
 );
 
@@ -135,6 +175,8 @@ export const photoTable = sqliteTable(
     checkInId: text('check_in_id').references(() => checkInTable.id, { onDelete: 'cascade' }),
     fileUri: text('file_uri').notNull(),
     takenAt: text('taken_at').notNull(),
+    takenAtOffset: integer('taken_at_offset').notNull(),
+    hasCaptureTime: integer('has_capture_time', { mode: 'boolean' }).notNull(),
     inverted: integer('inverted', { mode: 'boolean' }).notNull(),
     width: integer('width').notNull(),
     height: integer('height').notNull(),
@@ -176,7 +218,10 @@ export const analysisTable = sqliteTable(
     label: text('label', { enum: ANALYSIS_LABELS }).notNull(),
     confidence: real('confidence').notNull(),
     modelVersion: text('model_version').notNull(),
+    isSizeAnswered: integer('is_size_answered', { mode: 'boolean' }).notNull(),
     at: text('at').notNull(),
+    atOffset: integer('at_offset').notNull(),
+    updatedAt: text('updated_at').notNull(),
   },
   (table) => [
     index('analysis_bite_id').on(table.biteId),

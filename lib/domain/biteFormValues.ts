@@ -1,7 +1,9 @@
 // The initial values of the bite form for each way of opening it.
 import type { BiteFormValues } from './biteSchema';
+import { getBiteTime, getRemovalTime } from './biteTimes';
 import type { BiteDetail, BiteLocation, RemovalMethod } from './entities';
 import { selectBitePhotos } from './photo';
+import { getEpochDay, type Time } from './recordedTime';
 
 export const UNKNOWN_LOCATION: BiteLocation = {
   lat: null,
@@ -11,13 +13,15 @@ export const UNKNOWN_LOCATION: BiteLocation = {
   riskDatasetYear: null,
 };
 
-export function getNewBiteValues(now: Date, personName: string): BiteFormValues {
+export function getNewBiteValues(bittenAt: Time, personName: string): BiteFormValues {
   return {
     personName,
-    bittenAt: now,
-    isBiteTimeUnknown: false,
+    bittenAt,
+    timeBasis: 'found',
     removedAt: null,
     bodySite: null,
+    bodySide: null,
+    bodyPin: null,
     bodySiteText: '',
     removalMethod: 'unknown',
     tickIntact: null,
@@ -37,19 +41,23 @@ export function getRemovedTickValues(
 ): BiteFormValues {
   return {
     ...getNewBiteValues(now, personName),
-    isBiteTimeUnknown: true,
     removedAt: now,
     removalMethod,
   };
+}
+
+/** A removal that is added to a past bite starts on the day of that bite. */
+export function getDefaultRemovalTime(bittenAt: Time, now: Date): Time {
+  return getEpochDay(bittenAt) === getEpochDay(now) ? now : bittenAt;
 }
 
 /** Copies only the person, times and location of `bite`. */
 export function getAdditionalTickValues(bite: BiteDetail): BiteFormValues {
   const { lat, lon, riskDistrictId, riskStatus, riskDatasetYear } = bite;
   return {
-    ...getNewBiteValues(new Date(bite.bittenAt), bite.personName ?? ''),
-    isBiteTimeUnknown: bite.isBiteTimeUnknown,
-    removedAt: bite.removedAt === null ? null : new Date(bite.removedAt),
+    ...getNewBiteValues(getBiteTime(bite), bite.personName ?? ''),
+    timeBasis: bite.timeBasis,
+    removedAt: getRemovalTime(bite),
     location: { lat, lon, riskDistrictId, riskStatus, riskDatasetYear },
     placeText: bite.placeText ?? '',
   };
@@ -59,6 +67,8 @@ export function getStoredBiteValues(bite: BiteDetail): BiteFormValues {
   return {
     ...getAdditionalTickValues(bite),
     bodySite: bite.bodySite,
+    bodySide: bite.bodySide,
+    bodyPin: bite.bodyPin,
     bodySiteText: bite.bodySiteText ?? '',
     removalMethod: bite.removalMethod,
     tickIntact: bite.tickIntact,

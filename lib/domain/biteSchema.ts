@@ -1,24 +1,33 @@
-import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
-import { BODY_SITES, REMOVAL_METHODS, type BiteLocation } from './entities';
+import {
+  BODY_SIDES,
+  BODY_SITES,
+  REMOVAL_METHODS,
+  TIME_BASES,
+  type BiteLocation,
+  type BodyPin,
+} from './entities';
 import { MAX_ATTACHMENT_DAYS, MAX_BITE_PHOTO_COUNT } from './limits';
 import type { DraftAnalysis, FormPhoto } from './photo';
+import { getEpochDay, type RecordedTime } from './recordedTime';
 import {
   addFieldIssues,
-  minuteSchema,
   noteSchema,
   personNameSchema,
   shortTextSchema,
+  timeSchema,
   type ValidationCode,
 } from './validation';
 
 const biteFieldsSchema = z.object({
   personName: personNameSchema,
-  bittenAt: minuteSchema,
-  isBiteTimeUnknown: z.boolean(),
-  removedAt: minuteSchema.nullable(),
+  bittenAt: timeSchema,
+  timeBasis: z.enum(TIME_BASES),
+  removedAt: timeSchema.nullable(),
   bodySite: z.enum(BODY_SITES).nullable().pipe(z.enum(BODY_SITES, 'bodySiteRequired')),
+  bodySide: z.enum(BODY_SIDES).nullable(),
+  bodyPin: z.custom<BodyPin>().nullable(),
   bodySiteText: shortTextSchema,
   removalMethod: z.enum(REMOVAL_METHODS),
   tickIntact: z.boolean().nullable(),
@@ -33,33 +42,47 @@ export type BiteFormValues = z.input<typeof biteFieldsSchema>;
 export type ValidBiteValues = z.output<typeof biteFieldsSchema>;
 
 function validateBittenAt(
-  bittenAt: Date,
+  { at }: RecordedTime,
   now: Date,
   firstCheckInAt?: string,
 ): ValidationCode | null {
-  if (bittenAt > now) {
+  if (new Date(at) > now) {
     return 'timeInFuture';
   }
-  return firstCheckInAt !== undefined && bittenAt > new Date(firstCheckInAt)
-    ? 'biteAfterCheckIn'
-    : null;
+  return firstCheckInAt !== undefined && at > firstCheckInAt ? 'biteAfterCheckIn' : null;
 }
 
-function validateRemovedAt(removedAt: Date, bittenAt: Date, now: Date): ValidationCode | null {
-  if (removedAt < bittenAt) {
+function validateRemovedAt(
+  removedAt: RecordedTime,
+  bittenAt: RecordedTime,
+  now: Date,
+): ValidationCode | null {
+  if (removedAt.at < bittenAt.at) {
     return 'removalBeforeBite';
   }
-  if (removedAt > addDays(bittenAt, MAX_ATTACHMENT_DAYS)) {
+  if (getEpochDay(removedAt) - getEpochDay(bittenAt) > MAX_ATTACHMENT_DAYS) {
     return 'removalTooLate';
   }
-  return removedAt > now ? 'timeInFuture' : null;
+  return new Date(removedAt.at) > now ? 'timeInFuture' : null;
 }
 
-export function createBiteSchema(now: Date, firstCheckInAt?: string): typeof biteFieldsSchema {
-  return biteFieldsSchema.superRefine(({ bittenAt, removedAt }, context) => {
-    addFieldIssues(context, {
-      bittenAt: validateBittenAt(bittenAt, now, firstCheckInAt),
-      removedAt: removedAt && validateRemovedAt(removedAt, bittenAt, now),
+/** The form hides the removal fields when no tick was seen. */
+function omitHiddenRemoval(values: ValidBiteValues): ValidBiteValues {
+  return values.timeBasis === 'noticed'
+    ? { ...values, removedAt: null, removalMethod: 'unknown', tickIntact: null }
+    : values;
+}
+
+export function createBiteSchema(
+  now: Date,
+  firstCheckInAt?: string,
+): z.ZodType<ValidBiteValues, BiteFormValues> {
+  return biteFieldsSchema
+    .overwrite(omitHiddenRemoval)
+    .superRefine(({ bittenAt, removedAt }, context) => {
+      addFieldIssues(context, {
+        bittenAt: validateBittenAt(bittenAt, now, firstCheckInAt),
+        removedAt: removedAt && validateRemovedAt(removedAt, bittenAt, now),
+      });
     });
-  });
 }

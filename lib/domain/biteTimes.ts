@@ -1,31 +1,45 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
 
 import type { Bite } from './entities';
+import { getEpochDay, recordTime, type RecordedTime, type Time } from './recordedTime';
 
-const WATCH_PERIOD_DAYS = 42;
-/** Both times default to now in the form, so a shorter interval says nothing about the attachment. */
+export const WATCH_PERIOD_DAYS = 42;
+/** The removal time defaults to about the bite time, so a shorter interval says nothing. */
 const MIN_ATTACHMENT_MINUTES = 15;
 
-/** Day 0 is the local calendar date of `bittenAt`. */
-export function getDayOffset(bittenAt: string, time: string | Date): number {
-  return differenceInCalendarDays(time, bittenAt);
+export type BiteTimeFields = Pick<Bite, 'bittenAt' | 'bittenAtOffset'>;
+
+export function getBiteTime({ bittenAt, bittenAtOffset }: BiteTimeFields): RecordedTime {
+  return { at: bittenAt, atOffset: bittenAtOffset };
 }
 
-/** Returns the earliest `bittenAt` of a bite that is still watched at `now`. */
-export function getWatchPeriodStart(now: Date): string {
-  return startOfDay(subDays(now, WATCH_PERIOD_DAYS)).toISOString();
+export function getRemovalTime({ removedAt, removedAtOffset }: Bite): RecordedTime | null {
+  return removedAt === null || removedAtOffset === null
+    ? null
+    : { at: removedAt, atOffset: removedAtOffset };
+}
+
+/** Day 0 is the bite's own calendar date. */
+export function getDayOffset(bite: BiteTimeFields, time: Time): number {
+  return getEpochDay(time) - getEpochDay(getBiteTime(bite));
+}
+
+export function hasWatchEnded(bite: BiteTimeFields, time: Time): boolean {
+  return getDayOffset(bite, time) > WATCH_PERIOD_DAYS;
+}
+
+/** A bite is watched from `bittenAt` to the end of day `WATCH_PERIOD_DAYS`. */
+export function isWatched(bite: BiteTimeFields, time: Time): boolean {
+  return !hasWatchEnded(bite, time) && bite.bittenAt <= recordTime(time).at;
 }
 
 /** Returns null when the start or the end is unknown, and below `MIN_ATTACHMENT_MINUTES`. */
 export function getAttachmentMinutes({
   bittenAt,
   removedAt,
-  isBiteTimeUnknown,
-}: Pick<Bite, 'bittenAt' | 'removedAt' | 'isBiteTimeUnknown'>): number | null {
-  if (isBiteTimeUnknown || removedAt === null) {
+  timeBasis,
+}: Pick<Bite, 'bittenAt' | 'removedAt' | 'timeBasis'>): number | null {
+  if (timeBasis !== 'bitten' || removedAt === null) {
     return null;
   }
   const minutes = differenceInMinutes(removedAt, bittenAt);

@@ -1,48 +1,53 @@
-import type { CheckIn, Symptom, SymptomCode } from './entities';
-import { isRedSymptom } from './level';
+import type { Symptom, SymptomCode } from './entities';
+import { isRedSymptom, RED_RASH_DIAMETER_CM } from './level';
 
 const NEUROLOGICAL_CODES: SymptomCode[] = ['stiff_neck', 'facial_weakness'];
 const DOCTOR_VISIT_CODES: SymptomCode[] = ['fever', 'expanding_rash'];
 const FLU_LIKE_CODES: SymptomCode[] = ['headache', 'fatigue', 'muscle_ache', 'joint_pain'];
 const MIN_FLU_LIKE_COUNT = 2;
 
-export interface CareAdvice {
-  /** `possibleEmergency` is `doctorPromptly` with the emergency signs shown first. */
-  urgency: 'none' | 'monitor' | 'doctorVisit' | 'doctorPromptly' | 'possibleEmergency';
+/** In ascending order. `possibleEmergency` is `doctorPromptly` with the emergency signs shown first. */
+export const DOCTOR_URGENCIES = ['doctorVisit', 'doctorPromptly', 'possibleEmergency'] as const;
+
+export type DoctorUrgency = (typeof DOCTOR_URGENCIES)[number];
+
+interface CareAdvice<Entry> {
+  urgency: 'none' | 'monitor' | DoctorUrgency;
   /** The symptoms that cause `urgency`. */
-  reasons: Symptom[];
+  reasons: Entry[];
+}
+
+export function isDoctorUrgency(urgency: CareAdvice<Symptom>['urgency']): urgency is DoctorUrgency {
+  return urgency !== 'none' && urgency !== 'monitor';
 }
 
 function isEmergencySign({ code, severity }: Symptom): boolean {
   return NEUROLOGICAL_CODES.includes(code) || (code === 'headache' && severity === 3);
 }
 
+function listDoctorVisitReasons<Entry extends Symptom>(symptoms: Entry[]): Entry[] {
+  const fluLikeSymptoms = symptoms.filter(({ code }) => FLU_LIKE_CODES.includes(code));
+  return [
+    ...symptoms.filter(
+      ({ code, rashDiameterCm }) =>
+        DOCTOR_VISIT_CODES.includes(code) || (rashDiameterCm ?? 0) >= RED_RASH_DIAMETER_CM,
+    ),
+    ...(fluLikeSymptoms.length >= MIN_FLU_LIKE_COUNT ? fluLikeSymptoms : []),
+  ];
+}
+
 /** Stricter than the level: some yellow check-ins already call for a doctor. */
-export function getCareAdvice(symptoms: Symptom[]): CareAdvice {
+export function getCareAdvice<Entry extends Symptom>(symptoms: Entry[]): CareAdvice<Entry> {
   const redSymptoms = symptoms.filter(isRedSymptom);
+  const reasons = [...new Set([...redSymptoms, ...listDoctorVisitReasons(symptoms)])];
   if (redSymptoms.length > 0) {
     return {
       urgency: redSymptoms.some(isEmergencySign) ? 'possibleEmergency' : 'doctorPromptly',
-      reasons: redSymptoms,
+      reasons,
     };
   }
-
-  const fluLikeSymptoms = symptoms.filter(({ code }) => FLU_LIKE_CODES.includes(code));
-  const visitReasons = [
-    ...symptoms.filter(({ code }) => DOCTOR_VISIT_CODES.includes(code)),
-    ...(fluLikeSymptoms.length >= MIN_FLU_LIKE_COUNT ? fluLikeSymptoms : []),
-  ];
-  if (visitReasons.length > 0) {
-    return { urgency: 'doctorVisit', reasons: visitReasons };
+  if (reasons.length > 0) {
+    return { urgency: 'doctorVisit', reasons };
   }
   return { urgency: symptoms.length > 0 ? 'monitor' : 'none', reasons: symptoms };
-}
-
-/**
- * Returns the newest red entry of `checkIns` (in time order) when the latest one is not red.
- * TBE has a symptom-free interval between its two phases, so a later level does not supersede it.
- */
-export function findEarlierRedCheckIn<Entry extends CheckIn>(checkIns: Entry[]): Entry | undefined {
-  const redCheckIn = checkIns.findLast(({ level }) => level === 'red');
-  return redCheckIn === checkIns.at(-1) ? undefined : redCheckIn;
 }

@@ -1,110 +1,84 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { z } from 'zod';
 
-import { SEVERITIES, SYMPTOM_CODES, type CheckInDetail, type Symptom } from './entities';
-import { MAX_CHECK_IN_PHOTO_COUNT, MAX_RASH_DIAMETER_CM, MAX_SHORT_TEXT_LENGTH } from './limits';
+import { SYMPTOM_CODES, type Bite, type Symptom } from './entities';
+import { MAX_CHECK_IN_PHOTO_COUNT } from './limits';
 import type { FormPhoto } from './photo';
+import { recordTime, type RecordedTime, type Time } from './recordedTime';
+import { convertToSymptoms, validateAnswer, type SymptomAnswers } from './symptomAnswers';
 import { addFieldIssues, noteSchema, type ValidationCode } from './validation';
 
-const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const biteAnswersSchema = z.object({
+  isIncluded: z.boolean(),
+  symptoms: z.custom<SymptomAnswers>(),
+  photos: z.array(z.custom<FormPhoto>()).max(MAX_CHECK_IN_PHOTO_COUNT, 'tooManyPhotos'),
+});
 
 const checkInFieldsSchema = z.object({
   /** Null stands for the time of saving. */
-  at: z.date().nullable(),
-  severities: z.partialRecord(z.enum(SYMPTOM_CODES), z.literal(SEVERITIES).nullish()),
-  rashDiameter: z.string().trim(),
-  otherText: z.string().trim(),
-  photos: z.array(z.custom<FormPhoto>()).max(MAX_CHECK_IN_PHOTO_COUNT, 'tooManyPhotos'),
+  at: z.custom<Time>().nullable(),
+  /** The whole-body symptoms. */
+  symptoms: z.custom<SymptomAnswers>(),
+  /** The bites that the form lists, by id. */
+  bites: z.record(z.string(), biteAnswersSchema),
   note: noteSchema,
 });
 
+export type BiteAnswers = z.input<typeof biteAnswersSchema>;
 export type CheckInFormValues = z.input<typeof checkInFieldsSchema>;
 
-interface ValidCheckInValues extends Pick<CheckInFormValues, 'photos' | 'note'> {
-  at: Date;
-  symptoms: Symptom[];
+type BiteStart = Pick<Bite, 'id' | 'bittenAt'>;
+
+export interface ValidCheckInValues {
+  time: RecordedTime;
+  note: string;
+  /** One for each covered bite, with the whole-body symptoms and its own skin symptoms. */
+  entries: { biteId: string; symptoms: Symptom[]; photos: FormPhoto[] }[];
 }
 
-/** Returns null for empty `text` and NaN for text that is not one decimal number. */
-function parseDiameter(text: string): number | null {
-  if (text === '') {
-    return null;
-  }
-  return DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
-}
-
-function validateDiameter(diameterCm: number | null): ValidationCode | null {
-  if (diameterCm === null) {
-    return null;
-  }
-  if (Number.isNaN(diameterCm)) {
-    return 'diameterNotNumeric';
-  }
-  return diameterCm < 0 || diameterCm > MAX_RASH_DIAMETER_CM ? 'diameterOutOfRange' : null;
-}
-
-function validateOtherText(otherText: string): ValidationCode | null {
-  if (otherText === '') {
-    return 'otherTextRequired';
-  }
-  return otherText.length > MAX_SHORT_TEXT_LENGTH ? 'textTooLong' : null;
-}
-
-function validateCheckInTime(at: Date, bittenAt: string, now: Date): ValidationCode | null {
-  if (at > now) {
+function validateTime(
+  { at }: RecordedTime,
+  coveredBites: BiteStart[],
+  now: Date,
+): ValidationCode | null {
+  if (new Date(at) > now) {
     return 'timeInFuture';
   }
-  return at < new Date(bittenAt) ? 'checkInBeforeBite' : null;
+  if (coveredBites.length === 0) {
+    return 'noBiteIncluded';
+  }
+  return coveredBites.some(({ bittenAt }) => at < bittenAt) ? 'checkInBeforeBite' : null;
 }
 
-function listSymptoms({ severities, rashDiameter, otherText }: CheckInFormValues): Symptom[] {
-  return SYMPTOM_CODES.flatMap((code) => {
-    const severity = severities[code];
-    if (!severity) {
-      return [];
-    }
-    return {
-      code,
-      severity,
-      rashDiameterCm: code === 'expanding_rash' ? parseDiameter(rashDiameter) : null,
-      otherText: code === 'other' ? otherText : null,
-    };
-  });
+function addAnswerIssues(context: z.RefinementCtx, path: string, answers: SymptomAnswers): void {
+  for (const code of SYMPTOM_CODES) {
+    addFieldIssues(context, { [`${path}.${code}`]: validateAnswer(code, answers[code]) });
+  }
 }
 
-/** The text of a symptom that is switched off is neither validated nor stored. */
+/** `bites` includes every bite that the form lists. */
 export function createCheckInSchema(
   now: Date,
-  bittenAt: string,
+  bites: BiteStart[],
 ): z.ZodType<ValidCheckInValues, CheckInFormValues> {
   return checkInFieldsSchema.transform((values, context) => {
-    const at = startOfMinute(values.at ?? now);
-    addFieldIssues(context, {
-      at: validateCheckInTime(at, bittenAt, now),
-      rashDiameter: values.severities.expanding_rash
-        ? validateDiameter(parseDiameter(values.rashDiameter))
-        : null,
-      otherText: values.severities.other ? validateOtherText(values.otherText) : null,
+    const time = recordTime(values.at ?? now);
+    const coveredBites = bites.flatMap((bite) => {
+      const answers = values.bites[bite.id];
+      return answers?.isIncluded ? { id: bite.id, bittenAt: bite.bittenAt, ...answers } : [];
     });
-    return { at, symptoms: listSymptoms(values), photos: values.photos, note: values.note };
-  });
-}
 
-/** Returns the initial form values: those of `checkIn`, or empty ones. */
-export function getCheckInValues(
-  checkIn?: CheckInDetail,
-  formatNumber: (value: number) => string = String,
-): CheckInFormValues {
-  const symptomsByCode = new Map(checkIn?.symptoms.map((symptom) => [symptom.code, symptom]));
-  const diameterCm = symptomsByCode.get('expanding_rash')?.rashDiameterCm ?? null;
-  return {
-    at: checkIn ? new Date(checkIn.at) : null,
-    severities: Object.fromEntries(
-      SYMPTOM_CODES.map((code) => [code, symptomsByCode.get(code)?.severity ?? null]),
-    ),
-    rashDiameter: diameterCm === null ? '' : formatNumber(diameterCm),
-    otherText: symptomsByCode.get('other')?.otherText ?? '',
-    photos: checkIn?.photos ?? [],
-    note: checkIn?.note ?? '',
-  };
+    addFieldIssues(context, { at: validateTime(time, coveredBites, now) });
+    addAnswerIssues(context, 'symptoms', values.symptoms);
+    for (const { id, symptoms } of coveredBites) {
+      addAnswerIssues(context, `bites.${id}.symptoms`, symptoms);
+    }
+
+    const wholeBodySymptoms = convertToSymptoms(values.symptoms);
+    const entries = coveredBites.map(({ id, symptoms, photos }) => ({
+      biteId: id,
+      symptoms: [...convertToSymptoms(symptoms), ...wholeBodySymptoms],
+      photos,
+    }));
+    return { time, note: values.note, entries };
+  });
 }

@@ -1,4 +1,6 @@
 // The stored records. Every time is UTC ISO 8601 text, so text order is time order.
+// Its `…Offset` field is the UTC offset, in minutes, at which the time was entered.
+import type { RecordedTime } from './recordedTime';
 
 export const BODY_SITES = [
   'head',
@@ -11,15 +13,30 @@ export const BODY_SITES = [
   'knee-back',
   'other',
 ] as const;
-export const REMOVAL_METHODS = ['tweezers', 'card', 'loop', 'fingers', 'unknown'] as const;
+/** The person's own left and right. */
+export const BODY_SIDES = ['left', 'right'] as const;
+export const BODY_VIEWS = ['front', 'back'] as const;
+/** What `bittenAt` is the time of. `noticed` is a rash for which no tick was seen. */
+export const TIME_BASES = ['found', 'bitten', 'noticed'] as const;
+export const REMOVAL_METHODS = [
+  'tweezers',
+  'card',
+  'loop',
+  'pliers',
+  'hook',
+  'thread',
+  'fingers',
+  'unknown',
+] as const;
+export const VACCINATION_STATUSES = ['none', 'incomplete', 'complete'] as const;
 export const RISK_STATUSES = ['risk', 'no_risk', 'outside', 'unknown'] as const;
 /** In ascending order of urgency. */
 export const LEVELS = ['green', 'yellow', 'red'] as const;
 export const SEVERITIES = [1, 2, 3] as const;
-export const SYMPTOM_CODES = [
-  'redness',
-  'swelling',
-  'expanding_rash',
+/** Asked for each bite. */
+export const SKIN_SYMPTOM_CODES = ['redness', 'expanding_rash', 'swelling'] as const;
+/** Asked once for the person. */
+export const WHOLE_BODY_SYMPTOM_CODES = [
   'fever',
   'headache',
   'fatigue',
@@ -29,6 +46,7 @@ export const SYMPTOM_CODES = [
   'facial_weakness',
   'other',
 ] as const;
+export const SYMPTOM_CODES = [...SKIN_SYMPTOM_CODES, ...WHOLE_BODY_SYMPTOM_CODES] as const;
 export const REMINDER_STATUSES = ['scheduled', 'done', 'skipped', 'cancelled'] as const;
 export const ANALYSIS_LABELS = [
   'adult_tick',
@@ -39,6 +57,10 @@ export const ANALYSIS_LABELS = [
 ] as const;
 
 export type BodySite = (typeof BODY_SITES)[number];
+export type BodySide = (typeof BODY_SIDES)[number];
+export type BodyView = (typeof BODY_VIEWS)[number];
+export type TimeBasis = (typeof TIME_BASES)[number];
+export type VaccinationStatus = (typeof VACCINATION_STATUSES)[number];
 export type RemovalMethod = (typeof REMOVAL_METHODS)[number];
 export type RiskStatus = (typeof RISK_STATUSES)[number];
 export type Level = (typeof LEVELS)[number];
@@ -50,7 +72,34 @@ export type AnalysisLabel = (typeof ANALYSIS_LABELS)[number];
 export interface Person {
   id: string;
   name: string;
+  /** A calendar date, such as `2022-03-03`. */
+  birthDate: string | null;
+  tbeVaccination: VaccinationStatus | null;
+  lastDoseYear: number | null;
   createdAt: string;
+  updatedAt: string;
+}
+
+export interface DoctorVisit extends RecordedTime {
+  id: string;
+  /** Null for the unnamed person. */
+  personId: string | null;
+  note: string;
+  updatedAt: string;
+}
+
+/** A point on the body figure. x = 0 is its axis of symmetry, and y runs from 0 to 320. */
+export interface BodyPin {
+  view: BodyView;
+  x: number;
+  y: number;
+}
+
+export interface BodyLocation {
+  bodySite: BodySite;
+  bodySide: BodySide | null;
+  /** Null when the site was chosen from the list. */
+  bodyPin: BodyPin | null;
 }
 
 export interface BiteLocation {
@@ -62,14 +111,14 @@ export interface BiteLocation {
   riskDatasetYear: number | null;
 }
 
-export interface Bite extends BiteLocation {
+export interface Bite extends BiteLocation, BodyLocation {
   id: string;
   personId: string | null;
-  /** The time the tick was found when `isBiteTimeUnknown` is set. */
+  timeBasis: TimeBasis;
   bittenAt: string;
-  isBiteTimeUnknown: boolean;
+  bittenAtOffset: number;
   removedAt: string | null;
-  bodySite: BodySite;
+  removedAtOffset: number | null;
   bodySiteText: string | null;
   removalMethod: RemovalMethod;
   tickIntact: boolean | null;
@@ -87,24 +136,31 @@ export interface Photo {
   /** Relative to the document directory. */
   fileUri: string;
   takenAt: string;
+  takenAtOffset: number;
+  /** When false, `takenAt` follows the time of the bite or check-in that holds the photo. */
+  hasCaptureTime: boolean;
   inverted: boolean;
   width: number;
   height: number;
 }
 
-export interface CheckIn {
+export interface CheckIn extends RecordedTime {
   id: string;
+  /** Shared by the rows that one save wrote for the bites of a person. */
+  groupId: string;
   biteId: string;
-  at: string;
   level: Level;
   note: string;
   fromReminder: boolean;
+  updatedAt: string;
 }
 
 export interface Symptom {
   code: SymptomCode;
   severity: Severity;
+  /** The width of a redness or an expanding rash. */
   rashDiameterCm: number | null;
+  temperatureCelsius: number | null;
   otherText: string | null;
 }
 
@@ -129,12 +185,14 @@ export interface AnalysisResult {
   modelVersion: string;
 }
 
-export interface Analysis extends AnalysisResult {
+export interface Analysis extends AnalysisResult, RecordedTime {
   id: string;
   biteId: string | null;
   /** Relative to the document directory. */
   imageUri: string;
-  at: string;
+  /** True when `label` comes from the user's answer on the size of the tick. */
+  isSizeAnswered: boolean;
+  updatedAt: string;
 }
 
 export interface CheckInDetail extends CheckIn {
@@ -153,18 +211,22 @@ export interface BiteDetail extends Bite {
 }
 
 /** What a list row or picker shows of a bite. */
-export interface BiteSummary extends Pick<
-  Bite,
-  | 'id'
-  | 'personId'
-  | 'bittenAt'
-  | 'isBiteTimeUnknown'
-  | 'bodySite'
-  | 'bodySiteText'
-  | 'currentLevel'
-> {
+export interface BiteSummary
+  extends
+    BodyLocation,
+    Pick<
+      Bite,
+      | 'id'
+      | 'personId'
+      | 'bittenAt'
+      | 'bittenAtOffset'
+      | 'timeBasis'
+      | 'bodySiteText'
+      | 'currentLevel'
+    > {
   personName: string | null;
   /** The newest photo, relative to the document directory. */
   thumbnailFileUri: string | null;
+  /** Without those in the future. */
   checkInCount: number;
 }

@@ -1,5 +1,6 @@
-import { getWatchPeriodStart } from './biteTimes';
-import type { BiteSummary, CheckIn, Level, Symptom } from './entities';
+import { isWatched } from './biteTimes';
+import type { BiteSummary, Level, Symptom } from './entities';
+import { recordTime, type RecordedTime, type Time } from './recordedTime';
 
 export const RED_RASH_DIAMETER_CM = 5;
 
@@ -20,18 +21,18 @@ export function computeLevel(symptoms: Symptom[]): Level {
   return symptoms.length > 0 ? 'yellow' : 'green';
 }
 
-/** Returns the level at the latest `at`. Of two check-ins with equal `at`, the later in `checkIns` counts. */
-export function getCurrentLevel(checkIns: Pick<CheckIn, 'at' | 'level'>[]): Level {
-  const sortedCheckIns = [...checkIns].sort(
-    (first, second) => Date.parse(first.at) - Date.parse(second.at),
-  );
-  return sortedCheckIns.at(-1)?.level ?? 'green';
+/** `checkIns` is in time order. One in the future, left by a clock that was ahead, does not count. */
+export function findLatestCheckIn<Entry extends RecordedTime>(
+  checkIns: Entry[],
+  now: Time,
+): Entry | undefined {
+  const latestTime = recordTime(now).at;
+  return checkIns.findLast(({ at }) => at <= latestTime);
 }
 
 /** Returns the newest watched bite of the highest level, or the newest of all `bites` (newest first). */
 export function findMostUrgentBite(bites: BiteSummary[], now: Date): BiteSummary | undefined {
-  const watchPeriodStart = getWatchPeriodStart(now);
-  const watchedBites = bites.filter(({ bittenAt }) => bittenAt >= watchPeriodStart);
+  const watchedBites = bites.filter((bite) => isWatched(bite, now));
   return (
     watchedBites.find(({ currentLevel }) => currentLevel === 'red') ??
     watchedBites.find(({ currentLevel }) => currentLevel === 'yellow') ??

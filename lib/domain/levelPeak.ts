@@ -1,11 +1,12 @@
 import { LEVELS, type CheckInDetail, type Level, type Symptom } from './entities';
 import { groupBy } from './groupBy';
+import type { RecordedTime } from './recordedTime';
 
 /** Describes the check-ins that have a bite's highest level. */
 export interface LevelPeak {
   level: Level;
-  firstAt: string;
-  lastAt: string;
+  firstAt: RecordedTime;
+  lastAt: RecordedTime;
   checkInCount: number;
   /** Each symptom once, with its highest severity and diameter, the most severe first. */
   symptoms: Symptom[];
@@ -37,8 +38,8 @@ export function findLevelPeak(checkIns: CheckInDetail[]): LevelPeak | null {
   }
   return {
     level: firstCheckIn.level,
-    firstAt: firstCheckIn.at,
-    lastAt: lastCheckIn.at,
+    firstAt: firstCheckIn,
+    lastAt: lastCheckIn,
     checkInCount: peakCheckIns.length,
     symptoms: listPeakSymptoms(peakCheckIns),
   };

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
 import type { AnalysisResult, Photo } from './entities';
+import type { RecordedTime } from './recordedTime';
 
 export const PHOTO_LONG_EDGE = 2048;
 export const PHOTO_JPEG_QUALITY = 0.8;
@@ -9,7 +10,8 @@ export const PHOTO_JPEG_QUALITY = 0.8;
 /** An image in the cache directory that no record refers to yet. */
 export interface DraftPhoto {
   uri: string;
-  takenAt: string;
+  /** Null for a gallery photo without a capture time. */
+  takenAt: string | null;
   inverted: boolean;
 }
 
@@ -34,8 +36,12 @@ export function selectBitePhotos(photos: Photo[]): Photo[] {
   return photos.filter((photo) => photo.checkInId === null);
 }
 
-/** Returns the EXIF capture time, or `now` when `exifDateTime` is absent, malformed or in the future. */
-export function resolveTakenAt(exifDateTime: string | null, now: Date): Date {
+export function getPhotoTime({ takenAt, takenAtOffset }: Photo): RecordedTime {
+  return { at: takenAt, atOffset: takenAtOffset };
+}
+
+/** Returns the EXIF capture time, or null when `exifDateTime` is absent, malformed or in the future. */
+export function resolveTakenAt(exifDateTime: string | null, now: Date): string | null {
   const captureTime = parse(exifDateTime ?? '', 'yyyy:MM:dd HH:mm:ss', now);
-  return isValid(captureTime) && captureTime <= now ? captureTime : now;
+  return isValid(captureTime) && captureTime <= now ? captureTime.toISOString() : null;
 }

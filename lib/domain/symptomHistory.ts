@@ -1,35 +1,47 @@
-import { SYMPTOM_CODES, type CheckInDetail, type Severity, type SymptomCode } from './entities';
+import type { CheckInDetail, Severity, Symptom, SymptomCode } from './entities';
+import { groupBy } from './groupBy';
+import type { RecordedTime } from './recordedTime';
 
-interface SymptomHistory {
-  code: SymptomCode;
-  /** One entry per check-in; `severity` is null where the symptom was not reported. */
-  entries: { checkIn: CheckInDetail; severity: Severity | null }[];
+export interface SymptomHistory extends Pick<Symptom, 'code' | 'otherText'> {
+  key: string;
+  /** One for each check-in, and null where the symptom was not reported. */
+  severities: (Severity | null)[];
 }
 
-export interface RashMeasurement {
-  at: string;
+export interface RashMeasurement extends RecordedTime {
+  code: SymptomCode;
   diameterCm: number;
 }
 
-function getPeakSeverity({ entries }: SymptomHistory): number {
-  return Math.max(0, ...entries.map(({ severity }) => severity ?? 0));
+/** Other symptoms are the same when their texts differ only in case or spacing. */
+function getSymptomKey({ code, otherText }: Symptom): string {
+  return `${code} ${otherText?.toLowerCase().replace(/\s/g, '') ?? ''}`;
 }
 
-function getLatestSeverity({ entries }: SymptomHistory): number {
-  return entries.at(-1)?.severity ?? 0;
+function getPeakSeverity({ severities }: SymptomHistory): number {
+  return Math.max(...severities.map((severity) => severity ?? 0));
+}
+
+function getLatestSeverity({ severities }: SymptomHistory): number {
+  return severities.at(-1) ?? 0;
 }
 
 /** Returns the reported symptoms, sorted by their peak severity and then by their latest. */
 export function buildSymptomHistories(checkIns: CheckInDetail[]): SymptomHistory[] {
-  const histories = SYMPTOM_CODES.map((code) => ({
-    code,
-    entries: checkIns.map((checkIn) => ({
-      checkIn,
-      severity: checkIn.symptoms.find((symptom) => symptom.code === code)?.severity ?? null,
-    })),
-  }));
-  return histories
-    .filter((history) => getPeakSeverity(history) > 0)
+  const symptomsByKey = groupBy(
+    checkIns.flatMap(({ symptoms }) => symptoms),
+    getSymptomKey,
+  );
+  return [...symptomsByKey]
+    .map(([key, [{ code, otherText }]]) => ({
+      key,
+      code,
+      otherText,
+      severities: checkIns.map(
+        ({ symptoms }) =>
+          symptoms.find((symptom) => getSymptomKey(symptom) === key)?.severity ?? null,
+      ),
+    }))
     .sort(
       (first, second) =>
         getPeakSeverity(second) - getPeakSeverity(first) ||
@@ -38,9 +50,13 @@ export function buildSymptomHistories(checkIns: CheckInDetail[]): SymptomHistory
 }
 
 export function listRashMeasurements(checkIns: CheckInDetail[]): RashMeasurement[] {
-  return checkIns.flatMap(({ at, symptoms }) =>
-    symptoms.flatMap(({ rashDiameterCm }) =>
-      rashDiameterCm === null ? [] : { at, diameterCm: rashDiameterCm },
+  return checkIns.flatMap(({ at, atOffset, symptoms }) =>
+    symptoms.flatMap(({ code, rashDiameterCm }) =>
+      rashDiameterCm === null ? [] : { at, atOffset, code, diameterCm: rashDiameterCm },
     ),
   );
+}
+
+export function getTemperature({ symptoms }: CheckInDetail): number | null {
+  return symptoms.find(({ code }) => code === 'fever')?.temperatureCelsius ?? null;
 }

@@ -1,12 +1,13 @@
 // Field rules that several forms share. An issue's `message` is a ValidationCode, not display text.
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { z } from 'zod';
 
 import { MAX_NOTE_LENGTH, MAX_PERSON_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from './limits';
 import { normalizePersonName } from './personName';
+import { recordTime, type Time } from './recordedTime';
 
 export const VALIDATION_CODES = [
   'bodySiteRequired',
+  'nameRequired',
   'nameTooLong',
   'textTooLong',
   'noteTooLong',
@@ -18,12 +19,18 @@ export const VALIDATION_CODES = [
   'tooManyPhotos',
   'diameterNotNumeric',
   'diameterOutOfRange',
+  'temperatureNotNumeric',
+  'temperatureOutOfRange',
+  'severityRequired',
   'otherTextRequired',
+  'noBiteIncluded',
+  'yearInvalid',
+  'doseBeforeBirth',
 ] as const;
 
 export type ValidationCode = (typeof VALIDATION_CODES)[number];
 
-export const minuteSchema = z.date().transform((date) => startOfMinute(date));
+export const timeSchema = z.custom<Time>().transform(recordTime);
 
 export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, 'noteTooLong');
 
@@ -34,14 +41,14 @@ export const personNameSchema = z
   .overwrite(normalizePersonName)
   .max(MAX_PERSON_NAME_LENGTH, 'nameTooLong');
 
-/** Adds one issue for each field of `codesByField` that has a code. */
+/** Adds one issue for each dotted field path of `codesByField` that has a code. */
 export function addFieldIssues(
   context: z.RefinementCtx,
   codesByField: Record<string, ValidationCode | null>,
 ): void {
   for (const [field, code] of Object.entries(codesByField)) {
     if (code !== null) {
-      context.addIssue({ code: 'custom', path: [field], message: code });
+      context.addIssue({ code: 'custom', path: field.split('.'), message: code });
     }
   }
 }

@@ -1,20 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { useDependencies } from './useDependencies';
 import { useForegroundEffect } from './useForegroundEffect';
 
 const UPDATE_INTERVAL_MS = 60_000;
 
-/** The time for display. Rules that run on save read `getCurrentTime` themselves. */
+/** Reads the clock on each render, so that no new record lies in its future, and renders every minute. */
 export function useCurrentTime(): Date {
   const { getCurrentTime } = useDependencies();
-  const [now, setNow] = useState(getCurrentTime);
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
 
-  useForegroundEffect(() => setNow(getCurrentTime()));
+  useForegroundEffect(forceRender);
   useEffect(() => {
-    const intervalId = setInterval(() => setNow(getCurrentTime()), UPDATE_INTERVAL_MS);
+    const intervalId = setInterval(forceRender, UPDATE_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [getCurrentTime]);
+  }, []);
 
-  return now;
+  return getCurrentTime();
 }

@@ -2,7 +2,7 @@ import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { isModalRoute } from '@/constants/navigation';
-import { findNotificationTarget, type NotificationTarget } from '@/lib/services/notificationTarget';
+import { findNotificationTarget } from '@/lib/services/notificationTarget';
 
 import { useDependencies } from './useDependencies';
 import { useOpenTab } from './useOpenTab';
@@ -15,30 +15,16 @@ export function useNotificationTaps(): void {
   const openTab = useOpenTab();
   const isModalOpen = isModalRoute(useSegments().join('/'));
 
-  function openTarget(target: NotificationTarget): void {
-    switch (target.screen) {
-      case 'checkIn':
-        router.push({
-          pathname: '/bite/[biteId]/check-in',
-          params: { biteId: target.biteId, source: 'reminder' },
-        });
-        break;
-      case 'missingRecord':
-        router.push('/missing');
-        break;
-      case 'journal':
-        openTab('/');
-        break;
-      case 'current':
-        break;
+  async function openTarget(notificationId: string): Promise<void> {
+    const pathname = findNotificationTarget(await loadContext(), notificationId);
+    if (pathname !== null) {
+      router.push(pathname);
     }
   }
 
   const handleTap = useEffectEvent((notificationId: string) => {
-    loadContext()
-      .then((context) => openTarget(findNotificationTarget(context, notificationId)))
-      // The Journal shows a database failure with its retry, and the query cache logs it.
-      .catch(() => openTab('/'));
+    // The Journal shows a database failure with its retry, and the query cache logs it.
+    openTarget(notificationId).catch(() => openTab('/'));
   });
 
   useEffect(

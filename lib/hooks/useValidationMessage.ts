@@ -7,6 +7,8 @@ import {
   MAX_PERSON_NAME_LENGTH,
   MAX_RASH_DIAMETER_CM,
   MAX_SHORT_TEXT_LENGTH,
+  MAX_TEMPERATURE_CELSIUS,
+  MIN_TEMPERATURE_CELSIUS,
 } from '@/lib/domain/limits';
 import { VALIDATION_CODES } from '@/lib/domain/validation';
 
@@ -16,6 +18,8 @@ const LIMITS = {
   maxNoteLength: MAX_NOTE_LENGTH,
   maxAttachmentDays: MAX_ATTACHMENT_DAYS,
   maxDiameterCm: MAX_RASH_DIAMETER_CM,
+  minTemperature: MIN_TEMPERATURE_CELSIUS,
+  maxTemperature: MAX_TEMPERATURE_CELSIUS,
 };
 
 export function useValidationMessage(error: FieldError | undefined): string | undefined {

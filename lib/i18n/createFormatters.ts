@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import type { TFunction } from 'i18next';
 
+import { getDayOffset, type BiteTimeFields } from '@/lib/domain/biteTimes';
+import type { GroupSymptom } from '@/lib/domain/checkInGroups';
 import type { BiteSummary, Symptom } from '@/lib/domain/entities';
+import { getEpochDay, getWallClock, type Time } from '@/lib/domain/recordedTime';
 
 import type { Language } from './language';
 
@@ -17,7 +19,7 @@ const LOCALE_FORMATS = {
   de: { locale: de, dayPattern: 'd.', decimalSeparator: ',' },
 };
 
-type Time = string | Date;
+type BodySiteFields = Pick<BiteSummary, 'bodySite' | 'bodySide'>;
 
 export interface Formatters {
   /** 31 May 2027 */
@@ -34,37 +36,59 @@ export interface Formatters {
   formatDateTime: (time: Time) => string;
   /** 3 Jun 2027, 16:20 */
   formatMediumDateTime: (time: Time) => string;
+  /** Today, 16:20 on the date of `now`, otherwise 3 Jun, 16:20 */
+  formatRecentDateTime: (time: Time, now: Date) => string;
+  /** Day 14. After a journey west, the date can precede that of the bite, which is still day 0. */
+  formatDay: (bite: BiteTimeFields, time: Time) => string;
   /** Unrounded, so that 4.96 never reads as the threshold of 5. */
   formatNumber: (value: number) => string;
   /** 3.5 cm */
   formatDiameter: (diameterCm: number) => string;
+  /** 38.9 °C */
+  formatTemperature: (temperatureCelsius: number) => string;
   /** 45 min, 3 h or 4 days */
   formatDuration: (minutes: number) => string;
-  /** Behind the knee · Mia */
-  formatBiteTitle: (bite: Pick<BiteSummary, 'bodySite' | 'personName'>) => string;
+  /** Behind the left knee */
+  formatBodySite: (bite: BodySiteFields) => string;
+  /** Behind the left knee · Mia */
+  formatBiteTitle: (bite: BodySiteFields & Pick<BiteSummary, 'personName'>) => string;
   /** (mild, 3.5 cm) */
   formatSymptomDetails: (symptom: Symptom) => string;
   /** Expanding rash (mild, 3.5 cm) */
   formatSymptom: (symptom: Symptom) => string;
+  /** Left arm: Redness (mild). The site is omitted for the bite with `shownBiteId`. */
+  formatGroupSymptom: (symptom: GroupSymptom, shownBiteId?: string) => string;
 }
 
 export function createFormatters(language: Language, t: TFunction): Formatters {
   const { locale, dayPattern, decimalSeparator } = LOCALE_FORMATS[language];
 
   function formatDate(time: Time): string {
-    return format(time, `${dayPattern} MMMM yyyy`, { locale });
+    return format(getWallClock(time), `${dayPattern} MMMM yyyy`, { locale });
   }
 
   function formatMediumDate(time: Time): string {
-    return format(time, `${dayPattern} MMM yyyy`, { locale });
+    return format(getWallClock(time), `${dayPattern} MMM yyyy`, { locale });
   }
 
   function formatShortDate(time: Time): string {
-    return format(time, `${dayPattern} MMM`, { locale });
+    return format(getWallClock(time), `${dayPattern} MMM`, { locale });
   }
 
   function formatTime(time: Time): string {
-    return format(time, 'p', { locale });
+    return format(getWallClock(time), 'p', { locale });
+  }
+
+  function formatRecentDate(time: Time, now: Date): string {
+    return getWallClock(time).getFullYear() === now.getFullYear()
+      ? formatShortDate(time)
+      : formatMediumDate(time);
+  }
+
+  function formatRecentDateTime(time: Time, now: Date): string {
+    const date =
+      getEpochDay(time) === getEpochDay(now) ? t('terms.today') : formatRecentDate(time, now);
+    return `${date}, ${formatTime(time)}`;
   }
 
   function formatNumber(value: number): string {
@@ -73,6 +97,16 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 
   function formatDiameter(diameterCm: number): string {
     return `${formatNumber(diameterCm)}\u00a0cm`;
+  }
+
+  function formatTemperature(temperatureCelsius: number): string {
+    return `${formatNumber(temperatureCelsius)}\u00a0°C`;
+  }
+
+  function formatBodySite({ bodySite, bodySide }: BodySiteFields): string {
+    return bodySide === null
+      ? t(`terms.bodySites.${bodySite}`)
+      : t(`terms.sidedBodySites.${bodySide}.${bodySite}`);
   }
 
   function formatDuration(minutes: number): string {
@@ -86,12 +120,19 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     return t('terms.duration.days', { count: Math.round(hours / HOURS_PER_DAY) });
   }
 
-  function formatSymptomDetails({ code, severity, rashDiameterCm }: Symptom): string {
+  function formatSymptomDetails({
+    code,
+    severity,
+    rashDiameterCm,
+    temperatureCelsius,
+  }: Symptom): string {
     const details: string[] = [t(`terms.severities.grade${severity}`).toLowerCase()];
-    if (code === 'expanding_rash') {
-      details.push(
-        rashDiameterCm === null ? t('terms.notMeasured') : formatDiameter(rashDiameterCm),
-      );
+    if (rashDiameterCm !== null) {
+      details.push(formatDiameter(rashDiameterCm));
+    } else if (temperatureCelsius !== null) {
+      details.push(formatTemperature(temperatureCelsius));
+    } else if (code === 'expanding_rash') {
+      details.push(t('terms.notMeasured'));
     }
     return `(${details.join(', ')})`;
   }
@@ -103,19 +144,25 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
 
   return {
     formatDate,
-    formatRecentDate: (time, now) =>
-      isSameYear(time, now) ? formatShortDate(time) : formatMediumDate(time),
+    formatRecentDate,
     formatShortDate,
     formatMediumDate,
     formatTime,
     formatDateTime: (time) => `${formatDate(time)}, ${formatTime(time)}`,
     formatMediumDateTime: (time) => `${formatMediumDate(time)}, ${formatTime(time)}`,
+    formatRecentDateTime,
+    formatDay: (bite, time) => t('terms.day', { dayOffset: Math.max(0, getDayOffset(bite, time)) }),
     formatNumber,
     formatDiameter,
+    formatTemperature,
     formatDuration,
-    formatBiteTitle: ({ bodySite, personName }) =>
-      [t(`terms.bodySites.${bodySite}`), personName].filter(Boolean).join(' · '),
+    formatBodySite,
+    formatBiteTitle: (bite) => [formatBodySite(bite), bite.personName].filter(Boolean).join(' · '),
     formatSymptomDetails,
     formatSymptom,
+    formatGroupSymptom: (symptom, shownBiteId) =>
+      symptom.bite && symptom.bite.id !== shownBiteId
+        ? `${formatBodySite(symptom.bite)}: ${formatSymptom(symptom)}`
+        : formatSymptom(symptom),
   };
 }

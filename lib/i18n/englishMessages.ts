@@ -7,11 +7,13 @@ import { biteForm } from './en/biteForm';
 import { camera } from './en/camera';
 import { checkIn } from './en/checkIn';
 import { common } from './en/common';
+import { doctorVisit } from './en/doctorVisit';
 import { firstAid } from './en/firstAid';
 import { form } from './en/form';
 import { guides } from './en/guides';
 import { journal } from './en/journal';
 import { overview } from './en/overview';
+import { people } from './en/people';
 import { photos } from './en/photos';
 import { reminders } from './en/reminders';
 import { report } from './en/report';
@@ -31,11 +33,13 @@ export const ENGLISH_MESSAGES = {
   camera,
   checkIn,
   common,
+  doctorVisit,
   firstAid,
   form,
   guides,
   journal,
   overview,
+  people,
   photos,
   reminders,
   report,

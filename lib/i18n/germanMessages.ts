@@ -7,11 +7,13 @@ import { biteForm } from './de/biteForm';
 import { camera } from './de/camera';
 import { checkIn } from './de/checkIn';
 import { common } from './de/common';
+import { doctorVisit } from './de/doctorVisit';
 import { firstAid } from './de/firstAid';
 import { form } from './de/form';
 import { guides } from './de/guides';
 import { journal } from './de/journal';
 import { overview } from './de/overview';
+import { people } from './de/people';
 import { photos } from './de/photos';
 import { reminders } from './de/reminders';
 import { report } from './de/report';
@@ -31,11 +33,13 @@ export const GERMAN_MESSAGES = {
   camera,
   checkIn,
   common,
+  doctorVisit,
   firstAid,
   form,
   guides,
   journal,
   overview,
+  people,
   photos,
   reminders,
   report,

@@ -29,10 +29,8 @@ export function renderCheckInTable(context: ReportContext, bite: BiteDetail): Ht
       renderDiameter(context, diameterCm, fullBarCm),
     );
     return html`<tr>
-      <td><strong>${getDayOffset(bite.bittenAt, checkIn.at)}</strong></td>
-      <td>
-        ${formatMediumDate(checkIn.at)}<span class="secondary">, ${formatTime(checkIn.at)}</span>
-      </td>
+      <td><strong>${getDayOffset(bite, checkIn)}</strong></td>
+      <td>${formatMediumDate(checkIn)}<span class="secondary">, ${formatTime(checkIn)}</span></td>
       <td>${renderLevelBadge(context, checkIn.level)}</td>
       <td>${checkIn.symptoms.length > 0 ? renderSymptomList(context, checkIn.symptoms) : '–'}</td>
       ${hasDiameters && html`<td>${diameter}</td>`}

@@ -1,6 +1,6 @@
+import { getBiteTime, getRemovalTime } from '@/lib/domain/biteTimes';
 import type { Analysis, BiteDetail } from '@/lib/domain/entities';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
-import { getBittenAtKey } from '@/lib/i18n/messageKeys';
 
 import { html, type Html } from './html';
 import type { ReportContext } from './reportData';
@@ -16,7 +16,7 @@ function renderAnalysis({ t, formatShortDate }: ReportContext, analysis: Analysi
   const parts = [
     t(`analysis.labels.${analysis.label}`),
     formatConfidence(t, analysis),
-    formatShortDate(analysis.at),
+    formatShortDate(analysis),
   ];
   return html`<p>${parts.join(' · ')}</p>`;
 }
@@ -31,9 +31,10 @@ export function renderFields(context: ReportContext, bite: BiteDetail): Html {
     </div>`;
   }
 
+  const removalTime = getRemovalTime(bite);
   const removalFields = [
-    renderField(t(getBittenAtKey(bite)), formatMediumDateTime(bite.bittenAt)),
-    renderField(t('terms.removed'), bite.removedAt && formatMediumDateTime(bite.removedAt)),
+    renderField(t(`terms.timeBases.${bite.timeBasis}`), formatMediumDateTime(getBiteTime(bite))),
+    renderField(t('terms.removed'), removalTime && formatMediumDateTime(removalTime)),
     renderField(t('biteForm.removalMethod'), t(`terms.removalMethods.${bite.removalMethod}`)),
     renderField(t('report.fields.tickIntact'), formatTickCondition(context, bite.tickIntact)),
   ];

@@ -1,17 +1,18 @@
 // The small parts that several sections of the report share.
 import { getDayOffset } from '@/lib/domain/biteTimes';
 import { SEVERITIES, type Bite, type Symptom } from '@/lib/domain/entities';
+import type { Time } from '@/lib/domain/recordedTime';
 
 import { html, type Html, type HtmlContent } from './html';
 import type { ReportContext } from './reportData';
 
-export function formatDay({ t }: ReportContext, bite: Bite, time: string): string {
-  return t('terms.day', { dayOffset: getDayOffset(bite.bittenAt, time) });
+export function formatDay({ t }: ReportContext, bite: Bite, time: Time): string {
+  return t('terms.day', { dayOffset: getDayOffset(bite, time) });
 }
 
 /** A time before the bite, such as that of an old gallery photo, gets no day number. */
-export function renderDayAndDate(context: ReportContext, bite: Bite, time: string): Html {
-  const hasDay = getDayOffset(bite.bittenAt, time) >= 0;
+export function renderDayAndDate(context: ReportContext, bite: Bite, time: Time): Html {
+  const hasDay = getDayOffset(bite, time) >= 0;
   return html`${hasDay && html`<strong class="day-number">${formatDay(context, bite, time)}</strong>`}
     <span class="day-date secondary">${context.formatMediumDate(time)}</span>`;
 }

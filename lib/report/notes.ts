@@ -1,3 +1,4 @@
+import { getBiteTime } from '@/lib/domain/biteTimes';
 import type { BiteDetail } from '@/lib/domain/entities';
 
 import { renderDayAndDate, renderHeadedBlocks } from './fragments';
@@ -6,12 +7,12 @@ import type { ReportContext } from './reportData';
 
 /** The bite's own note, then those of its check-ins. */
 export function renderNotes(context: ReportContext, bite: BiteDetail): Html | null {
-  const blocks = [{ at: bite.bittenAt, note: bite.note }, ...bite.checkIns]
+  const blocks = [{ ...getBiteTime(bite), note: bite.note }, ...bite.checkIns]
     .filter(({ note }) => note !== '')
     .map(
-      ({ at, note }) =>
+      ({ note, ...time }) =>
         html`<div class="note">
-          <p class="note-date">${renderDayAndDate(context, bite, at)}</p>
+          <p class="note-date">${renderDayAndDate(context, bite, time)}</p>
           <p class="note-text">${note}</p>
         </div>`,
     );

@@ -1,13 +1,14 @@
-import { getDayOffset } from '@/lib/domain/biteTimes';
+import { getBiteTime, getDayOffset } from '@/lib/domain/biteTimes';
 import type { BiteDetail, Level } from '@/lib/domain/entities';
 import { findLevelPeak } from '@/lib/domain/levelPeak';
 import type { PersonGroup } from '@/lib/domain/personGroups';
+import type { Time } from '@/lib/domain/recordedTime';
 
 import { html, type Html } from './html';
 import { renderLevelBadge } from './levelBadge';
 import type { ReportContext } from './reportData';
 
-function renderDatedLevel(context: ReportContext, level: Level, time: string): Html {
+function renderDatedLevel(context: ReportContext, level: Level, time: Time): Html {
   return html`${renderLevelBadge(context, level)}
     <p class="level-date secondary">${context.formatMediumDate(time)}</p>`;
 }
@@ -16,12 +17,13 @@ function renderRow(context: ReportContext, bite: BiteDetail, biteNumber: number)
   const { t, formatMediumDate, generatedAt } = context;
   const latestCheckIn = bite.checkIns.at(-1);
   const peak = findLevelPeak(bite.checkIns);
-  const elapsedKey = bite.isBiteTimeUnknown ? 'report.overview.found' : 'report.overview.bitten';
-  const elapsedText = t(elapsedKey, { count: getDayOffset(bite.bittenAt, generatedAt) });
+  const elapsedKey =
+    bite.timeBasis !== 'bitten' ? 'report.overview.found' : 'report.overview.bitten';
+  const elapsedText = t(elapsedKey, { count: getDayOffset(bite, generatedAt) });
   return html`<tr>
     <td class="secondary">${biteNumber}</td>
     <td>
-      <strong>${formatMediumDate(bite.bittenAt)}</strong>
+      <strong>${formatMediumDate(getBiteTime(bite))}</strong>
       <p class="secondary">${elapsedText}</p>
     </td>
     <td>
@@ -29,7 +31,7 @@ function renderRow(context: ReportContext, bite: BiteDetail, biteNumber: number)
       <p class="secondary">${bite.bodySiteText}</p>
     </td>
     <td>
-      ${latestCheckIn ? renderDatedLevel(context, latestCheckIn.level, latestCheckIn.at) : t('terms.noCheckIn')}
+      ${latestCheckIn ? renderDatedLevel(context, latestCheckIn.level, latestCheckIn) : t('terms.noCheckIn')}
     </td>
     <td>${peak ? renderDatedLevel(context, peak.level, peak.lastAt) : '–'}</td>
   </tr>`;

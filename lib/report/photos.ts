@@ -1,5 +1,6 @@
 import { clamp } from '@/lib/domain/clamp';
 import type { Photo } from '@/lib/domain/entities';
+import { getPhotoTime } from '@/lib/domain/photo';
 
 import { renderDayAndDate, renderHeadedBlocks } from './fragments';
 import { html, type Html } from './html';
@@ -36,7 +37,7 @@ function renderRow(context: ReportContext, bite: ReportBite, photos: EmbeddedPho
         style="aspect-ratio: ${aspectRatio}"
         src="data:image/jpeg;base64,${photo.jpegBase64}"
       />
-      <figcaption>${renderDayAndDate(context, bite, photo.takenAt)}</figcaption>
+      <figcaption>${renderDayAndDate(context, bite, getPhotoTime(photo))}</figcaption>
     </figure>`;
   });
   return html`<div class="unbreakable">

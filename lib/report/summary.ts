@@ -1,6 +1,7 @@
 import { getAttachmentMinutes, getDayOffset } from '@/lib/domain/biteTimes';
 import type { BiteDetail, Level } from '@/lib/domain/entities';
 import { findLevelPeak, type LevelPeak } from '@/lib/domain/levelPeak';
+import type { Time } from '@/lib/domain/recordedTime';
 import { describeStoredRisk } from '@/lib/i18n/formatRisk';
 
 import { formatDay, renderSymptomList } from './fragments';
@@ -36,8 +37,8 @@ function renderFacts(context: ReportContext, bite: BiteDetail): Html {
   const { t, formatDuration, generatedAt } = context;
   const attachmentMinutes = getAttachmentMinutes(bite);
   const elapsedFact = renderFact(
-    t(bite.isBiteTimeUnknown ? 'report.summary.sinceFound' : 'report.summary.sinceBite'),
-    t('report.summary.dayCount', { count: getDayOffset(bite.bittenAt, generatedAt) }),
+    t(bite.timeBasis !== 'bitten' ? 'report.summary.sinceFound' : 'report.summary.sinceBite'),
+    t('report.summary.dayCount', { count: getDayOffset(bite, generatedAt) }),
   );
   const attachmentFact =
     attachmentMinutes !== null &&
@@ -51,7 +52,7 @@ function renderFacts(context: ReportContext, bite: BiteDetail): Html {
   </div>`;
 }
 
-function formatCheckInDate(context: ReportContext, bite: BiteDetail, time: string): string {
+function formatCheckInDate(context: ReportContext, bite: BiteDetail, time: Time): string {
   return `${context.formatMediumDate(time)} · ${formatDay(context, bite, time)}`;
 }
 
@@ -88,7 +89,7 @@ function renderStatuses(context: ReportContext, bite: BiteDetail): Html[] {
     renderStatus(context, {
       label: t('report.summary.currentSymptoms'),
       level: latestCheckIn.level,
-      dateText: formatCheckInDate(context, bite, latestCheckIn.at),
+      dateText: formatCheckInDate(context, bite, latestCheckIn),
       details: renderSymptomList(context, latestCheckIn.symptoms),
     }),
     renderStatus(context, {

@@ -1,27 +1,28 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
-
 import { deleteAnalysisRow } from '@/lib/db/analysisQueries';
 import { insertRows } from '@/lib/db/insertRows';
 import { analysisTable } from '@/lib/db/schema';
 import type { Analysis } from '@/lib/domain/entities';
 import type { DraftAnalysis } from '@/lib/domain/photo';
+import { recordTime } from '@/lib/domain/recordedTime';
 
 import { deleteStoredFiles, storeImages, type StoredImage } from './imageFiles';
 import type { ServiceContext } from './serviceContext';
 
 export function insertAnalyses(
   { database, getCurrentTime }: ServiceContext,
-  biteId: string,
-  images: StoredImage<DraftAnalysis>[],
+  images: StoredImage<DraftAnalysis & { biteId: string }>[],
 ): void {
+  const now = getCurrentTime();
   const analyses = images.map(({ id, path, draft }) => ({
     id,
-    biteId,
+    biteId: draft.biteId,
     imageUri: path,
     label: draft.label,
     confidence: draft.confidence,
     modelVersion: draft.modelVersion,
-    at: startOfMinute(getCurrentTime()).toISOString(),
+    isSizeAnswered: false,
+    ...recordTime(now),
+    updatedAt: now.toISOString(),
   }));
   insertRows(database, analysisTable, analyses);
 }
@@ -32,7 +33,9 @@ export async function attachAnalysis(
   biteId: string,
   analysis: DraftAnalysis,
 ): Promise<void> {
-  await storeImages(context, [analysis], (images) => insertAnalyses(context, biteId, images));
+  await storeImages(context, [{ ...analysis, biteId }], (images) =>
+    insertAnalyses(context, images),
+  );
 }
 
 export async function deleteAnalysis(context: ServiceContext, analysis: Analysis): Promise<void> {

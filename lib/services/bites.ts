@@ -1,40 +1,45 @@
-import { isSameDay } from 'date-fns/isSameDay';
-
 import { requireBiteDetail } from '@/lib/db/biteDetailQueries';
-import { deleteBiteRow, updateBiteRow } from '@/lib/db/biteQueries';
+import { deleteBiteRow, updateBiteRows } from '@/lib/db/biteQueries';
+import { updateCheckInRow } from '@/lib/db/checkInQueries';
 import { insertRows } from '@/lib/db/insertRows';
 import { deleteUnreferencedPersons } from '@/lib/db/personQueries';
+import { deleteReminderRows } from '@/lib/db/reminderQueries';
 import { biteTable } from '@/lib/db/schema';
 import {
   createBiteSchema,
   type BiteFormValues,
   type ValidBiteValues,
 } from '@/lib/domain/biteSchema';
-import type { Bite } from '@/lib/domain/entities';
+import { getDayOffset } from '@/lib/domain/biteTimes';
+import type { Bite, BiteDetail } from '@/lib/domain/entities';
 import { selectBitePhotos } from '@/lib/domain/photo';
+import { getUpdateTime } from '@/lib/domain/recordedTime';
+import { isDue } from '@/lib/domain/reminders';
 
 import { deleteStoredFiles } from './imageFiles';
 import { reconcileNotifications } from './notifications';
 import { resolvePersonId } from './persons';
 import { commitWithPhotos } from './photos';
-import { writeReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
-type EditableColumns = Omit<Bite, 'id' | 'personId' | 'currentLevel' | 'createdAt'>;
+type EditableColumns = Omit<Bite, 'id' | 'personId' | 'currentLevel' | 'createdAt' | 'updatedAt'>;
 
-function convertToColumns(values: ValidBiteValues, now: Date): EditableColumns {
+function convertToColumns(values: ValidBiteValues): EditableColumns {
   return {
     ...values.location,
-    bittenAt: values.bittenAt.toISOString(),
-    isBiteTimeUnknown: values.isBiteTimeUnknown,
-    removedAt: values.removedAt?.toISOString() ?? null,
+    timeBasis: values.timeBasis,
+    bittenAt: values.bittenAt.at,
+    bittenAtOffset: values.bittenAt.atOffset,
+    removedAt: values.removedAt?.at ?? null,
+    removedAtOffset: values.removedAt?.atOffset ?? null,
     bodySite: values.bodySite,
+    bodySide: values.bodySide,
+    bodyPin: values.bodyPin,
     bodySiteText: values.bodySiteText || null,
     removalMethod: values.removalMethod,
     tickIntact: values.tickIntact,
     placeText: values.placeText || null,
     note: values.note,
-    updatedAt: now.toISOString(),
   };
 }
 
@@ -46,27 +51,50 @@ export async function createBite(
   const now = context.getCurrentTime();
   const values = createBiteSchema(now).parse(formValues);
   const biteId = context.createId();
-  const photoChanges = {
-    biteId,
-    checkInId: null,
+  const changes = {
+    biteIds: [biteId],
     storedPhotos: [],
-    formPhotos: values.photos,
-    analysis: values.analysis,
+    photoLists: [{ biteId, checkInId: null, photos: values.photos }],
+    analyses: values.analysis ? [{ ...values.analysis, biteId }] : [],
   };
 
-  await commitWithPhotos(context, photoChanges, () => {
+  await commitWithPhotos(context, changes, () => {
     const bite: Bite = {
-      ...convertToColumns(values, now),
+      ...convertToColumns(values),
       id: biteId,
       personId: resolvePersonId(context, values.personName),
       currentLevel: 'green',
       createdAt: now.toISOString(),
+      updatedAt: now.toISOString(),
     };
     insertRows(context.database, biteTable, [bite]);
-    writeReminders(context, [{ ...bite, checkIns: [], reminders: [] }]);
   });
   reconcileNotifications(context);
   return biteId;
+}
+
+/** Makes each check-in of `bite` a group of its own, so that no group spans two persons. */
+function separateCheckIns(
+  { database, createId, getCurrentTime }: ServiceContext,
+  bite: BiteDetail,
+): void {
+  for (const { id, updatedAt } of bite.checkIns) {
+    updateCheckInRow(database, id, {
+      groupId: createId(),
+      updatedAt: getUpdateTime(getCurrentTime(), updatedAt),
+    });
+  }
+}
+
+/** Planning again then creates only those that are still in the future. */
+function deleteUpcomingReminders(
+  { database, getCurrentTime }: ServiceContext,
+  bite: BiteDetail,
+): void {
+  const upcomingReminders = bite.reminders.filter(
+    (reminder) => reminder.status === 'scheduled' && !isDue(reminder, getCurrentTime()),
+  );
+  deleteReminderRows(database, upcomingReminders);
 }
 
 export async function updateBite(
@@ -78,20 +106,23 @@ export async function updateBite(
   const now = context.getCurrentTime();
   const bite = requireBiteDetail(database, biteId);
   const values = createBiteSchema(now, bite.checkIns[0]?.at).parse(formValues);
-  const columns = convertToColumns(values, now);
-  const keptReminders = isSameDay(bite.bittenAt, values.bittenAt) ? bite.reminders : [];
-  const photoChanges = {
-    biteId,
-    checkInId: null,
+  const changes = {
+    biteIds: [biteId],
     storedPhotos: selectBitePhotos(bite.photos),
-    formPhotos: values.photos,
+    photoLists: [{ biteId, checkInId: null, photos: values.photos }],
   };
 
-  await commitWithPhotos(context, photoChanges, () => {
-    const personId = resolvePersonId(context, values.personName, bite.personId);
-    updateBiteRow(database, biteId, { ...columns, personId });
-    deleteUnreferencedPersons(database);
-    writeReminders(context, [{ ...bite, bittenAt: columns.bittenAt, reminders: keptReminders }]);
+  await commitWithPhotos(context, changes, () => {
+    const personId = resolvePersonId(context, values.personName);
+    const updatedAt = getUpdateTime(now, bite.updatedAt);
+    updateBiteRows(database, [biteId], { ...convertToColumns(values), personId, updatedAt });
+    if (personId !== bite.personId) {
+      separateCheckIns(context, bite);
+      deleteUnreferencedPersons(database);
+    }
+    if (getDayOffset(bite, values.bittenAt) !== 0) {
+      deleteUpcomingReminders(context, bite);
+    }
   });
   reconcileNotifications(context);
 }

@@ -1,6 +1,7 @@
 import { addImageEntry, addManifestEntry, isJpeg } from '@/lib/backup/backupArchive';
 import { createZipWriter, type ZipWriter } from '@/lib/backup/zipWriter';
 import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
+import { selectDoctorVisits } from '@/lib/db/doctorVisitQueries';
 import { selectPersons } from '@/lib/db/personQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
 import type { BiteDetail } from '@/lib/domain/entities';
@@ -42,6 +43,7 @@ async function writeArchive(
   const { database, photoStorage, getCurrentTime } = context;
   const bites = selectBiteDetails(database);
   const persons = selectPersons(database);
+  const doctorVisits = selectDoctorVisits(database);
   const settings = selectSettings(database);
   const missingIds = new Set<string>();
 
@@ -57,6 +59,7 @@ async function writeArchive(
     createdAt: getCurrentTime().toISOString(),
     settings,
     persons,
+    doctorVisits,
     bites: bites.map((bite) => omitImages(bite, missingIds)),
   });
   zipWriter.finishArchive();

@@ -25,7 +25,7 @@ export async function pickGalleryPhotos(
     .filter((image) => !isImageOversized(image))
     .map(({ uri, exifDateTime }) => ({
       uri,
-      takenAt: resolveTakenAt(exifDateTime, now).toISOString(),
+      takenAt: resolveTakenAt(exifDateTime, now),
       inverted: false,
     }));
   return { photos, hasOversizedImage: oversizedImages.length > 0 };

@@ -10,7 +10,9 @@ import { parseRemovalMethod } from '@/lib/domain/removalMethod';
 
 import type { ServiceContext } from './serviceContext';
 
-export type NewBiteParameters = Partial<Record<'removalMethod' | 'sourceBiteId', string>>;
+export type NewBiteParameters = Partial<
+  Record<'removalMethod' | 'sourceBiteId' | 'timeBasis', string>
+>;
 
 /** Returns null when `sourceBiteId` names a deleted bite. */
 export function loadNewBiteValues(
@@ -22,6 +24,9 @@ export function loadNewBiteValues(
     return sourceBite && getAdditionalTickValues(sourceBite);
   }
   const personName = selectDefaultPersonName(database);
+  if (parameters.timeBasis === 'noticed') {
+    return { ...getNewBiteValues(getCurrentTime(), personName), timeBasis: 'noticed' };
+  }
   const removalMethod = parseRemovalMethod(parameters.removalMethod);
   return removalMethod
     ? getRemovedTickValues(getCurrentTime(), personName, removalMethod)

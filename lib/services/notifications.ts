@@ -2,10 +2,11 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { selectOpenDueTimes } from '@/lib/db/reminderQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
+import { getNotificationId } from '@/lib/domain/reminders';
 import { withTimeout } from '@/lib/withTimeout';
 
+import { updateActiveBites } from './derivedRows';
 import { logFailure } from './logFailure';
-import { rewriteOpenReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
 /** iOS keeps at most 64 pending notifications. */
@@ -31,12 +32,16 @@ async function applyNotificationSchedule(context: ServiceContext): Promise<void>
   const upcomingTimes = dueTimes
     .filter(({ dueAt }) => dueAt > earliestTrigger)
     .slice(0, MAX_PENDING_COUNT);
-  const upcomingIds = upcomingTimes.map((time) => time.notificationId);
   const openIds = dueTimes.map((time) => time.notificationId);
+  // Today's request can be pending after its due time: Android delivers late, or the time was changed.
+  const keptIds = [
+    ...upcomingTimes.map((time) => time.notificationId),
+    ...openIds.filter((id) => id === getNotificationId(getCurrentTime())),
+  ];
 
   await Promise.all([
     ...pendingIds
-      .filter((id) => !upcomingIds.includes(id))
+      .filter((id) => !keptIds.includes(id))
       .map((id) => logFailure(context, 'cancelNotification', scheduler.cancelNotification(id))),
     ...deliveredIds
       .filter((id) => !openIds.includes(id))
@@ -76,7 +81,7 @@ export function waitForReconciliation(): Promise<void> {
 /** Runs at launch and on foreground, when the time or the permission may have changed. */
 export function refreshReminders(context: ServiceContext): void {
   try {
-    context.database.transaction(() => rewriteOpenReminders(context));
+    context.database.transaction(() => updateActiveBites(context));
   } finally {
     reconcileNotifications(context);
   }

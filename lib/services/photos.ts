@@ -1,5 +1,3 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
-
 import { requireBiteDetail } from '@/lib/db/biteDetailQueries';
 import { insertRows } from '@/lib/db/insertRows';
 import { deletePhotoRows } from '@/lib/db/photoQueries';
@@ -14,52 +12,70 @@ import {
   type DraftPhoto,
   type FormPhoto,
 } from '@/lib/domain/photo';
+import { recordTime } from '@/lib/domain/recordedTime';
 
 import { insertAnalyses } from './analyses';
+import { updateDerivedRows } from './derivedRows';
 import { deleteStoredFiles, storeImages, type StoredImage } from './imageFiles';
 import type { ServiceContext } from './serviceContext';
 
 type PhotoOwner = Pick<Photo, 'biteId' | 'checkInId'>;
 
-interface PhotoChanges extends PhotoOwner {
+interface RecordChanges {
+  /** The bites whose derived rows the change affects. */
+  biteIds: string[];
   storedPhotos: Photo[];
-  formPhotos: FormPhoto[];
-  analysis?: DraftAnalysis | null;
+  /** The photos that replace `storedPhotos`. */
+  photoLists: (PhotoOwner & { photos: FormPhoto[] })[];
+  analyses?: (DraftAnalysis & { biteId: string })[];
 }
 
 function insertPhotos(
-  { database }: ServiceContext,
-  owner: PhotoOwner,
-  images: StoredImage<DraftPhoto>[],
+  { database, getCurrentTime }: ServiceContext,
+  images: StoredImage<DraftPhoto & PhotoOwner>[],
 ): void {
-  const photos = images.map(({ id, path, width, height, draft }) => ({
-    ...owner,
-    id,
-    fileUri: path,
-    takenAt: startOfMinute(draft.takenAt).toISOString(),
-    inverted: draft.inverted,
-    width,
-    height,
-  }));
+  const photos = images.map(({ id, path, width, height, draft }) => {
+    // Without a capture time, `updateDerivedRows` replaces this time with that of the owner.
+    const { at, atOffset } = recordTime(new Date(draft.takenAt ?? getCurrentTime()));
+    return {
+      id,
+      biteId: draft.biteId,
+      checkInId: draft.checkInId,
+      fileUri: path,
+      takenAt: at,
+      takenAtOffset: atOffset,
+      hasCaptureTime: draft.takenAt !== null,
+      inverted: draft.inverted,
+      width,
+      height,
+    };
+  });
   insertRows(database, photoTable, photos);
 }
 
-/** Replaces `storedPhotos` with `formPhotos`, and adds `analysis`, in the transaction of `writeRecord`. */
+/** Stores the new images, then runs `writeRecord` and writes the image and derived rows in one transaction. */
 export async function commitWithPhotos(
   context: ServiceContext,
-  { storedPhotos, formPhotos, analysis, ...owner }: PhotoChanges,
-  writeRecord: () => void,
+  { biteIds, storedPhotos, photoLists, analyses = [] }: RecordChanges,
+  writeRecord?: () => void,
 ): Promise<void> {
   const { database } = context;
-  const removedPhotos = findRemovedPhotos(storedPhotos, formPhotos);
+  const removedPhotos = findRemovedPhotos(
+    storedPhotos,
+    photoLists.flatMap(({ photos }) => photos),
+  );
+  const draftPhotos = photoLists.flatMap(({ photos, biteId, checkInId }) =>
+    photos.filter(isDraftPhoto).map((photo) => ({ ...photo, biteId, checkInId })),
+  );
 
-  await storeImages(context, analysis ? [analysis] : [], (analysisImages) =>
-    storeImages(context, formPhotos.filter(isDraftPhoto), (photoImages) => {
+  await storeImages(context, analyses, (analysisImages) =>
+    storeImages(context, draftPhotos, (photoImages) => {
       database.transaction(() => {
-        writeRecord();
+        writeRecord?.();
         deletePhotoRows(database, removedPhotos);
-        insertPhotos(context, owner, photoImages);
-        insertAnalyses(context, owner.biteId, analysisImages);
+        insertPhotos(context, photoImages);
+        insertAnalyses(context, analysisImages);
+        updateDerivedRows(context, biteIds);
       });
     }),
   );
@@ -79,8 +95,10 @@ export async function addBitePhoto(
   if (selectBitePhotos(bite.photos).length >= MAX_BITE_PHOTO_COUNT) {
     return 'photoLimitReached';
   }
-  await storeImages(context, [photo], (images) =>
-    insertPhotos(context, { biteId, checkInId: null }, images),
-  );
+  await commitWithPhotos(context, {
+    biteIds: [biteId],
+    storedPhotos: [],
+    photoLists: [{ biteId, checkInId: null, photos: [photo] }],
+  });
   return 'saved';
 }

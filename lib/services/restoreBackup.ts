@@ -4,6 +4,7 @@ import { buildJournalRows } from '@/lib/backup/buildJournalRows';
 import { listImageIds, type Manifest, type ManifestBite } from '@/lib/backup/manifest';
 import { selectBiteIds } from '@/lib/db/biteQueries';
 import type { Database } from '@/lib/db/database';
+import { upsertDoctorVisit } from '@/lib/db/doctorVisitQueries';
 import { insertRows } from '@/lib/db/insertRows';
 import type { RecordCounts } from '@/lib/db/journalQueries';
 import { deleteUnreferencedPersons, selectPersons } from '@/lib/db/personQueries';
@@ -18,19 +19,22 @@ import {
 } from '@/lib/db/schema';
 import { upsertSettings } from '@/lib/db/settingQueries';
 import type { BiteSummary, Person } from '@/lib/domain/entities';
-import { isSamePersonName } from '@/lib/domain/personName';
+import { findPersonByName } from '@/lib/domain/personName';
 import { getPhotoPath } from '@/lib/domain/storagePaths';
 
+import { updateDerivedRows } from './derivedRows';
 import { forEachWithProgress, type ProgressOptions } from './forEachWithProgress';
 import { deleteStoredFiles } from './imageFiles';
 import { reconcileNotifications } from './notifications';
-import { writeReminders } from './reminders';
 import type { ServiceContext } from './serviceContext';
 
 export interface BackupSummary extends RecordCounts {
   createdAt: string;
   /** The bites that a restore would add. */
-  missingBites: Pick<BiteSummary, 'id' | 'bittenAt' | 'bodySite' | 'personName'>[];
+  missingBites: Pick<
+    BiteSummary,
+    'id' | 'bittenAt' | 'bittenAtOffset' | 'bodySite' | 'bodySide' | 'personName'
+  >[];
   willRestoreSettings: boolean;
 }
 
@@ -69,7 +73,7 @@ function mergePersons(database: Database, persons: Person[]): Map<string | null,
   const storedPersons = selectPersons(database);
   const storedIdsByBackupId = new Map<string | null, string>();
   for (const { id, name } of persons) {
-    const storedPerson = storedPersons.find((person) => isSamePersonName(person.name, name));
+    const storedPerson = findPersonByName(storedPersons, name);
     if (storedPerson) {
       storedIdsByBackupId.set(id, storedPerson.id);
     }
@@ -82,7 +86,10 @@ function mergePersons(database: Database, persons: Person[]): Map<string | null,
   return storedIdsByBackupId;
 }
 
-function insertRecords(context: ServiceContext, { settings, persons, bites }: Manifest): void {
+function insertRecords(
+  context: ServiceContext,
+  { settings, persons, doctorVisits, bites }: Manifest,
+): void {
   const { database } = context;
   const storedIds = mergePersons(database, persons);
   if (shouldRestoreSettings(database)) {
@@ -97,7 +104,19 @@ function insertRecords(context: ServiceContext, { settings, persons, bites }: Ma
   insertRows(database, symptomEntryTable, rows.symptoms);
   insertRows(database, photoTable, rows.photos);
   insertRows(database, analysisTable, rows.analyses);
-  writeReminders(context, bites);
+  for (const visit of doctorVisits) {
+    upsertDoctorVisit(database, {
+      ...visit,
+      personId: storedIds.get(visit.personId) ?? visit.personId,
+    });
+  }
+  updateDerivedRows(
+    context,
+    bites.map(({ id }) => id),
+    bites.flatMap(({ id: biteId, reminders }) =>
+      reminders.map((reminder) => ({ ...reminder, biteId })),
+    ),
+  );
   deleteUnreferencedPersons(database);
 }
 
@@ -120,7 +139,9 @@ export function inspectBackup(
       missingBites: findMissingBites(context.database, manifest).map((bite) => ({
         id: bite.id,
         bittenAt: bite.bittenAt,
+        bittenAtOffset: bite.bittenAtOffset,
         bodySite: bite.bodySite,
+        bodySide: bite.bodySide,
         personName: manifest.persons.find(({ id }) => id === bite.personId)?.name ?? null,
       })),
       willRestoreSettings: shouldRestoreSettings(context.database),

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { chooseBodySite, chooseSymptom } from '@/test/support/formActions';
 import { addBite, loadBites, selectGalleryImage } from '@/test/support/journalRecords';
 import { navigateBack, renderApp } from '@/test/support/renderApp';
 import {
@@ -7,7 +8,7 @@ import {
   listPendingNotifications,
   listPhotoPaths,
 } from '@/test/support/testDevice';
-import { pickDateTime, pressButton, pressControl } from '@/test/support/userActions';
+import { pickDateTime, pressButton } from '@/test/support/userActions';
 
 describe('acceptance check 1: a fresh install without a network', () => {
   beforeEach(() => {
@@ -40,7 +41,7 @@ describe('acceptance check 2: a bite dated today with one photo', () => {
     ({ device } = await renderApp());
     selectGalleryImage(device);
     await pressButton('New bite');
-    await pressControl('radio', 'Leg');
+    await chooseBodySite('Leg');
     await pressButton('Gallery');
     await pressButton('Save');
   });
@@ -48,7 +49,9 @@ describe('acceptance check 2: a bite dated today with one photo', () => {
   it('appears in the list as green', async () => {
     await navigateBack();
 
-    expect(screen.getByRole('button', { name: /^Leg, 10 Jun.*No check-in yet/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Leg, Found 10 Jun.*No check-in yet/ }),
+    ).toBeOnTheScreen();
     expect(loadBites(device)[0].currentLevel).toBe('green');
   });
 
@@ -66,8 +69,9 @@ describe('acceptance check 3: a bite dated 10 days ago', () => {
     const { device } = await renderApp();
 
     await pressButton('New bite');
-    await pressControl('radio', 'Leg');
-    await pickDateTime(/^Bitten, Date/, '2027-05-31T12:00');
+    await chooseBodySite('Leg');
+    await pressButton(/^Found: Today/);
+    await pickDateTime(/^Found, Date/, '2027-05-31T12:00');
     await pressButton('Save');
 
     expect(loadBites(device)[0].reminders.map(({ dayOffset }) => dayOffset)).toEqual([
@@ -82,8 +86,7 @@ async function saveCheckInWithSymptom(symptomName, severityName) {
   await renderApp({ device });
   await pressButton(/^Leg/);
   await pressButton('Add check-in');
-  await pressControl('switch', symptomName);
-  await pressControl('radio', severityName);
+  await chooseSymptom(symptomName, severityName);
   await pressButton('Save');
 }
 

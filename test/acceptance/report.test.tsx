@@ -11,6 +11,7 @@ describe('acceptance check 11: Export PDF for a bite with 2 check-ins', () => {
   beforeEach(async () => {
     device = await createTestDevice('2027-06-10T12:00');
     biteId = await addBite(device, {
+      timeBasis: 'bitten',
       bittenAt: new Date('2027-06-01T09:00'),
       removedAt: new Date('2027-06-01T12:00'),
       removalMethod: 'card',

@@ -14,7 +14,7 @@ describe('selectBiteSummaries', () => {
     const newerId = await addBite(device);
     const olderId = await addBite(device, { bittenAt: new Date('2027-06-01T12:00') });
 
-    expect(selectBiteSummaries(device.context.database).map(({ id }) => id)).toEqual([
+    expect(selectBiteSummaries(device.context.database, device.now).map(({ id }) => id)).toEqual([
       newerId,
       olderId,
     ]);
@@ -26,7 +26,7 @@ describe('selectBiteSummaries', () => {
     await addCheckIn(device, biteId, { photos: createDraftPhotos(device, 1) });
     const [checkInPhoto] = loadBite(device, biteId).checkIns[0].photos;
 
-    expect(selectBiteSummaries(device.context.database)[0].thumbnailFileUri).toBe(
+    expect(selectBiteSummaries(device.context.database, device.now)[0].thumbnailFileUri).toBe(
       checkInPhoto.fileUri,
     );
   });
@@ -34,7 +34,7 @@ describe('selectBiteSummaries', () => {
   it('counts the check-ins of each bite', () => {
     seedLargeJournal(device.context, 2);
 
-    expect(selectBiteSummaries(device.context.database)).toMatchObject([
+    expect(selectBiteSummaries(device.context.database, device.now)).toMatchObject([
       { checkInCount: 6 },
       { checkInCount: 6 },
     ]);
@@ -44,7 +44,7 @@ describe('selectBiteSummaries', () => {
     seedLargeJournal(device.context, 50);
     device.onStatement = jest.fn();
 
-    selectBiteSummaries(device.context.database);
+    selectBiteSummaries(device.context.database, device.now);
 
     expect(device.onStatement).toHaveBeenCalledTimes(1);
   });

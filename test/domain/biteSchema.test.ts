@@ -9,8 +9,8 @@ const schema = createBiteSchema(NOW);
 describe('createBiteSchema', () => {
   it.each([
     [
-      'removedAt exactly 14 local days later, across a DST change',
-      { removedAt: new Date('2027-11-03T12:00') },
+      'removedAt at the end of the 14th calendar day, across a DST change',
+      { removedAt: new Date('2027-11-03T23:59') },
     ],
     ['removedAt equal to bittenAt', { removedAt: VALID_VALUES.bittenAt }],
     ['bittenAt later in the current minute', { bittenAt: new Date('2027-11-10T12:00:59') }],
@@ -20,7 +20,7 @@ describe('createBiteSchema', () => {
   });
 
   it.each([
-    ['removedAt: removalTooLate', { removedAt: new Date('2027-11-03T12:01') }],
+    ['removedAt: removalTooLate', { removedAt: new Date('2027-11-04T00:00') }],
     ['removedAt: removalBeforeBite', { removedAt: new Date('2027-10-20T11:59') }],
     ['removedAt: timeInFuture', { bittenAt: NOW, removedAt: new Date('2027-11-10T12:01') }],
     ['bittenAt: timeInFuture', { bittenAt: new Date('2027-11-10T12:01') }],
@@ -31,6 +31,22 @@ describe('createBiteSchema', () => {
     ['photos: tooManyPhotos', { photos: Array(7).fill({ uri: 'photo.jpg' }) }],
   ])('reports %s', (expectedIssue, values) => {
     expect(listIssues(schema, { ...VALID_VALUES, ...values })).toEqual([expectedIssue]);
+  });
+
+  it('drops the removal fields when timeBasis is noticed', () => {
+    const values = {
+      ...VALID_VALUES,
+      timeBasis: 'noticed',
+      removedAt: new Date(0),
+      removalMethod: 'card',
+      tickIntact: true,
+    };
+
+    expect(schema.parse(values)).toMatchObject({
+      removedAt: null,
+      removalMethod: 'unknown',
+      tickIntact: null,
+    });
   });
 
   it('rejects a bittenAt after the first check-in', () => {

@@ -1,15 +1,16 @@
-import { getAttachmentMinutes, getWatchPeriodStart } from '@/lib/domain/biteTimes';
+import { getAttachmentMinutes, isWatched } from '@/lib/domain/biteTimes';
 
 const BITE = {
   bittenAt: '2027-06-01T10:00:00.000Z',
   removedAt: '2027-06-01T13:00:00.000Z',
-  isBiteTimeUnknown: false,
+  bittenAtOffset: 120,
+  timeBasis: 'bitten',
 };
 
 describe('getAttachmentMinutes', () => {
   it.each([
     [180, {}],
-    [null, { isBiteTimeUnknown: true }],
+    [null, { timeBasis: 'found' }],
     [null, { removedAt: null }],
     [null, { removedAt: '2027-06-01T10:14:00.000Z' }],
     [15, { removedAt: '2027-06-01T10:15:00.000Z' }],
@@ -18,8 +19,13 @@ describe('getAttachmentMinutes', () => {
   });
 });
 
-describe('getWatchPeriodStart', () => {
-  it('includes the whole local day 42 days ago', () => {
-    expect(getWatchPeriodStart(new Date('2027-12-01T23:59'))).toBe('2027-10-19T22:00:00.000Z');
+describe('isWatched', () => {
+  it.each([
+    ['2027-06-01T11:59', false],
+    ['2027-06-01T12:00', true],
+    ['2027-07-13T23:59', true],
+    ['2027-07-14T00:00', false],
+  ])('at %s returns %s', (localTime, expectedResult) => {
+    expect(isWatched(BITE, new Date(localTime))).toBe(expectedResult);
   });
 });

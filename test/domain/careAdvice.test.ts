@@ -1,4 +1,4 @@
-import { findEarlierRedCheckIn, getCareAdvice } from '@/lib/domain/careAdvice';
+import { getCareAdvice } from '@/lib/domain/careAdvice';
 import { buildSymptom } from '@/test/support/buildSymptom';
 
 describe('getCareAdvice', () => {
@@ -23,28 +23,32 @@ describe('getCareAdvice', () => {
     expect(getCareAdvice([buildSymptom(code, 3)]).urgency).toBe(expectedUrgency);
   });
 
+  it.each([
+    ['monitor', 4.9],
+    ['doctorVisit', 5],
+  ])('returns %s for a redness of %s cm', (expectedUrgency, diameterCm) => {
+    expect(getCareAdvice([buildSymptom('redness', 1, diameterCm)]).urgency).toBe(expectedUrgency);
+  });
+
+  it('lists a mild fever after the red symptom', () => {
+    const fever = buildSymptom('fever');
+    const rash = buildSymptom('expanding_rash', 1, 6);
+
+    expect(getCareAdvice([fever, rash]).reasons).toEqual([rash, fever]);
+  });
+
   it('omits a single flu-like symptom from the reasons for doctorVisit', () => {
     const fever = buildSymptom('fever');
 
     expect(getCareAdvice([fever, buildSymptom('headache')]).reasons).toEqual([fever]);
   });
 
-  it('names only the red symptoms as the reasons for doctorPromptly', () => {
+  it('omits a minor symptom from the reasons for doctorPromptly', () => {
     const fever = buildSymptom('fever', 2);
 
     expect(getCareAdvice([fever, buildSymptom('redness')])).toEqual({
       urgency: 'doctorPromptly',
       reasons: [fever],
     });
-  });
-});
-
-describe('findEarlierRedCheckIn', () => {
-  it('returns a red check-in that a green one followed', () => {
-    expect(findEarlierRedCheckIn([{ level: 'red' }, { level: 'green' }])).toEqual({ level: 'red' });
-  });
-
-  it('returns undefined while the latest check-in is red', () => {
-    expect(findEarlierRedCheckIn([{ level: 'red' }, { level: 'red' }])).toBeUndefined();
   });
 });

@@ -69,7 +69,7 @@ describe('resolveRemovalMethod', () => {
     expect(resolveRemovalMethod('aftercare', 'fingers')).toBe('fingers');
   });
 
-  it.each([undefined, 'pliers'])(
+  it.each([undefined, 'spoon'])(
     'returns unknown for aftercare when requestedMethod is %p',
     (requestedMethod) => {
       expect(resolveRemovalMethod('aftercare', requestedMethod)).toBe('unknown');

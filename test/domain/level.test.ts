@@ -43,6 +43,14 @@ describe('computeLevel', () => {
     expect(computeLevel([buildSymptom('expanding_rash', 1, rashDiameterCm)])).toBe(expectedLevel);
   });
 
+  it('returns yellow for a redness of 5 cm', () => {
+    expect(computeLevel([buildSymptom('redness', 1, 5)])).toBe('yellow');
+  });
+
+  it('ignores the temperature of a mild fever', () => {
+    expect(computeLevel([{ ...buildSymptom('fever'), temperatureCelsius: 40 }])).toBe('yellow');
+  });
+
   it('never returns green for a recorded symptom', () => {
     fc.assert(
       fc.property(symptomArbitrary, (symptom) => {
@@ -65,9 +73,21 @@ describe('computeLevel', () => {
 
 describe('findMostUrgentBite', () => {
   const now = new Date('2027-06-10T12:00');
-  const greenBite = { bittenAt: '2027-06-09T10:00:00.000Z', currentLevel: 'green' };
-  const yellowBite = { bittenAt: '2027-06-05T10:00:00.000Z', currentLevel: 'yellow' };
-  const redBite = { bittenAt: '2027-06-01T10:00:00.000Z', currentLevel: 'red' };
+  const greenBite = {
+    bittenAt: '2027-06-09T10:00:00.000Z',
+    bittenAtOffset: 120,
+    currentLevel: 'green',
+  };
+  const yellowBite = {
+    bittenAt: '2027-06-05T10:00:00.000Z',
+    bittenAtOffset: 120,
+    currentLevel: 'yellow',
+  };
+  const redBite = {
+    bittenAt: '2027-06-01T10:00:00.000Z',
+    bittenAtOffset: 120,
+    currentLevel: 'red',
+  };
 
   it('prefers a red bite to a newer yellow one', () => {
     expect(findMostUrgentBite([yellowBite, redBite], now)).toBe(redBite);

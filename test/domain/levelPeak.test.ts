@@ -21,8 +21,8 @@ describe('findLevelPeak', () => {
 
     expect(peak).toMatchObject({
       level: 'red',
-      firstAt: '06-02',
-      lastAt: '06-03',
+      firstAt: { at: '06-02' },
+      lastAt: { at: '06-03' },
       checkInCount: 2,
     });
   });

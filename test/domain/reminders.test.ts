@@ -3,29 +3,30 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
 
+import { recordTime } from '@/lib/domain/recordedTime';
 import { planReminders } from '@/lib/domain/reminders';
 
 const PROPERTY_OPTIONS = { seed: 20271020, numRuns: 500 };
 const ALL_OFFSETS = [3, 7, 14, 21, 28, 42];
 const BITTEN_AT = new Date('2027-10-20T15:00');
 
-function buildBasis(now, bittenAt = BITTEN_AT) {
+function buildParameters(now, bittenAt = BITTEN_AT) {
   return {
-    bittenAt: bittenAt.toISOString(),
+    bite: { bittenAt: bittenAt.toISOString(), bittenAtOffset: -bittenAt.getTimezoneOffset() },
     now: new Date(now),
     reminderTime: { reminderHour: 19, reminderMinute: 0 },
   };
 }
 
 function getStatuses(now, checkInDays = []) {
-  const checkInTimes = checkInDays.map((day) => addDays(BITTEN_AT, day).toISOString());
-  const reminders = planReminders(buildBasis(now), checkInTimes, ALL_OFFSETS);
+  const checkInTimes = checkInDays.map((day) => recordTime(addDays(BITTEN_AT, day)));
+  const reminders = planReminders(buildParameters(now), checkInTimes, ALL_OFFSETS);
   return Object.fromEntries(reminders.map(({ dayOffset, status }) => [dayOffset, status]));
 }
 
 describe('planReminders', () => {
   it('keeps 19:00 local time across the end of daylight saving time', () => {
-    const [, day7, day14] = planReminders(buildBasis(BITTEN_AT), [], []);
+    const [, day7, day14] = planReminders(buildParameters(BITTEN_AT), [], []);
 
     expect([day7.dueAt, day14.dueAt]).toEqual([
       '2027-10-27T17:00:00.000Z',
@@ -37,11 +38,19 @@ describe('planReminders', () => {
     ['2027-10-23T18:59', 3],
     ['2027-10-23T19:00', 7],
   ])('at %s starts with day %i', (now, expectedOffset) => {
-    expect(planReminders(buildBasis(now), [], [])[0].dayOffset).toBe(expectedOffset);
+    expect(planReminders(buildParameters(now), [], [])[0].dayOffset).toBe(expectedOffset);
   });
 
   it('completes day 3 and leaves day 7 open for a check-in on day 5', () => {
     expect(getStatuses('2027-10-25T16:00', [5])).toMatchObject({ 3: 'done', 7: 'scheduled' });
+  });
+
+  it('leaves day 7 open after two check-ins on day 5', () => {
+    expect(getStatuses('2027-10-25T16:00', [5, 5])[7]).toBe('scheduled');
+  });
+
+  it('ignores a check-in in the future', () => {
+    expect(getStatuses('2027-10-21T12:00', [60])[3]).toBe('scheduled');
   });
 
   it.each([
@@ -70,22 +79,21 @@ describe('planReminders', () => {
     });
     fc.assert(
       fc.property(dateArbitrary, (bittenAt) => {
-        const dueTimes = planReminders(buildBasis(bittenAt, bittenAt), [], []).map(({ dueAt }) => [
-          differenceInCalendarDays(dueAt, bittenAt),
-          format(dueAt, 'HH:mm:ss'),
-        ]);
+        const dueTimes = planReminders(buildParameters(bittenAt, bittenAt), [], []).map(
+          ({ dueAt }) => [differenceInCalendarDays(dueAt, bittenAt), format(dueAt, 'HH:mm:ss')],
+        );
         expect(dueTimes).toEqual(ALL_OFFSETS.map((dayOffset) => [dayOffset, '19:00:00']));
       }),
       PROPERTY_OPTIONS,
     );
   });
 
-  it('completes at most one reminder per check-in', () => {
+  it('completes at most one reminder per day with a check-in', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(45), { maxLength: 5 }), (checkInDays) => {
         const statuses = Object.values(getStatuses('2027-12-10T12:00', checkInDays));
         expect(statuses.filter((status) => status === 'done').length).toBeLessThanOrEqual(
-          checkInDays.length,
+          new Set(checkInDays).size,
         );
       }),
       PROPERTY_OPTIONS,

@@ -1,14 +1,15 @@
 // Each command runs the real services on `device` and returns the model that should result.
 // `choice` is a random integer that selects the command's target and values.
 import { addHours } from 'date-fns/addHours';
+import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
 
-import { getCheckInValues } from '@/lib/domain/checkInSchema';
 import { deleteBite } from '@/lib/services/bites';
-import { deleteCheckIn, saveCheckIn } from '@/lib/services/checkIns';
+import { deleteCheckIn } from '@/lib/services/checkIns';
 import { updateSettings } from '@/lib/services/settings';
 import { restoreBytes } from '@/test/support/backupFiles';
-import { addBite, createDraftPhoto, editBite } from '@/test/support/journalRecords';
+import { addBite, addCheckIn, createDraftPhoto, editBite } from '@/test/support/journalRecords';
+import { setTimeZone } from '@/test/support/setTimeZone';
 import { launchServices } from '@/test/support/testDevice';
 
 const SYMPTOM_CASES = [
@@ -33,55 +34,93 @@ function replaceBite(model, bite) {
   return { ...model, bites: model.bites.map((other) => (other.id === bite.id ? bite : other)) };
 }
 
+function describeBiteTime(bittenAt) {
+  return { bittenAt, biteDate: lightFormat(bittenAt, 'yyyy-MM-dd') };
+}
+
 async function runCreateBite(device, model, choice) {
   const { photos, photoContents } = createPhotos(device, choice);
-  const values = { note: `note ${choice}`, bittenAt: subDays(device.now, choice % 20) };
-  const id = await addBite(device, {
-    ...values,
-    photos,
-    personName: chooseItem(['Mia', ''], choice),
-  });
+  const values = {
+    note: `note ${choice}`,
+    personName: chooseItem(['Mia', 'Mia', ''], choice),
+    ...describeBiteTime(subDays(device.now, choice % 20)),
+  };
+  const id = await addBite(device, { ...values, photos });
   return { ...model, bites: [...model.bites, { ...values, id, photoContents, checkIns: [] }] };
 }
 
 async function runEditBite(device, model, choice, bite) {
   const { photos, photoContents } = createPhotos(device, choice);
-  const values = { note: `edited ${choice}`, bittenAt: subDays(bite.bittenAt, choice % 2) };
-  await editBite(device, bite.id, { ...values, photos });
-  return replaceBite(model, { ...bite, ...values, photoContents });
+  const note = `edited ${choice}`;
+  await editBite(device, bite.id, { note, photos });
+  return replaceBite(model, { ...bite, note, photoContents });
 }
 
-async function runSaveCheckIn(device, model, choice, bite, checkInId) {
+async function runChangeBiteDate(device, model, choice, bite) {
+  const values = describeBiteTime(subDays(bite.bittenAt, 1 + (choice % 4)));
+  await editBite(device, bite.id, values);
+  return replaceBite(model, { ...bite, ...values });
+}
+
+function updateCheckIns(model, getCheckIns) {
+  return { ...model, bites: model.bites.map((bite) => ({ ...bite, checkIns: getCheckIns(bite) })) };
+}
+
+/** Covers the person's bites of the previous five weeks, and leaves their other bites out. */
+async function runSaveCheckIn(device, model, choice, sourceBite) {
   const { photos, photoContents } = createPhotos(device, choice);
   const { level, severities } = chooseItem(SYMPTOM_CASES, choice % 7);
-  const minutesSinceBite = (device.now - bite.bittenAt) / 60_000;
+  const minutesSinceBite = (device.now - sourceBite.bittenAt) / 60_000;
   const at = new Date(device.now - (choice % (minutesSinceBite + 1)) * 60_000);
-  const id = await saveCheckIn(
-    device.context,
-    { biteId: bite.id, checkInId },
-    { ...getCheckInValues(), at, severities, photos },
-  );
-  const otherCheckIns = bite.checkIns.filter((checkIn) => checkIn.id !== id);
-  return replaceBite(model, {
-    ...bite,
-    checkIns: [...otherCheckIns, { id, at, level, photoContents }],
+  const excludedBiteIds = model.bites
+    .filter((bite) => bite !== sourceBite)
+    .filter(
+      ({ personName, bittenAt }) =>
+        personName !== sourceBite.personName || bittenAt > at || bittenAt < subDays(at, 35),
+    )
+    .map(({ id }) => id);
+  const groupId = await addCheckIn(device, sourceBite.id, {
+    at,
+    severities,
+    photos,
+    excludedBiteIds,
   });
+  return updateCheckIns(model, (bite) =>
+    excludedBiteIds.includes(bite.id)
+      ? bite.checkIns
+      : [
+          ...bite.checkIns,
+          { groupId, at, level, photoContents: bite === sourceBite ? photoContents : [] },
+        ],
+  );
 }
 
-function runEditCheckIn(device, model, choice, bite) {
-  return runSaveCheckIn(device, model, choice, bite, bite.checkIns.at(-1)?.id);
+async function runEditCheckIn(device, model, choice, sourceBite) {
+  if (sourceBite.checkIns.length === 0 || sourceBite.checkIns.at(-1).at > device.now) {
+    return runSaveCheckIn(device, model, choice, sourceBite);
+  }
+  const { groupId } = sourceBite.checkIns.at(-1);
+  const { photos, photoContents } = createPhotos(device, choice);
+  const { level, severities } = chooseItem(SYMPTOM_CASES, choice % 7);
+  await addCheckIn(device, sourceBite.id, { groupId, severities, photos });
+  return updateCheckIns(model, (bite) =>
+    bite.checkIns.map((checkIn) =>
+      checkIn.groupId === groupId
+        ? { ...checkIn, level, ...(bite === sourceBite && { photoContents }) }
+        : checkIn,
+    ),
+  );
 }
 
 async function runDeleteCheckIn(device, model, choice, bite) {
   if (bite.checkIns.length === 0) {
     return runSaveCheckIn(device, model, choice, bite);
   }
-  const { id } = chooseItem(bite.checkIns, choice);
-  await deleteCheckIn(device.context, { id, biteId: bite.id });
-  return replaceBite(model, {
-    ...bite,
-    checkIns: bite.checkIns.filter((checkIn) => checkIn.id !== id),
-  });
+  const { groupId } = chooseItem(bite.checkIns, choice);
+  await deleteCheckIn(device.context, groupId);
+  return updateCheckIns(model, ({ checkIns }) =>
+    checkIns.filter((checkIn) => checkIn.groupId !== groupId),
+  );
 }
 
 async function runDeleteBite(device, model, _choice, bite) {
@@ -91,7 +130,7 @@ async function runDeleteBite(device, model, _choice, bite) {
 
 async function runChangeSettings(device, model, choice) {
   const settings = { remindersOn: choice % 5 !== 0, reminderHour: 6 + (choice % 17) };
-  await updateSettings(device.context, settings);
+  updateSettings(device.context, settings);
   return { ...model, settings };
 }
 
@@ -110,9 +149,31 @@ async function runChangeClock(device, model, choice) {
   return model;
 }
 
-const JOURNAL_COMMANDS = { runCreateBite, runChangeSettings, runRestoreBackup, runChangeClock };
+/** Launches the app with the clock two months ahead, and corrects the clock. */
+async function runWithWrongClock(device, model) {
+  const correctTime = device.now;
+  device.now = addHours(correctTime, 61 * 24);
+  await launchServices(device).finally(() => (device.now = correctTime));
+  return model;
+}
+
+async function runChangeTimeZone(device, model, choice) {
+  setTimeZone(chooseItem(['America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kolkata'], choice));
+  await launchServices(device);
+  return model;
+}
+
+const JOURNAL_COMMANDS = {
+  runCreateBite,
+  runChangeSettings,
+  runRestoreBackup,
+  runChangeClock,
+  runWithWrongClock,
+  runChangeTimeZone,
+};
 const BITE_COMMANDS = {
   runEditBite,
+  runChangeBiteDate,
   runSaveCheckIn,
   runEditCheckIn,
   runDeleteCheckIn,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { waitForReconciliation } from '@/lib/services/notifications';
 import { createBackupBytes } from '@/test/support/backupFiles';
 import { cloneDevice, createTestDevice, launchServices } from '@/test/support/testDevice';
 
@@ -37,6 +38,7 @@ async function checkAttempt(state, command, failingCallIndex) {
   const model = await runCommand(device, state.model, command).catch((error) =>
     fault.failedCall ? state.model : Promise.reject(error),
   );
+  await waitForReconciliation();
   fault.isEnabled = false;
 
   await launchServices(device);

@@ -4,8 +4,8 @@ import { buildSymptom } from '@/test/support/buildSymptom';
 
 describe('createFormatters', () => {
   it.each([
-    ['en', 'formatDateTime', '2027-05-31T14:20:00.000Z', '31 May 2027, 16:20'],
-    ['de', 'formatDateTime', '2027-05-31T14:20:00.000Z', '31. Mai 2027, 16:20'],
+    ['en', 'formatDateTime', new Date('2027-05-31T16:20'), '31 May 2027, 16:20'],
+    ['de', 'formatDateTime', new Date('2027-05-31T16:20'), '31. Mai 2027, 16:20'],
     ['de', 'formatDiameter', 4.96, '4,96\u00a0cm'],
     ['en', 'formatDuration', 45, '45 min'],
     ['en', 'formatDuration', 2160, '36 h'],

@@ -22,7 +22,7 @@ describe('messages', () => {
   });
 
   it.each([
-    ['checkIn.hints.redness', /grows.*5\scm.*Expanding rash/],
+    ['checkIn.hints.redness', /Measure.*grows.*Expanding rash/],
     ['advice.monitor.message', /doctor.*persists.*worse/],
     ['guides.steps.watch.title', /4\sweeks/],
     ['guides.steps.watch.text', /6\sweeks/],
@@ -37,9 +37,9 @@ describe('messages', () => {
 
 describe('getLevelKey', () => {
   it.each([
-    [0, 'No check-in yet'],
-    [1, 'No symptoms'],
-  ])('labels green with checkInCount %i as "%s"', (checkInCount, expectedText) => {
-    expect(t(getLevelKey('green', checkInCount))).toBe(expectedText);
+    [false, 'No check-in yet'],
+    [true, 'No symptoms'],
+  ])('labels green with hasCheckIn %s as "%s"', (hasCheckIn, expectedLabel) => {
+    expect(t(getLevelKey('green', hasCheckIn))).toBe(expectedLabel);
   });
 });

@@ -71,13 +71,13 @@ describe('the summary', () => {
   });
 
   it('states the days since the bite and the attachment time', async () => {
-    await addBite(device, { bittenAt, removedAt, isBiteTimeUnknown: false });
+    await addBite(device, { bittenAt, removedAt, timeBasis: 'bitten' });
 
     expect(await exportText()).toContain('Since the bite 9 days Attachment time 20 h');
   });
 
   it('omits the attachment time when isBiteTimeUnknown is set', async () => {
-    await addBite(device, { bittenAt, removedAt, isBiteTimeUnknown: true });
+    await addBite(device, { bittenAt, removedAt, timeBasis: 'found' });
 
     expect(await exportText()).toContain('Since it was found 9 days TBE');
   });
@@ -124,7 +124,7 @@ describe('the summary', () => {
 
 describe('the fields', () => {
   it('label bittenAt "Found" when isBiteTimeUnknown is set', async () => {
-    await addBite(device, { bittenAt, isBiteTimeUnknown: true });
+    await addBite(device, { bittenAt, timeBasis: 'found' });
 
     expect(await exportText()).toContain('Found 1 Jun 2027, 09:00');
   });

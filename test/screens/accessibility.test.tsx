@@ -25,6 +25,9 @@ const ROUTES = [
   '/bite/:id/check-in',
   '/bite/:id/compare',
   '/symptoms',
+  '/doctor-visit',
+  '/people',
+  '/people/new',
   '/risk',
   '/camera',
   '/analyse',
@@ -56,6 +59,8 @@ it.each(ROUTES)('every control at %s has a role, a name and a 44-point target', 
 
   await renderApp({ device, initialUrl: route.replace(':id', biteId) });
 
-  const namedControls = screen.getAllByRole(/^(button|link|radio|switch|tab)$/, { name: /\S/ });
+  const namedControls = screen.getAllByRole(/^(button|checkbox|link|radio|switch|tab)$/, {
+    name: /\S/,
+  });
   expect(findControls().flatMap((control) => listDefects(control, namedControls))).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { analyseGalleryImage } from '@/test/support/analysisActions';
+import { chooseBodySite } from '@/test/support/formActions';
 import { addBite, loadBites } from '@/test/support/journalRecords';
 import { navigateBack } from '@/test/support/renderApp';
 import {
@@ -9,7 +10,7 @@ import {
   failNextStatement,
   listCacheFiles,
 } from '@/test/support/testDevice';
-import { pressButton, pressControl } from '@/test/support/userActions';
+import { pressButton } from '@/test/support/userActions';
 
 let device;
 
@@ -85,7 +86,7 @@ describe('attaching to a new bite', () => {
   });
 
   it('stores the analysis with the bite', async () => {
-    await pressControl('radio', 'Leg');
+    await chooseBodySite('Leg');
     await pressButton('Save');
 
     expect(loadBites(device)[0].analyses).toMatchObject([{ label: 'adult_tick' }]);
@@ -96,7 +97,7 @@ describe('attaching to a new bite', () => {
       .spyOn(device.dependencies.imageProcessor, 'renderJpeg')
       .mockRejectedValue(new Error('ENOSPC'));
 
-    await pressControl('radio', 'Leg');
+    await chooseBodySite('Leg');
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/A picture could not be read/);

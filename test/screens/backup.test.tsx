@@ -100,7 +100,7 @@ describe('Restore', () => {
   it('lists the bites of the picked file', async () => {
     await pickBytes(backupBytes);
 
-    expect(screen.getByText('Behind the knee · Mia')).toBeOnTheScreen();
+    expect(screen.getByText('Behind the left knee · Mia')).toBeOnTheScreen();
   });
 
   it('reports the added bites after a double tap', async () => {

@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { chooseBodySite } from '@/test/support/formActions';
 import {
   addBite,
   createDraftPhotos,
@@ -9,7 +10,7 @@ import {
   loadBites,
   selectGalleryImage,
 } from '@/test/support/journalRecords';
-import { advanceTimers, navigateBack, renderApp } from '@/test/support/renderApp';
+import { navigateBack, renderApp } from '@/test/support/renderApp';
 import {
   createTestDevice,
   failNextStatement,
@@ -32,17 +33,20 @@ beforeEach(async () => {
 
 async function openFormAndChooseLeg(initialUrl = '/bite/new') {
   await renderApp({ device, initialUrl });
-  await pressControl('radio', 'Leg');
+  await chooseBodySite('Leg');
 }
 
 describe('New bite', () => {
   it('stores every entered field', async () => {
     await openFormAndChooseLeg();
 
-    await typeText('Side and exact spot', 'Left calf');
+    await pressControl('radio', 'Left');
+    await typeText('Exact spot', 'Calf');
     await typeText('Name', ' Mia ');
+    await pressButton(/^Removal:/);
     await pressControl('radio', 'Loop');
     await pressControl('radio', 'No');
+    await pressButton(/^Where it happened:/);
     await typeText('Place', 'Garden');
     await typeText('Note', 'Tiny');
     await pressButton('Save');
@@ -50,7 +54,8 @@ describe('New bite', () => {
     expect(loadBites(device)).toMatchObject([
       {
         bodySite: 'leg',
-        bodySiteText: 'Left calf',
+        bodySide: 'left',
+        bodySiteText: 'Calf',
         personName: 'Mia',
         removalMethod: 'loop',
         tickIntact: false,
@@ -68,7 +73,7 @@ describe('New bite', () => {
     expect(loadBites(device)).toMatchObject([
       {
         removalMethod: 'card',
-        isBiteTimeUnknown: true,
+        timeBasis: 'found',
         bittenAt: '2027-06-09T21:58:00.000Z',
         removedAt: '2027-06-09T21:58:00.000Z',
       },
@@ -79,7 +84,8 @@ describe('New bite', () => {
     await openFormAndChooseLeg();
     device.now = new Date('2027-06-10T00:31');
 
-    await pickDateTime(/^Bitten, Time/, '2027-06-10T00:30');
+    await pressButton(/^Found:/);
+    await pickDateTime(/^Found, Time/, '2027-06-10T00:30');
     await pressButton('Save');
 
     expect((await listPendingNotifications(device))[0].date).toEqual(new Date('2027-06-13T19:00'));
@@ -90,13 +96,14 @@ describe('New bite', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Choose where the tick was attached.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Tap the spot on the figure/)).toBeOnTheScreen();
   });
 
   it('names a time in the future as the cause', async () => {
     await openFormAndChooseLeg();
 
-    await pickDateTime(/^Bitten, Date/, '2027-06-11T10:00');
+    await pressButton(/^Found:/);
+    await pickDateTime(/^Found, Date/, '2027-06-11T10:00');
     await pressButton('Save');
 
     expect(screen.getByText('This time is in the future.')).toBeOnTheScreen();
@@ -148,9 +155,77 @@ describe('New bite', () => {
     await openFormAndChooseLeg();
 
     await pressControl('radio', 'Mia');
+    await pressButton('Save');
 
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mia');
+    expect(loadBites(device)).toMatchObject([{ personName: 'Mia' }, { personName: 'Mia' }]);
   });
+
+  it('takes the pin, the site and the side from a tap on the figure', async () => {
+    await renderApp({ device, initialUrl: '/bite/new' });
+    const figure = screen.getByTestId('body-figure-back', { includeHiddenElements: true });
+
+    fireEvent(figure, 'pressIn', { nativeEvent: { locationX: 49.5, locationY: 188 } });
+    fireEvent.press(figure);
+    await pressButton('Save');
+
+    expect(loadBites(device)).toMatchObject([
+      { bodySite: 'knee-back', bodySide: 'left', bodyPin: { view: 'back', x: -17, y: 231 } },
+    ]);
+  });
+
+  it('starts the removal time of a past bite on its day', async () => {
+    await openFormAndChooseLeg();
+    await pressButton(/^Found:/);
+    await pickDateTime(/^Found, Date/, '2027-06-01T10:00');
+
+    await pressButton(/^Removal:/);
+    await pressButton('Add removal time');
+
+    expect(screen.getByRole('button', { name: 'Removed, Date: 1 Jun 2027' })).toBeOnTheScreen();
+  });
+
+  it('repeats the preset values above Save when their rows need scrolling', async () => {
+    await renderApp({
+      device,
+      initialUrl: `/bite/new?sourceBiteId=${await addBite(device, { placeText: 'Garden' })}`,
+    });
+
+    fireEvent(screen.getByText('Found'), 'layout', {
+      nativeEvent: { layout: { y: 2000, height: 150 } },
+    });
+
+    expect(
+      screen.getByText('Found: Today, 23:58 · Garden', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('"No tick seen"', () => {
+  beforeEach(async () => {
+    await openFormAndChooseLeg();
+    await pressControl('checkbox', 'No tick seen');
+  });
+
+  it('hides the removal', () => {
+    expect(screen.queryByText('Removal')).toBeNull();
+  });
+
+  it('leads to the first check-in', async () => {
+    await pressButton('Save');
+
+    expect(screen).toHavePathname(`/bite/${loadBites(device)[0].id}/check-in`);
+  });
+});
+
+it('promises 4 reminders for a first bite that is 10 days old', async () => {
+  device.dependencies.notificationScheduler.permission.status = 'requestable';
+  await openFormAndChooseLeg();
+  await pressButton(/^Found:/);
+  await pickDateTime(/^Found, Date/, '2027-05-30T12:00');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('4 reminders, until 11 Jul')).toBeOnTheScreen();
 });
 
 describe('a form whose save is running', () => {
@@ -209,7 +284,7 @@ describe('Edit bite', () => {
     await renderApp({ device, initialUrl: `/bite/${await addBite(device)}` });
     await pressButton('Edit');
 
-    await pressControl('radio', 'Neck');
+    await chooseBodySite('Neck');
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Neck' })).toBeOnTheScreen();
@@ -240,7 +315,6 @@ describe('the reminder explanation after the first bite', () => {
     device.dependencies.notificationScheduler.permission.status = 'requestable';
     await openFormAndChooseLeg();
     await pressButton('Save');
-    await advanceTimers(1000);
   });
 
   it('schedules the notifications once the user agrees', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { chooseSymptom } from '@/test/support/formActions';
 import { addCheckIn, loadBite } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
 import { pressButton, pressControl, typeText } from '@/test/support/userActions';
@@ -23,13 +24,13 @@ async function openCheckInFromTimeline(rowName) {
 
 describe('Check-in', () => {
   it.each([
-    ['4,9', 'Have a doctor look at this'],
+    ['4,9', 'Call a doctor today'],
     ['5,0', 'See a doctor promptly'],
     ['100,5', 'The width must be between 0 and 100 cm.'],
   ])('answers the diameter "%s" with "%s"', async (diameter, expectedText) => {
     await openNewCheckIn();
 
-    await pressControl('switch', 'Expanding rash');
+    await chooseSymptom('Expanding rash');
     await typeText('Width at the widest point, in cm', diameter);
     await pressButton('Save');
 
@@ -44,6 +45,36 @@ describe('Check-in', () => {
     expect(screen.getByRole('button', { name: 'No symptoms today' })).toBeDisabled();
   });
 
+  it('asks for the severity instead of preselecting one', async () => {
+    await openNewCheckIn();
+
+    await pressControl('switch', 'Fever');
+    await pressButton('Save');
+
+    expect(screen.getByText('Choose how strong it is.')).toBeOnTheScreen();
+  });
+
+  it('stores a temperature', async () => {
+    await openNewCheckIn();
+
+    await chooseSymptom('Fever');
+    await typeText('Temperature, in °C', '38,9');
+    await pressButton('Save');
+
+    expect(loadBite(device, biteId).checkIns[0].symptoms).toMatchObject([
+      { severity: 1, temperatureCelsius: 38.9 },
+    ]);
+  });
+
+  it('ignores the second tap of a double tap on "Add check-in"', async () => {
+    await renderApp({ device, initialUrl: `/bite/${biteId}` });
+
+    await pressButton('Add check-in');
+    await pressButton('No symptoms today', { intervalMs: 200 });
+
+    expect(loadBite(device, biteId).checkIns).toEqual([]);
+  });
+
   it('edits a check-in from the timeline', async () => {
     await addCheckIn(device, biteId, { severities: { headache: 1 } });
     await openCheckInFromTimeline(/Day 7 · Symptoms noted/);
@@ -56,12 +87,12 @@ describe('Check-in', () => {
 
   it('shows a stored diameter with a decimal comma in German', async () => {
     const values = { severities: { expanding_rash: 1 }, rashDiameter: '3.5' };
-    const checkInId = await addCheckIn(device, biteId, values);
+    const groupId = await addCheckIn(device, biteId, values);
 
     await renderApp({
       device,
       language: 'de',
-      initialUrl: `/bite/${biteId}/edit-check-in?checkInId=${checkInId}`,
+      initialUrl: `/bite/${biteId}/edit-check-in?groupId=${groupId}`,
     });
 
     expect(screen.getByDisplayValue('3,5')).toBeOnTheScreen();
@@ -75,5 +106,25 @@ describe('Check-in', () => {
     await pressButton('Delete');
 
     expect(screen.getByText('No check-in yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Save with only a note', () => {
+  beforeEach(async () => {
+    await openNewCheckIn();
+    await typeText('Note', 'Rash is bigger, 39.2 C');
+    await pressButton('Save');
+  });
+
+  it('stores nothing after "Choose symptoms"', async () => {
+    await pressButton('Choose symptoms');
+
+    expect(loadBite(device, biteId).checkIns).toEqual([]);
+  });
+
+  it('stores a green check-in after "Yes, no symptoms"', async () => {
+    await pressButton('Yes, no symptoms');
+
+    expect(loadBite(device, biteId).checkIns).toMatchObject([{ level: 'green' }]);
   });
 });

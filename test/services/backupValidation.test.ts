@@ -80,9 +80,9 @@ describe.each([
   ['half of a backup', 'truncated', () => backupBytes.subarray(0, backupBytes.length / 2)],
   ['a backup without its last byte', 'truncated', () => backupBytes.subarray(0, -1)],
   [
-    'a backup of version 2',
+    'a backup of version 3',
     'newerVersion',
-    () => replaceManifest(strToU8('{"format":"tickmark-backup","version":2}')),
+    () => replaceManifest(strToU8('{"format":"tickmark-backup","version":3}')),
   ],
   [
     'a photo with one changed byte',

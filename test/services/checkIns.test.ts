@@ -1,6 +1,12 @@
-import { getCheckInValues } from '@/lib/domain/checkInSchema';
+import { MissingRecordError } from '@/lib/db/missingRecordError';
 import { deleteCheckIn, saveCheckIn } from '@/lib/services/checkIns';
-import { addBite, addCheckIn, createDraftPhotos, loadBite } from '@/test/support/journalRecords';
+import {
+  addBite,
+  addCheckIn,
+  createDraftPhoto,
+  createDraftPhotos,
+  loadBite,
+} from '@/test/support/journalRecords';
 import {
   createTestDevice,
   listPendingNotifications,
@@ -20,11 +26,11 @@ beforeEach(async () => {
 
 function editFirstCheckIn(values) {
   const [checkIn] = loadBite(device, biteId).checkIns;
-  return saveCheckIn(
-    device.context,
-    { biteId, checkInId: checkIn.id },
-    { ...getCheckInValues(checkIn), ...values },
-  );
+  return addCheckIn(device, biteId, {
+    groupId: checkIn.groupId,
+    photos: checkIn.photos,
+    ...values,
+  });
 }
 
 describe('saveCheckIn', () => {
@@ -78,13 +84,41 @@ describe('saveCheckIn', () => {
   });
 });
 
-describe('deleteCheckIn', () => {
+describe('a photo without a capture time, added on day 16 to the check-in of day 3', () => {
   beforeEach(async () => {
-    const id = await addCheckIn(device, biteId, {
+    await addCheckIn(device, biteId);
+    device.now = new Date('2027-06-17T12:00');
+    await editFirstCheckIn({ photos: [{ ...createDraftPhoto(device), takenAt: null }] });
+  });
+
+  it('takes the time of the check-in', () => {
+    expect(loadBite(device, biteId).photos[0].takenAt).toBe('2027-06-04T10:00:00.000Z');
+  });
+
+  it('follows a correction of that time', async () => {
+    await editFirstCheckIn({ at: new Date('2027-06-05T08:00') });
+
+    expect(loadBite(device, biteId).photos[0].takenAt).toBe('2027-06-05T06:00:00.000Z');
+  });
+});
+
+describe('deleteCheckIn', () => {
+  let groupId;
+
+  beforeEach(async () => {
+    groupId = await addCheckIn(device, biteId, {
       ...RED_VALUES,
       photos: createDraftPhotos(device, 1),
     });
-    await deleteCheckIn(device.context, { id, biteId });
+    await deleteCheckIn(device.context, groupId);
+  });
+
+  it('makes a later edit fail', async () => {
+    const bites = { [biteId]: { isIncluded: true, symptoms: {}, photos: [] } };
+
+    await expect(
+      saveCheckIn(device.context, { at: null, symptoms: {}, bites, note: '' }, { groupId }),
+    ).rejects.toThrow(MissingRecordError);
   });
 
   it('recomputes the level', () => {

@@ -1,8 +1,7 @@
 import { createBackup } from '@/lib/services/createBackup';
 import { deleteAllData, PartialDeletionError } from '@/lib/services/deleteAllData';
-import { updateDefaultPerson } from '@/lib/services/settings';
 import { addSampleRecords, readJournalState, SAMPLE_NOTE } from '@/test/support/backupFiles';
-import { createImageFile } from '@/test/support/journalRecords';
+import { createImageFile, addPerson } from '@/test/support/journalRecords';
 import {
   countRows,
   createTestDevice,
@@ -26,7 +25,7 @@ function readDatabaseFile() {
 beforeEach(async () => {
   device = await createTestDevice();
   await addSampleRecords(device);
-  updateDefaultPerson(device.context, 'Jonas');
+  addPerson(device, { personName: 'Jonas', isDefault: true });
   device.context.notificationScheduler.deliverNotification(
     (await listPendingNotifications(device))[0].id,
   );
@@ -34,7 +33,7 @@ beforeEach(async () => {
 
 describe('deleteAllData', () => {
   it('empties every table', async () => {
-    expect(listPopulatedTables()).toHaveLength(8);
+    expect(listPopulatedTables()).toHaveLength(9);
 
     await deleteAllData(device.context);
 

@@ -11,9 +11,9 @@ beforeEach(async () => {
 describe('pickGalleryPhotos', () => {
   it.each([
     ['2027:06:08 09:30:00', '2027-06-08T07:30:00.000Z'],
-    ['0000:00:00 00:00:00', '2027-06-10T10:00:00.000Z'],
-    ['2030:01:01 00:00:00', '2027-06-10T10:00:00.000Z'],
-    [null, '2027-06-10T10:00:00.000Z'],
+    ['0000:00:00 00:00:00', null],
+    ['2030:01:01 00:00:00', null],
+    [null, null],
   ])('maps the EXIF time %s to takenAt %s', async (exifDateTime, expectedTakenAt) => {
     selectGalleryImage(device, { exifDateTime });
 

@@ -5,15 +5,14 @@ import { join } from 'node:path';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { preparePath } from '@/dev/node/directoryStorage';
-import { insertRows } from '@/lib/db/insertRows';
+import { selectDoctorVisits } from '@/lib/db/doctorVisitQueries';
 import { selectPersons } from '@/lib/db/personQueries';
-import { analysisTable } from '@/lib/db/schema';
 import { selectSettings } from '@/lib/db/settingQueries';
+import { attachAnalysis } from '@/lib/services/analyses';
 import { createBackup } from '@/lib/services/createBackup';
-import { storeImages } from '@/lib/services/imageFiles';
 import { restoreBackup } from '@/lib/services/restoreBackup';
 
-import { addBite, addCheckIn, createDraftPhoto, loadBites } from './journalRecords';
+import { addBite, addCheckIn, addDoctorVisit, createDraftPhoto, loadBites } from './journalRecords';
 import { listPhotoPaths } from './testDevice';
 
 export const SAMPLE_NOTE = 'Rötung <b>3,5 cm & "warm" 🙂\nzweite Zeile';
@@ -21,11 +20,7 @@ export const SAMPLE_NOTE = 'Rötung <b>3,5 cm & "warm" 🙂\nzweite Zeile';
 function addAnalysis(device, biteId) {
   const draft = createDraftPhoto(device, { content: 'analysed crop' });
   const result = { label: 'nymph', confidence: 0.8, modelVersion: '1' };
-  return storeImages(device.context, [draft], ([{ id, path }]) =>
-    insertRows(device.context.database, analysisTable, [
-      { ...result, id, biteId, imageUri: path, at: device.now.toISOString() },
-    ]),
-  );
+  return attachAnalysis(device.context, biteId, { ...draft, ...result });
 }
 
 /** Adds two bites, two check-ins and three images, with a row in every record table. */
@@ -35,6 +30,9 @@ export async function addSampleRecords(device) {
     bittenAt: new Date('2027-06-08T09:00'),
     removedAt: new Date('2027-06-08T18:30'),
     bodySite: 'knee-back',
+    bodySide: 'left',
+    bodyPin: { view: 'back', x: -17, y: 231 },
+    timeBasis: 'bitten',
     bodySiteText: 'Left',
     removalMethod: 'card',
     tickIntact: true,
@@ -57,6 +55,7 @@ export async function addSampleRecords(device) {
   });
   await addCheckIn(device, biteId, { at: new Date('2027-06-09T08:00') });
   await addAnalysis(device, biteId);
+  addDoctorVisit(device, biteId, { at: new Date('2027-06-09T10:00'), note: 'Wait and see' });
   await addBite(device, { bittenAt: new Date('2027-05-30T12:00'), removedAt: null });
   return biteId;
 }
@@ -68,6 +67,7 @@ export async function readJournalState(device) {
   return {
     bites: loadBites(device),
     persons: selectPersons(database),
+    doctorVisits: selectDoctorVisits(database),
     settings: selectSettings(database),
     files: Object.fromEntries(
       paths.map((path) => [path, readFileSync(photoStorage.resolveUri(path), 'latin1')]),

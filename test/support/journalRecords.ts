@@ -1,10 +1,12 @@
 // Creates records through the real services.
 import { writeFakeImage } from '@/dev/node/fakeImages';
+import { recordCheckIn } from '@/dev/seed/recordCheckIn';
 import { requireBiteDetail, selectBiteDetails } from '@/lib/db/biteDetailQueries';
 import { getNewBiteValues, getStoredBiteValues } from '@/lib/domain/biteFormValues';
-import { getCheckInValues } from '@/lib/domain/checkInSchema';
+import { getPersonValues, NEW_PERSON_KEY } from '@/lib/domain/personSchema';
 import { createBite, updateBite } from '@/lib/services/bites';
-import { saveCheckIn } from '@/lib/services/checkIns';
+import { createDoctorVisit } from '@/lib/services/doctorVisits';
+import { savePerson } from '@/lib/services/persons';
 
 export function createImageFile(device, image = {}) {
   return writeFakeImage(device.cacheDirectory, {
@@ -57,6 +59,20 @@ export function editBite(device, biteId, values) {
   });
 }
 
-export function addCheckIn(device, biteId, values = {}) {
-  return saveCheckIn(device.context, { biteId }, { ...getCheckInValues(), ...values });
+/** Covers the person's watched bites, and returns the `groupId`. */
+export function addCheckIn(device, biteId, input) {
+  return recordCheckIn(device.context, biteId, input);
+}
+
+/** Adds a visit for the person of `biteId`, and returns its id. */
+export function addDoctorVisit(device, biteId, values) {
+  return createDoctorVisit(device.context, loadBite(device, biteId).personId, {
+    at: null,
+    note: '',
+    ...values,
+  });
+}
+
+export function addPerson(device, values) {
+  return savePerson(device.context, NEW_PERSON_KEY, { ...getPersonValues(null, false), ...values });
 }

@@ -4,16 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
 import { QueryScreen } from '@/components/states/QueryScreen';
-import { useBiteSnapshot } from '@/lib/hooks/useJournalQueries';
+import { useOpenBite } from '@/lib/hooks/useOpenBite';
+import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
+import { loadNewCheckInScope } from '@/lib/services/checkInScope';
 
 export default function CheckInScreen(): ReactElement {
   const { t } = useTranslation();
-  const { biteId, source } = useLocalSearchParams<{ biteId: string; source?: 'reminder' }>();
-  const biteQuery = useBiteSnapshot(biteId);
+  const openBite = useOpenBite();
+  const { biteId } = useLocalSearchParams<{ biteId: string }>();
+  const scopeQuery = useServiceSnapshot(['newCheckInScope', biteId], (context) =>
+    loadNewCheckInScope(context, [biteId]),
+  );
   const title = t('checkIn.title');
   return (
-    <QueryScreen title={title} query={biteQuery}>
-      {(bite) => <CheckInForm title={title} bite={bite} fromReminder={source === 'reminder'} />}
+    <QueryScreen title={title} query={scopeQuery}>
+      {(scope) => <CheckInForm title={title} scope={scope} onSaved={() => openBite(biteId)} />}
     </QueryScreen>
   );
 }

@@ -1,34 +1,34 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
 import { QueryScreen } from '@/components/states/QueryScreen';
-import type { BiteDetail } from '@/lib/domain/entities';
-import { useBiteSnapshot } from '@/lib/hooks/useJournalQueries';
+import { useOpenBite } from '@/lib/hooks/useOpenBite';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
+import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
 import { deleteCheckIn } from '@/lib/services/checkIns';
+import { loadStoredCheckInScope } from '@/lib/services/checkInScope';
 
 export default function EditCheckInScreen(): ReactElement {
   const { t } = useTranslation();
-  const { biteId, checkInId } = useLocalSearchParams<{ biteId: string; checkInId: string }>();
-  const biteQuery = useBiteSnapshot(biteId);
-  const deleteTask = useServiceMutation((context) =>
-    deleteCheckIn(context, { id: checkInId, biteId }),
+  const openBite = useOpenBite();
+  const { biteId, groupId } = useLocalSearchParams<{ biteId: string; groupId: string }>();
+  const scopeQuery = useServiceSnapshot(['storedCheckInScope', groupId], (context) =>
+    loadStoredCheckInScope(context, groupId),
   );
+  const deleteTask = useServiceMutation((context) => deleteCheckIn(context, groupId));
   const title = t('checkIn.editTitle');
-
-  function renderForm(bite: BiteDetail): ReactElement {
-    const checkIn = bite.checkIns.find(({ id }) => id === checkInId);
-    if (!checkIn) {
-      return <Redirect href="/missing" />;
-    }
-    return <CheckInForm title={title} bite={bite} checkIn={checkIn} deleteTask={deleteTask} />;
-  }
-
   return (
-    <QueryScreen title={title} query={biteQuery}>
-      {renderForm}
+    <QueryScreen title={title} query={scopeQuery}>
+      {(scope) => (
+        <CheckInForm
+          title={title}
+          scope={scope}
+          deleteTask={deleteTask}
+          onSaved={() => openBite(biteId)}
+        />
+      )}
     </QueryScreen>
   );
 }

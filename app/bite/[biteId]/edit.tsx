@@ -25,9 +25,9 @@ export default function EditBiteScreen(): ReactElement {
         <BiteForm
           title={title}
           initialValues={getStoredBiteValues(bite)}
-          firstCheckInAt={bite.checkIns[0]?.at}
+          checkIns={bite.checkIns}
           saveTask={saveTask}
-          onSaved={router.back}
+          onSaved={() => router.back()}
         />
       )}
     </QueryScreen>

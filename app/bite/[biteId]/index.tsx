@@ -1,9 +1,8 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BiteDetailView } from '@/components/biteDetail/BiteDetailView';
-import { NotificationPrompt } from '@/components/biteDetail/NotificationPrompt';
 import { QueryScreen } from '@/components/states/QueryScreen';
 import { useBiteDetail } from '@/lib/hooks/useJournalQueries';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
@@ -11,8 +10,7 @@ import { deleteBite } from '@/lib/services/bites';
 
 export default function BiteDetailScreen(): ReactElement | null {
   const { t } = useTranslation();
-  const { biteId, source } = useLocalSearchParams<{ biteId: string; source?: 'new' }>();
-  const isFocused = useIsFocused();
+  const { biteId } = useLocalSearchParams<{ biteId: string }>();
   const biteQuery = useBiteDetail(biteId);
   const deleteTask = useServiceMutation((context) => deleteBite(context, biteId));
   // The screen is about to close, so the missing-record state must not appear.
@@ -20,11 +18,8 @@ export default function BiteDetailScreen(): ReactElement | null {
     return null;
   }
   return (
-    <>
-      <QueryScreen title={t('biteDetail.title')} query={biteQuery}>
-        {(bite) => <BiteDetailView bite={bite} deleteTask={deleteTask} />}
-      </QueryScreen>
-      {source === 'new' && isFocused && <NotificationPrompt />}
-    </>
+    <QueryScreen title={t('biteDetail.title')} query={biteQuery}>
+      {(bite) => <BiteDetailView bite={bite} deleteTask={deleteTask} />}
+    </QueryScreen>
   );
 }

@@ -3,9 +3,9 @@ import { Ellipse, G } from 'react-native-svg';
 
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
+import type { BodyView } from '@/lib/domain/entities';
 
 import { Figure } from './Figure';
-import type { BodyView } from './figurePaths';
 import { SiteMarker } from './SiteMarker';
 
 /** The sites that ticks prefer, in figure coordinates. */

@@ -1,64 +1,62 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { BodySite } from '@/lib/domain/entities';
-import { playLightHaptic } from '@/lib/haptics';
+import { Touchable } from '@/components/ui/Touchable';
+import { FIGURE_BOUNDS, FIGURE_VIEW_BOX } from '@/constants/bodyFigure';
+import { resolveBodyLocation } from '@/lib/domain/bodyPin';
+import type { BodyLocation, BodyView } from '@/lib/domain/entities';
 
-import { FIGURE_BOUNDS, getBodyRegions, type Bounds } from './bodyRegions';
 import { Figure } from './Figure';
-import type { BodyView } from './figurePaths';
+import { SiteMarker } from './SiteMarker';
 
-const VIEW_BOX = `${FIGURE_BOUNDS.x} ${FIGURE_BOUNDS.y} ${FIGURE_BOUNDS.width} ${FIGURE_BOUNDS.height}`;
-
-function getTouchTargetStyle({ x, y, width, height }: Bounds): ViewStyle {
-  return {
-    position: 'absolute',
-    left: `${((x - FIGURE_BOUNDS.x) / FIGURE_BOUNDS.width) * 100}%`,
-    top: `${((y - FIGURE_BOUNDS.y) / FIGURE_BOUNDS.height) * 100}%`,
-    width: `${(width / FIGURE_BOUNDS.width) * 100}%`,
-    height: `${(height / FIGURE_BOUNDS.height) * 100}%`,
-  };
-}
+const PIN_RADIUS = 15;
 
 interface BodySiteFigureProps {
   view: BodyView;
-  selectedSite: BodySite | undefined;
-  onSelect: (site: BodySite) => void;
+  height: number;
+  location: BodyLocation | undefined;
+  onSelect: (location: BodyLocation) => void;
 }
 
-/** A tappable figure. It is hidden from screen readers, so the parent must offer equivalent controls. */
+/** A tap sets the pin. It is hidden from screen readers, so the parent must offer equivalent controls. */
 export function BodySiteFigure({
   view,
-  selectedSite,
+  height,
+  location,
   onSelect,
 }: BodySiteFigureProps): ReactElement {
-  function handlePress(bodySite: BodySite): void {
-    playLightHaptic();
-    onSelect(bodySite);
+  const pointRef = useRef({ x: 0, y: 0 });
+  const scale = height / FIGURE_BOUNDS.height;
+  const pin = location?.bodyPin;
+
+  /** The pin is set on release, because a touch can also start a scroll. */
+  function storePoint({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+    pointRef.current = {
+      x: FIGURE_BOUNDS.x + locationX / scale,
+      y: FIGURE_BOUNDS.y + locationY / scale,
+    };
   }
 
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-        <Figure view={view} highlightedSite={selectedSite} />
-      </Svg>
-      {getBodyRegions(view).flatMap(({ bodySite, touchTargets }) =>
-        touchTargets.map((bounds) => (
-          <Pressable
-            key={`${bodySite}:${bounds.x}`}
-            testID={`body-region-${view}-${bodySite}`}
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => handlePress(bodySite)}
-            style={getTouchTargetStyle(bounds)}
-          />
-        )),
-      )}
-    </View>
+    <Touchable
+      aria-hidden
+      tabIndex={-1}
+      testID={`body-figure-${view}`}
+      onPressIn={storePoint}
+      onPress={() => onSelect(resolveBodyLocation(view, pointRef.current))}
+    >
+      <View style={styles.drawing}>
+        <Svg width={FIGURE_BOUNDS.width * scale} height={height} viewBox={FIGURE_VIEW_BOX}>
+          <Figure view={view} highlight={pin ? undefined : location} />
+          {pin?.view === view && <SiteMarker x={pin.x} y={pin.y} radius={PIN_RADIUS} />}
+        </Svg>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: FIGURE_BOUNDS.width / FIGURE_BOUNDS.height },
+  // Keeps `locationX` and `locationY` relative to the Touchable.
+  drawing: { pointerEvents: 'none' },
 });

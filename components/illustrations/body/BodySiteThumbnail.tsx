@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
-import type { BodySite } from '@/lib/domain/entities';
+import { FIGURE_BOUNDS } from '@/constants/bodyFigure';
+import { clamp } from '@/lib/domain/clamp';
+import type { BodyLocation, BodyPin, BodySite, BodyView } from '@/lib/domain/entities';
 
 import { Figure } from './Figure';
-import type { BodyView } from './figurePaths';
+import { SiteMarker } from './SiteMarker';
 
 /** A square crop in figure coordinates. */
 interface Crop {
@@ -31,23 +33,41 @@ const CROPS: Record<BodySite, Crop> = {
 // Relative to the crop's edge length, so that outlines match across thumbnails.
 const STROKE_WIDTH_RATIO = 0.02;
 
+const PIN_CROP_EDGE_LENGTH = 130;
+const PIN_CROP_MARGIN = 12;
+const PIN_RADIUS = 17;
+
+/** Shifts the crop halfway towards the pin, so that the body's axis stays in view. */
+function getPinCrop({ view, x, y }: BodyPin): Crop {
+  const halfEdge = PIN_CROP_EDGE_LENGTH / 2;
+  const maxY = FIGURE_BOUNDS.height + PIN_CROP_MARGIN - PIN_CROP_EDGE_LENGTH;
+  return {
+    view,
+    x: x / 2 - halfEdge,
+    y: clamp(y - halfEdge, -PIN_CROP_MARGIN, maxY),
+    edgeLength: PIN_CROP_EDGE_LENGTH,
+  };
+}
+
 interface BodySiteThumbnailProps {
-  bodySite: BodySite;
+  location: BodyLocation;
   size: number;
 }
 
-/** Highlights both sides of a paired site, because a bite stores its side only as free text. */
-export function BodySiteThumbnail({ bodySite, size }: BodySiteThumbnailProps): ReactElement {
+/** Shows the pin, or else highlights the body site. */
+export function BodySiteThumbnail({ location, size }: BodySiteThumbnailProps): ReactElement {
   const colors = useArtworkColors();
-  const { view, x, y, edgeLength } = CROPS[bodySite];
+  const { bodySite, bodyPin } = location;
+  const { view, x, y, edgeLength } = bodyPin ? getPinCrop(bodyPin) : CROPS[bodySite];
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`${x} ${y} ${edgeLength} ${edgeLength}`}>
         <Figure
           view={view}
-          highlightedSite={bodySite}
+          highlight={bodyPin ? undefined : location}
           strokeWidth={edgeLength * STROKE_WIDTH_RATIO}
         />
+        {bodyPin && <SiteMarker x={bodyPin.x} y={bodyPin.y} radius={PIN_RADIUS} />}
         {bodySite === 'other' && (
           <Circle
             cy={54}

@@ -2,36 +2,48 @@ import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { useArtworkColors } from '@/components/illustrations/useArtworkColors';
-import type { BodySite } from '@/lib/domain/entities';
-
-import { getBodyRegions } from './bodyRegions';
 import {
   DETAIL_PATHS,
   HEM_PATHS,
+  NECK_PATHS,
   NECK_SHADOW_PATH,
   OUTLINE_PATH,
   SHIRT_PATHS,
   SHORTS_PATH,
   SILHOUETTE_PATH,
-  type BodyView,
-} from './figurePaths';
+} from '@/constants/bodyFigure';
+import { getSideSign } from '@/lib/domain/bodyPin';
+import type { BodyLocation, BodySite, BodyView } from '@/lib/domain/entities';
+
 import { Head } from './Head';
 import { Mirrored } from './Mirrored';
 
+/** The head has no path, because it lies outside the silhouette. */
+function getHighlightPaths(view: BodyView): Partial<Record<BodySite, string>> {
+  return {
+    neck: NECK_PATHS[view],
+    arm: 'M23 60C21.5 72 21 85 24.5 93L32 135 46 200H78V61Z',
+    armpit: 'M14 92a11.5 13 0 1 1 23 0 11.5 13 0 1 1-23 0Z',
+    torso: SHIRT_PATHS[view],
+    groin: view === 'front' ? SHORTS_PATH : undefined,
+    leg: 'M0 197.6L34 193.7V320H0Z',
+    'knee-back': view === 'back' ? 'M0 221Q16 214 32 221V242Q16 249 0 242Z' : undefined,
+  };
+}
+
 interface FigureProps {
   view: BodyView;
-  highlightedSite?: BodySite;
+  highlight?: BodyLocation;
   /** In figure coordinates. */
   strokeWidth?: number;
 }
 
 /** A standing person, drawn inside `FIGURE_BOUNDS`. */
-export function Figure({ view, highlightedSite, strokeWidth = 1.8 }: FigureProps): ReactElement {
+export function Figure({ view, highlight, strokeWidth = 1.8 }: FigureProps): ReactElement {
   const colors = useArtworkColors();
   const clipId = useId();
-  const highlightPath = getBodyRegions(view).find(
-    ({ bodySite }) => bodySite === highlightedSite,
-  )?.highlightPath;
+  const highlightPath = highlight && getHighlightPaths(view)[highlight.bodySite];
+  const highlightSigns = highlight?.bodySide ? [getSideSign(highlight.bodySide, view)] : [1, -1];
 
   function renderClippedFill(path: string, fill: string): ReactElement {
     return (
@@ -55,7 +67,12 @@ export function Figure({ view, highlightedSite, strokeWidth = 1.8 }: FigureProps
         {renderClippedFill(NECK_SHADOW_PATH, colors.figureSkinShade)}
         {renderClippedFill(SHIRT_PATHS[view], colors.shirt)}
         {renderClippedFill(SHORTS_PATH, colors.shorts)}
-        {highlightPath !== undefined && renderClippedFill(highlightPath, colors.highlight)}
+        {highlightPath !== undefined &&
+          highlightSigns.map((sign) => (
+            <G key={sign} transform={`scale(${sign} 1)`}>
+              <Path d={highlightPath} fill={colors.highlight} clipPath={`url(#${clipId})`} />
+            </G>
+          ))}
       </G>
       <G
         fill="none"
@@ -68,7 +85,7 @@ export function Figure({ view, highlightedSite, strokeWidth = 1.8 }: FigureProps
           <Path d={OUTLINE_PATH + HEM_PATHS[view]} />
           <Path d={DETAIL_PATHS[view]} strokeWidth={strokeWidth * 0.65} opacity={0.45} />
         </Mirrored>
-        <Head view={view} isHighlighted={highlightedSite === 'head'} />
+        <Head view={view} isHighlighted={highlight?.bodySite === 'head'} />
       </G>
     </>
   );

@@ -7,22 +7,29 @@ export const advice: typeof english = {
     message: 'Holen Sie ärztlichen Rat ein, wenn die Beschwerden anhalten oder zunehmen.',
   },
   doctorVisit: {
-    title: 'Lassen Sie das ärztlich ansehen',
+    title: 'Heute in der Praxis anrufen',
+    titleForPerson: '{{name}}: heute in der Praxis anrufen',
     message:
-      'Nach einem Zeckenstich kann das ein frühes Zeichen einer Infektion sein. Vereinbaren Sie einen Termin und erwähnen Sie den Stich.',
+      'Das kann ein frühes Zeichen einer Infektion durch Zecken sein. Ist die Praxis geschlossen, wählen Sie die 116\u00a0117.',
   },
   doctorPromptly: {
     title: 'Rasch ärztlich abklären',
+    titleForPerson: '{{name}}: rasch ärztlich abklären',
     message:
-      'Erwähnen Sie den Zeckenstich und nehmen Sie das PDF mit. Ist die Praxis geschlossen, wählen Sie die 116\u00a0117.',
+      'Erwähnen Sie jeden Zeckenstich und nehmen Sie das PDF mit. Ist die Praxis geschlossen, wählen Sie die 116\u00a0117.',
   },
   possibleEmergency: {
     warning: 'Das kann ein Notfall sein.',
     doctorTitle: 'Gehen Sie in jedem Fall rasch zum Arzt.',
   },
-  earlierRed: {
-    title: 'Warnzeichen am {{date}}',
+  doctorSeen: {
+    title: 'Arztbesuch am {{date}}',
     message:
-      'Eine Besserung ist keine Entwarnung: Lassen Sie das ärztlich abklären, falls noch nicht geschehen.',
+      'Wird es schlimmer oder kommt etwas Neues dazu, rufen Sie erneut die Praxis oder die 116\u00a0117 an.',
   },
+  noAllClear:
+    'Eine Besserung ist keine Entwarnung. Eine Infektion kann pausieren, und ihre Rötung verblasst auch unbehandelt.',
+  babyFever: 'Ein Baby unter 3 Monaten muss mit Fieber sofort zum Arzt.',
+  emergencySigns: 'Wann 112 rufen?',
+  recordVisit: 'Arztbesuch eintragen',
 };

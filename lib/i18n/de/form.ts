@@ -16,7 +16,8 @@ export const form: typeof english = {
     cancel: 'Weiter bearbeiten',
   },
   validation: {
-    bodySiteRequired: 'Wählen Sie aus, wo die Zecke saß.',
+    bodySiteRequired: 'Tippen Sie die Stelle auf der Figur an oder wählen Sie sie aus der Liste.',
+    nameRequired: 'Geben Sie einen Namen ein.',
     nameTooLong: 'Ein Name darf höchstens {{maxNameLength}} Zeichen haben.',
     textTooLong: 'Dieser Text darf höchstens {{maxTextLength}} Zeichen haben.',
     noteTooLong: 'Eine Notiz darf höchstens {{maxNoteLength}} Zeichen haben.',
@@ -25,10 +26,17 @@ export const form: typeof english = {
     removalBeforeBite: 'Das Entfernen kann nicht vor dem Zeitpunkt oben liegen.',
     removalTooLate:
       'Das Entfernen darf höchstens {{maxAttachmentDays}} Tage nach dem Zeitpunkt oben liegen.',
-    checkInBeforeBite: 'Eine Kontrolle kann nicht vor dem Stich liegen.',
+    checkInBeforeBite: 'Eine Kontrolle kann nicht vor einem ihrer Stiche liegen.',
     tooManyPhotos: 'Das sind zu viele Fotos. Entfernen Sie eines, um zu speichern.',
     diameterNotNumeric: 'Geben Sie nur eine Zahl ein, etwa 3,5, oder lassen Sie das Feld leer.',
     diameterOutOfRange: 'Der Durchmesser muss zwischen 0 und {{maxDiameterCm}} cm liegen.',
+    temperatureNotNumeric: 'Geben Sie nur eine Zahl ein, etwa 38,5, oder lassen Sie das Feld leer.',
+    temperatureOutOfRange:
+      'Die Temperatur muss zwischen {{minTemperature}} und {{maxTemperature}} °C liegen.',
+    severityRequired: 'Wählen Sie die Stärke aus.',
+    noBiteIncluded: 'Nehmen Sie mindestens einen Stich auf.',
+    yearInvalid: 'Geben Sie ein vierstelliges Jahr ein oder lassen Sie das Feld leer.',
+    doseBeforeBirth: 'Dieses Jahr liegt vor dem Geburtsdatum.',
     otherTextRequired: 'Beschreiben Sie die Beschwerden in wenigen Worten.',
   },
 };

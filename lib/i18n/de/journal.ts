@@ -1,12 +1,20 @@
 import type { journal as english } from '@/lib/i18n/en/journal';
 
 export const journal: typeof english = {
-  sinceBite: 'seit dem letzten Stich',
-  sinceFound: 'seit dem letzten Zeckenfund',
+  since: {
+    found: 'seit dem letzten Zeckenfund',
+    bitten: 'seit dem letzten Stich',
+    noticed: 'seit die Rötung auffiel',
+  },
   noBiteCaption: 'Draußen gewesen?\nNach Zecken absuchen.',
   removeTick: 'Zecke entfernen',
   sections: { watching: 'In Beobachtung', earlier: 'Früher' },
-  foundOn: 'Entdeckt am {{date}}',
+  saved: {
+    title_one: 'Kontrolle gespeichert',
+    title_other: '{{count}} Kontrollen gespeichert',
+    next: 'Nächste Kontrolle: {{date}}',
+    last: 'Es ist keine weitere Kontrolle geplant. Lassen Sie spätere Beschwerden ärztlich abklären und erwähnen Sie den Stich.',
+  },
   empty: {
     title: 'Keine Stiche eingetragen',
     message: 'Zecke entdeckt? Entfernen Sie sie zuerst und tragen Sie den Stich dann mit + ein.',

@@ -4,12 +4,13 @@ export const overview: typeof english = {
   title: 'Symptomverlauf',
   chooseBite: 'Stich auswählen',
   overall: 'Gesamt',
+  temperature: 'Gemessen, °C',
   absent: 'Nicht angegeben',
   scrollHint: 'Für frühere Kontrollen wischen',
   rashChart: {
-    title: 'Durchmesser der Rötung',
+    title: 'Durchmesser der Rötung in cm',
     threshold:
-      'Ab {{diameter}} rasch ärztlich abklären lassen. Auch eine kleinere Rötung, die wächst, sollte untersucht werden.',
+      'Ab {{diameter}} ärztlich abklären lassen. Auch eine kleinere Rötung, die wächst, sollte untersucht werden.',
   },
   empty: {
     title: 'Noch keine Kontrollen',

@@ -2,7 +2,7 @@ import type { photos as english } from '@/lib/i18n/en/photos';
 
 export const photos: typeof english = {
   title: 'Fotos',
-  count: '{{photoCount}} von {{maxCount}}',
+  limit: 'Hier ist Platz für {{maxCount}} Fotos. Entfernen Sie eines, um ein neues hinzuzufügen.',
   photo: 'Foto {{number}}',
   takenOn: 'Foto vom {{date}}',
   remove: 'Foto {{number}} entfernen',

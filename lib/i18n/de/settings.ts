@@ -9,7 +9,7 @@ export const settings: typeof english = {
   reminders: {
     section: 'Kontrollen',
     title: 'Erinnerungen',
-    subtitle: 'Sechs Wochen lang nach einem Stich',
+    subtitle: 'Als Mitteilung. Der Hinweis im Tagebuch bleibt immer.',
     time: 'Uhrzeit',
   },
   notifications: {
@@ -24,12 +24,8 @@ export const settings: typeof english = {
     },
     allow: 'Mitteilungen erlauben',
   },
-  defaultPerson: {
-    title: 'Standardperson',
-    none: 'Keine',
-    message:
-      'Dieser Name ist bei jedem neuen Stich vorausgefüllt. Lassen Sie das Feld leer, um jedes Mal zu wählen.',
-  },
+  defaultPerson: 'Standardperson: {{name}}',
+  noDefaultPerson: 'Namen, Standardperson, Impfung',
   export: { title: 'PDF erstellen', subtitle: 'Bericht für die Arztpraxis' },
   crashReports: {
     title: 'Absturz\u00adberichte',

@@ -13,7 +13,8 @@ export const form = {
     cancel: 'Keep editing',
   },
   validation: {
-    bodySiteRequired: 'Choose where the tick was attached.',
+    bodySiteRequired: 'Tap the spot on the figure, or choose it from the list.',
+    nameRequired: 'Enter a name.',
     nameTooLong: 'A name can have up to {{maxNameLength}} characters.',
     textTooLong: 'This text can have up to {{maxTextLength}} characters.',
     noteTooLong: 'A note can have up to {{maxNoteLength}} characters.',
@@ -21,10 +22,17 @@ export const form = {
     biteAfterCheckIn: 'The bite cannot be later than its first check-in.',
     removalBeforeBite: 'The removal cannot be earlier than the time above.',
     removalTooLate: 'The removal can be at most {{maxAttachmentDays}} days after the time above.',
-    checkInBeforeBite: 'A check-in cannot be earlier than the bite.',
+    checkInBeforeBite: 'A check-in cannot be earlier than a bite that it covers.',
     tooManyPhotos: 'There are too many photos. Remove one to save.',
     diameterNotNumeric: 'Enter just one number, such as 3.5, or leave this empty.',
     diameterOutOfRange: 'The width must be between 0 and {{maxDiameterCm}} cm.',
+    temperatureNotNumeric: 'Enter just one number, such as 38.5, or leave this empty.',
+    temperatureOutOfRange:
+      'The temperature must be between {{minTemperature}} and {{maxTemperature}} °C.',
+    severityRequired: 'Choose how strong it is.',
+    noBiteIncluded: 'Include at least one bite.',
+    yearInvalid: 'Enter a year with four digits, or leave this empty.',
+    doseBeforeBirth: 'This year is before the date of birth.',
     otherTextRequired: 'Describe the symptom in a few words.',
   },
 };

@@ -1,10 +1,18 @@
 export const journal = {
-  sinceBite: 'since the latest bite',
-  sinceFound: 'since the latest tick was found',
+  since: {
+    found: 'since the latest tick was found',
+    bitten: 'since the latest bite',
+    noticed: 'since the rash was noticed',
+  },
   noBiteCaption: 'Been outdoors?\nCheck for ticks.',
   removeTick: 'Remove a tick',
   sections: { watching: 'Watching', earlier: 'Earlier' },
-  foundOn: 'Found {{date}}',
+  saved: {
+    title_one: 'Check-in saved',
+    title_other: '{{count}} check-ins saved',
+    next: 'Next check-in: {{date}}',
+    last: 'No further check-in is planned. If symptoms appear later, see a doctor and mention the bite.',
+  },
   empty: {
     title: 'No bites recorded',
     message: 'Found a tick? Remove it first, then record the bite with the + button.',

@@ -2,12 +2,12 @@ export const overview = {
   title: 'Symptom overview',
   chooseBite: 'Choose a bite',
   overall: 'Overall',
+  temperature: 'Measured, °C',
   absent: 'Not reported',
   scrollHint: 'Swipe for earlier check-ins',
   rashChart: {
-    title: 'Rash width',
-    threshold:
-      '{{diameter}} or more: see a doctor promptly. A smaller rash that grows needs a doctor too.',
+    title: 'Rash width, in cm',
+    threshold: 'From {{diameter}}, see a doctor. A smaller rash that grows needs one too.',
   },
   empty: {
     title: 'No check-ins yet',

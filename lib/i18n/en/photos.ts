@@ -1,6 +1,6 @@
 export const photos = {
   title: 'Photos',
-  count: '{{photoCount}} of {{maxCount}}',
+  limit: 'There is room for {{maxCount}} photos. Remove one to add another.',
   photo: 'Photo {{number}}',
   takenOn: 'Photo from {{date}}',
   remove: 'Remove photo {{number}}',

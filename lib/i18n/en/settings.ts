@@ -6,7 +6,7 @@ export const settings = {
   reminders: {
     section: 'Reminders',
     title: 'Check-in reminders',
-    subtitle: 'For six weeks after a bite',
+    subtitle: 'As notifications. The Journal’s banner stays either way.',
     time: 'Time of day',
   },
   notifications: {
@@ -20,11 +20,8 @@ export const settings = {
     },
     allow: 'Allow notifications',
   },
-  defaultPerson: {
-    title: 'Default person',
-    none: 'None',
-    message: 'This name is filled in for each new bite. Leave it empty to choose every time.',
-  },
+  defaultPerson: 'Default person: {{name}}',
+  noDefaultPerson: 'Names, default person, vaccination',
   export: { title: 'Export PDF', subtitle: 'A report for your doctor' },
   crashReports: {
     title: 'Crash reports',

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,35 +7,43 @@ import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { SheetControls } from '@/components/ui/useSheet';
+import type { Reminder } from '@/lib/domain/entities';
+import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
-import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
-import {
-  answerNotificationPrompt,
-  isNotificationPromptDue,
-} from '@/lib/services/notificationPrompt';
+import { answerNotificationPrompt } from '@/lib/services/notificationPrompt';
 
-/** iOS cannot present the sheet until the form's modal has closed. */
-const PRESENTATION_DELAY_MS = 700;
+interface NotificationPromptProps {
+  sheet: SheetControls;
+  reminderCount: number;
+  lastReminder: Reminder;
+  onAnswered: () => void;
+}
 
 /** Explains reminders before the system's permission prompt. */
-export function NotificationPrompt(): ReactElement {
+export function NotificationPrompt({
+  sheet,
+  reminderCount,
+  lastReminder,
+  onAnswered,
+}: NotificationPromptProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const isDue = useServiceSnapshot(['notificationPrompt'], isNotificationPromptDue).data ?? false;
+  const { formatShortDate } = useFormatters();
   const answerTask = useServiceMutation(answerNotificationPrompt);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsOpen(true), PRESENTATION_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const schedule = t('reminders.prompt.schedule', {
+    count: reminderCount,
+    date: formatShortDate(new Date(lastReminder.dueAt)),
+  });
 
   function answerPrompt(isAccepted: boolean): void {
-    setIsOpen(false);
-    answerTask.runTask(isAccepted);
+    sheet.closeSheet(() => {
+      answerTask.runTask(isAccepted);
+      onAnswered();
+    });
   }
 
   return (
-    <Sheet isVisible={isOpen && isDue} onClose={() => answerPrompt(false)}>
+    <Sheet {...sheet.sheetState} onClose={() => answerPrompt(false)}>
       <View style={styles.illustration}>
         <ReminderScene />
       </View>
@@ -47,7 +55,7 @@ export function NotificationPrompt(): ReactElement {
       </Text>
       <BenefitList
         benefits={[
-          { icon: 'calendar', text: t('reminders.prompt.schedule') },
+          { icon: 'calendar', text: schedule },
           { icon: 'lock', text: t('reminders.prompt.privacy') },
           { icon: 'clock', text: t('reminders.prompt.settings') },
         ]}

@@ -1,4 +1,8 @@
-export type BodyView = 'front' | 'back';
+import type { BodyView } from '@/lib/domain/entities';
+
+/** Stored pins use these coordinates, so the figure's proportions must not change. */
+export const FIGURE_BOUNDS = { x: -78, y: 0, width: 156, height: 320 };
+export const FIGURE_VIEW_BOX = `${FIGURE_BOUNDS.x} ${FIGURE_BOUNDS.y} ${FIGURE_BOUNDS.width} ${FIGURE_BOUNDS.height}`;
 
 // Each path describes the half at x ≥ 0, which the figure mirrors. Filled paths extend to x = -1,
 // so that the halves overlap without an antialiasing seam.
@@ -45,3 +49,14 @@ export const DETAIL_PATHS: Record<BodyView, string> = {
   front: `${FINGERS_PATH}M39.5 121.5l5.5-2M13 232q4 3.5 8 0M17 153q1 10 11 12`,
   back: `${FINGERS_PATH}M40.5 121q3 2 5-1.5M12.5 231h8.5M9 162l13-1v10l-6 3.5-7-2.5z`,
 };
+
+// The paths of the head are whole, except for the ear.
+
+export const EAR_PATH = 'M14 31.5C20.5 28 20.5 39.5 12.5 40Z';
+export const FACE_PATH =
+  'M-15 31Q-11.5 28-11 22.5Q-5 25.5 1 21.5Q6 25.5 11.5 22Q11.5 28 15 31C15 43 8 51 0 51S-15 43-15 31Z';
+export const SMILE_PATH = 'M-4 41.5Q0 44.8 4 41.5';
+
+export const HAIR_PATH =
+  'M-11 46A7 7 0 0 1-21 38.5A8 8 0 0 1-22 24A9 9 0 0 1-13 10A11 11 0 0 1 3 6A10 10 0 0 1 17 13A8.5 8.5 0 0 1 22.5 25A8 8 0 0 1 21 38.5A7 7 0 0 1 11 46Q6 51 0 47.5Q-6 51-11 46Z';
+export const BACK_CURLS_PATH = 'M-12 22q1 5 6 4M2 16q4 3 8-1M-5 35q3 3 6 0M6 29q5 1 6-4';

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/layout';
+import type { BiteFormValues } from '@/lib/domain/biteSchema';
+
+export function NoTickCheckbox(): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue, clearErrors } = useFormContext<BiteFormValues>();
+  const isChecked = useWatch({ control, name: 'timeBasis' }) === 'noticed';
+
+  function toggleTimeBasis(): void {
+    setValue('timeBasis', isChecked ? 'found' : 'noticed', { shouldDirty: true });
+    clearErrors('removedAt');
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t('terms.noTickSeen')}
+      aria-checked={isChecked}
+      onPress={toggleTimeBasis}
+      style={styles.checkbox}
+    >
+      <RadioIndicator isSelected={isChecked} />
+      <Text variant="secondaryStrong" color={isChecked ? 'accent' : 'textSecondary'}>
+        {t('terms.noTickSeen')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+});

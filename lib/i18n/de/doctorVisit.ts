@@ -1,0 +1,17 @@
+import type { doctorVisit as english } from '@/lib/i18n/en/doctorVisit';
+
+export const doctorVisit: typeof english = {
+  title: 'Arztbesuch',
+  add: 'Arztbesuch hinzufügen',
+  question: 'Wann waren Sie beim Arzt?',
+  questionForPerson: 'Wann war {{name}} beim Arzt?',
+  effect:
+    'Damit ist der Rat zu allen bis dahin eingetragenen Beschwerden erledigt. Die Erinnerungen laufen weiter.',
+  notePlaceholder: 'Zum Beispiel: Diagnose und Medikamente',
+  delete: {
+    action: 'Arztbesuch löschen',
+    title: 'Diesen Arztbesuch löschen?',
+    message: 'Die Notiz wird gelöscht, und der damit erledigte Rat erscheint wieder.',
+    error: 'Der Arztbesuch konnte nicht gelöscht werden. Bitte versuchen Sie es erneut.',
+  },
+};

@@ -1,0 +1,35 @@
+export const people = {
+  title: 'People',
+  person: 'Person',
+  introduction:
+    'Correct a name, or add details for the doctor. To merge two people, give one the other’s name.',
+  emptyTitle: 'No people yet',
+  emptyMessage: 'Add yourself or your family now, or type a name when you record a bite.',
+  add: 'Add a person',
+  unnamed: 'No name',
+  addName: 'Add a name',
+  editHint: 'Opens this person for editing',
+  nameHint_one: 'The name applies to this person’s bite.',
+  nameHint_other: 'The name applies to this person’s {{count}} bites.',
+  isDefault: 'Default person',
+  isDefaultHint: 'Preselected for each new bite',
+  reportSection: 'For the PDF (optional)',
+  birthDate: 'Date of birth',
+  addBirthDate: 'Add date of birth',
+  clearBirthDate: 'Clear date of birth',
+  vaccination: 'TBE (FSME) vaccination',
+  vaccinationStatuses: { none: 'None', incomplete: 'Incomplete', complete: 'Complete' },
+  lastDoseYear: 'Year of the last dose',
+  merge: {
+    title: 'Merge with {{name}}?',
+    message:
+      '{{name}} is already in your journal. All bites and visits of both will belong to {{name}}, and details entered here replace theirs. This cannot be undone.',
+    confirm: 'Merge',
+  },
+  delete: {
+    action: 'Delete person',
+    title: 'Delete this person?',
+    message: 'Their details and doctor’s visits are deleted. This cannot be undone.',
+    error: 'The person could not be deleted. Please try again.',
+  },
+};

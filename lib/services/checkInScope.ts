@@ -1,0 +1,49 @@
+import { selectBites, selectPersonBites } from '@/lib/db/biteQueries';
+import { selectGroupRows } from '@/lib/db/checkInQueries';
+import { selectPerson } from '@/lib/db/personQueries';
+import { selectOpenReminders } from '@/lib/db/reminderQueries';
+import type { CheckInScope } from '@/lib/domain/checkInFormValues';
+import { listDuePersons } from '@/lib/domain/duePersons';
+
+import type { ServiceContext } from './serviceContext';
+
+/** For a new check-in. `sourceBiteIds` belong to one person. Returns null when none of them exists. */
+export function loadNewCheckInScope(
+  { database }: ServiceContext,
+  sourceBiteIds: string[],
+): CheckInScope | null {
+  const [sourceBite] = selectBites(database, sourceBiteIds);
+  if (!sourceBite) {
+    return null;
+  }
+  const { personId } = sourceBite;
+  return {
+    personName: selectPerson(database, personId)?.name ?? null,
+    bites: selectPersonBites(database, personId),
+    sourceBiteIds,
+    storedRows: [],
+  };
+}
+
+/** Returns null when no check-in has `groupId`. */
+export function loadStoredCheckInScope(
+  context: ServiceContext,
+  groupId: string,
+): CheckInScope | null {
+  const storedRows = selectGroupRows(context.database, groupId);
+  const scope = loadNewCheckInScope(
+    context,
+    storedRows.map(({ biteId }) => biteId),
+  );
+  return scope && { ...scope, storedRows };
+}
+
+/** Returns one scope for each person who is due, or null when nobody is. */
+export function loadDueCheckInScopes(context: ServiceContext): CheckInScope[] | null {
+  const duePersons = listDuePersons(
+    selectOpenReminders(context.database),
+    context.getCurrentTime(),
+  );
+  const scopes = duePersons.flatMap(({ biteIds }) => loadNewCheckInScope(context, biteIds) ?? []);
+  return scopes.length > 0 ? scopes : null;
+}
