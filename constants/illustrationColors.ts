@@ -19,7 +19,18 @@ const DARK_ILLUSTRATION_COLORS = {
   flameFill: '#F08A3C',
   flameCoreFill: '#FBE08A',
   woodFill: '#B98B58',
+  woodShadeFill: '#6B4522',
   shadowFill: '#00000040',
+  magnifiedSkinFill: '#8F6346',
+  moleFill: '#3F2314',
+  moleHighlightFill: '#6B4129',
+  scabFill: '#6B231B',
+  scabShadeFill: '#41140F',
+  hairStrandStroke: '#80593A',
+  scleraFill: '#E4DCD0',
+  fatFill: '#85672F',
+  bloodFill: '#B8382F',
+  bacteriaStroke: '#8FD0EE',
 };
 
 export type IllustrationColors = typeof DARK_ILLUSTRATION_COLORS;
@@ -43,7 +54,18 @@ const LIGHT_ILLUSTRATION_COLORS: IllustrationColors = {
   flameFill: '#F5923E',
   flameCoreFill: '#FDE59A',
   woodFill: '#E5BF8A',
+  woodShadeFill: '#96642F',
   shadowFill: '#7A45201F',
+  magnifiedSkinFill: '#FAE6D3',
+  moleFill: '#7C4A2B',
+  moleHighlightFill: '#A87450',
+  scabFill: '#9B3E2C',
+  scabShadeFill: '#6B261B',
+  hairStrandStroke: '#B98458',
+  scleraFill: '#FFFFFF',
+  fatFill: '#F9E2A4',
+  bloodFill: '#C4392F',
+  bacteriaStroke: '#2A7396',
 };
 
 /** Shading and material colours that extend the theme's illustration tokens. */

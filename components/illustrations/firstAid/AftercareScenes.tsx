@@ -15,13 +15,11 @@ import { PinchingHand } from '@/components/illustrations/parts/PinchingHand';
 import { Skin } from '@/components/illustrations/parts/Skin';
 import { SkinScene } from '@/components/illustrations/parts/SkinScene';
 import { SprayBottle } from '@/components/illustrations/parts/SprayBottle';
+import { Tape } from '@/components/illustrations/parts/Tape';
 import { Tick } from '@/components/illustrations/parts/Tick';
 import { WeekRow } from '@/components/illustrations/parts/WeekRow';
 import { Scene, type SceneProps } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
-
-const TAPE_PATH =
-  'M-76-42H76l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7l-6 7l6 7H-76l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7l6-7l-6-7Z';
 
 const WEEK_ROW_HEIGHT = 27;
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
@@ -56,20 +54,12 @@ export function DisinfectScene(props: SceneProps): ReactElement {
 }
 
 export function DisposeScene(props: SceneProps): ReactElement {
-  const colors = useIllustrationColors();
   return (
     <Scene {...props}>
       <Backdrop />
-      <Part x={92} y={134} rotation={-30} scale={0.94}>
-        <Path d={TAPE_PATH} fill={colors.lensFill} stroke="none" />
+      <Tape x={92} y={134} rotation={-30} scale={0.94}>
         <Tick x={32} rotation={-90} scale={0.6} />
-        <Path d={TAPE_PATH} fill={colors.toolFill} fillOpacity={0.22} />
-        <Path
-          d="M-62-14L-46-32M-60-2L-34-32M44 32L60 14"
-          stroke={colors.toolFill}
-          strokeWidth={3}
-        />
-      </Part>
+      </Tape>
       <Bin x={240} y={124} />
       <Arrow x={116} y={46} rotation={25} length={122} bend={52} />
     </Scene>

@@ -17,10 +17,10 @@ export function RemnantScene(props: SceneProps): ReactElement {
   return (
     <Scene {...props}>
       <Skin top={62} />
-      <Magnifier x={144} y={112} radius={84} handleAngle={34} lensFill={colors.skinFill}>
+      <Magnifier x={144} y={112} radius={84} handleAngle={34} lensFill={colors.magnifiedSkinFill}>
         <Path
           d="M-56 34q2-16 14-24M36-34q2-16 14-24M24 66q2-16 14-24"
-          stroke={colors.skinDetailStroke}
+          stroke={colors.handShadeFill}
         />
         <SkinPatch color={colors.biteFill} scale={0.2} />
         <Remnant />
