@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BulletList } from '@/components/firstAid/BulletList';
 import { CallButton } from '@/components/firstAid/CallButton';
 import { EmergencyCard } from '@/components/firstAid/EmergencyCard';
-import { RashComparison } from '@/components/firstAid/RashComparison';
+import { RashLink } from '@/components/firstAid/RashLink';
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -15,8 +15,8 @@ export default function DoctorScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('firstAid.doctor.title')}>
-      <Text>{t('firstAid.doctor.introduction')}</Text>
       <EmergencyCard note={t('firstAid.doctor.emergencyNote')} />
+      <Text>{t('firstAid.doctor.introduction')}</Text>
       <Card>
         <CardHeader icon="doctor" title={t('firstAid.doctor.signsTitle')} />
         <CardBody>
@@ -25,9 +25,7 @@ export default function DoctorScreen(): ReactElement {
           <Text variant="secondary">{t('firstAid.doctor.outOfHoursNote')}</Text>
         </CardBody>
       </Card>
-      <Section title={t('firstAid.doctor.rash.section')}>
-        <RashComparison />
-      </Section>
+      <RashLink />
       <Section title={t('firstAid.doctor.laterSection')}>
         <Notice
           icon="trend"

@@ -1,27 +1,16 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AftercareButton } from '@/components/firstAid/AftercareButton';
 import { IllustratedCard } from '@/components/firstAid/IllustratedCard';
 import { FingernailScene, ThreadScene } from '@/components/illustrations/firstAid/NoToolScenes';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-
-function openAftercare(): void {
-  router.navigate({
-    pathname: '/guide/[guideId]',
-    params: { guideId: 'aftercare', removalMethod: 'fingers' },
-  });
-}
 
 export default function NoToolScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen
-      title={t('firstAid.noTool.title')}
-      footer={<Button label={t('guides.finishRemoval')} onPress={openAftercare} />}
-    >
+    <Screen title={t('firstAid.noTool.title')} footer={<AftercareButton removalMethod="fingers" />}>
       <Text>{t('firstAid.noTool.introduction')}</Text>
       <IllustratedCard
         illustration={

@@ -20,13 +20,8 @@ export default function SourcesScreen(): ReactElement {
       {SOURCE_TOPICS.map((topic) => (
         <Section key={topic} title={t(`firstAid.sources.topics.${topic}`)}>
           <Card>
-            {MEDICAL_SOURCES[topic].map(({ publisher, title, url, isSecondHand }) => (
-              <ExternalLinkRow
-                key={url}
-                title={publisher}
-                subtitle={isSecondHand ? t('firstAid.sources.secondHand', { title }) : title}
-                url={url}
-              />
+            {MEDICAL_SOURCES[topic].map(({ publisher, title, url }) => (
+              <ExternalLinkRow key={url} title={publisher} subtitle={title} url={url} />
             ))}
           </Card>
         </Section>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   BiteReactionScene,
@@ -8,12 +7,9 @@ import {
 } from '@/components/illustrations/firstAid/RashScenes';
 import { Card, CardBody } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { Text } from '@/components/ui/Text';
-import { Thumbnail } from '@/components/ui/Thumbnail';
-import { SPACING } from '@/constants/layout';
-import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
-import { BulletList } from './BulletList';
+import { Columns } from './Columns';
+import { ComparisonItem } from './ComparisonItem';
 
 const SKIN_TONES = ['light', 'dark'] as const;
 
@@ -25,45 +21,28 @@ const RASH_TYPES = [
 /** An ordinary bite reaction beside an expanding rash, each on light and on dark skin. */
 export function RashComparison(): ReactElement {
   const { t } = useTranslation();
-  const isRow = !useHasLargeText();
   return (
     <Card>
-      <CardBody style={isRow && styles.row}>
-        {RASH_TYPES.map(({ id, Illustration, tone, icon }) => (
-          <View key={id} style={[styles.rashType, isRow && styles.column]}>
-            {SKIN_TONES.map((skinTone) => (
-              <Thumbnail key={skinTone}>
-                <Illustration
-                  skinTone={skinTone}
-                  description={t(`firstAid.doctor.rash.${id}.illustration.${skinTone}`)}
-                />
-              </Thumbnail>
-            ))}
-            <View style={styles.texts}>
-              <Text role="heading" variant="bodyStrong">
-                {t(`firstAid.doctor.rash.${id}.title`)}
-              </Text>
-              <Text variant="secondary" color="textSecondary">
-                {t(`firstAid.doctor.rash.${id}.text`)}
-              </Text>
-            </View>
-            <View style={styles.advice}>
-              <Pill tone={tone} icon={icon} label={t(`firstAid.doctor.rash.${id}.advice`)} />
-            </View>
-          </View>
-        ))}
-      </CardBody>
       <CardBody>
-        <BulletList items={t('firstAid.doctor.rash.notes', { returnObjects: true })} />
+        <Columns>
+          {RASH_TYPES.map(({ id, Illustration, tone, icon }) => (
+            <ComparisonItem
+              key={id}
+              title={t(`firstAid.rash.${id}.title`)}
+              text={t(`firstAid.rash.${id}.text`)}
+              pill={<Pill tone={tone} icon={icon} label={t(`firstAid.rash.${id}.advice`)} />}
+            >
+              {SKIN_TONES.map((skinTone) => (
+                <Illustration
+                  key={skinTone}
+                  skinTone={skinTone}
+                  description={t(`firstAid.rash.${id}.illustration.${skinTone}`)}
+                />
+              ))}
+            </ComparisonItem>
+          ))}
+        </Columns>
       </CardBody>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
-  rashType: { gap: SPACING.sm },
-  texts: { flexGrow: 1, gap: 2 },
-  advice: { flexDirection: 'row' },
-});

@@ -47,8 +47,8 @@ interface StepContent {
   helpLink?: HelpLink;
 }
 
-const STUCK_LINK: HelpLink = { labelKey: 'stuck', href: '/help/remnant' };
-const REMNANT_LINK: HelpLink = { labelKey: 'remnant', href: '/help/remnant?tick=removed' };
+const STUCK_LINK: HelpLink = { labelKey: 'stuck', href: '/help/stuck' };
+const REMNANT_LINK: HelpLink = { labelKey: 'remnant', href: '/help/remnant' };
 const DOCTOR_LINK: HelpLink = { labelKey: 'doctor', href: '/help/doctor' };
 
 export const STEP_CONTENT: Record<GuideStepId, StepContent> = {

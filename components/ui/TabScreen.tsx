@@ -9,12 +9,19 @@ import { Text } from './Text';
 
 interface TabScreenProps {
   title: string;
+  /** Beside the title, or below it when both do not fit on one line. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   children?: ReactNode;
 }
 
 /** The first screen of a tab: a large title instead of a header. */
-export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactElement {
+export function TabScreen({
+  title,
+  titleAccessory,
+  subtitle,
+  children,
+}: TabScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <>
@@ -27,9 +34,12 @@ export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactE
         ]}
       >
         <View style={styles.titles}>
-          <Text role="heading" variant="screenTitle">
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="screenTitle">
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
           {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
         </View>
         {children}
@@ -42,4 +52,11 @@ export function TabScreen({ title, subtitle, children }: TabScreenProps): ReactE
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   titles: { gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });

@@ -7,18 +7,64 @@ const GUIDE_SECTIONS = {
   loop: 'removal',
   aftercare: 'aftercare',
 };
-const HELP_PAGES = ['noTool', 'mistakes', 'remnant', 'doctor', 'sources'];
+const SECTION_IDS = ['removal', 'aftercare', 'warningSigns'];
+const HELP_PAGES = {
+  'no-tool': 'noTool',
+  'tick-or-mole': 'tickOrMole',
+  'difficult-spot': 'difficultSpot',
+  stuck: 'stuck',
+  mistakes: 'mistakes',
+  remnant: 'remnant',
+  questions: 'questions',
+  doctor: 'doctor',
+  rash: 'rash',
+  sources: 'sources',
+};
+const TOPIC_LIST_ROUTES = ['difficult-spot', 'questions'];
 
-test('First aid tab and help pages', async ({ page, t, captureScreen }) => {
+test('First aid tab', async ({ page, t, captureScreen }) => {
   await page.goto('/first-aid');
-  await page.getByRole('heading', { name: t('common.tabs.firstAid') }).waitFor();
-  await captureScreen('first-aid', { isFullHeight: true });
 
-  for (const helpPage of HELP_PAGES) {
-    await page.getByRole('button', { name: t(`firstAid.${helpPage}.title`) }).click();
-    await captureScreen(`help-${helpPage}`, { isFullHeight: true });
-    await page.goBack();
+  for (const sectionId of SECTION_IDS) {
+    await page.getByRole('radio', { name: t(`firstAid.sections.${sectionId}`) }).click();
+    await captureScreen(`first-aid-${sectionId}`, { isFullHeight: true });
   }
+});
+
+for (const [route, messageGroup] of Object.entries(HELP_PAGES)) {
+  test(`help page ${route}`, async ({ page, t, captureScreen }) => {
+    await page.goto(`/help/${route}`);
+    await page.getByRole('heading', { name: t(`firstAid.${messageGroup}.title`) }).waitFor();
+    await captureScreen(`help-${route}`, { isFullHeight: true });
+  });
+}
+
+for (const route of TOPIC_LIST_ROUTES) {
+  test(`expanded topics of ${route}`, async ({ page, t, captureScreen }) => {
+    const topics = t(`firstAid.${HELP_PAGES[route]}.topics`, { returnObjects: true });
+    await page.goto(`/help/${route}`);
+
+    for (const [topicId, { title, summary }] of Object.entries(topics)) {
+      await page.getByRole('button', { name: `${title}, ${summary}` }).click();
+      await captureScreen(`help-${route}-${topicId}`);
+    }
+  });
+}
+
+test('rash page with bites', async ({ page, t, captureScreen }) => {
+  await page.goto('/help/rash?scenario=sample');
+  const checkInButton = page.getByRole('button', { name: t('firstAid.rash.checkIn') });
+  await checkInButton.waitFor();
+  await captureScreen('help-rash-check-in', { isFullHeight: true });
+
+  await checkInButton.click();
+  await captureScreen('help-rash-bites');
+});
+
+test('rash page without a database', async ({ page, t, captureScreen }) => {
+  await page.goto('/help/rash?injectedFaults=database');
+  await page.getByRole('heading', { name: t('firstAid.rash.title') }).waitFor();
+  await captureScreen('help-rash-no-database');
 });
 
 for (const [guideId, section] of Object.entries(GUIDE_SECTIONS)) {

@@ -4,7 +4,7 @@ import { parseRemovalMethod } from './removalMethod';
 export const TOOL_IDS = ['tweezers', 'card', 'loop'] as const;
 const GUIDE_IDS = [...TOOL_IDS, 'aftercare'] as const;
 
-export const REMOVAL_STEP_IDS = {
+const REMOVAL_STEP_IDS = {
   tweezers: ['tweezersChoose', 'tweezersStretch', 'tweezersGrip', 'tweezersPull', 'tweezersLoosen'],
   card: ['cardChoose', 'cardPosition', 'cardSlot', 'cardPush', 'cardSwitch'],
   loop: ['loopOpen', 'loopPosition', 'loopTighten', 'loopPull', 'loopRetry'],

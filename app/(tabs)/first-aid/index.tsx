@@ -1,38 +1,35 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MethodCard } from '@/components/firstAid/MethodCard';
+import { AftercareTopics } from '@/components/firstAid/AftercareTopics';
+import { EmergencyLink } from '@/components/firstAid/EmergencyLink';
+import { RemovalTopics } from '@/components/firstAid/RemovalTopics';
+import { WarningSignTopics } from '@/components/firstAid/WarningSignTopics';
 import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { TOOL_IDS } from '@/lib/domain/guides';
 
-const TOPICS = [
-  { icon: 'hand', titleKey: 'firstAid.noTool.title', href: '/help/no-tool' },
-  { icon: 'bandage', titleKey: 'firstAid.aftercare', href: '/guide/aftercare' },
-  { icon: 'phone', titleKey: 'firstAid.doctor.title', href: '/help/doctor' },
-  { icon: 'help', titleKey: 'firstAid.remnant.title', href: '/help/remnant' },
-  { icon: 'prohibited', titleKey: 'firstAid.mistakes.title', href: '/help/mistakes' },
-] as const;
+const SECTION_IDS = ['removal', 'aftercare', 'warningSigns'] as const;
 
 export default function FirstAidScreen(): ReactElement {
   const { t } = useTranslation();
+  // A route parameter instead of state, so that every link to `/first-aid` shows the removal guides.
+  const { section } = useLocalSearchParams<{ section?: string }>();
+  const sectionId = SECTION_IDS.find((id) => id === section) ?? 'removal';
   return (
-    <TabScreen title={t('common.tabs.firstAid')} subtitle={t('firstAid.subtitle')}>
-      {TOOL_IDS.map((toolId) => (
-        <MethodCard key={toolId} toolId={toolId} />
-      ))}
-      <Card>
-        {TOPICS.map(({ icon, titleKey, href }) => (
-          <ListRow
-            key={href}
-            icon={icon}
-            title={t(titleKey)}
-            onPress={() => router.navigate(href)}
-          />
-        ))}
-      </Card>
+    <TabScreen title={t('common.tabs.firstAid')} titleAccessory={<EmergencyLink />}>
+      <ChipGroup
+        variant="segments"
+        label={t('firstAid.sectionsLabel')}
+        options={SECTION_IDS.map((id) => ({ value: id, label: t(`firstAid.sections.${id}`) }))}
+        value={sectionId}
+        onChange={(id) => router.setParams({ section: id })}
+      />
+      {sectionId === 'removal' && <RemovalTopics />}
+      {sectionId === 'aftercare' && <AftercareTopics />}
+      {sectionId === 'warningSigns' && <WarningSignTopics />}
       <Card>
         <ListRow
           icon="sources"

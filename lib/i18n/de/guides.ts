@@ -3,16 +3,15 @@ import type { guides as english } from '@/lib/i18n/en/guides';
 export const guides: typeof english = {
   titles: {
     tweezers: 'Pinzette',
-    card: 'Zeckenkarte',
-    loop: 'Zeckenschlinge',
+    card: 'Zecken\u00adkarte',
+    loop: 'Zecken\u00adschlinge',
     aftercare: 'Nach dem Entfernen',
   },
   summaries: {
     tweezers: 'Hautnah greifen, langsam ziehen',
     card: 'Flach auflegen und schieben',
-    loop: 'Zuziehen, dann herausziehen',
+    loop: 'Zuziehen, dann heraus\u00adziehen',
   },
-  stepCount: '{{stepCount}} Schritte',
   sections: { removal: 'Zecke entfernen', aftercare: 'Nach dem Entfernen' },
   position: {
     removal: 'Schritt {{number}} von {{stepCount}}',
@@ -27,7 +26,7 @@ export const guides: typeof english = {
   steps: {
     tweezersChoose: {
       title: 'Spitze Pinzette nehmen',
-      text: 'Feine Spitzen greifen auch eine winzige Zecke. Ohne spitze Pinzette nehmen Sie die Fingernägel.',
+      text: 'Feine Spitzen greifen auch eine winzige Zecke. Ohne spitze Pinzette nehmen Sie die Finger\u00adnägel.',
       illustration: 'Eine spitze Pinzette ist als richtig markiert, eine stumpfe als falsch.',
     },
     tweezersStretch: {
@@ -37,18 +36,18 @@ export const guides: typeof english = {
     },
     tweezersGrip: {
       title: 'Direkt an der Haut greifen',
-      text: 'Fassen Sie die Zecke an den Mundwerkzeugen, so nah an der Haut wie möglich.',
+      text: 'Fassen Sie die Zecke an den Mund\u00adwerkzeugen, so nah an der Haut wie möglich.',
       illustration:
         'Die Spitzen der Pinzette fassen die Mundwerkzeuge unterhalb des Zeckenkörpers.',
     },
     tweezersPull: {
-      title: 'Langsam herausziehen',
+      title: 'Langsam heraus\u00adziehen',
       text: 'Ziehen Sie gerade und gleichmäßig von der Haut weg, bis sich die Zecke löst.',
       illustration: 'Die Pinzette zieht die Zecke gerade nach oben aus der Haut.',
     },
     tweezersLoosen: {
-      title: 'Raus oder noch fest?',
-      text: 'Sitzt die Zecke fest, greifen Sie erneut direkt an der Haut und bewegen Sie sie sanft hin und her.',
+      title: 'Sitzt sie noch fest?',
+      text: 'Dann greifen Sie die Zecke erneut direkt an der Haut und bewegen Sie sie sanft hin und her.',
       illustration: 'Die Pinzette hält die Zecke an der Haut und bewegt sich sanft hin und her.',
     },
     cardChoose: {
@@ -64,17 +63,17 @@ export const guides: typeof english = {
     },
     cardSlot: {
       title: 'Unter die Zecke schieben',
-      text: 'Führen Sie den Schlitz zwischen Haut und Zeckenkörper.',
+      text: 'Führen Sie den Schlitz zwischen Haut und Zecken\u00adkörper.',
       illustration: 'Der Schlitz umschließt die Mundwerkzeuge unterhalb des Zeckenkörpers.',
     },
     cardPush: {
-      title: 'Langsam weiterschieben',
+      title: 'Langsam weiter\u00adschieben',
       text: 'Schieben Sie die Karte auf der Haut weiter, bis sich die Zecke löst.',
       illustration: 'Die Karte gleitet flach über die Haut und nimmt die Zecke mit.',
     },
     cardSwitch: {
       title: 'Raus oder abgerutscht?',
-      text: 'Rutscht die Zecke durch, nehmen Sie eine spitze Pinzette oder die Fingernägel.',
+      text: 'Rutscht die Zecke durch, nehmen Sie eine spitze Pinzette oder die Finger\u00adnägel.',
       illustration: 'Ein Pfeil führt von der Zeckenkarte zu einer spitzen Pinzette.',
     },
     loopOpen: {
@@ -84,16 +83,16 @@ export const guides: typeof english = {
     },
     loopPosition: {
       title: 'Über die Zecke führen',
-      text: 'Führen Sie die Schlinge über den Zeckenkörper bis hinunter auf die Haut.',
+      text: 'Führen Sie die Schlinge über den Zecken\u00adkörper bis hinunter auf die Haut.',
       illustration: 'Die offene Schlinge liegt rund um die Zecke auf der Haut.',
     },
     loopTighten: {
       title: 'An der Haut zuziehen',
-      text: 'Schließen Sie die Schlinge unter dem Zeckenkörper, wo die Mundwerkzeuge in der Haut stecken.',
+      text: 'Schließen Sie die Schlinge unter dem Zecken\u00adkörper, wo die Mund\u00adwerkzeuge in der Haut stecken.',
       illustration: 'Die Schlinge umschließt die Mundwerkzeuge unterhalb des Zeckenkörpers.',
     },
     loopPull: {
-      title: 'Langsam herausziehen',
+      title: 'Langsam heraus\u00adziehen',
       text: 'Ziehen Sie die Zecke gerade von der Haut weg. Drehen Sie nur, wenn die Anleitung Ihrer Schlinge es vorsieht.',
       illustration: 'Die geschlossene Schlinge zieht die Zecke gerade nach oben aus der Haut.',
     },
@@ -104,12 +103,12 @@ export const guides: typeof english = {
     },
     inspect: {
       title: 'Ist die Zecke vollständig?',
-      text: 'Bleibt in der Haut ein schwarzer Punkt ohne Beine, ist das meist ein harmloser Rest der Mundwerkzeuge.',
+      text: 'Sehen Sie sich Zecke und Stichstelle an. Ein schwarzer Punkt ohne Beine in der Haut ist meist ein harmloser Rest der Mund\u00adwerkzeuge.',
       illustration: 'Die entfernte Zecke unter einer Lupe, ihre Mundwerkzeuge sind eingekreist.',
     },
     disinfect: {
-      title: 'Stichstelle desinfizieren',
-      text: 'Nehmen Sie ein Desinfektions\u00ADmittel für die Haut oder Wasser und Seife. Reinigen Sie danach Ihre Hände.',
+      title: 'Stichstelle desinfi\u00adzieren',
+      text: 'Nehmen Sie ein Des\u00adinfektions\u00admittel für die Haut oder Wasser und Seife. Reinigen Sie danach Ihre Hände.',
       illustration: 'Desinfektionsmittel wird auf die Stichstelle gesprüht.',
     },
     dispose: {
@@ -125,28 +124,28 @@ export const guides: typeof english = {
     },
     markSite: {
       title: 'Stichstelle markieren',
-      text: 'Kreisen Sie die Stelle mit einem Stift ein, um sie wiederzufinden. Machen Sie ein Foto zum späteren Vergleich.',
+      text: 'Kreisen Sie die Stelle mit einem Stift ein, um sie wieder\u00adzufinden. Machen Sie ein Foto zum späteren Vergleich.',
       illustration: 'Ein Stift zieht einen Kreis um die Stichstelle.',
     },
     noteDate: {
       title: 'Datum notieren',
-      text: 'Halten Sie das heutige Datum und die Körperstelle fest. Beides können Sie am Ende dieser Anleitung speichern.',
+      text: 'Halten Sie das heutige Datum und die Körper\u00adstelle fest. Beides können Sie am Ende dieser Anleitung speichern.',
       illustration:
         'Ein Kalender, in dem der Tag des Stichs eingekreist ist, und ein Handy mit einem Foto der Stelle.',
     },
     watch: {
       title: '4 Wochen beobachten',
-      text: 'Behalten Sie die Stelle im Auge und prüfen Sie sie nach 6 Wochen erneut. Holen Sie bei wachsender Rötung, Fieber oder Grippegefühl ärztlichen Rat.',
+      text: 'Behalten Sie die Stelle im Auge und prüfen Sie sie nach 6 Wochen erneut. Holen Sie bei wachsender Rötung, Fieber oder Grippe\u00adgefühl ärztlichen Rat.',
       illustration:
         'Ein Auge beobachtet die markierte Stichstelle. Ein Kalender hebt vier Wochen und einen Tag am Ende der sechsten Woche hervor.',
     },
   },
   cautions: {
     applyNothing: 'Kein Öl, keinen Klebstoff, keinen Alkohol auftragen.',
-    noSqueezing: 'Zeckenkörper nicht quetschen.',
+    noSqueezing: 'Zecken\u00adkörper nicht quetschen.',
     noJerking: 'Nicht ruckartig ziehen.',
     noLevering: 'Nicht anheben, nicht hebeln.',
-    noDigging: 'Nicht nachbohren.',
+    noDigging: 'Nicht in der Haut stochern.',
     noBareFingers: 'Nie mit bloßen Fingern zerdrücken.',
   },
   tips: {

@@ -5,7 +5,6 @@ export const guides = {
     card: 'Keep it flat and slide',
     loop: 'Loop, tighten, pull',
   },
-  stepCount: '{{stepCount}} steps',
   sections: { removal: 'Remove the tick', aftercare: 'Aftercare' },
   position: {
     removal: 'Step {{number}} of {{stepCount}}',
