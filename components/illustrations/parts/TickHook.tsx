@@ -20,7 +20,7 @@ export function TickHook({ children, ...transform }: TickHookProps): ReactElemen
     <Part {...transform}>
       <Path d={HOOK_PATH} fill={colors.toolFill} stroke="none" />
       <Path
-        d="M75-106L80-62C85-22 66-2 30 3L-30 9L28-4C62-10 76-28 74-60Z"
+        d="M75-106L80-62C85-22 66-2 30 3L10 5C58-6 76-24 74-60Z"
         fill={colors.toolShadeFill}
         stroke="none"
       />
