@@ -1,6 +1,6 @@
 import { getBiteTime, getRemovalTime } from '@/lib/domain/biteTimes';
 import type { Analysis, BiteDetail } from '@/lib/domain/entities';
-import { formatConfidence } from '@/lib/i18n/formatConfidence';
+import { formatAnalysisResult } from '@/lib/i18n/formatAnalysisResult';
 
 import { html, type Html } from './html';
 import type { ReportContext } from './reportData';
@@ -13,12 +13,7 @@ function formatTickCondition({ t }: ReportContext, tickIntact: boolean | null): 
 }
 
 function renderAnalysis({ t, formatShortDate }: ReportContext, analysis: Analysis): Html {
-  const parts = [
-    t(`analysis.labels.${analysis.label}`),
-    formatConfidence(t, analysis),
-    formatShortDate(analysis),
-  ];
-  return html`<p>${parts.join(' · ')}</p>`;
+  return html`<p>${formatAnalysisResult(t, analysis)} · ${formatShortDate(analysis)}</p>`;
 }
 
 export function renderFields(context: ReportContext, bite: BiteDetail): Html {
