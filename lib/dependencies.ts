@@ -15,6 +15,15 @@ export interface Permission {
   requestAccess: () => Promise<PermissionStatus>;
 }
 
+/** The database files in the journal directory. Deleting or renaming one closes its connection. */
+export interface DatabaseFiles {
+  hasFile: (fileName: string) => Promise<boolean>;
+  /** Resolves when the file is already missing. */
+  deleteFile: (fileName: string) => Promise<void>;
+  /** Atomic. Rejects when `newFileName` exists. */
+  renameFile: (fileName: string, newFileName: string) => Promise<void>;
+}
+
 /** The photo directory. Every `path` is relative to the document directory. */
 export interface PhotoStorage {
   importFile: (temporaryUri: string, path: string) => Promise<void>;
@@ -130,6 +139,19 @@ export interface DocumentPicker {
   pickDocument: () => Promise<string | null>;
 }
 
+export interface PickedDirectory {
+  /**
+   * Copies the temporary file at `uri` under its own name, and reads the copy back.
+   * Rejects when the name is taken or the copy differs.
+   */
+  saveVerifiedCopy: (uri: string) => Promise<void>;
+}
+
+export interface DirectoryPicker {
+  /** Returns null on cancellation. */
+  pickDirectory: () => Promise<PickedDirectory | null>;
+}
+
 export interface CameraHandle {
   /** Returns the original pixels, whether or not the preview is inverted. */
   capturePhoto: () => Promise<ImageFile>;
@@ -155,7 +177,9 @@ export interface DateTimePickerProps {
 }
 
 export interface Dependencies {
-  openDatabase: () => Promise<Database>;
+  /** Creates the file when it is missing. */
+  openDatabase: (fileName: string) => Promise<Database>;
+  databaseFiles: DatabaseFiles;
   photoStorage: PhotoStorage;
   temporaryStorage: TemporaryStorage;
   imagePicker: ImagePicker;
@@ -167,6 +191,7 @@ export interface Dependencies {
   pdfPrinter: PdfPrinter;
   fileSharer: FileSharer;
   documentPicker: DocumentPicker;
+  directoryPicker: DirectoryPicker;
   cameraPermission: Permission;
   openSystemSettings: () => Promise<void>;
   /** Records an error on the phone, without record content. `operationName` is a fixed text. */

@@ -1,29 +1,34 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
-import { get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { Database } from '@/lib/db/database';
 import { configureConnection } from '@/lib/db/migrateDatabase';
+import type { DatabaseFiles } from '@/lib/dependencies';
 
-const DATABASE_KEY = 'database';
 const WRITE_STATEMENT_PATTERN = /^(insert|update|delete|commit|vacuum)/i;
 
-export function readDatabaseFile(): Promise<Uint8Array | undefined> {
-  return get<Uint8Array>(DATABASE_KEY);
-}
+export const browserDatabaseFiles: DatabaseFiles = {
+  hasFile: async (fileName) => (await get(fileName)) !== undefined,
+  deleteFile: (fileName) => del(fileName),
+  renameFile: async (fileName, newFileName) => {
+    await set(newFileName, await get(fileName));
+    await del(fileName);
+  },
+};
 
 /** Opens SQLite in memory and saves its file to IndexedDB after each write. */
-export async function openBrowserDatabase(databaseFile?: Uint8Array): Promise<Database> {
+export async function openBrowserDatabase(fileName: string): Promise<Database> {
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-  const sqlite = new sqlJs.Database(databaseFile);
+  const sqlite = new sqlJs.Database(await get<Uint8Array>(fileName));
   const database = drizzle(sqlite, { logger: { logQuery: handleStatement } });
   let isSaveQueued = false;
 
   function saveDatabaseFile(): void {
     isSaveQueued = false;
-    void set(DATABASE_KEY, sqlite.export());
+    void set(fileName, sqlite.export());
     // export() reopens the connection, which resets its pragmas.
     configureConnection(database);
   }

@@ -1,6 +1,6 @@
 // A page cannot write a PDF, so the preview opens the report's HTML in a tab, where it can be printed.
 import { REPORT_PAGE } from '@/constants/reportPage';
-import type { FileSharer, PdfPrinter } from '@/lib/dependencies';
+import type { FileSharer, PdfPrinter, PickedDirectory } from '@/lib/dependencies';
 
 import { getBlob } from './blobUrls';
 import { createTemporaryFile } from './browserTemporaryStorage';
@@ -19,11 +19,13 @@ export const browserPdfPrinter: PdfPrinter = {
     ),
 };
 
-export const browserFileSharer: FileSharer = {
-  shareFile: async (uri) => {
-    const file = getBlob(uri) as File;
-    const linkOptions: Partial<HTMLAnchorElement> =
-      file.type === 'text/html' ? { target: '_blank' } : { download: file.name };
-    Object.assign(document.createElement('a'), { href: uri, ...linkOptions }).click();
-  },
-};
+async function openOrDownloadFile(uri: string): Promise<void> {
+  const file = getBlob(uri) as File;
+  const linkOptions: Partial<HTMLAnchorElement> =
+    file.type === 'text/html' ? { target: '_blank' } : { download: file.name };
+  Object.assign(document.createElement('a'), { href: uri, ...linkOptions }).click();
+}
+
+export const browserFileSharer: FileSharer = { shareFile: openOrDownloadFile };
+
+export const downloadDirectory: PickedDirectory = { saveVerifiedCopy: openOrDownloadFile };

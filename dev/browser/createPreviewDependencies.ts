@@ -11,9 +11,9 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserImageProcessor } from './browserImageProcessor';
 import { browserPhotoStorage } from './browserPhotoStorage';
 import { browserDocumentPicker, browserImagePicker } from './browserPickers';
-import { browserFileSharer, browserPdfPrinter } from './browserSharing';
+import { browserFileSharer, browserPdfPrinter, downloadDirectory } from './browserSharing';
 import { browserTemporaryStorage } from './browserTemporaryStorage';
-import { openPreviewDatabase } from './openPreviewDatabase';
+import { openPreviewDatabase, previewDatabaseFiles } from './openPreviewDatabase';
 import type { PreviewOptions } from './previewOptions';
 import { createWebcamPreview } from './webcamPreview';
 
@@ -61,7 +61,8 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
   positionProvider.isServiceEnabled = !injectedFaults.includes('locationServices');
 
   const dependencies: Dependencies = {
-    openDatabase: () => openPreviewDatabase(dependencies, options),
+    openDatabase: (fileName) => openPreviewDatabase(fileName, dependencies, options),
+    databaseFiles: previewDatabaseFiles,
     photoStorage: browserPhotoStorage,
     temporaryStorage: browserTemporaryStorage,
     imagePicker: browserImagePicker,
@@ -75,6 +76,12 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
       : browserPdfPrinter,
     fileSharer: browserFileSharer,
     documentPicker: browserDocumentPicker,
+    directoryPicker: {
+      pickDirectory: async () =>
+        injectedFaults.includes('directory')
+          ? { saveVerifiedCopy: rejectWithFault }
+          : downloadDirectory,
+    },
     cameraPermission: createPermission('camera'),
     openSystemSettings,
     logError: console.warn,

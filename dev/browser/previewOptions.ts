@@ -33,6 +33,7 @@ const optionsSchema = z.object({
         'newerDatabase',
         'slowDatabase',
         'write',
+        'directory',
         'classifier',
         'location',
         'locationServices',

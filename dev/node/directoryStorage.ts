@@ -1,8 +1,13 @@
 // Photo and cache storage on real directories. A URI is an absolute path.
 import fs from 'node:fs';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 
-import type { PhotoStorage, RandomAccessReader, TemporaryStorage } from '@/lib/dependencies';
+import type {
+  PhotoStorage,
+  PickedDirectory,
+  RandomAccessReader,
+  TemporaryStorage,
+} from '@/lib/dependencies';
 import { PHOTO_DIRECTORY } from '@/lib/domain/storagePaths';
 
 /** Creates the parent directory of `path` and returns `path`. */
@@ -65,5 +70,12 @@ export function createDirectoryTemporaryStorage(cacheDirectory: string): Tempora
     },
     deleteExports: async () => fs.rmSync(exportDirectory, { recursive: true, force: true }),
     deleteAllFiles: async () => fs.rmSync(cacheDirectory, { recursive: true, force: true }),
+  };
+}
+
+export function createPickedDirectory(directory: string): PickedDirectory {
+  return {
+    saveVerifiedCopy: async (uri) =>
+      fs.copyFileSync(uri, join(directory, basename(uri)), fs.constants.COPYFILE_EXCL),
   };
 }

@@ -4,7 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { drizzle } from 'drizzle-orm/sql-js';
-import initSqlJs, { type Database as SqliteConnection } from 'sql.js';
+import type { Database as SqliteConnection } from 'sql.js';
 
 import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
 import { createFakePermission, type FakePermission } from '@/dev/fakes/fakePermission';
@@ -15,13 +15,16 @@ import {
 import { createFakeScheduler, type FakeScheduler } from '@/dev/fakes/fakeScheduler';
 import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import type { Dependencies, PickedImage } from '@/lib/dependencies';
+import { DATABASE_FILE_NAME } from '@/lib/domain/storagePaths';
 
 import {
   createDirectoryPhotoStorage,
   createDirectoryTemporaryStorage,
+  createPickedDirectory,
   preparePath,
 } from './directoryStorage';
 import { createFakeImageProcessor } from './fakeImages';
+import { createMemoryDatabases } from './memoryDatabases';
 
 interface FakeDependencies extends Dependencies {
   notificationScheduler: FakeScheduler;
@@ -31,7 +34,8 @@ interface FakeDependencies extends Dependencies {
 
 export interface FakeDevice {
   dependencies: FakeDependencies;
-  sqlite: SqliteConnection;
+  /** The connection to the current `DATABASE_FILE_NAME`. */
+  readonly sqlite: SqliteConnection;
   documentDirectory: string;
   cacheDirectory: string;
   now: Date;
@@ -39,6 +43,8 @@ export interface FakeDevice {
   gallerySelection: PickedImage[];
   /** What the user selects next in the document picker. */
   documentSelection: string | null;
+  /** What the user selects next in the directory picker. */
+  directorySelection: string | null;
   sharedFiles: { uri: string; mimeType: string }[];
   loggedOperationNames: string[];
   /** Runs before each SQL statement. It can count statements, or throw to fail one. */
@@ -50,23 +56,29 @@ export async function createFakeDevice(
   now: Date,
   databaseFile?: Uint8Array,
 ): Promise<FakeDevice> {
-  const sqlite = new (await initSqlJs()).Database(databaseFile);
+  const { openConnection, databaseFiles } = await createMemoryDatabases(databaseFile);
   const documentDirectory = join(rootDirectory, 'documents');
   const cacheDirectory = join(rootDirectory, 'cache');
 
   const device: FakeDevice = {
-    sqlite,
+    get sqlite() {
+      return openConnection(DATABASE_FILE_NAME);
+    },
     documentDirectory,
     cacheDirectory,
     now,
     gallerySelection: [],
     documentSelection: null,
+    directorySelection: null,
     sharedFiles: [],
     loggedOperationNames: [],
     onStatement: () => undefined,
     dependencies: {
-      openDatabase: async () =>
-        drizzle(sqlite, { logger: { logQuery: (statement) => device.onStatement(statement) } }),
+      openDatabase: async (fileName) =>
+        drizzle(openConnection(fileName), {
+          logger: { logQuery: (statement) => device.onStatement(statement) },
+        }),
+      databaseFiles,
       photoStorage: createDirectoryPhotoStorage(documentDirectory),
       temporaryStorage: createDirectoryTemporaryStorage(cacheDirectory),
       imagePicker: { pickImages: async (maxCount) => device.gallerySelection.splice(0, maxCount) },
@@ -89,6 +101,12 @@ export async function createFakeDevice(
         },
       },
       documentPicker: { pickDocument: async () => device.documentSelection },
+      directoryPicker: {
+        pickDirectory: async () =>
+          device.directorySelection === null
+            ? null
+            : createPickedDirectory(device.directorySelection),
+      },
       cameraPermission: createFakePermission('granted'),
       openSystemSettings: async () => undefined,
       logError: (operationName) => device.loggedOperationNames.push(operationName),

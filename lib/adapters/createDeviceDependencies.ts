@@ -6,6 +6,8 @@ import type { Dependencies } from '@/lib/dependencies';
 
 import { cameraPermission } from './cameraPermission';
 import { CameraPreview } from './CameraPreview';
+import { databaseFiles } from './databaseFiles';
+import { directoryPicker } from './directoryPicker';
 import { loadDistrictGeometry } from './districtGeometry';
 import { documentPicker } from './documentPicker';
 import { fileSharer } from './fileSharer';
@@ -24,6 +26,7 @@ import { loadTfliteModel } from './tfliteModel';
 export function createDeviceDependencies(): Omit<Dependencies, 'DateTimePicker'> {
   return {
     openDatabase,
+    databaseFiles,
     photoStorage,
     temporaryStorage,
     imagePicker,
@@ -35,6 +38,7 @@ export function createDeviceDependencies(): Omit<Dependencies, 'DateTimePicker'>
     pdfPrinter,
     fileSharer,
     documentPicker,
+    directoryPicker,
     cameraPermission,
     openSystemSettings: () => Linking.openSettings(),
     logError,

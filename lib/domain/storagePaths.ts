@@ -2,6 +2,8 @@
 export const JOURNAL_DIRECTORY = 'journal';
 export const PHOTO_DIRECTORY = `${JOURNAL_DIRECTORY}/photos`;
 
+export const DATABASE_FILE_NAME = 'tickmark.db';
+
 export function getPhotoPath(photoId: string): string {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
 }

@@ -47,12 +47,14 @@ function createFakeStatement(source) {
 
 beforeEach(() => {
   statements = [];
-  openDatabaseAsync.mockReset().mockResolvedValue({ prepareSync: createFakeStatement });
+  openDatabaseAsync
+    .mockReset()
+    .mockImplementation(async () => ({ prepareSync: createFakeStatement, closeAsync: jest.fn() }));
 });
 
 describe('openDatabase', () => {
   it('opens the database in the directory that is excluded from backup', async () => {
-    await openDatabase();
+    await openDatabase('tickmark.db');
 
     expect(openDatabaseAsync).toHaveBeenCalledWith(
       'tickmark.db',
@@ -61,11 +63,20 @@ describe('openDatabase', () => {
     );
   });
 
+  it('closes the earlier connection to the same file', async () => {
+    await openDatabase('tickmark.db');
+    const firstConnection = await openDatabaseAsync.mock.results[0].value;
+
+    await openDatabase('tickmark.db');
+
+    expect(firstConnection.closeAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('succeeds when called again after a failure', async () => {
     openDatabaseAsync.mockRejectedValueOnce(new Error('disk I/O error'));
 
-    await expect(openDatabase()).rejects.toThrow('disk I/O error');
-    await expect(openDatabase()).resolves.toHaveProperty('select');
+    await expect(openDatabase('tickmark.db')).rejects.toThrow('disk I/O error');
+    await expect(openDatabase('tickmark.db')).resolves.toHaveProperty('select');
   });
 });
 
@@ -73,7 +84,7 @@ describe('the opened database', () => {
   let database;
 
   beforeEach(async () => {
-    database = await openDatabase();
+    database = await openDatabase('tickmark.db');
   });
 
   describe.each([
