@@ -1,4 +1,4 @@
-// Generates index.json, geometry.json and map.json; see docs/risk-data.md.
+// Generates index.json, geometry.json, map.json and localities.json; see docs/risk-data.md.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -7,11 +7,12 @@ import type { RiskDistrict } from '@/lib/domain/risk/districts';
 import { listRings, type Bounds, type Geometry } from '@/lib/domain/risk/geometry';
 import { runCommand } from '@/scripts/command';
 
+import { buildLocalityRows } from './buildLocalityRows';
 import { dissolveMunicipalities } from './dissolveMunicipalities';
 import { formatSvgPath } from './formatSvgPath';
 import { readDesignations, type Designation } from './readDesignations';
+import { readSettlements } from './readSettlements';
 import {
-  downloadSourcePackage,
   readMunicipalities,
   readSourceDistricts,
   type DistrictFeature,
@@ -69,12 +70,20 @@ function writeAsset(fileName: string, content: unknown): void {
   writeFileSync(join(ASSET_DIRECTORY, fileName), `${JSON.stringify(content, null, 2)}\n`);
 }
 
+/** One row per line. Indenting each value would double the size. */
+function writeRowAsset(fileName: string, rows: unknown[]): void {
+  const lines = rows.map((row) => JSON.stringify(row));
+  writeFileSync(join(ASSET_DIRECTORY, fileName), `[\n${lines.join(',\n')}\n]\n`);
+}
+
 runCommand('build:districts', [], () => {
   const designationsPath = join(ASSET_DIRECTORY, 'tbe-designations.csv');
-  downloadSourcePackage();
   const districts = readSourceDistricts().sort(compareDistricts);
   const designations = readDesignations(designationsPath, districts, edition.year);
-  const { lookupDistricts, mapDistricts, mapStates } = dissolveMunicipalities(readMunicipalities());
+  const municipalities = readMunicipalities();
+  const { innerPoints, lookupDistricts, mapDistricts, mapStates } =
+    dissolveMunicipalities(municipalities);
+  const localityRows = buildLocalityRows(municipalities, innerPoints, readSettlements());
 
   writeAsset(
     'index.json',
@@ -87,7 +96,8 @@ runCommand('build:districts', [], () => {
     districtPaths: formatById(mapDistricts, formatSvgPath),
     statesPath: mapStates.map(({ geometry }) => formatSvgPath(geometry)).join(''),
   });
+  writeRowAsset('localities.json', localityRows);
   console.log(
-    `Wrote ${districts.length} districts with ${designations.size} designations of ${edition.year} to ${ASSET_DIRECTORY}`,
+    `Wrote ${localityRows.length} localities and ${districts.length} districts with ${designations.size} designations of ${edition.year} to ${ASSET_DIRECTORY}`,
   );
 });

@@ -12,7 +12,10 @@ interface Table {
 }
 
 function normalizeColumnName(name: string): string {
-  return name.toLowerCase().replace(/[\s-]+/g, '_');
+  return name
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, '_');
 }
 
 /** The header is the first row that has all `requiredColumns`, and it determines the delimiter. */
@@ -25,7 +28,7 @@ function parseTable(text: string, requiredColumns: string[]): Table | null {
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
-    }).map((cells) => cells.map((cell) => cell.trim()));
+    });
     for (const [headerIndex, cells] of records.entries()) {
       const header = cells.map(normalizeColumnName);
       if (requiredColumns.every((column) => header.includes(column))) {
@@ -36,7 +39,14 @@ function parseTable(text: string, requiredColumns: string[]): Table | null {
   return null;
 }
 
-/** Returns the non-empty rows below the header. An error names the row as a spreadsheet numbers it. */
+function isBlank(cell: string): boolean {
+  return cell.trim() === '';
+}
+
+/**
+ * Returns the non-empty rows below the header. `rowSchema` receives the cells with their trailing
+ * spaces. An error names the row as a spreadsheet numbers it.
+ */
 export function readCsvRows<Row>(
   path: string,
   requiredColumns: string[],
@@ -49,11 +59,11 @@ export function readCsvRows<Row>(
   const { header, headerIndex, records } = table;
 
   return records.flatMap((cells, index) => {
-    if (index <= headerIndex || cells.every((cell) => cell === '')) {
+    if (index <= headerIndex || cells.every(isBlank)) {
       return [];
     }
     const rowName = `${path}, row ${index + 1}`;
-    if (cells.slice(header.length).some((cell) => cell !== '')) {
+    if (!cells.slice(header.length).every(isBlank)) {
       throw new Error(`${rowName}: found ${cells.length} values for ${header.length} columns`);
     }
     const row = Object.fromEntries(

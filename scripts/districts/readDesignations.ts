@@ -10,7 +10,10 @@ const REQUIRED_COLUMNS = ['district_key', 'name', 'since_year', 'inherited_from'
 const NAME_COLLATOR = new Intl.Collator('de', { sensitivity: 'base', ignorePunctuation: true });
 
 /** Some tools write every number of a column with gaps as a decimal, such as 2025.0. */
-const integerTextSchema = z.string().overwrite((text) => text.replace(/\.0$/, ''));
+const integerTextSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => text.replace(/\.0$/, ''));
 
 /** Spreadsheets drop the leading zero of a key. */
 const keySchema = integerTextSchema.transform((key) => (key === '' ? null : key.padStart(5, '0')));
@@ -25,7 +28,7 @@ export function readDesignations(
   const rowSchema = z
     .object({
       district_key: keySchema,
-      name: z.string(),
+      name: z.string().trim(),
       since_year: integerTextSchema
         .refine(
           (year) => /^(\d{4})?$/.test(year) && Number(year) <= datasetYear,

@@ -9,6 +9,7 @@ function createDegreesSchema(maxDegrees: number): z.ZodType<number> {
   const message = `expected decimal degrees from -${maxDegrees} to ${maxDegrees}`;
   return z
     .string()
+    .trim()
     .regex(/^[+-]?\d*[.,]?\d+(e[+-]?\d+)?$/i, message)
     .transform((text) => Number(text.replace(',', '.')))
     .pipe(z.number(message).min(-maxDegrees, message).max(maxDegrees, message));

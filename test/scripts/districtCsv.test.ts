@@ -23,7 +23,7 @@ describe('readPoints', () => {
     ['tabs', 'lat\tlon\n54.8\t9.4\n'],
     ['tabs and an empty first cell', 'name\tlat\tlon\n\t54.8\t9.4\n'],
     ['a byte order mark and CRLF', '\uFEFFlat,lon\r\n54.8,9.4\r\n'],
-    ['a title and empty rows', 'My points\n\n Lat , LON \n54.8, 9.4\n,\n'],
+    ['a title and empty rows', 'My points\n\n Lat , LON \n54.8 , 9.4 \n,\n'],
   ])('reads a file with %s', (_, text) => {
     expect(readPoints(writeCsv(text))).toEqual([{ lat: 54.8, lon: 9.4 }]);
   });

@@ -11,17 +11,17 @@ beforeAll(() => {
 
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function runEvaluation(...paths) {
+function runEvaluation(scriptName, ...paths) {
   return spawnSync(
     process.execPath,
-    ['--import', 'tsx', 'scripts/districts/evaluateDistricts.ts', ...paths],
+    ['--import', 'tsx', `scripts/districts/${scriptName}.ts`, ...paths],
     { encoding: 'utf8', env: { ...process.env, INIT_CWD: directory } },
   );
 }
 
 describe('evaluate:districts', () => {
   it('writes the district and status of each point in input order', () => {
-    runEvaluation('points.csv', 'output.csv');
+    runEvaluation('evaluateDistricts', 'points.csv', 'output.csv');
 
     expect(readFileSync(join(directory, 'output.csv'), 'utf8')).toBe(
       'district_key,risk_status\n11000,no_risk\noutside,outside\n08317,risk\n',
@@ -29,16 +29,32 @@ describe('evaluate:districts', () => {
   });
 
   it('fails when the output path is the input path', () => {
-    expect(runEvaluation('points.csv', 'points.csv')).toMatchObject({
+    expect(runEvaluation('evaluateDistricts', 'points.csv', 'points.csv')).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('would overwrite'),
     });
   });
 
   it('prints the usage when a path is missing', () => {
-    expect(runEvaluation('points.csv')).toMatchObject({
+    expect(runEvaluation('evaluateDistricts', 'points.csv')).toMatchObject({
       status: 2,
       stderr: expect.stringContaining('Usage:'),
     });
+  });
+});
+
+describe('evaluate:localities', () => {
+  it('writes each query with the districts of its first five results in input order', () => {
+    writeFileSync(join(directory, 'queries.csv'), 'query\nSaarland \n79098\n"Kiel, Stadt"\n');
+
+    runEvaluation('evaluateLocalities', 'queries.csv', 'keys.csv');
+
+    expect(readFileSync(join(directory, 'keys.csv'), 'utf8').split('\n')).toEqual([
+      'query,district_keys',
+      'Saarland ,10042 10043 10041 10044 10045',
+      '79098,',
+      '"Kiel, Stadt",01002',
+      '',
+    ]);
   });
 });
