@@ -7,9 +7,11 @@ import type { RiskLookup } from '@/lib/hooks/useRiskLookup';
 import { useTask } from '@/lib/hooks/useTask';
 
 const RETRY_ACTION = { icon: 'retry', labelKey: 'common.retry' } as const;
+const LOCATING_ACTION = { icon: 'locate', labelKey: 'risk.actions.locating' } as const;
 const ACTIONS_BY_STATE = {
   idle: { icon: 'locate', labelKey: 'risk.actions.locate' },
-  locating: { icon: 'locate', labelKey: 'risk.actions.locating' },
+  locating: LOCATING_ACTION,
+  refining: LOCATING_ACTION,
   denied: { icon: 'settings', labelKey: 'common.openSystemSettings' },
   servicesOff: RETRY_ACTION,
   timeout: RETRY_ACTION,
@@ -18,10 +20,14 @@ const ACTIONS_BY_STATE = {
 
 interface LocateButtonProps {
   lookup: RiskLookup;
+  variant?: 'secondary' | 'surface';
 }
 
 /** The next step towards a position. There is none when the geometry is unreadable. */
-export function LocateButton({ lookup }: LocateButtonProps): ReactElement | null {
+export function LocateButton({
+  lookup,
+  variant = 'secondary',
+}: LocateButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { openSystemSettings } = useDependencies();
   const systemSettingsTask = useTask(openSystemSettings);
@@ -33,10 +39,10 @@ export function LocateButton({ lookup }: LocateButtonProps): ReactElement | null
   return (
     <Button
       isCompact
-      variant="secondary"
+      variant={variant}
       icon={icon}
       label={t(labelKey)}
-      isBusy={state === 'locating'}
+      isBusy={state === 'locating' || state === 'refining'}
       onPress={state === 'denied' ? systemSettingsTask.runTask : startLocating}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
@@ -8,6 +8,7 @@ import type { LookupState } from '@/lib/hooks/useRiskLookup';
 
 const STATE_ICONS: Record<Exclude<LookupState, 'idle'>, IconName> = {
   locating: 'locate',
+  refining: 'locate',
   denied: 'lock',
   servicesOff: 'settings',
   timeout: 'clock',
@@ -17,9 +18,11 @@ const STATE_ICONS: Record<Exclude<LookupState, 'idle'>, IconName> = {
 
 interface LookupStatusProps {
   state: LookupState;
+  /** An action below the message. */
+  children?: ReactNode;
 }
 
-export function LookupStatus({ state }: LookupStatusProps): ReactElement | null {
+export function LookupStatus({ state, children }: LookupStatusProps): ReactElement | null {
   const { t } = useTranslation();
   useAnnouncement(state === 'idle' ? undefined : t(`risk.lookupStates.${state}.title`));
   if (state === 'idle') {
@@ -31,6 +34,8 @@ export function LookupStatus({ state }: LookupStatusProps): ReactElement | null 
       icon={STATE_ICONS[state]}
       title={t(`risk.lookupStates.${state}.title`)}
       message={t(`risk.lookupStates.${state}.message`)}
-    />
+    >
+      {children}
+    </Notice>
   );
 }

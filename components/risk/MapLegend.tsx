@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { MAP_COLORS } from '@/constants/mapColors';
-import { countDistricts, DATASET_YEAR } from '@/lib/domain/risk/districts';
+import { DATASET_YEAR, DESIGNATED_COUNT } from '@/lib/domain/risk/districts';
 import { useTheme } from '@/lib/hooks/useTheme';
 
 interface MapLegendProps {
-  hasPosition: boolean;
+  /** What the dot marks, if the map has one. */
+  markerLabel?: string;
 }
 
-export function MapLegend({ hasPosition }: MapLegendProps): ReactElement {
+export function MapLegend({ markerLabel }: MapLegendProps): ReactElement {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   return (
@@ -22,19 +23,19 @@ export function MapLegend({ hasPosition }: MapLegendProps): ReactElement {
           style={[styles.swatch, { backgroundColor: MAP_COLORS[colorScheme].designatedFill }]}
         />
         <Text variant="caption" color="textSecondary">
-          {t('risk.map.riskDistricts', countDistricts())}
+          {t('risk.map.riskDistricts', { designatedCount: DESIGNATED_COUNT, year: DATASET_YEAR })}
         </Text>
       </View>
-      {hasPosition && (
+      {markerLabel !== undefined && (
         <View style={styles.entry}>
-          <View style={[styles.ring, { borderColor: colors.text }]} />
+          <View style={[styles.dot, { backgroundColor: colors.text }]} />
           <Text variant="caption" color="textSecondary">
-            {t('risk.map.position')}
+            {markerLabel}
           </Text>
         </View>
       )}
       <Text variant="caption" color="textSecondary">
-        {t('risk.map.source', { year: DATASET_YEAR })}
+        {t('risk.map.hint')}
       </Text>
     </View>
   );
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   swatch: { width: 12, height: 12, borderRadius: 3 },
-  ring: { width: 12, height: 12, borderWidth: 2, borderRadius: 6 },
+  dot: { width: 10, height: 10, borderRadius: 5 },
 });

@@ -33,9 +33,7 @@ export function ResultNotes({ result }: ResultNotesProps): ReactElement {
           icon="map"
           title={t('risk.notes.nearbyTitle', { name: formatDistrictName(t, nearbyDistrict) })}
           message={t(
-            nearbyDistrict.designated
-              ? 'risk.notes.nearbyDesignated'
-              : 'risk.notes.nearbyUndesignated',
+            `risk.notes.${position ? 'nearPosition' : 'nearLocality'}.${nearbyDistrict.designated ? 'risk' : 'no_risk'}`,
           )}
         />
       )}

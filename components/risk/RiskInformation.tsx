@@ -8,45 +8,34 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { DATASET_VERSION, DATASET_YEAR } from '@/lib/domain/risk/districts';
 
-const SECTIONS = [
-  {
-    titleKey: 'risk.meaningSection',
-    facts: [
-      { icon: 'trend', name: 'definition' },
-      { icon: 'help', name: 'limits' },
-    ],
-  },
-  {
-    titleKey: 'risk.vaccinationSection',
-    facts: [
-      { icon: 'shield', name: 'recommendation' },
-      { icon: 'clock', name: 'afterBite' },
-    ],
-  },
+const FACTS = [
+  { icon: 'trend', name: 'definition' },
+  { icon: 'help', name: 'limits' },
 ] as const;
 
-/** What holds for every result: the meaning of a designation, vaccination advice and the sources. */
+/** What holds for every result: the meaning of a designation, and the sources. */
 export function RiskInformation(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {SECTIONS.map(({ titleKey, facts }) => (
-        <Section key={titleKey} title={t(titleKey)}>
-          <InfoCard
-            rows={facts.map(({ icon, name }) => ({
-              icon,
-              title: t(`risk.facts.${name}.title`),
-              text: t(`risk.facts.${name}.text`),
-            }))}
-          />
-        </Section>
-      ))}
+      <Section title={t('risk.meaningSection')}>
+        <InfoCard
+          rows={FACTS.map(({ icon, name }) => ({
+            icon,
+            title: t(`risk.facts.${name}.title`),
+            text: t(`risk.facts.${name}.text`),
+          }))}
+        />
+      </Section>
       <View style={styles.sources}>
         <Text variant="caption" color="textSecondary">
           {t('risk.dataset.version', { year: DATASET_YEAR, version: DATASET_VERSION })}
         </Text>
         <Text variant="caption" color="textSecondary">
           {t('risk.dataset.borders')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('risk.dataset.places')}
         </Text>
       </View>
     </>

@@ -5,29 +5,36 @@ import { Notice } from '@/components/ui/Notice';
 import { DATASET_YEAR, isNewerEditionLikely } from '@/lib/domain/risk/districts';
 import type { RiskResult } from '@/lib/domain/risk/riskResult';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
-import type { LookupState } from '@/lib/hooks/useRiskLookup';
+import type { RiskLookup } from '@/lib/hooks/useRiskLookup';
 
+import { LocateButton } from './LocateButton';
 import { LookupStatus } from './LookupStatus';
 import { MapCard } from './MapCard';
-import { RegionCard } from './RegionCard';
 import { ResultNotes } from './ResultNotes';
 import { RiskInformation } from './RiskInformation';
 import { RiskResultCard } from './RiskResultCard';
+import { TripAdvice } from './TripAdvice';
 
 interface RiskOverviewProps {
-  lookupState: LookupState;
+  lookup: RiskLookup;
   result: RiskResult | null;
 }
 
-export function RiskOverview({ lookupState, result }: RiskOverviewProps): ReactElement {
+export function RiskOverview({ lookup, result }: RiskOverviewProps): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
   return (
     <>
-      <LookupStatus state={lookupState} />
+      <LookupStatus state={lookup.state}>
+        {/* With a result, the bottom bar has no room for the way to the system settings. */}
+        {result && lookup.state === 'denied' && <LocateButton lookup={lookup} variant="surface" />}
+      </LookupStatus>
       {result && <RiskResultCard result={result} />}
       {result && <ResultNotes result={result} />}
-      <MapCard result={result} />
+      <MapCard
+        result={result}
+        onSelect={(district) => lookup.selectPlace({ district, locality: null })}
+      />
       {isNewerEditionLikely(now) && (
         <Notice
           icon="calendar"
@@ -35,7 +42,7 @@ export function RiskOverview({ lookupState, result }: RiskOverviewProps): ReactE
           message={t('risk.notes.outdated', { year: DATASET_YEAR })}
         />
       )}
-      {result?.district && <RegionCard district={result.district} />}
+      <TripAdvice isRiskDistrict={result?.status === 'risk'} />
       <RiskInformation />
     </>
   );

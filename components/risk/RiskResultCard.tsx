@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardBody } from '@/components/ui/Card';
+import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { RiskDistrict } from '@/lib/domain/risk/districts';
+import { isCity } from '@/lib/domain/risk/places';
 import { getKnownAccuracy } from '@/lib/domain/risk/position';
 import type { RiskResult } from '@/lib/domain/risk/riskResult';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
@@ -63,28 +64,31 @@ interface RiskResultCardProps {
 
 export function RiskResultCard({ result }: RiskResultCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const { status, district, position } = result;
+  const { status, district, locality, position } = result;
   useAnnouncement(formatResult(t, result));
   if (status === 'unknown') {
     return null;
   }
   const accuracyMeters = position && getKnownAccuracy(position);
+  const details = [
+    district && district.state !== district.name && district.state,
+    district?.sinceYear && t('risk.designatedSince', { year: district.sinceYear }),
+    accuracyMeters && formatAccuracy(t, accuracyMeters),
+  ].filter((detail) => typeof detail === 'string');
   return (
     <Card>
+      {district && locality && !isCity({ district, locality }) && (
+        <CardHeader icon="pin" title={locality.name} />
+      )}
       <CardBody style={styles.summary}>
         <Icon size={22} {...STATUS_ICONS[status]} />
         <View style={styles.texts}>
           <ResultHeading district={district} />
-          {district && district.state !== district.name && (
-            <Text variant="secondary" color="textSecondary">
-              {district.state}
+          {details.map((detail) => (
+            <Text key={detail} variant="secondary" color="textSecondary">
+              {detail}
             </Text>
-          )}
-          {accuracyMeters !== null && (
-            <Text variant="secondary" color="textSecondary">
-              {formatAccuracy(t, accuracyMeters)}
-            </Text>
-          )}
+          ))}
         </View>
       </CardBody>
       <RiskCaveat status={status} />

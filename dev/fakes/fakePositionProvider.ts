@@ -5,12 +5,14 @@ import type { FakePermission } from './fakePermission';
 
 export interface FakePositionProvider extends PositionProvider {
   permission: FakePermission;
-  /** Null never yields a fix. */
+  /** A watch reports it after `fixDelayMs` and then every second. Null yields no fix. */
   position: Position | null;
   fixDelayMs: number;
   isServiceEnabled: boolean;
   subscriptionCount: number;
 }
+
+const FIX_INTERVAL_MS = 1000;
 
 export function createFakePositionProvider(
   permission: FakePermission,
@@ -25,11 +27,15 @@ export function createFakePositionProvider(
     areServicesEnabled: async () => provider.isServiceEnabled,
     watchPosition: async (onPosition) => {
       provider.subscriptionCount += 1;
-      const timeoutId = setTimeout(() => {
+      let timeoutId = setTimeout(reportFix, provider.fixDelayMs);
+
+      function reportFix(): void {
+        timeoutId = setTimeout(reportFix, FIX_INTERVAL_MS);
         if (provider.position) {
           onPosition(provider.position);
         }
-      }, provider.fixDelayMs);
+      }
+
       return () => {
         provider.subscriptionCount -= 1;
         clearTimeout(timeoutId);

@@ -20,16 +20,26 @@ test('a position captured in the bite form leads from Bite detail to its Risk ch
   ).toBeVisible();
 });
 
-test('a holiday district can be checked with location access denied', async ({ page }) => {
+test('a holiday village can be checked with location access denied', async ({ page }) => {
   await page.goto('/tools?scenario=empty&deniedPermissions=location');
   await clickButton(page, /^Risk check/);
   await page.getByText('No access to your location').waitFor();
 
-  await clickButton(page, 'Choose a district');
-  await findControl(page, 'textbox', 'District, city or state').fill('oberallgaeu');
-  await clickButton(page, /^Oberallgäu/);
+  await clickButton(page, 'Find a place');
+  await findControl(page, 'textbox', 'Town, village or district').pressSequentially('oberstdorf');
+  await clickButton(page, /^Oberstdorf/);
 
   await expect(
     findControl(page, 'heading', 'Inside designated TBE risk district: Oberallgäu'),
+  ).toBeVisible();
+});
+
+test('a tap on the map selects the district below it', async ({ page }) => {
+  await page.goto('/risk?scenario=empty&districtId=01002');
+
+  await page.getByTestId('germany-map').click({ position: { x: 114, y: 292 } });
+
+  await expect(
+    findControl(page, 'heading', 'Inside designated TBE risk district: Ortenaukreis'),
   ).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { clickButton, findControl } from '@/e2e/support/pageActions';
+import { clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 
@@ -8,10 +8,36 @@ const HANAU_ID = '06415';
 const LOCATED_STATES = [
   ['outside', 'position=48.5734,7.7521,20', 'risk.statuses.outside'],
   ['unreliable', 'position=52.52,13.405,8000', 'risk.notes.unreliableTitle'],
-  ['near-border', 'position=49.168,9.22,600', 'risk.notes.nearbyDesignated'],
+  ['near-border', 'position=49.178,9.22,20', 'risk.notes.nearPosition.no_risk'],
+  ['refining', 'position=49.135,9.262,2000', 'risk.lookupStates.refining.title'],
   ['services-off', 'injectedFaults=locationServices', 'risk.lookupStates.servicesOff.title'],
   ['geometry-failure', 'injectedFaults=geometry', 'risk.lookupStates.geometry.title'],
 ];
+
+async function searchPlace(page, t, query) {
+  await page.getByLabel(t('risk.picker.search')).fill(query);
+}
+
+async function pickPlace(page, t, name) {
+  await searchPlace(page, t, name);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+}
+
+/** Opens a bite form that can be saved, and scrolls to its place fields. */
+async function openPlaceFields(page, t, query) {
+  await page.goto(`/bite/new?${query}`);
+  await clickControl(page, 'radio', t('terms.bodySites.leg'));
+  await scrollToPlaceFields(page, t);
+}
+
+function scrollToPlaceFields(page, t) {
+  return findControl(page, 'textbox', t('biteForm.placeText')).evaluate((element) =>
+    element.parentElement.parentElement.scrollIntoView({ block: 'center' }),
+  );
+}
 
 test('tools, result and picker', async ({ page, t, captureScreen }) => {
   await page.goto('/tools?scenario=empty');
@@ -28,11 +54,27 @@ test('tools, result and picker', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('risk.map.zoomOut'));
   await clickButton(page, t('risk.actions.pickAnother'));
   await captureScreen('risk-picker');
-  await page.getByLabel(t('risk.picker.search')).fill('Gengenbach');
+  await searchPlace(page, t, 'Neustadt');
+  await captureScreen('risk-picker-namesakes');
+  await searchPlace(page, t, 'Hof Saale');
+  await captureScreen('risk-picker-suggestions');
+  await searchPlace(page, t, '79098');
+  await captureScreen('risk-picker-postcode');
+  await searchPlace(page, t, 'Mallorca');
   await captureScreen('risk-picker-empty');
-  await page.getByLabel(t('risk.picker.search')).fill('heilbronn');
-  await clickButton(page, new RegExp(`^Heilbronn, ${t('risk.district.city')}`));
+  await pickPlace(page, t, 'Kiel');
   await captureScreen('risk-undesignated');
+});
+
+test('town at a status border, with location access denied', async ({ page, t, captureScreen }) => {
+  await page.goto('/risk?scenario=empty&deniedPermissions=location');
+  await clickButton(page, t('risk.actions.pick'));
+  await pickPlace(page, t, 'Neckarsulm');
+  await captureScreen('risk-town');
+  await clickButton(page, t('risk.map.zoomIn'));
+  await captureScreen('risk-town-zoomed');
+  await clickButton(page, t('risk.actions.locate'));
+  await captureScreen('risk-town-denied');
 });
 
 for (const [name, query, messageKey] of LOCATED_STATES) {
@@ -61,18 +103,35 @@ test('inherited designation and outdated dataset', async ({ page, t, captureScre
   await captureScreen('risk-inherited-and-outdated', FULL_HEIGHT);
 });
 
-test('district of a bite', async ({ page, t, captureScreen }) => {
-  await page.goto('/bite/new?scenario=empty');
-  await findControl(page, 'textbox', t('terms.note')).scrollIntoViewIfNeeded();
+test('place of a bite', async ({ page, t, captureScreen }) => {
+  await openPlaceFields(page, t, 'scenario=sample');
   await captureScreen('risk-form-empty');
+  await clickButton(page, t('risk.actions.pick'));
+  await pickPlace(page, t, 'Binz');
+  await scrollToPlaceFields(page, t);
+  await captureScreen('risk-form-town');
+  await clickButton(page, t('risk.form.remove'));
+  await clickButton(page, t('risk.form.outside'));
+  await scrollToPlaceFields(page, t);
+  await captureScreen('risk-form-outside');
+});
+
+test('pending position of a bite', async ({ page, t, captureScreen }) => {
+  await openPlaceFields(page, t, 'scenario=empty&injectedFaults=location');
   await clickButton(page, t('risk.actions.locate'));
-  await page.getByText('Ortenaukreis').waitFor();
-  await captureScreen('risk-form-located');
+  await captureScreen('risk-form-locating');
+  await clickButton(page, t('common.save'));
+  await captureScreen('risk-form-question-pending');
+  await page.getByText(t('risk.question.failed')).waitFor();
+  await captureScreen('risk-form-question-failed');
 });
 
 test('ambiguous position of a bite', async ({ page, t, captureScreen }) => {
-  await page.goto('/bite/new?scenario=empty&position=49.168,9.22,8000');
+  await openPlaceFields(page, t, 'scenario=empty&position=49.135,9.262,2000');
   await clickButton(page, t('risk.actions.locate'));
-  await page.getByText(t('risk.form.ambiguous')).scrollIntoViewIfNeeded();
+  await page.getByText(t('risk.form.ambiguous')).waitFor();
+  await scrollToPlaceFields(page, t);
   await captureScreen('risk-form-ambiguous');
+  await clickButton(page, t('common.save'));
+  await captureScreen('risk-form-question-ambiguous');
 });

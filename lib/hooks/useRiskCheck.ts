@@ -9,7 +9,7 @@ import { useRiskLookup, type RiskLookup } from './useRiskLookup';
 
 interface RiskCheck {
   lookup: RiskLookup;
-  /** Null while locating and after a failure, when an earlier result would mislead. */
+  /** A picked place stays while locating and after a failure. An earlier position would mislead. */
   result: RiskResult | null;
   hasStarted: boolean;
   /** Locating would show the system's permission prompt. */
@@ -24,7 +24,13 @@ export function useRiskCheck(initialDistrictId: string | undefined): RiskCheck {
     const district = getDistrict(initialDistrictId);
     return district && assessDistrict(district);
   });
-  const lookup = useRiskLookup(setResult);
+  const lookup = useRiskLookup((newResult) => {
+    if (newResult.status !== 'unknown') {
+      setResult(newResult);
+    }
+  });
+  const isResultCurrent =
+    result?.position === null || lookup.state === 'idle' || lookup.state === 'refining';
 
   const hasStarted = result !== null || lookup.state !== 'idle';
   const shouldStart = !hasStarted && (status === 'granted' || status === 'denied');
@@ -37,7 +43,7 @@ export function useRiskCheck(initialDistrictId: string | undefined): RiskCheck {
 
   return {
     lookup,
-    result: lookup.state === 'idle' ? result : null,
+    result: isResultCurrent ? result : null,
     hasStarted,
     needsExplanation: !hasStarted && status === 'requestable',
   };

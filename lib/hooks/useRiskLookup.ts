@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { RiskDistrict } from '@/lib/domain/risk/districts';
-import { assessDistrict, assessPosition, type RiskResult } from '@/lib/domain/risk/riskResult';
+import type { Place } from '@/lib/domain/risk/places';
+import { assessPlace, assessPosition, type RiskResult } from '@/lib/domain/risk/riskResult';
 import { logFailure } from '@/lib/services/logFailure';
 import { requestPosition, type PositionFailure } from '@/lib/services/requestPosition';
 
@@ -9,16 +9,19 @@ import { useAbortController } from './useAbortController';
 import { useDependencies } from './useDependencies';
 import { useForegroundEffect } from './useForegroundEffect';
 
-export type LookupState = 'idle' | 'locating' | 'geometry' | PositionFailure;
+/** `refining`: there is a result for a coarse fix, and a more precise fix may replace it. */
+export type LookupState = 'idle' | 'locating' | 'refining' | 'geometry' | PositionFailure;
 
 export interface RiskLookup {
   state: LookupState;
   startLocating: () => void;
-  /** Also cancels a pending fix, so that it cannot replace `district`. */
-  selectDistrict: (district: RiskDistrict) => void;
+  /** Cancels a pending fix and clears a failure. */
+  stopLocating: () => void;
+  /** Also stops locating, so that no fix can replace `place`. */
+  selectPlace: (place: Place) => void;
 }
 
-/** Obtains a risk result from the device position or from a picked district. */
+/** Obtains a risk result from the device position or from a picked place. */
 export function useRiskLookup(onResult: (result: RiskResult) => void): RiskLookup {
   const dependencies = useDependencies();
   const [state, setState] = useState<LookupState>('idle');
@@ -27,7 +30,10 @@ export function useRiskLookup(onResult: (result: RiskResult) => void): RiskLooku
   async function locateDevice(signal: AbortSignal): Promise<void> {
     setState('locating');
 
-    const outcome = await requestPosition(dependencies, signal);
+    const outcome = await requestPosition(dependencies, signal, (interimResult) => {
+      setState('refining');
+      onResult(interimResult);
+    });
     if (signal.aborted) {
       return;
     }
@@ -35,15 +41,19 @@ export function useRiskLookup(onResult: (result: RiskResult) => void): RiskLooku
       setState(outcome.failure);
       return;
     }
-    const result = assessPosition(outcome.position, dependencies.loadDistrictGeometry);
+    const result = assessPosition(outcome.position, dependencies);
     setState(result.status === 'unknown' ? 'geometry' : 'idle');
     onResult(result);
   }
 
-  function selectDistrict(district: RiskDistrict): void {
+  function stopLocating(): void {
     abortOperation();
     setState('idle');
-    onResult(assessDistrict(district));
+  }
+
+  function selectPlace(place: Place): void {
+    stopLocating();
+    onResult(assessPlace(place, dependencies));
   }
 
   async function retryIfGranted(signal: AbortSignal): Promise<void> {
@@ -60,5 +70,10 @@ export function useRiskLookup(onResult: (result: RiskResult) => void): RiskLooku
     }
   });
 
-  return { state, startLocating: () => void locateDevice(createSignal()), selectDistrict };
+  return {
+    state,
+    startLocating: () => void locateDevice(createSignal()),
+    stopLocating,
+    selectPlace,
+  };
 }

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { GENGENBACH, PARIS } from '@/test/support/positions';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
-import { pressButton, typeText } from '@/test/support/userActions';
+import { searchPlace } from '@/test/support/riskActions';
+import { pressButton } from '@/test/support/userActions';
 
 async function openRiskCheck(permissionStatus, position = null) {
   const { device } = await renderApp({ initialUrl: '/tools' });
@@ -43,8 +44,7 @@ describe('acceptance check 8: location permission denied', () => {
   ])('offers the picker, where %s gives "%s"', async (rowName, expectedText) => {
     await openRiskCheck('denied');
 
-    await pressButton('Choose a district');
-    await typeText('District, city or state', 'heilbronn');
+    await searchPlace('heilbronn');
     await pressButton(rowName);
 
     expect(screen.getByText(expectedText)).toBeVisible();

@@ -1,6 +1,7 @@
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
+import { getDistrict } from '@/lib/domain/risk/districts';
 import { createI18n } from '@/lib/i18n/createI18n';
-import { describeStoredRisk, formatAccuracy } from '@/lib/i18n/formatRisk';
+import { describeStoredRisk, formatAccuracy, listPlaceDetails } from '@/lib/i18n/formatRisk';
 
 const CAPTURED_LOCATION = { ...UNKNOWN_LOCATION, lat: 48, lon: 8 };
 
@@ -44,8 +45,34 @@ describe('describeStoredRisk', () => {
     );
   });
 
+  it('does not call a chosen place abroad a recorded location', () => {
+    expect(describeStoredRisk(t, { ...UNKNOWN_LOCATION, riskStatus: 'outside' }).title).toBe(
+      'Abroad',
+    );
+  });
+
   it('returns null when nothing was captured', () => {
     expect(describeStoredRisk(t, UNKNOWN_LOCATION)).toBeNull();
+  });
+});
+
+describe('listPlaceDetails', () => {
+  it.each([
+    ['08125', null, ['Rural district', 'Baden-Württemberg']],
+    ['08121', { name: 'Heilbronn' }, ['City', 'Baden-Württemberg']],
+    ['08335', { name: 'Konstanz' }, ['Konstanz district', 'Baden-Württemberg']],
+    ['08317', { name: 'Gengenbach' }, ['Ortenaukreis', 'Baden-Württemberg']],
+    [
+      '01054',
+      { name: 'Rantum', municipalityName: 'Sylt' },
+      ['Sylt', 'Nordfriesland district', 'Schleswig-Holstein'],
+    ],
+    ['09162', { name: 'Pasing', municipalityName: 'München' }, ['München (city)', 'Bayern']],
+    ['02000', { name: 'Altona', municipalityName: 'Hamburg' }, ['Hamburg']],
+  ])('for district %s and locality %j returns %j', (districtId, locality, expectedDetails) => {
+    expect(listPlaceDetails(t, { district: getDistrict(districtId), locality })).toEqual(
+      expectedDetails,
+    );
   });
 });
 

@@ -1,7 +1,8 @@
 import { createFakePermission } from '@/dev/fakes/fakePermission';
 import { createFakePositionProvider } from '@/dev/fakes/fakePositionProvider';
+import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import { requestPosition } from '@/lib/services/requestPosition';
-import { BERLIN } from '@/test/support/positions';
+import { BERLIN, HEILBRONN, HEILBRONN_BORDER } from '@/test/support/positions';
 
 let provider;
 let controller;
@@ -15,7 +16,8 @@ beforeEach(() => {
 /** Returns the outcome after `durationMs`, or undefined while the request is pending. */
 async function runRequest(durationMs) {
   let outcome;
-  void requestPosition({ positionProvider: provider, logError: jest.fn() }, controller.signal).then(
+  const dependencies = { positionProvider: provider, loadDistrictGeometry, logError: jest.fn() };
+  void requestPosition(dependencies, controller.signal, jest.fn()).then(
     (value) => (outcome = value),
   );
   await jest.advanceTimersByTimeAsync(durationMs);
@@ -34,6 +36,16 @@ describe('requestPosition', () => {
     provider.fixDelayMs = fixDelayMs;
 
     expect(await runRequest(15_000)).toEqual(expectedOutcome);
+  });
+
+  it.each([
+    ['a coarse fix far from a status border', { ...BERLIN, accuracyMeters: 2000 }],
+    ['a precise fix at a status border', { ...HEILBRONN, lat: 49.178, lon: 9.22 }],
+    ['an approximate fix at a status border', { ...HEILBRONN_BORDER, isApproximate: true }],
+  ])('does not wait after %s', async (_, position) => {
+    provider.position = position;
+
+    expect(await runRequest(1000)).toEqual({ position });
   });
 
   it('starts the timeout after the permission prompt', async () => {
@@ -98,5 +110,33 @@ describe('requestPosition', () => {
     await runRequest(20_000);
 
     expect(unsubscribe).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('requestPosition after a coarse fix with an ambiguous status', () => {
+  beforeEach(() => {
+    provider.position = HEILBRONN_BORDER;
+  });
+
+  it('returns a precise fix that follows within 15 s', async () => {
+    setTimeout(() => (provider.position = HEILBRONN), 10_000);
+
+    expect(await runRequest(11_000)).toEqual({ position: HEILBRONN });
+  });
+
+  it('returns the most precise fix after 15 s', async () => {
+    setTimeout(() => (provider.position = { ...HEILBRONN, accuracyMeters: 9000 }), 5000);
+
+    expect(await runRequest(15_000)).toEqual({ position: HEILBRONN_BORDER });
+  });
+
+  it('returns that fix when the watch then fails', async () => {
+    provider.watchPosition = async (onPosition, onError) => {
+      onPosition(HEILBRONN_BORDER);
+      onError(new Error('The provider stopped'));
+      return jest.fn();
+    };
+
+    expect(await runRequest(0)).toEqual({ position: HEILBRONN_BORDER });
   });
 });

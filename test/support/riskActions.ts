@@ -1,6 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 
 import { GENGENBACH } from './positions';
+import { advanceTimers } from './renderApp';
+import { tapElement } from './tapElement';
 import { createTestDevice } from './testDevice';
 import { pressButton, typeText } from './userActions';
 
@@ -11,8 +15,14 @@ export async function createDeviceInGengenbach() {
   return device;
 }
 
-export async function pickKiel() {
-  await pressButton('Choose a district');
-  await typeText('District, city or state', 'kiel');
-  await pressButton(/^Kiel/);
+export async function searchPlace(query) {
+  await pressButton('Find a place');
+  await typeText('Town, village or district', query);
+}
+
+/** Picks the first row with the title `name`. */
+export async function pickPlace(name) {
+  await searchPlace(name);
+  tapElement(screen.getAllByRole('button', { name: new RegExp(`^${name},`) })[0]);
+  await advanceTimers();
 }

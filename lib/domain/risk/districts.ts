@@ -23,25 +23,20 @@ export const DATASET_VERSION = edition.version;
 /** In alphabetical order, with a city before the rural district of the same name. */
 export const DISTRICTS: readonly RiskDistrict[] = districtIndex;
 
+/** Counted as the RKI does: without inherited designations. */
+export const DESIGNATED_COUNT = DISTRICTS.filter(
+  ({ designated, inheritedFromId }) => designated && inheritedFromId === null,
+).length;
+
+const DISTRICTS_BY_ID = new Map(DISTRICTS.map((district) => [district.id, district]));
+
 /** Returns null for an unknown `id`, such as a stored key that a district reform has removed. */
 export function getDistrict(id: string | null | undefined): RiskDistrict | null {
-  return DISTRICTS.find((district) => district.id === id) ?? null;
+  return DISTRICTS_BY_ID.get(id ?? '') ?? null;
 }
 
 export function hasAmbiguousName({ id, name }: RiskDistrict): boolean {
   return DISTRICTS.some((district) => district.name === name && district.id !== id);
-}
-
-/** Counts in `state`, or in Germany, as the RKI does: without inherited designations. */
-export function countDistricts(state?: string): { designatedCount: number; totalCount: number } {
-  const districts = DISTRICTS.filter(
-    (district) =>
-      district.inheritedFromId === null && (state === undefined || district.state === state),
-  );
-  return {
-    designatedCount: districts.filter((district) => district.designated).length,
-    totalCount: districts.length,
-  };
 }
 
 /** The RKI publishes each edition in late February or in March. */

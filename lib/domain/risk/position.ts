@@ -9,6 +9,8 @@ export interface Position extends Coordinates {
 type AccuracyWarning = 'approximate' | 'unknownAccuracy' | 'lowAccuracy';
 
 const MAX_RELIABLE_ACCURACY_METERS = 5000;
+/** Far below the error of the bundled borders. */
+const PRECISE_ACCURACY_METERS = 100;
 
 /** Returns null for an unknown accuracy, which the platforms also report as 0 or as negative. */
 export function getKnownAccuracy({ accuracyMeters }: Position): number | null {
@@ -25,4 +27,15 @@ export function getAccuracyWarning(position: Position): AccuracyWarning | null {
     return 'unknownAccuracy';
   }
   return accuracyMeters > MAX_RELIABLE_ACCURACY_METERS ? 'lowAccuracy' : null;
+}
+
+/** Whether a later fix can be usefully more precise. Approximate permission never gives one. */
+export function isRefinable(position: Position): boolean {
+  return (
+    !position.isApproximate && (getKnownAccuracy(position) ?? Infinity) > PRECISE_ACCURACY_METERS
+  );
+}
+
+export function isMorePrecise(first: Position, second: Position): boolean {
+  return (getKnownAccuracy(first) ?? Infinity) < (getKnownAccuracy(second) ?? Infinity);
 }

@@ -13,20 +13,23 @@ export const risk: typeof english = {
     rural: 'Landkreis',
     cityName: '{{name}} (Stadt)',
     ruralName: '{{name}} (Landkreis)',
+    parentName: 'Kreis {{name}}',
   },
+  designatedSince: 'Ausgewiesen seit {{year}}',
   accuracy: {
     meters: 'Standort auf {{meters}}\u00A0m genau',
     kilometers: 'Standort auf {{kilometers}}\u00A0km genau',
   },
   stored: {
     position: 'Erfasster Standort',
+    abroad: 'Ausland',
     statusWithYear: '{{status}} (RKI-Liste {{year}})',
   },
   actions: {
     locate: 'Standort verwenden',
     locating: 'Ortung …',
-    pick: 'Kreis auswählen',
-    pickAnother: 'Anderen Kreis suchen',
+    pick: 'Ort suchen',
+    pickAnother: 'Anderen Ort suchen',
   },
   intro: {
     title: 'Sind Sie in einem FSME-Risikogebiet?',
@@ -37,39 +40,50 @@ export const risk: typeof english = {
     offline: 'Funktioniert ohne Empfang',
   },
   form: {
-    label: 'Kreis (für das FSME-Risiko)',
     hint: 'Ihr Standort bleibt auf diesem Gerät. Verwenden Sie ihn nur, wenn der Stich hier passiert ist.',
-    remove: 'Standort entfernen',
-    ambiguous: 'Ihr Standort ist zu ungenau. Bitte wählen Sie den Kreis.',
+    outside: 'Außerhalb Deutschlands',
+    remove: 'Ort entfernen',
+    ambiguousTitle: 'In welchem Kreis war es?',
+    ambiguous: 'Ihr Standort kann auf beiden Seiten der Grenze liegen.',
+  },
+  question: {
+    pendingTitle: 'Auf den Standort warten?',
+    pending: 'Ihr Gerät ermittelt ihn noch. Das dauert bis zu 15 Sekunden.',
+    foundTitle: 'Standort ermittelt',
+    failed: 'Sie können den Ort später ergänzen, wenn Sie den Stich bearbeiten.',
+    wait: 'Warten',
+    saveWith: 'Mit Standort speichern',
+    saveWithout: 'Ohne Standort speichern',
   },
   lookupStates: {
     locating: {
       title: 'Standort wird ermittelt …',
       message: 'Das dauert bis zu 15 Sekunden.',
     },
+    refining: {
+      title: 'Genauerer Standort wird ermittelt …',
+      message: 'Das Ergebnis kann sich noch ändern.',
+    },
     denied: {
       title: 'Kein Zugriff auf Ihren Standort',
-      message:
-        'Wählen Sie einen Kreis aus der Liste oder erlauben Sie den Zugriff in den Systemeinstellungen.',
+      message: 'Suchen Sie einen Ort oder erlauben Sie den Zugriff in den Systemeinstellungen.',
     },
     servicesOff: {
       title: 'Die Ortungsdienste sind aus',
-      message:
-        'Schalten Sie die Ortung in den Systemeinstellungen ein oder wählen Sie einen Kreis.',
+      message: 'Schalten Sie die Ortung in den Systemeinstellungen ein oder suchen Sie einen Ort.',
     },
     timeout: {
       title: 'Kein Standort nach 15\u00A0Sekunden',
       message:
-        'Ohne Empfang kann es länger dauern. Versuchen Sie es unter freiem Himmel erneut oder wählen Sie einen Kreis.',
+        'Ohne Empfang kann es länger dauern. Versuchen Sie es unter freiem Himmel erneut oder suchen Sie einen Ort.',
     },
     unavailable: {
       title: 'Ihr Standort ist nicht verfügbar',
-      message: 'Versuchen Sie es erneut oder wählen Sie einen Kreis aus der Liste.',
+      message: 'Versuchen Sie es erneut oder suchen Sie einen Ort.',
     },
     geometry: {
       title: 'Die Kreisgrenzen sind nicht lesbar',
-      message:
-        'Ihr Standort lässt sich keinem Kreis zuordnen. Sie können den Kreis aber selbst auswählen.',
+      message: 'Ihr Standort lässt sich keinem Kreis zuordnen. Sie können aber einen Ort suchen.',
     },
   },
   notes: {
@@ -79,10 +93,15 @@ export const risk: typeof english = {
     unknownAccuracy: 'Ihr Gerät hat nicht gemeldet, wie genau der Standort ist.',
     approximate: 'Tickmark sieht nur Ihren ungefähren Standort. Er kann um Kilometer abweichen.',
     nearbyTitle: 'Ganz in der Nähe: {{name}}',
-    nearbyDesignated:
-      'Vielleicht sind Sie schon dort. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
-    nearbyUndesignated:
-      'Vielleicht sind Sie schon dort. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
+    nearPosition: {
+      risk: 'Vielleicht sind Sie schon dort. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
+      no_risk: 'Vielleicht sind Sie schon dort. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
+    },
+    nearLocality: {
+      risk: 'Schon ein Spaziergang kann dorthin führen. Dieser Kreis ist ein ausgewiesenes FSME-Risikogebiet.',
+      no_risk:
+        'Schon ein Spaziergang kann dorthin führen. Dieser Kreis ist kein ausgewiesenes Risikogebiet.',
+    },
     inheritedTitle: 'Status übernommen',
     inherited:
       '{{name}} gehörte zum Risikogebiet {{parentName}}. Die RKI-Liste hat dafür keinen eigenen Eintrag, daher übernimmt Tickmark den Status.',
@@ -100,22 +119,35 @@ export const risk: typeof english = {
   map: {
     description: 'Karte der ausgewiesenen FSME-Risikogebiete in Deutschland, die meisten im Süden',
     selection: '{{name}} ist umrandet',
+    marker: '{{name}} ist markiert',
     zoomIn: 'Karte vergrößern',
     zoomOut: 'Ganz Deutschland zeigen',
-    riskDistricts: '{{designatedCount}} Risikogebiete',
+    riskDistricts: '{{designatedCount}} Risikogebiete (RKI {{year}})',
     position: 'Standort',
-    source: 'RKI {{year}}',
+    hint: 'Tippen Sie auf einen Kreis',
   },
-  region: {
-    title: 'Diese Region',
-    type: 'Art des Kreises',
-    state: 'Bundesland',
-    since: 'Ausgewiesen seit',
-    stateCount: 'Risikogebiete im Land',
-    stateCountValue: '{{designatedCount}} von {{totalCount}}',
+  trip: {
+    title: 'Vor dem Ausflug',
+    clothing: {
+      title: 'Haut bedecken',
+      text: 'Tragen Sie lange, helle Kleidung, geschlossene Schuhe und die Socken über der Hose.',
+    },
+    repellent: {
+      title: 'Zeckenspray nutzen',
+      text: 'Icaridin oder Citriodiol schützt für begrenzte Zeit und nur dort, wo Sie es auftragen.',
+    },
+    bodyCheck: {
+      title: 'Danach absuchen',
+      text: 'Duschen Sie und suchen Sie den ganzen Körper ab. Kleidung bei 60\u00A0°C waschen oder heiß in den Trockner geben.',
+    },
+    vaccination: {
+      title: 'Rechtzeitig impfen',
+      text: 'Der Schutz vor FSME braucht mehrere Dosen und mindestens vier Wochen. Vor Borreliose schützt die Impfung nicht.',
+      recommendation:
+        'Die Ständige Impfkommission (STIKO) empfiehlt die Impfung allen, die in Risikogebieten Zecken ausgesetzt sind, und bei beruflichem Risiko, etwa in der Forst- oder Landwirtschaft. Nach einem Stich kommt sie für diesen Stich in der Regel zu spät.',
+    },
   },
   meaningSection: 'Was „Risikogebiet“ bedeutet',
-  vaccinationSection: 'FSME-Impfung',
   facts: {
     definition: {
       title: 'Wo FSME häufiger auftritt',
@@ -125,26 +157,26 @@ export const risk: typeof english = {
       title: 'Keine Aussage zu Ihrer Zecke',
       text: 'Gezählt werden frühere Erkrankungen, nicht wie viele Zecken es gibt oder welche infiziert sind.',
     },
-    recommendation: {
-      title: 'In Risikogebieten empfohlen',
-      text: 'Die Ständige Impfkommission (STIKO) empfiehlt die Impfung allen, die in Risikogebieten im In- oder Ausland Zecken ausgesetzt sind. Das gilt ebenso bei beruflichem Risiko, etwa in der Forst- oder Landwirtschaft.',
-    },
-    afterBite: {
-      title: 'Rechtzeitig beraten lassen',
-      text: 'Eine Impfung nach einem Stich kommt für diesen Stich in der Regel zu spät.',
-    },
   },
   dataset: {
     version: 'Datenstand {{year}}: Robert Koch-Institut, {{version}}',
     borders: 'Grenzen: © GeoBasis-DE / BKG 2017 (Daten verändert)',
+    places: 'Ortsnamen: BKG und GeoNames (CC BY 4.0)',
   },
   picker: {
-    search: 'Kreis, Stadt oder Bundesland',
-    placeholder: 'Zum Beispiel: München',
+    search: 'Stadt, Dorf oder Kreis',
+    placeholder: 'Zum Beispiel: Füssen',
     designated: 'Risikogebiet',
-    noMatchTitle: 'Kein Kreis gefunden',
-    noMatch:
-      'Kleinere Orte gehören zu einem Landkreis. Geben Sie den Kreis oder das Bundesland ein.',
-    showAll: 'Alle Kreise anzeigen',
+    undesignated: 'Nicht ausgewiesen',
+    suggestions: 'Meinten Sie',
+    noMatch: {
+      title: 'Kein Ort gefunden',
+      message:
+        'Versuchen Sie es mit der nächsten Stadt oder dem Kreis. Die Liste gilt nur für Deutschland.',
+    },
+    postcode: {
+      title: 'Bitte den Ort eingeben',
+      message: 'Die Liste enthält Ortsnamen, aber keine Postleitzahlen.',
+    },
   },
 };

@@ -4,8 +4,8 @@ export const tools: typeof english = {
   subtitle: 'Für Wald, Wiese und Garten.',
   risk: {
     title: 'Risiko-Check',
-    summary: 'Prüfen Sie das FSME-Risiko vor Ort oder für ein Ziel in Deutschland.',
-    action: 'Gebiet prüfen',
+    summary: 'Prüfen Sie das FSME-Risiko hier oder für einen Ort in Deutschland.',
+    action: 'Ort prüfen',
   },
   camera: {
     title: 'Lupenkamera',

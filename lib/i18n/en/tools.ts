@@ -2,8 +2,8 @@ export const tools = {
   subtitle: 'Before you go out, and when you are back.',
   risk: {
     title: 'Risk check',
-    summary: 'Look up the TBE risk where you are, or for a trip within Germany.',
-    action: 'Check an area',
+    summary: 'Look up the TBE risk where you are, or for a town or village in Germany.',
+    action: 'Check a place',
   },
   camera: {
     title: 'Inspect camera',

@@ -1,21 +1,28 @@
 import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import { getDistrict } from '@/lib/domain/risk/districts';
-import { getMapFocus } from '@/lib/domain/risk/mapViewport';
 import { getAccuracyWarning } from '@/lib/domain/risk/position';
 import {
   assessDistrict,
+  assessPlace,
   assessPosition,
   isStatusAmbiguous,
   toBiteLocation,
 } from '@/lib/domain/risk/riskResult';
-import { BERLIN, GENGENBACH, HEILBRONN, PARIS } from '@/test/support/positions';
+import { BERLIN, GENGENBACH, HEILBRONN, HEILBRONN_BORDER, PARIS } from '@/test/support/positions';
+
+const NECKARSULM = {
+  district: getDistrict('08125'),
+  locality: { name: 'Neckarsulm', lat: 49.189, lon: 9.225 },
+};
+
+const realSource = { loadDistrictGeometry, logError: jest.fn() };
 
 function assessRealPosition(overrides) {
-  return assessPosition({ ...GENGENBACH, ...overrides }, loadDistrictGeometry);
+  return assessPosition({ ...GENGENBACH, ...overrides }, realSource);
 }
 
-function loadCorruptGeometry() {
-  return JSON.parse('{"type":');
+function createCorruptSource() {
+  return { loadDistrictGeometry: () => JSON.parse('{"type":'), logError: jest.fn() };
 }
 
 describe('assessPosition', () => {
@@ -37,15 +44,41 @@ describe('assessPosition', () => {
   });
 
   it('returns unknown, not outside, when a polygon cannot be parsed', () => {
-    expect(assessPosition(GENGENBACH, loadCorruptGeometry).status).toBe('unknown');
+    expect(assessPosition(GENGENBACH, createCorruptSource()).status).toBe('unknown');
+  });
+
+  it('logs the error of a polygon that cannot be parsed', () => {
+    const source = createCorruptSource();
+
+    assessPosition(GENGENBACH, source);
+
+    expect(source.logError.mock.calls).toEqual([['assessPosition', expect.any(SyntaxError)]]);
   });
 
   it('loads only the polygons whose bounding box is near the position', () => {
     const loadGeometry = jest.fn(loadDistrictGeometry);
 
-    assessPosition(GENGENBACH, loadGeometry);
+    assessPosition(GENGENBACH, { ...realSource, loadDistrictGeometry: loadGeometry });
 
     expect(loadGeometry.mock.calls).toEqual([['08317']]);
+  });
+});
+
+describe('assessPlace', () => {
+  it('names a district with another status near the locality', () => {
+    expect(assessPlace(NECKARSULM, realSource).nearbyDistrict.id).toBe('08121');
+  });
+
+  it('keeps the status when a polygon cannot be parsed', () => {
+    expect(assessPlace(NECKARSULM, createCorruptSource()).status).toBe('risk');
+  });
+
+  it('logs the error of a polygon that cannot be parsed', () => {
+    const source = createCorruptSource();
+
+    assessPlace(NECKARSULM, source);
+
+    expect(source.logError.mock.calls).toEqual([['assessPlace', expect.any(SyntaxError)]]);
   });
 });
 
@@ -96,7 +129,7 @@ describe('toBiteLocation', () => {
   });
 
   it('keeps the coordinates, without a dataset year, when the status is unknown', () => {
-    expect(toBiteLocation(assessPosition(BERLIN, loadCorruptGeometry))).toEqual({
+    expect(toBiteLocation(assessPosition(BERLIN, createCorruptSource()))).toEqual({
       lat: 52.52,
       lon: 13.405,
       riskDistrictId: null,
@@ -106,22 +139,17 @@ describe('toBiteLocation', () => {
   });
 });
 
-describe('getMapFocus', () => {
-  it('projects a position to the view box', () => {
-    expect(getMapFocus(assessRealPosition(BERLIN))).toEqual({ x: 1017, y: 556 });
-  });
-
-  it('returns null for a position beyond the map', () => {
-    expect(getMapFocus(assessRealPosition(PARIS))).toBeNull();
-  });
-});
-
 describe('isStatusAmbiguous', () => {
   it.each([
-    [true, 'an unreliable position near a status border', { ...HEILBRONN, accuracyMeters: 8000 }],
-    [false, 'a reliable position near a status border', { ...HEILBRONN, accuracyMeters: 5000 }],
-    [false, 'an unreliable position far from a status border', { ...BERLIN, accuracyMeters: 8000 }],
+    [true, 'a coarse position that reaches a status border', HEILBRONN_BORDER],
+    [true, 'a precise position within 500 m of a status border', { lat: 49.178, lon: 9.22 }],
+    [false, 'a precise position away from a status border', HEILBRONN],
+    [false, 'a coarse position far from a status border', { ...BERLIN, accuracyMeters: 8000 }],
   ])('returns %s for %s', (expectedResult, _, position) => {
     expect(isStatusAmbiguous(assessRealPosition(position))).toBe(expectedResult);
+  });
+
+  it('returns false for a picked locality near a status border', () => {
+    expect(isStatusAmbiguous(assessPlace(NECKARSULM, realSource))).toBe(false);
   });
 });
