@@ -1,15 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { test } from '@/e2e/support/fixtures';
-import { clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
+import { clickBodySite, clickButton, findControl } from '@/e2e/support/pageActions';
 
 test('a position captured in the bite form leads from Bite detail to its Risk check', async ({
   page,
 }) => {
   await page.goto('/bite/new?scenario=empty&position=48.1374,11.5755,15');
-  await clickControl(page, 'radio', 'Leg');
+  await clickBodySite(page, 'leg');
+  await clickButton(page, /^Where it happened/);
   await clickButton(page, 'Use my location');
-  await expect(page.getByText('München (city)')).toBeVisible();
+  await expect(findControl(page, 'button', 'Where it happened: München (city)')).toBeVisible();
   await clickButton(page, 'Save');
   await clickButton(page, 'Not now');
 

@@ -1,4 +1,4 @@
-import { clickButton, clickControl, findControl } from '@/e2e/support/pageActions';
+import { clickBodySite, clickButton, clickLocator, findControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 
@@ -20,22 +20,20 @@ async function searchPlace(page, t, query) {
 
 async function pickPlace(page, t, name) {
   await searchPlace(page, t, name);
-  await page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
-    .first()
-    .click();
+  await clickLocator(page, page.getByRole('button', { name: new RegExp(`^${name}`) }).first());
 }
 
 /** Opens a bite form that can be saved, and scrolls to its place fields. */
 async function openPlaceFields(page, t, query) {
   await page.goto(`/bite/new?${query}`);
-  await clickControl(page, 'radio', t('terms.bodySites.leg'));
+  await clickBodySite(page, 'leg');
+  await clickButton(page, new RegExp(`^${t('biteForm.where')}`));
   await scrollToPlaceFields(page, t);
 }
 
 function scrollToPlaceFields(page, t) {
-  return findControl(page, 'textbox', t('biteForm.placeText')).evaluate((element) =>
-    element.parentElement.parentElement.scrollIntoView({ block: 'center' }),
+  return findControl(page, 'button', new RegExp(`^${t('biteForm.where')}`)).evaluate((row) =>
+    row.scrollIntoView(),
   );
 }
 

@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { UNKNOWN_LOCATION } from '@/lib/domain/biteFormValues';
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
+import { chooseBodySite } from '@/test/support/formActions';
 import { addBite, loadBites } from '@/test/support/journalRecords';
 import { GENGENBACH, HEILBRONN, HEILBRONN_BORDER } from '@/test/support/positions';
 import { advanceTimers, renderApp } from '@/test/support/renderApp';
 import { createDeviceInGengenbach, pickPlace } from '@/test/support/riskActions';
 import { tapElement } from '@/test/support/tapElement';
-import { pressButton, pressControl, typeText } from '@/test/support/userActions';
+import { pressButton, typeText } from '@/test/support/userActions';
 
 let device;
 let provider;
@@ -20,7 +21,8 @@ beforeEach(async () => {
 /** Opens a new bite that can be saved, with its place fields in view. */
 async function openPlaceFields() {
   await renderApp({ device, initialUrl: '/bite/new' });
-  await pressControl('radio', 'Leg');
+  await chooseBodySite('Leg');
+  await pressButton(/^Where it happened/);
 }
 
 describe('the location of a new bite', () => {
