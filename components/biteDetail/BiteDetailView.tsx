@@ -34,6 +34,8 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const params = { biteId: bite.id };
   const hasOpenAdvice = bite.openAdvice.length > 0;
+  const isRash = bite.timeBasis === 'noticed';
+  const messageGroup = isRash ? 'biteDetail.rash' : 'biteDetail';
   const hasCheckIns = bite.checkIns.length > 0;
 
   // The advice is at the top, and must be in view after a check-in changes it.
@@ -42,7 +44,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
   }, [bite.checkIns, bite.openAdvice]);
 
   // Further ticks are recorded right after the first, so this row is near the top until a check-in.
-  const anotherTickRow = bite.timeBasis !== 'noticed' && (
+  const anotherTickRow = !isRash && (
     <ListRow
       icon="copy"
       title={t('biteDetail.addAnotherTick')}
@@ -52,7 +54,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
   );
   return (
     <Screen
-      title={t('biteDetail.title')}
+      title={t(`${messageGroup}.title`)}
       scrollRef={scrollRef}
       headerAction={
         <TextButton
@@ -95,7 +97,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
             })
           }
         />
-        <DeleteRecordRow messageGroup="biteDetail" deleteTask={deleteTask} />
+        <DeleteRecordRow messageGroup={messageGroup} deleteTask={deleteTask} />
       </Card>
     </Screen>
   );

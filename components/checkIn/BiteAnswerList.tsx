@@ -46,11 +46,15 @@ export function BiteAnswerList({ bites, groupId }: BiteAnswerListProps): ReactEl
 
   return (
     <Section
-      title={t('checkIn.atTheBite', { count: bites.length })}
+      title={
+        bites.some(({ timeBasis }) => timeBasis === 'noticed')
+          ? t('checkIn.onTheSkin')
+          : t('checkIn.atTheBite', { count: bites.length })
+      }
       accessory={
         <TextButton
           label={t('checkIn.compareRashes')}
-          onPress={() => router.navigate('/help/doctor')}
+          onPress={() => router.navigate({ pathname: '/help/rash', params: { source: 'checkIn' } })}
         />
       }
     >

@@ -69,7 +69,7 @@ export function CheckInForm({
   return (
     <RecordForm form={form} saveTask={saveTask} {...frameProps}>
       <CheckInHeader personName={scope.personName} onTimeChange={updateListedBites} />
-      <PinsCard bites={bites} personName={scope.personName} />
+      <PinsCard bites={bites} scope={scope} />
       <BiteAnswerList bites={bites} groupId={groupId} />
       <Section title={t('checkIn.wholeBody')}>
         <Card>

@@ -6,6 +6,7 @@ import { NumberedFigures } from '@/components/illustrations/body/NumberedFigures
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import type { CheckInScope } from '@/lib/domain/checkInFormValues';
 import type { Bite } from '@/lib/domain/entities';
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 
@@ -16,11 +17,14 @@ const MIN_TEXT_WIDTH = 120;
 
 interface PinsCardProps {
   bites: Bite[];
-  personName: string | null;
+  scope: CheckInScope;
 }
 
 /** Shows where to look, above the one-tap answer. */
-export function PinsCard({ bites, personName }: PinsCardProps): ReactElement {
+export function PinsCard({
+  bites,
+  scope: { personName, needsRashDescription },
+}: PinsCardProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const figureHeight = FIGURE_HEIGHTS[useIsShortWindow() ? 'short' : 'regular'];
@@ -29,6 +33,12 @@ export function PinsCard({ bites, personName }: PinsCardProps): ReactElement {
     personName === null
       ? t('checkIn.look.feeling')
       : t('checkIn.look.feelingForPerson', { name: personName });
+  const [title, message] = needsRashDescription
+    ? [t('checkIn.describeRash.title'), t('checkIn.describeRash.message')]
+    : [
+        t('checkIn.look.title', { count }),
+        `${t('checkIn.look.skin', { count })} ${feelingQuestion}`,
+      ];
   return (
     <Card>
       <View style={styles.row}>
@@ -38,13 +48,13 @@ export function PinsCard({ bites, personName }: PinsCardProps): ReactElement {
           description={t('checkIn.look.figure')}
         />
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="bodyStrong">{t('checkIn.look.title', { count })}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary" color="textSecondary">
-            {`${t('checkIn.look.skin', { count })} ${feelingQuestion}`}
+            {message}
           </Text>
         </View>
       </View>
-      <NoSymptomsButton />
+      {!needsRashDescription && <NoSymptomsButton />}
     </Card>
   );
 }

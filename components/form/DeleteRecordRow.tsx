@@ -10,7 +10,7 @@ import { useSheet } from '@/components/ui/useSheet';
 import type { Task } from '@/lib/hooks/useTask';
 
 interface DeleteRecordRowProps {
-  messageGroup: 'biteDetail' | 'checkIn' | 'doctorVisit' | 'people';
+  messageGroup: 'biteDetail' | 'biteDetail.rash' | 'checkIn' | 'doctorVisit' | 'people';
   deleteTask: Task<void, void>;
 }
 

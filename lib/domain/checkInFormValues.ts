@@ -19,6 +19,8 @@ export interface CheckInScope {
   sourceBiteIds: string[];
   /** The rows of the check-in that is edited. Empty for a new one. */
   storedRows: CheckInDetail[];
+  /** The source is a rash without a tick, which no check-in has described yet. */
+  needsRashDescription: boolean;
 }
 
 function hasBiteInput({ symptoms, photos }: BiteAnswers): boolean {

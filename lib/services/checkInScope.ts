@@ -1,5 +1,5 @@
 import { selectBites, selectPersonBites } from '@/lib/db/biteQueries';
-import { selectGroupRows } from '@/lib/db/checkInQueries';
+import { selectCheckIns, selectGroupRows } from '@/lib/db/checkInQueries';
 import { selectPerson } from '@/lib/db/personQueries';
 import { selectOpenReminders } from '@/lib/db/reminderQueries';
 import type { CheckInScope } from '@/lib/domain/checkInFormValues';
@@ -22,6 +22,8 @@ export function loadNewCheckInScope(
     bites: selectPersonBites(database, personId),
     sourceBiteIds,
     storedRows: [],
+    needsRashDescription:
+      sourceBite.timeBasis === 'noticed' && selectCheckIns(database, [sourceBite.id]).length === 0,
   };
 }
 

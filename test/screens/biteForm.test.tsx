@@ -210,6 +210,12 @@ describe('"No tick seen"', () => {
     expect(screen.queryByText('Removal')).toBeNull();
   });
 
+  it('offers no one-tap "No symptoms" for the new rash', async () => {
+    await pressButton('Save');
+
+    expect(screen.queryByText('No symptoms today')).toBeNull();
+  });
+
   it('leads to the first check-in', async () => {
     await pressButton('Save');
 

@@ -23,7 +23,7 @@ export default function EditBiteScreen(): ReactElement {
     <QueryScreen title={title} query={biteQuery}>
       {(bite) => (
         <BiteForm
-          title={title}
+          title={bite.timeBasis === 'noticed' ? t('biteDetail.rash.editTitle') : title}
           initialValues={getStoredBiteValues(bite)}
           checkIns={bite.checkIns}
           saveTask={saveTask}

@@ -19,6 +19,17 @@ export const biteDetail: typeof english = {
   details: 'Angaben',
   addAnotherTick: 'Weitere Zecke eintragen',
   addAnotherTickHint: 'Person, Zeit und Ort wie hier',
+  rash: {
+    title: 'Rötung',
+    editTitle: 'Rötung bearbeiten',
+    delete: {
+      action: 'Eintrag löschen',
+      title: 'Diesen Eintrag löschen?',
+      message:
+        'Auch die Kontrollen, Fotos und Erinnerungen dazu werden gelöscht. Das lässt sich nicht rückgängig machen.',
+      error: 'Der Eintrag konnte nicht gelöscht werden. Bitte versuchen Sie es erneut.',
+    },
+  },
   delete: {
     action: 'Stich löschen',
     title: 'Diesen Stich löschen?',

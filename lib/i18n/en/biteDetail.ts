@@ -17,6 +17,17 @@ export const biteDetail = {
   details: 'Details',
   addAnotherTick: 'Add another tick',
   addAnotherTickHint: 'Same person, time and place',
+  rash: {
+    title: 'Rash',
+    editTitle: 'Edit rash',
+    delete: {
+      action: 'Delete rash',
+      title: 'Delete this rash?',
+      message:
+        'Its check-ins and photos are deleted too, and its reminders stop. This cannot be undone.',
+      error: 'The entry could not be deleted. Please try again.',
+    },
+  },
   delete: {
     action: 'Delete bite',
     title: 'Delete this bite?',
