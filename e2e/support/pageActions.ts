@@ -21,7 +21,7 @@ export function countTaps(page) {
 }
 
 /** Clicks as a deliberate tap, which never forms a double tap with the previous one. */
-export async function clickLocator(page, locator, clickOptions) {
+async function clickLocator(page, locator, clickOptions) {
   const taps = tapsByPage.get(page) ?? [];
   const previousTap = taps.at(-1);
   const { x, y } = await findCenter(locator);
