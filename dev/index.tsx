@@ -2,11 +2,11 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { LAUNCH_OPTIONS } from './browser/launchOptions';
+import { createPreviewDependencies } from './browser/createPreviewDependencies';
+
 import { AppRoot } from '@/AppRoot';
 
-import { createPreviewDependencies } from './browser/createPreviewDependencies';
-import { consumePreviewOptions } from './browser/previewOptions';
-
-const dependencies = createPreviewDependencies(consumePreviewOptions());
+const dependencies = createPreviewDependencies(LAUNCH_OPTIONS);
 
 registerRootComponent(() => <AppRoot dependencies={dependencies} />);

@@ -54,3 +54,12 @@ test('an evening without symptoms takes at most 3 taps for four bites', async ({
   await expect(page.getByText('Next check-in: 8 June 2027')).toBeInViewport();
   expect(countTaps(page) - initialTapCount).toBeLessThanOrEqual(3);
 });
+
+test('a reload of the preview keeps what was entered in a scenario', async ({ page }) => {
+  await recordFamilyBites(page);
+  await page.goBack();
+
+  await page.reload();
+
+  await expect(findControl(page, 'button', /^Right arm · Anna/)).toBeVisible();
+});
