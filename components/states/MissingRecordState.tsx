@@ -6,14 +6,20 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
-export function MissingRecordState(): ReactElement {
+interface MissingRecordStateProps {
+  cause?: 'missingRecord' | 'unknownLink';
+}
+
+export function MissingRecordState({
+  cause = 'missingRecord',
+}: MissingRecordStateProps): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   return (
     <EmptyState
       illustration={<MissingRecordScene />}
-      title={t('states.missingRecord.title')}
-      message={t('states.missingRecord.message')}
+      title={t(`states.${cause}.title`)}
+      message={t(`states.${cause}.message`)}
     >
       <Button label={t('states.missingRecord.action')} onPress={() => openTab('/')} />
     </EmptyState>

@@ -97,7 +97,7 @@ describe('Bite detail', () => {
     expect(screen.queryByText(/^The bite could not be deleted/)).toBeNull();
   });
 
-  it.each(['/bite/deleted', '/bite/deleted/check-in', '/unknown'])(
+  it.each(['/bite/deleted', '/bite/deleted/check-in'])(
     'shows the missing-record state at %s',
     async (initialUrl) => {
       await renderApp({ device, initialUrl });
@@ -105,6 +105,12 @@ describe('Bite detail', () => {
       expect(screen.getByText('This entry no longer exists')).toBeOnTheScreen();
     },
   );
+});
+
+it('does not call an unknown link a deleted entry', async () => {
+  await renderApp({ device, initialUrl: '/unknown' });
+
+  expect(screen.getByText('This link leads nowhere')).toBeOnTheScreen();
 });
 
 describe('photos', () => {

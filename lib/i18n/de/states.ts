@@ -18,6 +18,10 @@ export const states: typeof english = {
     message: 'Vielleicht wurde er gelöscht. Alles andere finden Sie im Tagebuch.',
     action: 'Zum Tagebuch',
   },
+  unknownLink: {
+    title: 'Dieser Link führt ins Leere',
+    message: 'Diese Seite gibt es in Tickmark nicht. Ihr Tagebuch ist unverändert.',
+  },
   crash: {
     title: 'Etwas ist schiefgelaufen',
     message:

@@ -15,6 +15,10 @@ export const states = {
     message: 'It may have been deleted. Everything else is in your journal.',
     action: 'Go to Journal',
   },
+  unknownLink: {
+    title: 'This link leads nowhere',
+    message: 'Tickmark has no such page. Your journal is unchanged.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your saved entries are not affected.',
