@@ -24,7 +24,12 @@ export default function JournalScreen(): ReactElement {
 
   const header = (
     <>
-      <JournalHero latestBite={bites[0]} isLoading={query.isPending} now={now} />
+      <JournalHero
+        latestBite={bites[0]}
+        isLoading={query.isPending}
+        hasFirstAidButton={query.isPending || bites.length > 0}
+        now={now}
+      />
       <View style={styles.status}>
         {query.isPending && <LoadingState />}
         {query.isError && <ReadErrorState error={query.error} />}

@@ -38,18 +38,18 @@ export function BiteForm<Result>({
   const form = useSchemaForm<BiteFormValues>(initialValues, (now) =>
     createBiteSchema(now, checkIns[0]?.at),
   );
-  const [rowsBottom, setRowsBottom] = useState(0);
+  const [rowsLayout, setRowsLayout] = useState({ y: 0, height: 0 });
   return (
     <RecordForm
       title={title}
       form={form}
       saveTask={saveTask}
       onSaved={onSaved}
-      footerNote={<DetailsNote rowsBottom={rowsBottom} />}
+      footerNote={<DetailsNote rowsLayout={rowsLayout} />}
     >
       <PersonField checkInCount={checkIns.length} />
       <BodySiteField />
-      <View onLayout={({ nativeEvent: { layout } }) => setRowsBottom(layout.y + layout.height)}>
+      <View onLayout={({ nativeEvent }) => setRowsLayout(nativeEvent.layout)}>
         <DetailRows />
       </View>
       <Card>

@@ -12,18 +12,21 @@ import { useDetailSummaries } from './useDetailSummaries';
 const FRAME_HEIGHT = 64 + 8 + 81;
 
 interface DetailsNoteProps {
-  /** The lower edge of the summary rows in the scrolling content. */
-  rowsBottom: number;
+  /** Of the summary rows in the scrolling content. */
+  rowsLayout: { y: number; height: number };
 }
 
 /** Repeats the summary rows above Save when they need scrolling, so that no preset is saved unseen. */
-export function DetailsNote({ rowsBottom }: DetailsNoteProps): ReactElement | null {
+export function DetailsNote({ rowsLayout }: DetailsNoteProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const viewportHeight = useWindowDimensions().height - insets.top - insets.bottom - FRAME_HEIGHT;
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { timeTitle, timeSummary, removalSummary, locationSummary } = useDetailSummaries();
-  if (rowsBottom <= viewportHeight || isKeyboardVisible) {
+  const rowCount = removalSummary === null ? 2 : 3;
+  const filledHeight =
+    removalSummary || locationSummary ? rowsLayout.height : rowsLayout.height / rowCount;
+  if (rowsLayout.y + filledHeight <= viewportHeight || isKeyboardVisible) {
     return null;
   }
   const parts = [

@@ -21,11 +21,18 @@ const MAX_CAPTION_FONT_SCALE = 1.5;
 interface JournalHeroProps {
   latestBite: BiteSummary | undefined;
   isLoading: boolean;
+  /** False when the state below has its own link to First aid. */
+  hasFirstAidButton: boolean;
   now: Date;
 }
 
 /** Shows the days since `latestBite`, or today's date when there is none. */
-export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): ReactElement {
+export function JournalHero({
+  latestBite,
+  isLoading,
+  hasFirstAidButton,
+  now,
+}: JournalHeroProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
@@ -57,14 +64,18 @@ export function JournalHero({ latestBite, isLoading, now }: JournalHeroProps): R
           {caption}
         </Text>
       </View>
-      <Button
-        isCompact
-        variant="surface"
-        icon="firstAidFilled"
-        label={t('journal.removeTick')}
-        onPress={() => openTab('/first-aid')}
-        style={[styles.firstAidButton, isShortWindow && styles.shortWindowButton]}
-      />
+      {hasFirstAidButton ? (
+        <Button
+          isCompact
+          variant="surface"
+          icon="firstAidFilled"
+          label={t('journal.removeTick')}
+          onPress={() => openTab('/first-aid')}
+          style={[styles.firstAidButton, isShortWindow && styles.shortWindowButton]}
+        />
+      ) : (
+        <View style={styles.spacer} />
+      )}
     </View>
   );
 }
@@ -75,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   headline: { marginTop: -SPACING.md, pointerEvents: 'none' },
   // The sun and the tall spruces take the right third of the artwork.
   caption: { maxWidth: '67%' },
+  spacer: { height: 56 },
   hidden: { opacity: 0 },
   firstAidButton: {
     alignSelf: 'flex-start',

@@ -27,8 +27,8 @@ export function JournalStatus({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const savedCheckIns = useSavedCheckIns();
-  const [nextReminder] = openReminders;
-  const isAnyoneDue = nextReminder !== undefined && isDue(nextReminder, now);
+  const nextReminder = openReminders.find((reminder) => !isDue(reminder, now));
+  const isAnyoneDue = nextReminder !== openReminders[0];
   const savedTitle =
     savedCheckIns.length > 0
       ? t('journal.saved.title', { count: savedCheckIns.length })

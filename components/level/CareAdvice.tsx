@@ -46,7 +46,7 @@ export function CareAdvice({ bite }: CareAdviceProps): ReactElement | null {
       subtitle={reason}
       message={t(closingVisit ? 'advice.doctorSeen.message' : 'advice.monitor.message')}
     >
-      <EmergencySignsLink />
+      {latestCheckIn.level === 'yellow' && <EmergencySignsLink />}
     </Notice>
   );
 }

@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surfaceRaised,
   },
-  compact: { minWidth: '22%' },
+  compact: { flexGrow: 0, minWidth: '22.5%' },
   segment: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.thumbnail },
   selected: { backgroundColor: colors.accent },
 }));

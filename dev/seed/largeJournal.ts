@@ -81,9 +81,9 @@ function buildBiteRows(
     timeBasis: 'found',
     removedAt: bittenAt,
     removedAtOffset: bittenAtOffset,
-    ...resolveBodyLocation(getCyclicItem(BODY_VIEWS, biteIndex), {
+    ...resolveBodyLocation(getCyclicItem(BODY_VIEWS, Math.floor(biteIndex / PERSON_NAMES.length)), {
       x: ((biteIndex * 37) % 90) - 45,
-      y: 20 + ((biteIndex * 71) % 280),
+      y: 20 + ((biteIndex * 19) % 280),
     }),
     bodySiteText: null,
     removalMethod: getCyclicItem(REMOVAL_METHODS, biteIndex),

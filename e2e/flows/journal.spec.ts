@@ -29,7 +29,7 @@ test('a guide, its aftercare and "Record this bite" end in a Journal row that su
   page,
 }) => {
   await page.goto('/?scenario=empty');
-  await clickButton(page, 'Remove a tick');
+  await clickButton(page, 'Open First aid');
   await clickButton(page, /^Tweezers/);
   await expect(page.getByText('Step 1 of 5')).toBeInViewport();
   await advanceSteps(page, 4);

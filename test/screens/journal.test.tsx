@@ -145,13 +145,16 @@ describe('when a migration fails', () => {
     await renderApp({ device });
   });
 
-  it('shows an error instead of the empty Journal', () => {
+  it('shows an error', () => {
     expect(screen.getByText('Your journal could not be opened')).toBeOnTheScreen();
+  });
+
+  it('does not show the empty Journal', () => {
     expect(screen.queryByText('No bites recorded')).toBeNull();
   });
 
-  it('still opens a guide in two taps', async () => {
-    await pressButton('Remove a tick');
+  it('opens a guide in two taps', async () => {
+    await pressButton('Open First aid');
     await pressButton(/^Tweezers/);
 
     expect(screen.getByText('Step 1 of 5')).toBeOnTheScreen();
