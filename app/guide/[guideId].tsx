@@ -1,22 +1,20 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Guide } from '@/components/firstAid/Guide';
-import { parseGuideId, resolveRemovalMethod } from '@/lib/domain/guides';
+import { parseGuideId } from '@/lib/domain/guides';
+
+function openFirstAid(): void {
+  router.dismissTo('/first-aid');
+}
+
+/** `Redirect` would replace this screen with a second tab bar. */
+function FirstAidRedirect(): null {
+  useFocusEffect(openFirstAid);
+  return null;
+}
 
 export default function GuideScreen(): ReactElement {
-  const params = useLocalSearchParams<{ guideId: string; removalMethod?: string }>();
-  const guideId = parseGuideId(params.guideId);
-  if (guideId === null) {
-    return <Redirect href="/first-aid" />;
-  }
-
-  const removalMethod = resolveRemovalMethod(guideId, params.removalMethod);
-  return (
-    <Guide
-      key={guideId}
-      guideId={guideId}
-      onRecordBite={() => router.replace({ pathname: '/bite/new', params: { removalMethod } })}
-    />
-  );
+  const guideId = parseGuideId(useLocalSearchParams<{ guideId: string }>().guideId);
+  return guideId === null ? <FirstAidRedirect /> : <Guide guideId={guideId} />;
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import {
   OutOfReachScene,
 } from '@/components/illustrations/firstAid/DifficultSiteScenes';
 import { HookScene, PliersScene } from '@/components/illustrations/firstAid/OtherToolScenes';
+import { Button } from '@/components/ui/Button';
 
 export default function DifficultSpotScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,17 @@ export default function DifficultSpotScreen(): ReactElement {
           ...messages.pliers,
           Illustration: PliersScene,
           caution: t('guides.cautions.noSqueezing'),
-          action: <AftercareButton removalMethod="pliers" />,
+          action: (
+            <>
+              <AftercareButton removalMethod="pliers" />
+              <Button
+                isCompact
+                variant="secondary"
+                label={t('guides.links.tweezers')}
+                onPress={() => router.replace('/guide/tweezers')}
+              />
+            </>
+          ),
         },
         {
           ...messages.hook,

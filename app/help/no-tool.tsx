@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 export default function NoToolScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('firstAid.noTool.title')} footer={<AftercareButton removalMethod="fingers" />}>
+    <Screen title={t('firstAid.noTool.title')}>
       <Text>{t('firstAid.noTool.introduction')}</Text>
       <IllustratedCard
         illustration={
@@ -19,11 +19,20 @@ export default function NoToolScreen(): ReactElement {
         title={t('firstAid.noTool.fingernails.title')}
         text={t('firstAid.noTool.fingernails.text')}
         caution={t('guides.cautions.noSqueezing')}
+        action={
+          <AftercareButton
+            removalMethod="fingers"
+            label={t('firstAid.noTool.fingernails.finish')}
+          />
+        }
       />
       <IllustratedCard
         illustration={<ThreadScene description={t('firstAid.noTool.thread.illustration')} />}
         title={t('firstAid.noTool.thread.title')}
         text={t('firstAid.noTool.thread.text')}
+        action={
+          <AftercareButton removalMethod="thread" label={t('firstAid.noTool.thread.finish')} />
+        }
       />
     </Screen>
   );

@@ -3,21 +3,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { getRemovalValues } from '@/lib/domain/biteFormValues';
+import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useDraftStore, useDraftValues } from '@/lib/hooks/useDrafts';
 
 interface AftercareButtonProps {
-  removalMethod: 'fingers' | 'pliers' | 'hook';
+  removalMethod: 'fingers' | 'thread' | 'pliers' | 'hook';
+  /** Names the method where a page shows several of these buttons. */
+  label?: string;
 }
 
-/** Continues with the aftercare from a removal method that has no guide. */
-export function AftercareButton({ removalMethod }: AftercareButtonProps): ReactElement {
+/** States a removal by a method that has no guide, and continues with the aftercare. */
+export function AftercareButton({ removalMethod, label }: AftercareButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { getCurrentTime } = useDependencies();
+  const { shareValues } = useDraftStore();
+  const draftValues = useDraftValues();
 
   function openAftercare(): void {
-    router.navigate({
-      pathname: '/guide/[guideId]',
-      params: { guideId: 'aftercare', removalMethod },
+    const draftId = shareValues({
+      ...draftValues,
+      ...getRemovalValues(getCurrentTime(), removalMethod),
     });
+    // Returns to the guide that opened this page. Without one, the aftercare replaces the page.
+    router.dismissTo({ pathname: '/guide/[guideId]', params: { guideId: 'aftercare', draftId } });
   }
 
-  return <Button label={t('guides.finishRemoval')} onPress={openAftercare} />;
+  return <Button label={label ?? t('guides.finishRemoval')} onPress={openAftercare} />;
 }

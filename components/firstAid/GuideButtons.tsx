@@ -6,30 +6,25 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
-import { getForwardAction, type GuideStep } from '@/lib/domain/guides';
+import type { ForwardAction } from '@/lib/domain/guides';
 import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
 interface GuideButtonsProps {
-  step: GuideStep;
-  stepIndex: number;
-  onSelectStep: (stepIndex: number) => void;
-  onRecordBite: () => void;
+  forwardAction: ForwardAction;
+  isBackDisabled: boolean;
+  onBack: () => void;
+  onForward: () => void;
 }
 
 export function GuideButtons({
-  step,
-  stepIndex,
-  onSelectStep,
-  onRecordBite,
+  forwardAction,
+  isBackDisabled,
+  onBack,
+  onForward,
 }: GuideButtonsProps): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  const forwardAction = getForwardAction(step);
-  const backProps = {
-    label: t('common.back'),
-    isDisabled: stepIndex === 0,
-    onPress: () => onSelectStep(stepIndex - 1),
-  };
+  const backProps = { label: t('common.back'), isDisabled: isBackDisabled, onPress: onBack };
   return (
     <BottomBar>
       <View style={styles.row}>
@@ -38,13 +33,7 @@ export function GuideButtons({
         ) : (
           <Button {...backProps} variant="secondary" style={styles.back} />
         )}
-        <Button
-          label={t(`guides.${forwardAction}`)}
-          onPress={
-            forwardAction === 'recordBite' ? onRecordBite : () => onSelectStep(stepIndex + 1)
-          }
-          style={styles.forward}
-        />
+        <Button label={t(`guides.${forwardAction}`)} onPress={onForward} style={styles.forward} />
       </View>
     </BottomBar>
   );

@@ -7,12 +7,11 @@ import type { GuideStep } from '@/lib/domain/guides';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 interface GuideProgressProps {
-  steps: GuideStep[];
-  stepIndex: number;
+  step: GuideStep;
 }
 
-/** One segment per step, with a wider gap between removal and aftercare. */
-export function GuideProgress({ steps, stepIndex }: GuideProgressProps): ReactElement {
+/** One segment per step of the current section. */
+export function GuideProgress({ step }: GuideProgressProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -21,20 +20,12 @@ export function GuideProgress({ steps, stepIndex }: GuideProgressProps): ReactEl
       role="progressbar"
       aria-label={t('guides.progress')}
       aria-valuemin={0}
-      aria-valuemax={steps.length}
-      aria-valuenow={stepIndex + 1}
+      aria-valuemax={step.sectionStepCount}
+      aria-valuenow={step.number}
       style={styles.bar}
     >
-      {steps.map((step, index) => (
-        <View
-          key={step.id}
-          style={[
-            styles.segment,
-            step.section === 'removal' && styles.removalSegment,
-            index > 0 && step.number === 1 && styles.sectionStart,
-            index <= stepIndex && styles.reached,
-          ]}
-        />
+      {Array.from({ length: step.sectionStepCount }, (_, index) => (
+        <View key={index} style={[styles.segment, index < step.number && styles.reached]} />
       ))}
     </View>
   );
@@ -49,7 +40,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.md,
   },
   segment: { flex: 1, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.separator },
-  removalSegment: { flex: 2 },
-  sectionStart: { marginLeft: SPACING.sm },
   reached: { backgroundColor: colors.accent },
 }));

@@ -1,6 +1,6 @@
-import { Fragment, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Separator } from '@/components/ui/Separator';
 import { ListSheet } from '@/components/ui/Sheet';
@@ -26,11 +26,21 @@ export function StepListSheet({
   onClose,
 }: StepListSheetProps): ReactElement {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToEntry({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
+
   return (
     <ListSheet isVisible={isVisible} title={t('guides.allSteps')} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.list}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
         {steps.map((step, index) => (
-          <Fragment key={step.id}>
+          <View
+            key={step.id}
+            onLayout={index === stepIndex ? scrollToEntry : undefined}
+            style={styles.entry}
+          >
             {step.number === 1 ? (
               <Text
                 role="heading"
@@ -48,7 +58,7 @@ export function StepListSheet({
               isCurrent={index === stepIndex}
               onPress={() => onSelectStep(index)}
             />
-          </Fragment>
+          </View>
         ))}
       </ScrollView>
     </ListSheet>
@@ -57,5 +67,6 @@ export function StepListSheet({
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+  entry: { gap: SPACING.md },
   laterSection: { marginTop: SPACING.xl },
 });

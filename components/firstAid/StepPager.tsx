@@ -10,6 +10,7 @@ import {
 import { clamp } from '@/lib/domain/clamp';
 import type { GuideStep } from '@/lib/domain/guides';
 import { playLightHaptic } from '@/lib/haptics';
+import type { GuideAnswers } from '@/lib/hooks/useGuideAnswers';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 
 import { StepPage } from './StepPage';
@@ -17,11 +18,12 @@ import { StepPage } from './StepPage';
 interface StepPagerProps {
   steps: GuideStep[];
   stepIndex: number;
+  answers: GuideAnswers;
   onSwipe: (stepIndex: number) => void;
 }
 
 /** Horizontal pages that follow `stepIndex`. Only that page and its neighbours are mounted. */
-export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactElement {
+export function StepPager({ steps, stepIndex, answers, onSwipe }: StepPagerProps): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
   const scrollRef = useRef<ScrollView>(null);
   // The page nearest to the scroll offset. It lags behind `stepIndex` during `scrollTo`.
@@ -70,7 +72,7 @@ export function StepPager({ steps, stepIndex, onSwipe }: StepPagerProps): ReactE
       {steps.map((step, index) => (
         <View key={step.id} aria-hidden={index !== stepIndex} style={{ width, height }}>
           {Math.abs(index - stepIndex) <= 1 && (
-            <StepPage step={step} height={height} isActive={index === stepIndex} />
+            <StepPage step={step} answers={answers} width={width} isActive={index === stepIndex} />
           )}
         </View>
       ))}

@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import type { ComponentType } from 'react';
 
 import { BodyCheckScene } from '@/components/illustrations/body/BodyCheckScene';
@@ -35,50 +34,71 @@ import type { SceneProps } from '@/components/illustrations/Scene';
 import type { GuideStepId } from '@/lib/domain/guides';
 import type { guides } from '@/lib/i18n/en/guides';
 
-interface HelpLink {
-  labelKey: keyof typeof guides.links;
-  href: Href;
-}
+import {
+  FinalRemovalAnswer,
+  RemovalAnswer,
+  SitePhotoAnswer,
+  TickIntactAnswer,
+  type StepAnswerProps,
+} from './StepAnswers';
+
+export type StepLinkId = keyof typeof guides.links;
 
 interface StepContent {
   Illustration: ComponentType<SceneProps>;
   cautionKey?: keyof typeof guides.cautions;
   tipKey?: keyof typeof guides.tips;
-  helpLink?: HelpLink;
+  linkIds?: StepLinkId[];
+  Answer?: ComponentType<StepAnswerProps>;
 }
 
-const STUCK_LINK: HelpLink = { labelKey: 'stuck', href: '/help/stuck' };
-const REMNANT_LINK: HelpLink = { labelKey: 'remnant', href: '/help/remnant' };
-const DOCTOR_LINK: HelpLink = { labelKey: 'doctor', href: '/help/doctor' };
-
 export const STEP_CONTENT: Record<GuideStepId, StepContent> = {
-  tweezersChoose: { Illustration: TweezersChooseScene, cautionKey: 'applyNothing' },
+  tweezersChoose: {
+    Illustration: TweezersChooseScene,
+    cautionKey: 'applyNothing',
+    linkIds: ['noTool'],
+  },
   tweezersStretch: { Illustration: TweezersStretchScene },
   tweezersGrip: { Illustration: TweezersGripScene, cautionKey: 'noSqueezing' },
   tweezersPull: { Illustration: TweezersPullScene, cautionKey: 'noJerking' },
   tweezersLoosen: {
     Illustration: TweezersLoosenScene,
     tipKey: 'severalTries',
-    helpLink: STUCK_LINK,
+    linkIds: ['stuck'],
+    Answer: RemovalAnswer,
   },
 
   cardChoose: { Illustration: CardChooseScene, cautionKey: 'applyNothing' },
   cardPosition: { Illustration: CardPositionScene },
   cardSlot: { Illustration: CardSlotScene, cautionKey: 'noSqueezing' },
   cardPush: { Illustration: CardPushScene, cautionKey: 'noLevering' },
-  cardSwitch: { Illustration: CardSwitchScene, tipKey: 'severalTries', helpLink: STUCK_LINK },
+  cardSwitch: {
+    Illustration: CardSwitchScene,
+    linkIds: ['tweezers', 'noTool', 'stuck'],
+    Answer: RemovalAnswer,
+  },
 
   loopOpen: { Illustration: LoopOpenScene, cautionKey: 'applyNothing' },
   loopPosition: { Illustration: LoopPositionScene },
   loopTighten: { Illustration: LoopTightenScene, cautionKey: 'noSqueezing' },
   loopPull: { Illustration: LoopPullScene, cautionKey: 'noJerking' },
-  loopRetry: { Illustration: LoopRetryScene, tipKey: 'severalTries', helpLink: STUCK_LINK },
+  loopRetry: {
+    Illustration: LoopRetryScene,
+    tipKey: 'severalTries',
+    linkIds: ['stuck'],
+    Answer: RemovalAnswer,
+  },
 
-  inspect: { Illustration: InspectTickScene, cautionKey: 'noDigging', helpLink: REMNANT_LINK },
+  inspect: {
+    Illustration: InspectTickScene,
+    cautionKey: 'noDigging',
+    linkIds: ['remnant'],
+    Answer: TickIntactAnswer,
+  },
   disinfect: { Illustration: DisinfectScene },
   dispose: { Illustration: DisposeScene, cautionKey: 'noBareFingers' },
   checkBody: { Illustration: BodyCheckScene, tipKey: 'repeatCheck' },
-  markSite: { Illustration: MarkSiteScene },
-  noteDate: { Illustration: NoteDateScene },
-  watch: { Illustration: WatchScene, helpLink: DOCTOR_LINK },
+  markSite: { Illustration: MarkSiteScene, Answer: SitePhotoAnswer },
+  watch: { Illustration: WatchScene, linkIds: ['doctor'] },
+  noteDate: { Illustration: NoteDateScene, Answer: FinalRemovalAnswer },
 };

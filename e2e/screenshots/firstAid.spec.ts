@@ -1,5 +1,7 @@
+import { generateTickImage, setWebcamImage } from '@/e2e/support/generatedImages';
+import { clickButton, clickControl, clickLocator } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
-import { getForwardAction, listGuideSteps } from '@/lib/domain/guides';
+import { listGuideSteps } from '@/lib/domain/guides';
 
 const GUIDE_SECTIONS = {
   tweezers: 'removal',
@@ -21,6 +23,11 @@ const HELP_PAGES = {
   sources: 'sources',
 };
 const TOPIC_LIST_ROUTES = ['difficult-spot', 'questions'];
+
+async function openStep(page, t, stepId) {
+  await clickButton(page, t('guides.allSteps'));
+  await clickLocator(page, page.getByRole('button', { name: t(`guides.steps.${stepId}.title`) }));
+}
 
 test('First aid tab', async ({ page, t, captureScreen }) => {
   await page.goto('/first-aid');
@@ -75,7 +82,7 @@ for (const [guideId, section] of Object.entries(GUIDE_SECTIONS)) {
     for (const step of steps) {
       await page.getByRole('heading', { name: t(`guides.steps.${step.id}.title`) }).waitFor();
       await captureScreen(`guide-${guideId}-${step.number}`);
-      if (getForwardAction(step) === 'next') {
+      if (step.number < step.sectionStepCount) {
         await page.getByRole('button', { name: t('guides.next'), exact: true }).click();
       }
     }
@@ -84,7 +91,37 @@ for (const [guideId, section] of Object.entries(GUIDE_SECTIONS)) {
 
 test('list of all steps', async ({ page, t, captureScreen }) => {
   await page.goto('/guide/tweezers');
-  await page.getByRole('button', { name: t('guides.allSteps') }).click();
+  await openStep(page, t, 'tweezersGrip');
+  await clickButton(page, t('guides.allSteps'));
   await captureScreen('guide-list');
   await captureScreen('guide-list-full', { isFullHeight: true });
+});
+
+test('answers in a guide', async ({ page, t, captureScreen }) => {
+  await setWebcamImage(page, await generateTickImage());
+  await page.goto('/guide/tweezers?scenario=empty');
+  await openStep(page, t, 'tweezersLoosen');
+  await clickButton(page, t('guides.finishRemoval'));
+  await clickControl(page, 'radio', t('biteForm.yes'));
+  await captureScreen('guide-answer-whole');
+
+  await clickButton(page, t('common.back'));
+  await captureScreen('guide-answer-removal');
+
+  await openStep(page, t, 'markSite');
+  await clickButton(page, t('guides.answers.takePhoto'));
+  await clickButton(page, t('camera.permission.action'));
+  await clickButton(page, t('camera.shutter'));
+  await clickButton(page, t('camera.review.usePhoto'));
+  await captureScreen('guide-answer-photo');
+
+  await openStep(page, t, 'noteDate');
+  await captureScreen('guide-answer-summary');
+
+  await clickButton(page, t('common.close'));
+  await captureScreen('guide-closing');
+
+  await clickButton(page, t('guides.recordBite'));
+  await page.getByRole('button', { name: t('common.save') }).waitFor();
+  await captureScreen('guide-form');
 });

@@ -33,17 +33,12 @@ export function getNewBiteValues(bittenAt: Time, personName: string): BiteFormVa
   };
 }
 
-/** For a tick that was just removed with a first-aid guide. */
-export function getRemovedTickValues(
+/** What "The tick is out" states: the tick was found and removed at `now`. */
+export function getRemovalValues(
   now: Date,
-  personName: string,
   removalMethod: RemovalMethod,
-): BiteFormValues {
-  return {
-    ...getNewBiteValues(now, personName),
-    removedAt: now,
-    removalMethod,
-  };
+): Pick<BiteFormValues, 'bittenAt' | 'removedAt' | 'removalMethod'> {
+  return { bittenAt: now, removedAt: now, removalMethod };
 }
 
 /** A removal that is added to a past bite starts on the day of that bite. */

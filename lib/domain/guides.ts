@@ -1,6 +1,3 @@
-import type { RemovalMethod } from './entities';
-import { parseRemovalMethod } from './removalMethod';
-
 export const TOOL_IDS = ['tweezers', 'card', 'loop'] as const;
 const GUIDE_IDS = [...TOOL_IDS, 'aftercare'] as const;
 
@@ -16,13 +13,14 @@ const AFTERCARE_STEP_IDS = [
   'dispose',
   'checkBody',
   'markSite',
-  'noteDate',
   'watch',
+  'noteDate',
 ] as const;
 
 export type ToolId = (typeof TOOL_IDS)[number];
 export type GuideId = (typeof GUIDE_IDS)[number];
 type GuideSection = 'removal' | 'aftercare';
+export type ForwardAction = 'next' | 'finishRemoval' | 'recordBite';
 export type GuideStepId =
   (typeof REMOVAL_STEP_IDS)[ToolId][number] | (typeof AFTERCARE_STEP_IDS)[number];
 
@@ -56,17 +54,6 @@ export function parseGuideId(value: string | undefined): GuideId | null {
   return GUIDE_IDS.find((guideId) => guideId === value) ?? null;
 }
 
-/** A tool guide implies its method. Aftercare uses `requestedMethod`, or `unknown` if that is invalid. */
-export function resolveRemovalMethod(
-  guideId: GuideId,
-  requestedMethod: string | undefined,
-): RemovalMethod {
-  if (guideId !== 'aftercare') {
-    return guideId;
-  }
-  return parseRemovalMethod(requestedMethod) ?? 'unknown';
-}
-
 export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): GuideStep {
   const step = steps[stepIndex];
   if (!step) {
@@ -75,10 +62,21 @@ export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): Gu
   return step;
 }
 
-/** Returns the main action of `step`. The last step of each section has its own. */
-export function getForwardAction(step: GuideStep): 'next' | 'finishRemoval' | 'recordBite' {
-  if (step.number < step.sectionStepCount) {
-    return 'next';
+export function findAftercareIndex(steps: readonly GuideStep[]): number {
+  return steps.findIndex((step) => step.section === 'aftercare');
+}
+
+/** Returns the main action of a step. `finishRemoval` is still offered one swipe past the removal. */
+export function getForwardAction(
+  steps: readonly GuideStep[],
+  stepIndex: number,
+  isTickRemoved: boolean,
+): ForwardAction {
+  if (stepIndex === steps.length - 1) {
+    return 'recordBite';
   }
-  return step.section === 'removal' ? 'finishRemoval' : 'recordBite';
+  const aftercareIndex = findAftercareIndex(steps);
+  const isEndOfRemoval =
+    aftercareIndex > 0 && [aftercareIndex - 1, aftercareIndex].includes(stepIndex);
+  return isEndOfRemoval && !isTickRemoved ? 'finishRemoval' : 'next';
 }

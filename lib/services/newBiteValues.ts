@@ -1,18 +1,11 @@
 import { selectBiteDetail } from '@/lib/db/biteDetailQueries';
 import { selectDefaultPersonName } from '@/lib/db/personQueries';
-import {
-  getAdditionalTickValues,
-  getNewBiteValues,
-  getRemovedTickValues,
-} from '@/lib/domain/biteFormValues';
+import { getAdditionalTickValues, getNewBiteValues } from '@/lib/domain/biteFormValues';
 import type { BiteFormValues } from '@/lib/domain/biteSchema';
-import { parseRemovalMethod } from '@/lib/domain/removalMethod';
 
 import type { ServiceContext } from './serviceContext';
 
-export type NewBiteParameters = Partial<
-  Record<'removalMethod' | 'sourceBiteId' | 'timeBasis', string>
->;
+export type NewBiteParameters = Partial<Record<'sourceBiteId' | 'timeBasis', string>>;
 
 /** Returns null when `sourceBiteId` names a deleted bite. */
 export function loadNewBiteValues(
@@ -23,12 +16,6 @@ export function loadNewBiteValues(
     const sourceBite = selectBiteDetail(database, parameters.sourceBiteId);
     return sourceBite && getAdditionalTickValues(sourceBite);
   }
-  const personName = selectDefaultPersonName(database);
-  if (parameters.timeBasis === 'noticed') {
-    return { ...getNewBiteValues(getCurrentTime(), personName), timeBasis: 'noticed' };
-  }
-  const removalMethod = parseRemovalMethod(parameters.removalMethod);
-  return removalMethod
-    ? getRemovedTickValues(getCurrentTime(), personName, removalMethod)
-    : getNewBiteValues(getCurrentTime(), personName);
+  const values = getNewBiteValues(getCurrentTime(), selectDefaultPersonName(database));
+  return parameters.timeBasis === 'noticed' ? { ...values, timeBasis: 'noticed' } : values;
 }

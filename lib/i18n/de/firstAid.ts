@@ -13,11 +13,13 @@ export const firstAid: typeof english = {
     fingernails: {
       title: 'Mit den Finger\u00adnägeln',
       text: 'Setzen Sie zwei Finger\u00adnägel direkt an der Haut an, unter dem Zecken\u00adkörper. Ziehen Sie langsam und gerade.',
+      finish: 'Mit den Nägeln entfernt',
       illustration: 'Zwei Fingernägel fassen die Zecke an der Haut, unterhalb ihres Körpers.',
     },
     thread: {
       title: 'Oder mit einem Faden',
       text: 'Legen Sie einen dünnen Faden direkt an der Haut eng um die Zecke. Ziehen Sie langsam und gerade.',
+      finish: 'Mit dem Faden entfernt',
       illustration: 'Ein Faden liegt um die Mundwerkzeuge und wird von der Haut weggezogen.',
     },
   },

@@ -23,6 +23,24 @@ export const guides: typeof english = {
   next: 'Weiter',
   finishRemoval: 'Die Zecke ist raus',
   recordBite: 'Stich eintragen',
+  answers: {
+    removedAt: 'Raus um {{time}}',
+    undo: 'Doch nicht',
+    undoRemoval: 'Doch nicht: Die Zecke sitzt noch fest',
+    confirmRemoval: 'Gerade eben entfernt',
+    takePhoto: 'Foto machen',
+    photoTaken: 'Foto aufgenommen',
+    deletePhoto: 'Foto löschen',
+    photoCount_one: '1 Foto',
+    photoCount_other: '{{count}} Fotos',
+  },
+  closing: {
+    title: 'Stich eintragen?',
+    message:
+      'Noch ist nichts gespeichert. Bei Beschwerden fragt die Arztpraxis nach Datum und Stelle.',
+    discard: 'Nicht eintragen',
+    cancel: 'Zurück zur Anleitung',
+  },
   steps: {
     tweezersChoose: {
       title: 'Spitze Pinzette nehmen',
@@ -129,7 +147,7 @@ export const guides: typeof english = {
     },
     noteDate: {
       title: 'Datum notieren',
-      text: 'Halten Sie das heutige Datum und die Körper\u00adstelle fest. Beides können Sie am Ende dieser Anleitung speichern.',
+      text: 'Tragen Sie Datum und Körper\u00adstelle ein. Tickmark sagt Ihnen dann, wann die nächste Kontrolle ansteht.',
       illustration:
         'Ein Kalender, in dem der Tag des Stichs eingekreist ist, und ein Handy mit einem Foto der Stelle.',
     },
@@ -153,6 +171,8 @@ export const guides: typeof english = {
     repeatCheck: 'Morgen erneut absuchen. Bei Kindern sitzen Zecken oft am Kopf.',
   },
   links: {
+    tweezers: 'Zur Pinzette wechseln',
+    noTool: 'Finger\u00adnägel nehmen',
     stuck: 'Zecke löst sich nicht?',
     remnant: 'Steckt noch ein Rest?',
     doctor: 'Wann Sie Hilfe brauchen',

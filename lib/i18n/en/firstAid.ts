@@ -11,11 +11,13 @@ export const firstAid = {
     fingernails: {
       title: 'Use your fingernails',
       text: 'Grip the tick between two nails, right at the skin and below its body. Pull slowly and straight.',
+      finish: 'Removed with fingernails',
       illustration: 'Two fingernails grip the tick at the skin, below its body.',
     },
     thread: {
       title: 'Or use a fine thread',
       text: 'Loop it around the tick at the skin and draw it tight. Pull slowly and straight.',
+      finish: 'Removed with a thread',
       illustration: 'A thread is looped around the mouthparts and pulled away from the skin.',
     },
   },

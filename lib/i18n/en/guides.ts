@@ -16,6 +16,23 @@ export const guides = {
   next: 'Next step',
   finishRemoval: 'The tick is out',
   recordBite: 'Record this bite',
+  answers: {
+    removedAt: 'Out at {{time}}',
+    undo: 'Undo',
+    undoRemoval: 'Undo: the tick is not out',
+    confirmRemoval: 'It came out just now',
+    takePhoto: 'Take a photo',
+    photoTaken: 'Photo taken',
+    deletePhoto: 'Delete photo',
+    photoCount_one: '1 photo',
+    photoCount_other: '{{count}} photos',
+  },
+  closing: {
+    title: 'Record this bite?',
+    message: 'Nothing is saved yet. If you fall ill, a doctor will ask for the date and the site.',
+    discard: 'Don’t record',
+    cancel: 'Back to the guide',
+  },
   steps: {
     tweezersChoose: {
       title: 'Use pointed tweezers',
@@ -119,7 +136,7 @@ export const guides = {
     },
     noteDate: {
       title: 'Note the date',
-      text: 'Keep a record of today’s date and where on the body the tick was. You can save both at the end of this guide.',
+      text: 'Record the date and where on the body the tick was. Tickmark then tells you when to check the site.',
       illustration:
         'A calendar with the day of the bite circled, and a phone with a photo of the site.',
     },
@@ -143,6 +160,8 @@ export const guides = {
     repeatCheck: 'Look again tomorrow. On children, ticks often attach to the head.',
   },
   links: {
+    tweezers: 'Change to tweezers',
+    noTool: 'Use your fingernails',
     stuck: 'It won’t come out',
     remnant: 'Part left in the skin?',
     doctor: 'When to get help',
