@@ -7,31 +7,31 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BiteSummary } from '@/lib/domain/entities';
-import { groupBitesByPerson } from '@/lib/domain/personGroups';
+import { groupBy } from '@/lib/domain/groupBy';
 
 interface PersonPickerProps {
   bites: BiteSummary[];
-  /** Null selects the bites without a name. */
-  selectedName: string | null;
-  onSelect: (personName: string | null) => void;
+  /** Null for the unnamed person. */
+  selectedId: string | null;
+  onSelect: (personId: string | null) => void;
 }
 
-export function PersonPicker({ bites, selectedName, onSelect }: PersonPickerProps): ReactElement {
+export function PersonPicker({ bites, selectedId, onSelect }: PersonPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('report.export.scopes.person')}>
       <Card>
-        {groupBitesByPerson(bites).map((group) => {
-          const title = group.personName ?? t('report.unnamedPerson');
-          const subtitle = t('report.biteCount', { count: group.bites.length });
-          const isSelected = group.personName === selectedName;
+        {[...groupBy(bites, (bite) => bite.personId)].map(([personId, personBites]) => {
+          const title = personBites[0].personName ?? t('report.unnamedPerson');
+          const subtitle = t('terms.biteCount', { count: personBites.length });
+          const isSelected = personId === selectedId;
           return (
             <Touchable
-              key={group.personName ?? ''}
+              key={personId ?? ''}
               role="radio"
               aria-label={`${title}, ${subtitle}`}
               aria-checked={isSelected}
-              onPress={() => onSelect(group.personName)}
+              onPress={() => onSelect(personId)}
             >
               <ListRow
                 icon="person"

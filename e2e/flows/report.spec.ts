@@ -4,12 +4,8 @@ import { execFileSync } from 'node:child_process';
 import { expect } from '@playwright/test';
 
 import { test } from '@/e2e/support/fixtures';
-import {
-  clickBodySite,
-  clickButton,
-  clickControl,
-  openSampleBite,
-} from '@/e2e/support/pageActions';
+import { clickBodySite, clickButton, clickControl } from '@/e2e/support/pageActions';
+import { printPdf, readPageTexts } from '@/e2e/support/printedPages';
 
 /** Clicks `buttonName` and returns the path of the printed PDF. */
 async function exportPdf(page, buttonName) {
@@ -17,19 +13,7 @@ async function exportPdf(page, buttonName) {
   await clickButton(page, buttonName);
   const reportPage = await reportPagePromise;
   await reportPage.waitForLoadState();
-  const path = test.info().outputPath('report.pdf');
-  await reportPage.pdf({ path, format: 'A4' });
-  return path;
-}
-
-/** Returns the text of each page, without indentation and with one space between columns. */
-function readPageTexts(path) {
-  const text = execFileSync('pdftotext', ['-layout', path, '-'], { encoding: 'utf8' });
-  return text
-    .replace(/^ +/gm, '')
-    .replace(/[ \u00a0]+/g, ' ')
-    .split('\f')
-    .slice(0, -1);
+  return printPdf(reportPage);
 }
 
 function countJpegImages(path) {
@@ -38,15 +22,15 @@ function countJpegImages(path) {
 
 test('the PDF of a bite holds its fields, both check-ins and its photos', async ({ page }) => {
   await page.goto('/?scenario=sample');
-  await openSampleBite(page, 'Mia');
+  await clickButton(page, /^Behind the left knee · Mia,/);
 
   const path = await exportPdf(page, 'Export PDF');
 
-  const [text] = readPageTexts(path);
-  expect(text).toContain('Bite site: Behind the knee · Right');
-  expect(text).toMatch(/Card Yes\s+Place\s+Garden/);
+  const text = readPageTexts(path).join('');
+  expect(text).toContain('Bite 3 · Behind the left knee');
+  expect(text).toContain('Card No Hinterzarten');
   expect(text).toMatch(/^3 .* No symptoms/m);
-  expect(text).toMatch(/^7 .* Symptoms noted Redness \(mild\)\s+Swelling \(mild\)/m);
+  expect(text).toMatch(/^7 .* Symptoms noted Redness \(mild, 2 cm\)/m);
   expect(countJpegImages(path)).toBe(3);
 });
 
@@ -73,25 +57,23 @@ test.describe('the PDF of all sample bites', () => {
     pageTexts = readPageTexts(await exportPdf(page, 'Generate PDF'));
   });
 
-  test('has the overview and then one page for each bite', () => {
-    expect(pageTexts).toEqual([
-      expect.stringContaining('Overview'),
-      expect.stringContaining('Bite site: Arm'),
-      expect.stringContaining('Bite site: Behind the knee'),
-      expect.stringContaining('Bite site: Leg'),
-      expect.stringContaining('Bite site: Neck'),
-    ]);
+  test('starts each person on a new page', () => {
+    const firstNames = pageTexts.map((text) => text.match(/^Tick bite report .*\s+(\w+)/)?.[1]);
+
+    expect(firstNames.filter(Boolean)).toEqual(['Jonas', 'Anna', 'Mia', 'Lena']);
+  });
+
+  test('has no page break between two bites', () => {
+    expect(pageTexts).toContainEqual(
+      expect.stringMatching(/Bite 1 · Head.*Bite 2 · Right armpit/s),
+    );
   });
 
   test('ends each page with the disclaimer and the page number', () => {
     const footerPattern = /\nUser-recorded, not a diagnosis .*Page (\S+)\s*$/;
 
-    expect(pageTexts.map((text) => text.match(footerPattern)?.[1])).toEqual([
-      '1/5',
-      '2/5',
-      '3/5',
-      '4/5',
-      '5/5',
-    ]);
+    expect(pageTexts.map((text) => text.match(footerPattern)?.[1])).toEqual(
+      pageTexts.map((_, index) => `${index + 1}/${pageTexts.length}`),
+    );
   });
 });

@@ -12,7 +12,7 @@ function suspendImageDecoding(page) {
 
 test('export', async ({ page, t, captureScreen }) => {
   await page.goto('/export?scenario=sample&injectedFaults=print');
-  await page.getByText(t('report.export.heading')).waitFor();
+  await page.getByText(t('report.export.summaryScope.bite')).waitFor();
   await captureScreen('export-bite');
   await clickControl(page, 'radio', t('report.export.scopes.person'));
   await captureScreen('export-person', FULL_HEIGHT);
@@ -26,6 +26,15 @@ test('export', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('common.retry'));
   await findControl(page, 'progressbar', /1/).waitFor();
   await captureScreen('export-progress');
+});
+
+test('export of a year', async ({ page, t, captureScreen }) => {
+  await page.goto('/export?scenario=large');
+  await clickControl(page, 'radio', t('report.export.scopes.person'));
+  await captureScreen('export-person-years', FULL_HEIGHT);
+  await clickControl(page, 'radio', t('report.export.scopes.all'));
+  await clickControl(page, 'radio', /^\d{4}$/);
+  await captureScreen('export-year', FULL_HEIGHT);
 });
 
 test('export without bites', async ({ page, t, captureScreen }) => {

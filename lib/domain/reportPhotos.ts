@@ -1,5 +1,7 @@
-import type { Photo } from './entities';
-import { selectBitePhotos } from './photo';
+import { isSkinSymptom } from './checkInGroups';
+import { LEVELS, type BiteDetail, type Photo } from './entities';
+import { getLargestDiameter } from './largestDiameter';
+import { sortByScores } from './sortByScores';
 
 const MAX_REPORT_PHOTO_COUNT = 6;
 
@@ -21,13 +23,24 @@ export function getReportLongEdge(photoCount: number): number {
 }
 
 /**
- * Selects the first bite photo, then the newest check-in photos, then the other bite photos.
- * `photos` and the result are in time order.
+ * Returns the photos to print, the most important first: one of the check-in with the highest level
+ * (the widest rash on a tie), the newest, the first, one of each other check-in with a skin symptom,
+ * and then the rest, newest first.
  */
-export function selectReportPhotos(photos: Photo[]): Photo[] {
-  const bitePhotos = selectBitePhotos(photos);
-  const newestCheckInPhotos = photos.filter(({ checkInId }) => checkInId !== null).reverse();
-  const rankedPhotos = [...bitePhotos.slice(0, 1), ...newestCheckInPhotos, ...bitePhotos.slice(1)];
-  const selectedPhotos = rankedPhotos.slice(0, MAX_REPORT_PHOTO_COUNT);
-  return photos.filter((photo) => selectedPhotos.includes(photo));
+export function selectReportPhotos({ photos, checkIns }: BiteDetail): Photo[] {
+  const newestCheckIns = checkIns.filter((checkIn) => checkIn.photos.length > 0).reverse();
+  const [peakCheckIn] = sortByScores(newestCheckIns, ({ level, symptoms }) => [
+    LEVELS.indexOf(level),
+    getLargestDiameter(symptoms),
+  ]);
+  const keyPhotos = [peakCheckIn?.photos.at(-1), photos.at(-1), photos.at(0)].filter(
+    (photo) => photo !== undefined,
+  );
+  const skinSymptomPhotos = newestCheckIns
+    .filter(({ symptoms }) => symptoms.some(isSkinSymptom))
+    .filter(({ id }) => !keyPhotos.some(({ checkInId }) => checkInId === id))
+    .flatMap((checkIn) => checkIn.photos.slice(-1));
+  const rankedPhotos = [...keyPhotos, ...skinSymptomPhotos, ...[...photos].reverse()];
+  const photosById = new Map(rankedPhotos.map((photo) => [photo.id, photo]));
+  return [...photosById.values()].slice(0, MAX_REPORT_PHOTO_COUNT);
 }

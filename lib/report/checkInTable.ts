@@ -1,55 +1,85 @@
-import { getDayOffset } from '@/lib/domain/biteTimes';
 import type { BiteDetail, CheckInDetail } from '@/lib/domain/entities';
+import { getLargestDiameter } from '@/lib/domain/largestDiameter';
 import { RED_RASH_DIAMETER_CM } from '@/lib/domain/level';
-import { listRashMeasurements } from '@/lib/domain/symptomHistory';
+import { splitIntoRuns, type Run } from '@/lib/domain/splitIntoRuns';
 
-import { renderSymptomList } from './fragments';
+import {
+  EMPTY_CELL,
+  formatDateRange,
+  formatNumberRange,
+  formatNumberRanges,
+  getDayNumber,
+} from './fragments';
 import { html, type Html } from './html';
 import { renderLevelBadge } from './levelBadge';
-import type { ReportContext } from './reportData';
+import type { ReportContext } from './reportContext';
+
+/** This many consecutive check-ins without symptoms share a row. */
+const MIN_SHARED_ROW_COUNT = 3;
 
 /** The bars of a table share the scale `fullBarCm`, so that growth shows down the column. */
-function renderDiameter(context: ReportContext, diameterCm: number, fullBarCm: number): Html {
-  const widthPercent = Math.round((diameterCm / fullBarCm) * 100);
-  return html`<p class="diameter">${context.formatDiameter(diameterCm)}</p>
-    <div class="diameter-bar" style="width: ${widthPercent}%"></div>`;
+function renderDiameterBar(checkIn: CheckInDetail, fullBarCm: number): Html | null {
+  const widthPercent = Math.round((getLargestDiameter(checkIn.symptoms) / fullBarCm) * 100);
+  return widthPercent === 0
+    ? null
+    : html`<span class="diameter-bar"><i style="width: ${widthPercent}%"></i></span>`;
 }
 
-export function renderCheckInTable(context: ReportContext, bite: BiteDetail): Html | null {
+function renderSharedRow(context: ReportContext, bite: BiteDetail, run: Run<CheckInDetail>): Html {
+  const { items: checkIns, first, last } = run;
+  const days = formatNumberRanges(checkIns.map((checkIn) => getDayNumber(bite, checkIn)));
+  return html`<tr>
+    <td class="emphasis">
+      ${formatNumberRange(getDayNumber(bite, first), getDayNumber(bite, last))}
+    </td>
+    <td>${formatDateRange(context, first, last)}</td>
+    <td>${renderLevelBadge(context, first.level)}</td>
+    <td class="secondary">
+      ${context.t('report.checkInsOnDays', { count: checkIns.length, days })}
+    </td>
+  </tr>`;
+}
+
+export function renderCheckInTable(context: ReportContext, bite: BiteDetail): Html {
+  const { t, formatMediumDate, formatSymptom, formatTime } = context;
   if (bite.checkIns.length === 0) {
-    return null;
+    return html`<p class="secondary">${t('terms.noCheckIn')}</p>`;
   }
-  const { t, formatMediumDate, formatTime } = context;
-  const diameters = listRashMeasurements(bite.checkIns).map(({ diameterCm }) => diameterCm);
-  const hasDiameters = diameters.length > 0;
-  const fullBarCm = Math.max(RED_RASH_DIAMETER_CM, ...diameters);
+  const largestDiameterCm = getLargestDiameter(bite.checkIns.flatMap(({ symptoms }) => symptoms));
+  const fullBarCm = Math.max(RED_RASH_DIAMETER_CM, largestDiameterCm);
 
   function renderRow(checkIn: CheckInDetail): Html {
-    const diameter = listRashMeasurements([checkIn]).map(({ diameterCm }) =>
-      renderDiameter(context, diameterCm, fullBarCm),
-    );
+    const symptomText = checkIn.symptoms.map(formatSymptom).join('; ');
     return html`<tr>
-      <td><strong>${getDayOffset(bite, checkIn)}</strong></td>
+      <td class="emphasis">${getDayNumber(bite, checkIn)}</td>
       <td>${formatMediumDate(checkIn)}<span class="secondary">, ${formatTime(checkIn)}</span></td>
       <td>${renderLevelBadge(context, checkIn.level)}</td>
-      <td>${checkIn.symptoms.length > 0 ? renderSymptomList(context, checkIn.symptoms) : '–'}</td>
-      ${hasDiameters && html`<td>${diameter}</td>`}
+      <td>${renderDiameterBar(checkIn, fullBarCm)}${symptomText || EMPTY_CELL}</td>
     </tr>`;
   }
 
-  return html`<h3>${t('biteDetail.checkIns')}</h3>
-    <table>
-      <thead>
-        <tr>
-          <th class="day-column">${t('report.columns.day')}</th>
-          <th class="date-column">${t('report.columns.date')}</th>
-          <th class="level-column">${t('report.columns.level')}</th>
-          <th>${t('report.columns.symptoms')}</th>
-          ${hasDiameters && html`<th class="diameter-column">${t('report.columns.diameter')}</th>`}
-        </tr>
-      </thead>
-      <tbody>
-        ${bite.checkIns.map(renderRow)}
-      </tbody>
-    </table>`;
+  const rows = splitIntoRuns(
+    bite.checkIns,
+    (previousCheckIn, checkIn) => previousCheckIn.level === 'green' && checkIn.level === 'green',
+  ).map((run) =>
+    run.items.length >= MIN_SHARED_ROW_COUNT
+      ? renderSharedRow(context, bite, run)
+      : run.items.map(renderRow),
+  );
+  const barHeading =
+    largestDiameterCm > 0 &&
+    html`<span class="diameter-bar">${t('report.columns.diameter')}</span>`;
+  return html`<table>
+    <thead>
+      <tr>
+        <th class="day-column">${t('report.columns.day')}</th>
+        <th class="time-column">${t('report.columns.checkIn')}</th>
+        <th class="level-column">${t('report.columns.level')}</th>
+        <th>${barHeading} ${t('report.columns.symptoms')}</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${rows}
+    </tbody>
+  </table>`;
 }

@@ -1,48 +1,55 @@
 // The small parts that several sections of the report share.
-import { getDayOffset } from '@/lib/domain/biteTimes';
-import { SEVERITIES, type Bite, type Symptom } from '@/lib/domain/entities';
-import type { Time } from '@/lib/domain/recordedTime';
+import { getDayOffset, type BiteTimeFields } from '@/lib/domain/biteTimes';
+import { getEpochDay, getWallClock, type Time } from '@/lib/domain/recordedTime';
+import { splitIntoRuns } from '@/lib/domain/splitIntoRuns';
 
-import { html, type Html, type HtmlContent } from './html';
-import type { ReportContext } from './reportData';
+import { html, type Html } from './html';
+import type { ReportContext } from './reportContext';
 
-export function formatDay({ t }: ReportContext, bite: Bite, time: Time): string {
-  return t('terms.day', { dayOffset: getDayOffset(bite, time) });
+export const EMPTY_CELL = '–';
+
+/** Joins the parts that are present. */
+export function joinParts(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }
 
-/** A time before the bite, such as that of an old gallery photo, gets no day number. */
-export function renderDayAndDate(context: ReportContext, bite: Bite, time: Time): Html {
-  const hasDay = getDayOffset(bite, time) >= 0;
-  return html`${hasDay && html`<strong class="day-number">${formatDay(context, bite, time)}</strong>`}
-    <span class="day-date secondary">${context.formatMediumDate(time)}</span>`;
+export function formatNumberRange(first: number, last: number): string {
+  return first === last ? `${first}` : `${first}–${last}`;
 }
 
-function renderSymptom(
-  { t, formatSymptom, formatSymptomDetails }: ReportContext,
-  symptom: Symptom,
-): Html {
-  const dots = SEVERITIES.map((grade) =>
-    grade <= symptom.severity ? html`<i class="filled"></i>` : html`<i></i>`,
-  );
-  // The report uses the clinical term for a stiff neck.
-  const text =
-    symptom.code === 'stiff_neck'
-      ? `${t('report.neckStiffness')} ${formatSymptomDetails(symptom)}`
-      : formatSymptom(symptom);
-  return html`<li><span class="severity">${dots}</span>${text}</li>`;
+/** 1–3, 7 */
+export function formatNumberRanges(numbers: number[]): string {
+  const sortedNumbers = [...new Set(numbers)].sort((first, second) => first - second);
+  return splitIntoRuns(sortedNumbers, (previousNumber, number) => number === previousNumber + 1)
+    .map(({ first, last }) => formatNumberRange(first, last))
+    .join(', ');
 }
 
-export function renderSymptomList(context: ReportContext, symptoms: Symptom[]): Html {
-  return html`<ul class="symptoms">
-    ${symptoms.map((symptom) => renderSymptom(context, symptom))}
-  </ul>`;
+/** 4 Jun to 22 Jun 2027, or one date when both times have it. */
+export function formatDateRange(context: ReportContext, firstTime: Time, lastTime: Time): string {
+  const { t, formatMediumDate, formatShortDate } = context;
+  if (getEpochDay(firstTime) === getEpochDay(lastTime)) {
+    return formatMediumDate(lastTime);
+  }
+  const isSameYear = getWallClock(firstTime).getFullYear() === getWallClock(lastTime).getFullYear();
+  const [firstDate, lastDate] = [
+    isSameYear ? formatShortDate(firstTime) : formatMediumDate(firstTime),
+    formatMediumDate(lastTime),
+  ].map((date) => date.replaceAll(' ', '\u00a0'));
+  return t('report.dateRange', { firstDate, lastDate });
 }
 
-/** WebKit ignores `break-after: avoid`, so the heading shares an unbreakable box with the first block. */
-export function renderHeadedBlocks(heading: HtmlContent, blocks: Html[]): Html {
-  return html`<div class="unbreakable">
-      <h3>${heading}</h3>
-      ${blocks.slice(0, 1)}
-    </div>
-    ${blocks.slice(1)}`;
+export function renderNote(note: string): Html {
+  return html`<p class="note">${note}</p>`;
+}
+
+/** The small print below a figure or table, made of the `sentences` that are present. */
+export function renderLegend(sentences: (string | false)[]): Html | null {
+  const lines = sentences.filter(Boolean).map((sentence) => html`<p>${sentence}</p>`);
+  return lines.length === 0 ? null : html`<div class="small legend">${lines}</div>`;
+}
+
+/** The number of `formatDay`, for a table cell. */
+export function getDayNumber(bite: BiteTimeFields, time: Time): number {
+  return Math.max(0, getDayOffset(bite, time));
 }

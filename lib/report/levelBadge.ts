@@ -1,7 +1,7 @@
 import type { Level } from '@/lib/domain/entities';
 
 import { html, type Html } from './html';
-import type { ReportContext } from './reportData';
+import type { ReportContext } from './reportContext';
 
 /** A check mark, an eye and a warning triangle, as on screen. Their shapes differ in greyscale too. */
 const SYMBOL_PATHS: Record<Level, string> = {
@@ -11,9 +11,13 @@ const SYMBOL_PATHS: Record<Level, string> = {
   red: 'M7 1.8Q8 .2 9 1.8L15.4 13Q16.2 14.6 14.4 14.6H1.6Q-.2 14.6.6 13ZM7.1 5.2l.2 4.8h1.4l.2-4.8ZM8 11a1 1 0 1 0 0 2 1 1 0 0 0 0-2Z',
 };
 
-export function renderLevelBadge({ t }: ReportContext, level: Level): Html {
+export function renderBadge(level: Level, label: string): Html {
   return html`<span class="level level-${level}">
     <svg viewBox="0 0 16 16"><path d="${SYMBOL_PATHS[level]}" /></svg>
-    ${t(`terms.levels.${level}`)}
+    ${label}
   </span>`;
+}
+
+export function renderLevelBadge({ t }: ReportContext, level: Level): Html {
+  return renderBadge(level, t(`terms.levels.${level}`));
 }

@@ -2,10 +2,10 @@ import { REPORT_COLORS } from '@/constants/reportColors';
 
 import { html } from './html';
 
-const { accent, paper, rule, text, textSecondary } = REPORT_COLORS;
+const { accent, green, paper, red, rule, text, textSecondary, yellow, yellowSoft } = REPORT_COLORS;
 const FONT_STACK = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
 
-/** Pagination, type and tables. The page width is fluid, because WebKit and Chromium scale differently. */
+/** Pagination, type, tables and badges. The width is fluid, because WebKit and Chromium scale differently. */
 export const PAGE_STYLES = html`<style>
   @page {
     @bottom-left {
@@ -29,7 +29,7 @@ export const PAGE_STYLES = html`<style>
   body {
     /* Chromium clips a border that touches the edge of the page area. */
     padding: 0 0.75pt;
-    font: 9.5pt/1.3 ${FONT_STACK};
+    font: 9pt/12pt ${FONT_STACK};
     color: ${text};
     background: ${paper};
     overflow-wrap: anywhere;
@@ -52,98 +52,118 @@ export const PAGE_STYLES = html`<style>
     padding-bottom: 5pt;
     border-bottom: 1.5pt solid ${accent};
   }
-  header p {
-    font-size: 8pt;
-    color: ${textSecondary};
-    text-align: right;
-  }
   footer {
-    margin-top: 12pt;
-    font-size: 7.5pt;
-    color: ${textSecondary};
+    margin-top: 14pt;
     break-before: avoid;
   }
   h1 {
-    font-size: 12pt;
+    font-size: 11pt;
     color: ${accent};
     white-space: nowrap;
   }
   h2 {
-    font-size: 22pt;
-    line-height: 1.2;
+    font-size: 21pt;
+    line-height: 1.15;
   }
   h3 {
-    margin-top: 12pt;
-    padding-bottom: 2pt;
-    border-bottom: 0.75pt solid ${text};
-    font-size: 11pt;
+    font-size: 11.5pt;
+    line-height: 15pt;
     break-after: avoid;
-  }
-  .headline {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: baseline;
-    column-gap: 14pt;
-    margin-top: 11pt;
-  }
-  .person-heading {
-    margin-top: 20pt;
-    font-size: 13pt;
-  }
-  .heading-note {
-    margin-left: 4pt;
-    font-size: 9pt;
-    font-weight: normal;
-    color: ${textSecondary};
-    white-space: nowrap;
-  }
-  .bite-position {
-    margin-left: auto;
-  }
-  .body-site {
-    font-size: 12pt;
   }
   .secondary {
     color: ${textSecondary};
   }
-  .label,
+  .small,
   th {
-    font-size: 8pt;
+    font-size: 7.5pt;
     font-weight: normal;
+    line-height: 10pt;
     color: ${textSecondary};
   }
+  .emphasis {
+    font-weight: bold;
+  }
+  .single-line {
+    white-space: nowrap;
+  }
+  .legend {
+    margin-top: 4pt;
+    break-before: avoid;
+  }
+  .note {
+    white-space: pre-wrap;
+  }
+
   table {
     width: 100%;
     table-layout: fixed;
     border-spacing: 0;
+    border-bottom: 0.5pt solid ${rule};
   }
   th,
   td {
-    padding: 2.5pt 6pt 2.5pt 0;
-    border-bottom: 0.5pt solid ${rule};
+    padding: 1.5pt 6pt 1.5pt 0;
     text-align: left;
     vertical-align: top;
   }
+  tr > :last-child {
+    padding-right: 0;
+  }
+  th {
+    white-space: nowrap;
+  }
   td {
-    line-height: 13.5pt;
-  }
-  .overview td {
-    padding-top: 4.5pt;
-    padding-bottom: 4.5pt;
-  }
-  .day-column {
-    width: 28pt;
-  }
-  .date-column {
-    width: 102pt;
-  }
-  .elapsed-column {
-    width: 130pt;
+    border-top: 0.5pt solid ${rule};
   }
   .level-column {
-    width: 116pt;
+    width: 101pt;
   }
-  .diameter-column {
-    width: 54pt;
+
+  .level {
+    display: inline-block;
+    padding: 0 0.7em 0 0.5em;
+    border-radius: 1em;
+    font-size: 8pt;
+    font-weight: bold;
+    vertical-align: top;
+    white-space: nowrap;
+  }
+  .level svg {
+    width: 1.05em;
+    height: 1.05em;
+    vertical-align: -0.17em;
+    fill: currentColor;
+    fill-rule: evenodd;
+  }
+  .level-green {
+    color: ${green};
+  }
+  .level-yellow {
+    color: ${yellow};
+    background: ${yellowSoft};
+  }
+  .level-red {
+    color: ${paper};
+    background: ${red};
+  }
+
+  .bite-number {
+    display: inline-block;
+    flex: none;
+    min-width: 12pt;
+    border: 0.75pt solid ${accent};
+    border-radius: 6pt;
+    font-size: 7pt;
+    font-weight: bold;
+    line-height: 10.5pt;
+    color: ${paper};
+    background: ${accent};
+    text-align: center;
+    vertical-align: top;
+    white-space: nowrap;
+  }
+  .bite-number.hollow {
+    color: ${accent};
+    background: ${paper};
   }
 </style>`;

@@ -1,10 +1,10 @@
-import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
 import { formatLocalIsoDate } from '@/lib/domain/localDate';
+import { listSelectedBites } from '@/lib/domain/personReport';
 import { buildReportHtml } from '@/lib/report/buildReportHtml';
-import type { ReportBite } from '@/lib/report/reportData';
 import { withTimeout } from '@/lib/withTimeout';
 
-import { embedPhotos } from './reportPhotos';
+import { encodeReportPhotos } from './reportPhotos';
+import { loadPersonReports } from './reportRecords';
 import type { ServiceContext } from './serviceContext';
 import { throwIfAborted } from './throwIfAborted';
 
@@ -24,10 +24,12 @@ interface ExportOptions {
 let isCreatingPdf = false;
 
 /** The printer's promise never settles when the system terminates its web view, hence the timeout. */
-function printReport(context: ServiceContext, bites: ReportBite[]): Promise<string> {
-  const { language, t, pdfPrinter } = context;
-  const html = buildReportHtml(bites, { language, t, generatedAt: context.getCurrentTime() });
-  const timeoutMs = BASE_PRINT_TIMEOUT_MS + PRINT_TIMEOUT_PER_BITE_MS * bites.length;
+function printReport(
+  { pdfPrinter }: ServiceContext,
+  html: string,
+  biteCount: number,
+): Promise<string> {
+  const timeoutMs = BASE_PRINT_TIMEOUT_MS + PRINT_TIMEOUT_PER_BITE_MS * biteCount;
   return withTimeout('printToFile', timeoutMs, pdfPrinter.printToFile(html));
 }
 
@@ -45,18 +47,22 @@ async function createPdf(
   biteIds: string[],
   { signal, onProgress }: ExportOptions,
 ): Promise<string> {
-  const bites = selectBiteDetails(context.database, biteIds);
+  const { language, t } = context;
+  const generatedAt = context.getCurrentTime();
+  const reports = loadPersonReports(context.database, biteIds, generatedAt);
+  const bites = listSelectedBites(reports.flatMap((report) => report.bites));
   if (bites.length === 0) {
     throw new Error(`No bite row has one of biteIds [${biteIds.join(', ')}]`);
   }
-  const reportBites = await embedPhotos(context, bites, {
+  const jpegsByPhotoId = await encodeReportPhotos(context, bites, {
     signal,
     onPhoto: (photoNumber, photoCount) =>
       onProgress?.({ phase: 'photos', photoNumber, photoCount }),
   });
 
   onProgress?.({ phase: 'printing' });
-  const printedUri = await printReport(context, reportBites);
+  const html = buildReportHtml(reports, { language, t, generatedAt, jpegsByPhotoId });
+  const printedUri = await printReport(context, html, bites.length);
   if (signal?.aborted) {
     await context.temporaryStorage.deleteFile(printedUri);
   }

@@ -1,5 +1,4 @@
 import type { BiteDetail, Photo } from '@/lib/domain/entities';
-import { groupBy } from '@/lib/domain/groupBy';
 import { planLongEdgeLimit } from '@/lib/domain/image';
 import {
   getReportLongEdge,
@@ -7,14 +6,13 @@ import {
   REPORT_JPEG_QUALITY,
   selectReportPhotos,
 } from '@/lib/domain/reportPhotos';
-import type { EmbeddedPhoto, ReportBite } from '@/lib/report/reportData';
 
 import { deleteTemporaryFiles } from './imageFiles';
 import { logFailure } from './logFailure';
 import type { ServiceContext } from './serviceContext';
 import { throwIfAborted } from './throwIfAborted';
 
-interface EmbedOptions {
+interface EncodeOptions {
   signal?: AbortSignal;
   /** Called before each photo. `photoNumber` starts at 1. */
   onPhoto: (photoNumber: number, photoCount: number) => void;
@@ -45,17 +43,17 @@ async function encodePhoto(
 }
 
 /**
- * Scales one photo at a time up to `MAX_REPORT_PHOTO_BYTES`. `bites` is newest first, so the photos
- * of the oldest bites are omitted first.
+ * Returns the base64 JPEG of each photo to print, by photo id. It scales one photo at a time and
+ * stops at `MAX_REPORT_PHOTO_BYTES`, which omits the photos of the last of `bites`.
  */
-export async function embedPhotos(
+export async function encodeReportPhotos(
   context: ServiceContext,
   bites: BiteDetail[],
-  { signal, onPhoto }: EmbedOptions,
-): Promise<ReportBite[]> {
-  const photos = bites.flatMap((bite) => selectReportPhotos(bite.photos));
+  { signal, onPhoto }: EncodeOptions,
+): Promise<Map<string, string>> {
+  const photos = bites.flatMap(selectReportPhotos);
   const longEdge = getReportLongEdge(photos.length);
-  const embeddedPhotos: EmbeddedPhoto[] = [];
+  const jpegsByPhotoId = new Map<string, string>();
   let byteCount = 0;
 
   for (const [index, photo] of photos.entries()) {
@@ -67,10 +65,8 @@ export async function embedPhotos(
       break;
     }
     if (jpegBase64 !== null) {
-      embeddedPhotos.push({ ...photo, jpegBase64 });
+      jpegsByPhotoId.set(photo.id, jpegBase64);
     }
   }
-
-  const photosByBite = groupBy(embeddedPhotos, (photo) => photo.biteId);
-  return bites.map((bite) => ({ ...bite, embeddedPhotos: photosByBite.get(bite.id) ?? [] }));
+  return jpegsByPhotoId;
 }

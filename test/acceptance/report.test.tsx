@@ -45,7 +45,7 @@ describe('acceptance check 11: Export PDF for a bite with 2 check-ins', () => {
 
     it('includes the bite fields', () => {
       expect(readSharedText(device)).toContain(
-        'Bitten 1 Jun 2027, 09:00 Removed 1 Jun 2027, 12:00 Removed with Card Came out whole Yes Place Garden',
+        'Bitten 1 Jun 2027, 09:00 Removed 1 Jun 2027, 12:00 Attachment time 3 h Removed with Card Came out whole Yes Place Garden',
       );
     });
 

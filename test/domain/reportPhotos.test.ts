@@ -1,28 +1,56 @@
+import { computeLevel } from '@/lib/domain/level';
 import { getReportLongEdge, selectReportPhotos } from '@/lib/domain/reportPhotos';
 
-/** An id that starts with `c` is a check-in photo; any other is a bite photo. */
-function selectPhotoIds(ids) {
-  const photos = ids.split(' ').map((id) => ({ id, checkInId: id.startsWith('c') ? id : null }));
-  return selectReportPhotos(photos)
-    .map(({ id }) => id)
-    .join(' ');
+const FEVER = { code: 'fever', severity: 2, rashDiameterCm: null };
+const SWELLING = { code: 'swelling', severity: 1, rashDiameterCm: null };
+
+function buildRash(rashDiameterCm) {
+  return { code: 'expanding_rash', severity: 1, rashDiameterCm };
+}
+
+/** `ids` is in time order. The letter of an id is its check-in, and `x` is the bite itself. */
+function selectPhotoIds(ids, symptomsByCheckIn = {}) {
+  const photos = ids.split(' ').map((id) => ({ id, checkInId: id[0] === 'x' ? null : id[0] }));
+  const checkIns = [...'abcdefgh'].map((id) => {
+    const symptoms = symptomsByCheckIn[id] ?? [];
+    const checkInPhotos = photos.filter(({ checkInId }) => checkInId === id);
+    return { id, symptoms, level: computeLevel(symptoms), photos: checkInPhotos };
+  });
+  return selectReportPhotos({ photos, checkIns }).map(({ id }) => id);
 }
 
 describe('selectReportPhotos', () => {
-  it('keeps all of six photos', () => {
-    expect(selectPhotoIds('b1 b2 b3 c1 c2 c3')).toBe('b1 b2 b3 c1 c2 c3');
+  it('ranks the highest level, the newest, the first, skin symptoms and the rest', () => {
+    const photoIds = selectPhotoIds('x1 x2 a1 b1 c1 d1 e1 f1', { a: [SWELLING], b: [FEVER] });
+
+    expect(photoIds).toEqual(['b1', 'f1', 'x1', 'a1', 'e1', 'd1']);
   });
 
-  it('prefers the first bite photo and the newest check-in photos', () => {
-    expect(selectPhotoIds('b1 b2 c1 c2 c3 c4 c5 c6')).toBe('b1 c2 c3 c4 c5 c6');
+  it('starts with the widest rash among check-ins of the same level', () => {
+    expect(
+      selectPhotoIds('a1 b1 c1', { a: [FEVER], b: [buildRash(9)], c: [buildRash(6)] })[0],
+    ).toBe('b1');
   });
 
-  it('adds the other bite photos in time order up to the limit', () => {
-    expect(selectPhotoIds('b1 b2 b3 b4 b5 b6 c1 c2')).toBe('b1 b2 b3 b4 c1 c2');
+  it('skips a check-in of the highest level that has no photo', () => {
+    expect(selectPhotoIds('x1 a1 c1', { a: [SWELLING], b: [FEVER] })[0]).toBe('a1');
   });
 
-  it('selects six check-in photos when there is no bite photo', () => {
-    expect(selectPhotoIds('c1 c2 c3 c4 c5 c6 c7')).toBe('c2 c3 c4 c5 c6 c7');
+  it('takes one photo of each check-in with a skin symptom before a second of any', () => {
+    const symptoms = { a: [SWELLING], b: [SWELLING], c: [SWELLING], d: [SWELLING] };
+
+    expect(selectPhotoIds('a1 a2 b1 b2 c1 c2 d1 d2', symptoms)).toEqual([
+      'd2',
+      'a1',
+      'c2',
+      'b2',
+      'd1',
+      'c1',
+    ]);
+  });
+
+  it('keeps all six photos of a bite without check-ins', () => {
+    expect(selectPhotoIds('x1 x2 x3 x4 x5 x6')).toHaveLength(6);
   });
 });
 

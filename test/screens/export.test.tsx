@@ -2,11 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { addBite, addCheckIn } from '@/test/support/journalRecords';
 import { advanceTimers, navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
-import { readSharedText } from '@/test/support/sharedReport';
+import { readSharedSectionTitles } from '@/test/support/sharedReport';
 import { createTestDevice } from '@/test/support/testDevice';
 import { pressButton, pressControl } from '@/test/support/userActions';
 
 const PRINT_DURATION_MS = 5000;
+
+function listExportedSites(device) {
+  return readSharedSectionTitles(device).map((title) => title.split(' · ')[1]);
+}
 
 describe('Export without bites', () => {
   beforeEach(() => renderApp({ initialUrl: '/export' }));
@@ -15,7 +19,7 @@ describe('Export without bites', () => {
     expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeDisabled();
   });
 
-  it('gives the reason', () => {
+  it('states that a report needs a bite', () => {
     expect(screen.getByText(/^Once you have recorded a bite/)).toBeOnTheScreen();
   });
 });
@@ -37,10 +41,6 @@ describe('Export with bites', () => {
     await navigateTo('/export');
   });
 
-  function listExportedSites() {
-    return readSharedText(device).match(/(?<=Bite site: )\w+/g);
-  }
-
   function delayPrinter() {
     const { pdfPrinter } = device.dependencies;
     const { printToFile } = pdfPrinter;
@@ -53,7 +53,7 @@ describe('Export with bites', () => {
   it('exports the most urgent bite by default', async () => {
     await pressButton('Generate PDF');
 
-    expect(listExportedSites()).toEqual(['Arm']);
+    expect(listExportedSites(device)).toEqual(['Arm']);
   });
 
   it('exports the bite that is picked', async () => {
@@ -62,11 +62,30 @@ describe('Export with bites', () => {
 
     await pressButton('Generate PDF');
 
-    expect(listExportedSites()).toEqual(['Leg']);
+    expect(listExportedSites(device)).toEqual(['Leg']);
+  });
+
+  it('states that one bite comes with the last three months', () => {
+    expect(screen.getByText(/other bites and symptoms of the last three months/)).toBeOnTheScreen();
+  });
+
+  it('starts "One person" with the person of the picked bite', async () => {
+    await pressButton(/^Arm · Mia/);
+    await pressButton(/^Leg/);
+
+    await pressControl('radio', 'One person');
+
+    expect(screen.getByRole('radio', { name: 'No name given, 1 bite' })).toBeChecked();
+  });
+
+  it('offers no year when all bites are of one year', async () => {
+    await pressControl('radio', 'All bites');
+
+    expect(screen.queryByRole('radio', { name: 'All years' })).toBeNull();
   });
 
   it.each([
-    ['Mia, 2 bites', ['Neck', 'Arm']],
+    ['Mia, 2 bites', ['Arm', 'Neck']],
     ['No name given, 1 bite', ['Leg']],
   ])('exports the person "%s"', async (optionName, expectedSites) => {
     await pressControl('radio', 'One person');
@@ -74,7 +93,7 @@ describe('Export with bites', () => {
 
     await pressButton('Generate PDF');
 
-    expect(listExportedSites()).toEqual(expectedSites);
+    expect(listExportedSites(device)).toEqual(expectedSites);
   });
 
   it('exports all bites', async () => {
@@ -82,7 +101,7 @@ describe('Export with bites', () => {
 
     await pressButton('Generate PDF');
 
-    expect(listExportedSites()).toEqual(['Neck', 'Arm', 'Leg']);
+    expect(listExportedSites(device)).toEqual(['Arm', 'Neck', 'Leg']);
   });
 
   it('suggests fewer bites when an export of several fails', async () => {
@@ -118,5 +137,86 @@ describe('Export with bites', () => {
     it('locks the choices', () => {
       expect(screen.getByRole('radio', { name: 'All bites' })).toBeDisabled();
     });
+  });
+});
+
+describe('Export after an improvement', () => {
+  it('starts with the bite that has open advice', async () => {
+    const device = await createTestDevice('2027-06-10T12:00');
+    const biteId = await addBite(device, {
+      personName: 'Mia',
+      bittenAt: new Date('2027-06-01T09:00'),
+    });
+    await addCheckIn(device, biteId, {
+      at: new Date('2027-06-08T19:00'),
+      severities: { fever: 2 },
+    });
+    await addCheckIn(device, biteId);
+    await addBite(device, { personName: 'Jonas' });
+
+    await renderApp({ device, initialUrl: '/export' });
+
+    expect(screen.getByRole('button', { name: /^Leg · Mia/ })).toBeOnTheScreen();
+  });
+});
+
+describe('Export with bites of several years', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await createTestDevice('2027-06-10T12:00');
+    await addBite(device, {
+      personName: 'Mia',
+      bodySite: 'arm',
+      bittenAt: new Date('2026-12-31T23:30'),
+    });
+    await addBite(device, {
+      personName: 'Mia',
+      bodySite: 'neck',
+      bittenAt: new Date('2027-01-01T00:30'),
+    });
+    await addBite(device, { personName: 'Jonas', bodySite: 'leg' });
+    await renderApp({ device, initialUrl: '/export' });
+    await pressControl('radio', 'All bites');
+  });
+
+  it('starts with all years', () => {
+    expect(screen.getByRole('radio', { name: 'All years' })).toBeChecked();
+  });
+
+  it.each([
+    ['2026', ['Arm']],
+    ['2027', ['Leg', 'Neck']],
+  ])('exports the bites whose recorded date is in %s', async (year, expectedSites) => {
+    await pressControl('radio', year);
+
+    await pressButton('Generate PDF');
+
+    expect(listExportedSites(device)).toEqual(expectedSites);
+  });
+
+  it('states what the summary adds to a year', async () => {
+    await pressControl('radio', '2026');
+
+    expect(screen.getByText(/^Whatever the year/)).toBeOnTheScreen();
+  });
+
+  it('ignores the year for a person without a bite in it', async () => {
+    await pressControl('radio', '2026');
+    await pressControl('radio', 'One person');
+
+    await pressButton('Generate PDF');
+
+    expect(listExportedSites(device)).toEqual(['Leg']);
+  });
+
+  it('locks the year while the export runs', async () => {
+    jest
+      .spyOn(device.dependencies.fileSharer, 'shareFile')
+      .mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Generate PDF');
+
+    expect(screen.getByRole('radio', { name: '2026' })).toBeDisabled();
   });
 });

@@ -2,17 +2,45 @@
 import { readFileSync } from 'node:fs';
 
 import { parseFakeImage } from '@/dev/node/fakeImages';
+import { selectBiteIds } from '@/lib/db/biteQueries';
+import { exportReport } from '@/lib/services/report';
 
 export function readSharedHtml(device) {
   return readFileSync(device.sharedFiles.at(-1).uri, 'utf8');
 }
 
-/** Returns the text of the body, with one space for each run of white space and block tags. */
-export function readSharedText(device) {
-  return readSharedHtml(device)
-    .replace(/<(head|style)>.*?<\/\1>|<\/?(span|strong)\b[^>]*>/gs, '')
+/** Omits styles and drawings, and puts one space for each run of white space and block tags. */
+function extractText(markup) {
+  return markup
+    .replace(/<(head|style|svg)\b[^>]*>.*?<\/\1>|<\/?(span|strong)\b[^>]*>/gs, '')
     .replace(/(<[^>]+>|\s)+/g, ' ')
     .trim();
+}
+
+export function readSharedText(device) {
+  return extractText(readSharedHtml(device));
+}
+
+/** Returns the text before the first bite's section. */
+export function readSharedSummary(device) {
+  return extractText(readSharedHtml(device).split('<article>')[0]);
+}
+
+/** Returns the text of each bite's section. */
+export function readSharedSections(device) {
+  return readSharedHtml(device)
+    .match(/<article>.*?<\/article>/gs)
+    .map(extractText);
+}
+
+export function readSharedSectionTitles(device) {
+  return [...readSharedHtml(device).matchAll(/<article>.*?<h3>(.*?)<\/h3>/gs)].map(
+    ([, title]) => title,
+  );
+}
+
+export function exportAllBites(device) {
+  return exportReport(device.context, selectBiteIds(device.context.database));
 }
 
 export function readSharedPhotos(device) {

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BitePicker } from '@/components/journal/BitePicker';
+import { CountTiles, type TileCounts } from '@/components/journal/CountTiles';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import type { BiteSummary } from '@/lib/domain/entities';
+import {
+  EXPORT_SCOPES,
+  type ExportChoices,
+  type ExportSelection,
+} from '@/lib/domain/exportSelection';
+
+import { PersonPicker } from './PersonPicker';
+
+function countRecords(bites: BiteSummary[]): TileCounts {
+  return {
+    personCount: new Set(bites.map(({ personId }) => personId)).size,
+    biteCount: bites.length,
+  };
+}
+
+interface ExportChoiceFieldsProps {
+  bites: BiteSummary[];
+  choices: ExportChoices;
+  selection: ExportSelection;
+  onChange: (changes: Partial<ExportChoices>) => void;
+}
+
+export function ExportChoiceFields({
+  bites,
+  choices: { scope, personId },
+  selection: { selectedBites, years, appliedYear },
+  onChange,
+}: ExportChoiceFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [selectedBite] = selectedBites;
+
+  /** "One person" starts with the person of the chosen bite. */
+  function selectBite(biteId: string): void {
+    onChange({ biteId, personId: bites.find(({ id }) => id === biteId)?.personId ?? null });
+  }
+
+  function renderHint(message: string): ReactElement {
+    return (
+      <Text variant="secondary" color="textSecondary" style={styles.hint}>
+        {message}
+      </Text>
+    );
+  }
+
+  return (
+    <>
+      <Section title={t('report.export.scope')}>
+        <ChipGroup
+          variant="segments"
+          label={t('report.export.scope')}
+          options={EXPORT_SCOPES.map((value) => ({
+            value,
+            label: t(`report.export.scopes.${value}`),
+          }))}
+          value={scope}
+          onChange={(value) => onChange({ scope: value })}
+        />
+        {scope === 'bite' && selectedBite && (
+          <>
+            <BitePicker bites={bites} selectedBite={selectedBite} onSelect={selectBite} />
+            {renderHint(t('report.export.summaryScope.bite'))}
+          </>
+        )}
+        {scope === 'person' && (
+          <PersonPicker
+            bites={bites}
+            selectedId={personId}
+            onSelect={(id) => onChange({ personId: id })}
+          />
+        )}
+        {scope === 'all' && <CountTiles counts={countRecords(selectedBites)} />}
+      </Section>
+      {years.length > 1 && (
+        <Section title={t('report.export.year')}>
+          <ChipGroup
+            label={t('report.export.year')}
+            options={[
+              { value: null, label: t('report.export.allYears') },
+              ...years.map((year) => ({ value: year, label: String(year) })),
+            ]}
+            value={appliedYear}
+            onChange={(year) => onChange({ year })}
+          />
+          {appliedYear !== null && renderHint(t('report.export.summaryScope.year'))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACING.xs },
+});
