@@ -9,11 +9,14 @@ import { useOpenCamera } from '@/lib/hooks/useOpenCamera';
 export default function AnalyseScreen(): ReactElement {
   const { discardDraft } = useDraftStore();
   const [photo, setPhoto] = useState(useDraftValues().photos?.[0] ?? null);
-  const openCamera = useOpenCamera('analysis', setPhoto);
+  const hasCapture = photo !== null && !photo.isFromGallery;
+  const openCamera = useOpenCamera(hasCapture ? 'replacement' : 'analysis', replacePhoto);
 
-  function discardPhoto(discardedPhoto: DraftPhoto): void {
-    setPhoto(null);
-    discardDraft(discardedPhoto);
+  function replacePhoto(nextPhoto: DraftPhoto | null): void {
+    setPhoto(nextPhoto);
+    if (photo) {
+      discardDraft(photo);
+    }
   }
 
   if (!photo) {
@@ -24,7 +27,7 @@ export default function AnalyseScreen(): ReactElement {
       key={photo.uri}
       photo={photo}
       onRetake={openCamera}
-      onDiscard={() => discardPhoto(photo)}
+      onDiscard={() => replacePhoto(null)}
     />
   );
 }

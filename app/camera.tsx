@@ -2,8 +2,8 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
-import { CameraPermissionGate } from '@/components/camera/CameraPermissionGate';
-import { InspectCamera, type CameraPurpose } from '@/components/camera/InspectCamera';
+import { InspectCamera } from '@/components/camera/InspectCamera';
+import type { CameraPurpose } from '@/lib/hooks/useOpenCamera';
 import { ColorSchemeOverride } from '@/lib/hooks/useTheme';
 
 export default function CameraScreen(): ReactElement {
@@ -12,9 +12,7 @@ export default function CameraScreen(): ReactElement {
   return (
     <ColorSchemeOverride value="dark">
       {isFocused && <StatusBar style="light" />}
-      <CameraPermissionGate purpose={purpose}>
-        <InspectCamera purpose={purpose} />
-      </CameraPermissionGate>
+      <InspectCamera purpose={purpose} />
     </ColorSchemeOverride>
   );
 }

@@ -2,6 +2,8 @@ import {
   AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
   performAndroidHapticsAsync,
 } from 'expo-haptics';
 import { Platform } from 'react-native';
@@ -13,4 +15,13 @@ export function playLightHaptic(): void {
   } else {
     void impactAsync(ImpactFeedbackStyle.Light);
   }
+}
+
+/** Uses the vibrator on Android, so that it is felt even when touch feedback is off. */
+export function playCountdownHaptic(): void {
+  void impactAsync(ImpactFeedbackStyle.Heavy);
+}
+
+export function playSuccessHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
 }

@@ -7,20 +7,27 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { RADIUS } from '@/constants/layout';
+import { MAX_BITE_PHOTO_COUNT } from '@/lib/domain/limits';
 import type { DraftPhoto } from '@/lib/domain/photo';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 interface FailureStepProps {
-  messageGroup: 'unavailable' | 'failed' | 'unreadable';
+  messageGroup: 'unavailable' | 'failed' | 'unreadable' | 'photoLimitReached';
   /** Present when the photo can still be saved. */
   photo?: DraftPhoto;
   /** The actions that lead out of this state. */
-  children: ReactNode;
+  footer: ReactNode;
+  children?: ReactNode;
 }
 
-export function FailureStep({ messageGroup, photo, children }: FailureStepProps): ReactElement {
+export function FailureStep({
+  messageGroup,
+  photo,
+  footer,
+  children,
+}: FailureStepProps): ReactElement {
   const { t } = useTranslation();
-  const title = t(`analysis.failures.${messageGroup}.title`);
+  const title = t(`analysis.failures.${messageGroup}.title`, { maxCount: MAX_BITE_PHOTO_COUNT });
   useAnnouncement(title);
   const illustration = photo ? (
     <PhotoImage photo={photo} description={t('camera.review.title')} style={styles.photo} />
@@ -28,12 +35,14 @@ export function FailureStep({ messageGroup, photo, children }: FailureStepProps)
     <TornPhotoScene />
   );
   return (
-    <Screen title={t('analysis.title')} footer={children}>
+    <Screen title={t('analysis.title')} footer={footer}>
       <EmptyState
         illustration={illustration}
         title={title}
         message={t(`analysis.failures.${messageGroup}.message`)}
-      />
+      >
+        {children}
+      </EmptyState>
     </Screen>
   );
 }

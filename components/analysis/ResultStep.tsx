@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { UnsavedPhoto } from '@/components/camera/useUnsavedPhoto';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { needsReinspection } from '@/lib/domain/analysisResult';
 import type { DraftAnalysis } from '@/lib/domain/photo';
-import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
+import { FirstAidRow } from './FirstAidRow';
 import { ResultActions } from './ResultActions';
 import { ResultSummary } from './ResultSummary';
 import { SizeCard } from './SizeCard';
 
 interface ResultStepProps {
   analysis: DraftAnalysis;
+  unsavedPhoto: UnsavedPhoto;
   onAdjustCrop: () => void;
   onRetake: () => void;
   onDiscard: () => void;
@@ -22,25 +24,20 @@ interface ResultStepProps {
 
 export function ResultStep({
   analysis,
+  unsavedPhoto,
   onAdjustCrop,
   onRetake,
   onDiscard,
 }: ResultStepProps): ReactElement {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
   return (
     <Screen
       title={t('analysis.title')}
-      footer={<ResultActions analysis={analysis} onDiscard={onDiscard} />}
+      footer={<ResultActions unsavedPhoto={unsavedPhoto} onDiscard={onDiscard} />}
     >
       <ResultSummary analysis={analysis} />
       <Card>
-        <ListRow
-          icon="firstAid"
-          title={t('states.openFirstAid')}
-          subtitle={t('analysis.nextSteps.firstAidHint')}
-          onPress={() => openTab('/first-aid')}
-        />
+        <FirstAidRow getDraftId={unsavedPhoto.sharePhoto} />
         {needsReinspection(analysis.label) && (
           <ListRow
             icon="invert"

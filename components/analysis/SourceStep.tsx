@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GalleryButton } from '@/components/camera/GalleryButton';
 import { AnalyseScene } from '@/components/illustrations/states/AnalyseScene';
 import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FieldError } from '@/components/ui/FieldError';
 import { Screen } from '@/components/ui/Screen';
 import type { DraftPhoto } from '@/lib/domain/photo';
-import { useGalleryPicker } from '@/lib/hooks/useGalleryPicker';
 
 interface SourceStepProps {
   onPick: (photo: DraftPhoto) => void;
@@ -17,19 +16,8 @@ interface SourceStepProps {
 
 export function SourceStep({ onPick, onOpenCamera }: SourceStepProps): ReactElement {
   const { t } = useTranslation();
-  const galleryPicker = useGalleryPicker();
-
-  function pickPhoto(): void {
-    galleryPicker.pickPhotos(1, ([photo]) => {
-      if (photo) {
-        onPick(photo);
-      }
-    });
-  }
-
   const footer = (
     <>
-      <FieldError message={galleryPicker.errorMessage} />
       <Button
         isCompact
         variant="secondary"
@@ -37,7 +25,7 @@ export function SourceStep({ onPick, onOpenCamera }: SourceStepProps): ReactElem
         label={t('analysis.source.camera')}
         onPress={onOpenCamera}
       />
-      <Button icon="photos" label={t('analysis.source.gallery')} onPress={pickPhoto} />
+      <GalleryButton variant="primary" onPick={onPick} />
     </>
   );
   return (

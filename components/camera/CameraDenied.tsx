@@ -4,18 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { DraftPhoto } from '@/lib/domain/photo';
 import { useDependencies } from '@/lib/hooks/useDependencies';
+import type { CameraPurpose } from '@/lib/hooks/useOpenCamera';
 import { useTask } from '@/lib/hooks/useTask';
 
 import { CameraMessage } from './CameraMessage';
-import type { CameraPurpose } from './InspectCamera';
+import { GalleryButton } from './GalleryButton';
 
 interface CameraDeniedProps {
   purpose: CameraPurpose;
+  onPick: (photo: DraftPhoto) => void;
 }
 
 /** iOS terminates the app when its camera permission changes, so an open form must be saved first. */
-export function CameraDenied({ purpose }: CameraDeniedProps): ReactElement {
+export function CameraDenied({ purpose, onPick }: CameraDeniedProps): ReactElement {
   const { t } = useTranslation();
   const { cameraPermission, openSystemSettings } = useDependencies();
   const hasOpenForm = purpose === 'form';
@@ -28,19 +31,25 @@ export function CameraDenied({ purpose }: CameraDeniedProps): ReactElement {
 
   const actions = (
     <>
-      <Button
-        variant={hasOpenForm ? 'secondary' : 'primary'}
-        isCompact={hasOpenForm}
-        label={t('common.openSystemSettings')}
-        onPress={systemSettingsTask.runTask}
-      />
-      {hasOpenForm && <Button label={t('camera.denied.returnToForm')} onPress={router.back} />}
+      <GalleryButton variant="secondary" onPick={onPick} />
+      {hasOpenForm ? (
+        <Button label={t('camera.denied.returnToForm')} onPress={router.back} />
+      ) : (
+        <Button label={t('common.openSystemSettings')} onPress={systemSettingsTask.runTask} />
+      )}
     </>
   );
   return (
     <CameraMessage messageGroup="denied" actions={actions}>
       {hasOpenForm && (
-        <Notice tone="yellow" icon="warningFilled" message={t('camera.denied.saveFirst')} />
+        <Notice tone="yellow" icon="warningFilled" message={t('camera.denied.saveFirst')}>
+          <Button
+            isCompact
+            variant="surface"
+            label={t('common.openSystemSettings')}
+            onPress={systemSettingsTask.runTask}
+          />
+        </Notice>
       )}
     </CameraMessage>
   );

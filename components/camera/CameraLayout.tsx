@@ -15,12 +15,19 @@ interface CameraLayoutProps {
   title?: string;
   /** Replaces the title. */
   note?: string;
+  headerAction?: ReactNode;
   children?: ReactNode;
   footer?: ReactNode;
 }
 
 /** The frame of every camera state. The route has no native header, which would follow the system scheme. */
-export function CameraLayout({ title, note, children, footer }: CameraLayoutProps): ReactElement {
+export function CameraLayout({
+  title,
+  note,
+  headerAction,
+  children,
+  footer,
+}: CameraLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,6 +45,7 @@ export function CameraLayout({ title, note, children, footer }: CameraLayoutProp
               <Pill tone="accent" label={note} />
             )}
           </View>
+          <View style={styles.headerAction}>{headerAction}</View>
         </View>
         {children}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -48,8 +56,15 @@ export function CameraLayout({ title, note, children, footer }: CameraLayoutProp
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
-  title: { flex: 1, alignItems: 'center', marginRight: MIN_TOUCH_TARGET },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  title: { flex: 1, alignItems: 'center' },
+  headerAction: { width: MIN_TOUCH_TARGET },
   footer: {
     marginTop: 'auto',
     gap: SPACING.sm,

@@ -3,22 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
+import type { DraftPhoto } from '@/lib/domain/photo';
 import { useDependencies } from '@/lib/hooks/useDependencies';
+import type { CameraPurpose } from '@/lib/hooks/useOpenCamera';
 import { usePermission } from '@/lib/hooks/usePermission';
 
 import { CameraDenied } from './CameraDenied';
 import { CameraLayout } from './CameraLayout';
 import { CameraMessage } from './CameraMessage';
-import type { CameraPurpose } from './InspectCamera';
 
 interface CameraPermissionGateProps {
   purpose: CameraPurpose;
+  /** Receives the gallery photo that replaces a capture when the permission is denied. */
+  onPick: (photo: DraftPhoto) => void;
   /** Rendered once the permission is granted. */
   children: ReactElement;
 }
 
 export function CameraPermissionGate({
   purpose,
+  onPick,
   children,
 }: CameraPermissionGateProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +35,7 @@ export function CameraPermissionGate({
     case 'granted':
       return children;
     case 'denied':
-      return <CameraDenied purpose={purpose} />;
+      return <CameraDenied purpose={purpose} onPick={onPick} />;
     case 'requestable':
       return (
         <CameraMessage

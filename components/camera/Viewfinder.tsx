@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { FieldError } from '@/components/ui/FieldError';
-import { Text } from '@/components/ui/Text';
 import { ValueBar } from '@/components/ui/ValueBar';
-import { OVERLAY_COLORS } from '@/constants/cameraColors';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
@@ -19,20 +16,15 @@ const GUIDE_WIDTH_RATIO = 0.5;
 
 interface ViewfinderProps {
   zoom: number;
-  /** Replaces the hint. */
-  errorMessage?: string;
+  /** Shown at the top, where it leaves the subject visible. */
+  status: ReactNode;
   onZoom: (factor: number) => void;
   /** The camera preview. */
   children: ReactNode;
 }
 
 /** Adds pinch zoom and the overlays, which are siblings of the preview so that they are never inverted. */
-export function Viewfinder({
-  zoom,
-  errorMessage,
-  onZoom,
-  children,
-}: ViewfinderProps): ReactElement {
+export function Viewfinder({ zoom, status, onZoom, children }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, onLayout } = useLayoutSize();
@@ -47,15 +39,7 @@ export function Viewfinder({
           {children}
           <FrameGuide edgeLength={width * GUIDE_WIDTH_RATIO} />
           <View style={styles.overlays}>
-            <View style={styles.hint}>
-              {errorMessage === undefined ? (
-                <Text variant="label" align="center">
-                  {t('camera.distanceHint')}
-                </Text>
-              ) : (
-                <FieldError message={errorMessage} />
-              )}
-            </View>
+            {status}
             <ZoomButtons onZoom={onZoom}>
               <ValueBar label={t('camera.zoom')} value={zoom} style={styles.zoomBar} />
             </ZoomButtons>
@@ -68,12 +52,5 @@ export function Viewfinder({
 
 const useStyles = createThemedStyles((colors) => ({
   overlays: { flex: 1, alignItems: 'center', justifyContent: 'space-between', padding: SPACING.md },
-  hint: {
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: OVERLAY_COLORS.controlFill,
-  },
   zoomBar: { width: 128, backgroundColor: colors.outline },
 }));

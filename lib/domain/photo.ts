@@ -13,6 +13,8 @@ export interface DraftPhoto {
   /** Null for a gallery photo without a capture time. */
   takenAt: string | null;
   inverted: boolean;
+  /** Discarding such a photo loses nothing, because the gallery keeps the original. */
+  isFromGallery?: boolean;
 }
 
 export interface DraftAnalysis extends AnalysisResult {

@@ -4,9 +4,15 @@ import type { DraftPhoto } from '@/lib/domain/photo';
 
 import { useDraftStore } from './useDrafts';
 
+/**
+ * Every purpose except `inspect` returns the photo to the screen that opened the camera.
+ * `replacement` asks first, because that screen then discards its earlier capture.
+ */
+export type CameraPurpose = 'inspect' | 'form' | 'analysis' | 'replacement';
+
 /** Returns a function that opens the camera, which passes one photo to `onPhoto` and closes. */
 export function useOpenCamera(
-  purpose: 'form' | 'analysis',
+  purpose: Exclude<CameraPurpose, 'inspect'>,
   onPhoto: (photo: DraftPhoto) => void,
 ): () => void {
   const { setPhotoListener } = useDraftStore();

@@ -22,6 +22,9 @@ export interface DraftStore {
   /** Returns the `draftId` route parameter under which the next screen finds `values`. */
   shareValues: (values: DraftValues) => string;
   getSharedValues: (draftId: string | undefined) => DraftValues;
+  /** Records that an open form holds `drafts`, until the returned function is called. */
+  holdInForm: (drafts: Draft[]) => () => void;
+  isHeldByForm: (draft: Draft) => boolean;
   /** Sets the receiver of the photo that the camera screen delivers next. */
   setPhotoListener: (listener: (photo: DraftPhoto) => void) => void;
   deliverPhoto: (photo: DraftPhoto) => void;
@@ -32,6 +35,7 @@ export interface DraftStore {
 export function createDraftStore(dependencies: Dependencies): DraftStore {
   const urisBySource = new Map<string, string[]>();
   const valuesById = new Map<string | undefined, DraftValues>();
+  const heldUris = new Set<string>();
   let photoListener: ((photo: DraftPhoto) => void) | null = null;
 
   function isShared({ uri }: Draft): boolean {
@@ -58,6 +62,11 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
       return draftId;
     },
     getSharedValues: (draftId) => valuesById.get(draftId) ?? {},
+    holdInForm(drafts) {
+      drafts.forEach(({ uri }) => heldUris.add(uri));
+      return () => drafts.forEach(({ uri }) => heldUris.delete(uri));
+    },
+    isHeldByForm: ({ uri }) => heldUris.has(uri),
     setPhotoListener(listener) {
       photoListener = listener;
     },

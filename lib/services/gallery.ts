@@ -27,6 +27,7 @@ export async function pickGalleryPhotos(
       uri,
       takenAt: resolveTakenAt(exifDateTime, now),
       inverted: false,
+      isFromGallery: true,
     }));
   return { photos, hasOversizedImage: oversizedImages.length > 0 };
 }

@@ -14,7 +14,7 @@ import {
 } from '@/lib/domain/photo';
 import { recordTime } from '@/lib/domain/recordedTime';
 
-import { insertAnalyses } from './analyses';
+import { attachAnalysis, insertAnalyses } from './analyses';
 import { updateDerivedRows } from './derivedRows';
 import { deleteStoredFiles, storeImages, type StoredImage } from './imageFiles';
 import type { ServiceContext } from './serviceContext';
@@ -85,20 +85,45 @@ export async function commitWithPhotos(
   );
 }
 
+function isPhotoLimitReached({ database }: ServiceContext, biteId: string): boolean {
+  const { photos } = requireBiteDetail(database, biteId);
+  return selectBitePhotos(photos).length >= MAX_BITE_PHOTO_COUNT;
+}
+
+function buildPhotoAddition(biteId: string, photo: DraftPhoto): RecordChanges {
+  return {
+    biteIds: [biteId],
+    storedPhotos: [],
+    photoLists: [{ biteId, checkInId: null, photos: [photo] }],
+  };
+}
+
 /** On `photoLimitReached`, nothing is stored and the file of `photo` is kept. */
 export async function addBitePhoto(
   context: ServiceContext,
   biteId: string,
   photo: DraftPhoto,
 ): Promise<'saved' | 'photoLimitReached'> {
-  const bite = requireBiteDetail(context.database, biteId);
-  if (selectBitePhotos(bite.photos).length >= MAX_BITE_PHOTO_COUNT) {
+  if (isPhotoLimitReached(context, biteId)) {
     return 'photoLimitReached';
   }
+  await commitWithPhotos(context, buildPhotoAddition(biteId, photo));
+  return 'saved';
+}
+
+/** Stores `photo` and `analysis` in one transaction. A bite at its photo limit gets only `analysis`. */
+export async function addAnalysedPhoto(
+  context: ServiceContext,
+  biteId: string,
+  { photo, analysis }: { photo: DraftPhoto; analysis: DraftAnalysis },
+): Promise<'saved' | 'savedWithoutPhoto'> {
+  if (isPhotoLimitReached(context, biteId)) {
+    await attachAnalysis(context, biteId, analysis);
+    return 'savedWithoutPhoto';
+  }
   await commitWithPhotos(context, {
-    biteIds: [biteId],
-    storedPhotos: [],
-    photoLists: [{ biteId, checkInId: null, photos: [photo] }],
+    ...buildPhotoAddition(biteId, photo),
+    analyses: [{ ...analysis, biteId }],
   });
   return 'saved';
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
-import { analyseGalleryImage } from '@/test/support/analysisActions';
-import { advanceTimers } from '@/test/support/renderApp';
+import { analyseGalleryImage, confirmDiscard } from '@/test/support/analysisActions';
+import { navigateBack } from '@/test/support/renderApp';
 import { createTestDevice, listCacheFiles } from '@/test/support/testDevice';
 import { pressButton } from '@/test/support/userActions';
 
@@ -65,20 +65,35 @@ describe('a result', () => {
     expect(screen.queryByText(/%/)).toBeNull();
   });
 
-  it('opens First aid after a confirmation', async () => {
-    const view = await analyseGalleryImage(device);
+  it.each([
+    [/^Tweezers,/, '/guide/tweezers'],
+    [/^Tick card,/, '/guide/card'],
+    [/^Tick loop,/, '/guide/loop'],
+    [/^No tool/, '/help/no-tool'],
+  ])('opens First aid for the tool %s at %s', async (toolName, expectedPathname) => {
+    await analyseGalleryImage(device);
 
     await pressButton(/^Open First aid/);
-    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
-    await advanceTimers(2000);
+    await pressButton(toolName);
 
-    expect(view.getPathname()).toBe('/first-aid');
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  it('is still open when the guide is closed', async () => {
+    await analyseGalleryImage(device);
+    await pressButton(/^Open First aid/);
+    await pressButton(/^Tweezers,/);
+
+    await navigateBack();
+
+    expect(screen.getByRole('button', { name: 'Attach to a bite' })).toBeEnabled();
   });
 
   it('leaves no temporary file when it is discarded', async () => {
     await analyseGalleryImage(device);
 
     await pressButton('Discard');
+    await confirmDiscard();
 
     expect(listCacheFiles(device)).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { addBite, loadBites, selectGalleryImage } from '@/test/support/journalRecords';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDevice } from '@/test/support/testDevice';
 import { pressButton } from '@/test/support/userActions';
@@ -56,5 +57,34 @@ describe('camera permission', () => {
     await pressButton('Open system settings');
 
     expect(device.dependencies.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a gallery photo, when the permission is denied', () => {
+  beforeEach(() => {
+    device.dependencies.cameraPermission.status = 'denied';
+  });
+
+  it('can be saved to a bite', async () => {
+    await addBite(device);
+    await renderApp({ device, initialUrl: '/camera' });
+    selectGalleryImage(device);
+
+    await pressButton('Choose from gallery');
+    await pressButton('Save to a bite');
+    await pressButton(/^Leg,/);
+
+    expect(loadBites(device)[0].photos).toHaveLength(1);
+  });
+
+  it('returns to the form that opened the camera', async () => {
+    await renderApp({ device, initialUrl: '/bite/new' });
+    selectGalleryImage(device);
+    await pressButton('Camera');
+
+    await pressButton('Choose from gallery');
+    await pressButton('Use photo');
+
+    expect(screen.getByLabelText('Remove photo 1')).toBeOnTheScreen();
   });
 });

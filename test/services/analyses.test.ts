@@ -2,8 +2,10 @@ import { readFakeImage } from '@/dev/node/fakeImages';
 import { attachAnalysis, deleteAnalysis } from '@/lib/services/analyses';
 import { deleteBite } from '@/lib/services/bites';
 import { renderCrop } from '@/lib/services/imageRendering';
+import { addAnalysedPhoto } from '@/lib/services/photos';
 import {
   addBite,
+  createDraftPhoto,
   createDraftPhotos,
   createImageFile,
   loadBite,
@@ -60,17 +62,36 @@ describe('an analysis that is attached to a bite', () => {
 });
 
 describe('attachAnalysis', () => {
-  it('accepts a bite that has six photos', async () => {
-    const biteId = await addBite(device, { photos: createDraftPhotos(device, 6) });
-
-    await attachAnalysis(device.context, biteId, analysis);
-
-    expect(loadBite(device, biteId).analyses).toHaveLength(1);
-  });
-
   it('stores no file when biteId is unknown', async () => {
     await expect(attachAnalysis(device.context, 'unknown', analysis)).rejects.toThrow();
 
+    expect(await listPhotoPaths(device)).toEqual([]);
+  });
+});
+
+describe('addAnalysedPhoto', () => {
+  it.each([
+    [5, 'saved'],
+    [6, 'savedWithoutPhoto'],
+  ])('with %d stored photos returns %s', async (photoCount, expectedOutcome) => {
+    const biteId = await addBite(device, { photos: createDraftPhotos(device, photoCount) });
+    const photo = createDraftPhoto(device);
+
+    const outcome = await addAnalysedPhoto(device.context, biteId, { photo, analysis });
+
+    expect(outcome).toBe(expectedOutcome);
+    expect(countRows(device, 'photo')).toBe(6);
+    expect(countRows(device, 'analysis')).toBe(1);
+  });
+
+  it('stores no photo when the analysis cannot be inserted', async () => {
+    const biteId = await addBite(device);
+    const photo = createDraftPhoto(device);
+    failNextStatement(device, 'insert into "analysis"');
+
+    await expect(addAnalysedPhoto(device.context, biteId, { photo, analysis })).rejects.toThrow();
+
+    expect(countRows(device, 'photo')).toBe(0);
     expect(await listPhotoPaths(device)).toEqual([]);
   });
 });

@@ -60,6 +60,7 @@ export const analysis: typeof english = {
   },
   nextSteps: {
     firstAidHint: 'Zecke Schritt für Schritt entfernen',
+    chooseTool: 'Was haben Sie zur Hand?',
     inspect: 'Mit der Kamera prüfen',
     inspectHint: 'Invertieren erhöht den Kontrast',
     adjustCrop: 'Ausschnitt ändern',
@@ -86,7 +87,17 @@ export const analysis: typeof english = {
     message: 'Ein Ergebnis bleibt nur erhalten, wenn Sie es zu einem Stich speichern.',
     cancel: 'Zurück zum Ergebnis',
   },
+  discardCapture: {
+    title: 'Foto und Ergebnis verwerfen?',
+    message: 'Beides bleibt nur erhalten, wenn Sie es zu einem Stich speichern.',
+    cancel: 'Zurück zum Ergebnis',
+  },
   failures: {
+    photoLimitReached: {
+      title: 'Dieser Stich hat schon {{maxCount}} Fotos',
+      message: 'Das Ergebnis ist gespeichert. Das ganze Foto hat in einer neuen Kontrolle Platz.',
+      skip: 'Ohne Foto weiter',
+    },
     unavailable: {
       title: 'Analyse auf diesem Gerät nicht verfügbar',
       message:

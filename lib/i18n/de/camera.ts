@@ -11,6 +11,13 @@ export const camera: typeof english = {
   distanceHint: 'Etwa 20\u00a0cm Abstand halten und zoomen',
   trueColorsHint: 'Fotos bleiben farbgetreu',
   captureFailed: 'Die Aufnahme hat nicht geklappt. Bitte versuchen Sie es erneut.',
+  timer: {
+    switch: 'Selbstauslöser, {{seconds}} Sekunden',
+    duration: '{{seconds}}\u00a0s',
+    start: 'Foto in {{seconds}} Sekunden aufnehmen',
+    stop: 'Selbstauslöser stoppen',
+    hint: 'Vibriert jede Sekunde und zweimal nach dem Foto',
+  },
   permission: {
     title: 'Kleine Zecken besser sehen',
     message: 'Tickmark braucht die Kamera, um die Haut aus der Nähe zu zeigen.',
@@ -34,11 +41,21 @@ export const camera: typeof english = {
   },
   review: {
     title: 'Ihr Foto',
-    photo: 'Das eben aufgenommene Foto',
+    photo: 'Das Foto zum Prüfen',
     trueColors: 'In den echten Farben',
     usePhoto: 'Verwenden',
     retake: 'Wiederholen',
     analyse: 'Analysieren',
+  },
+  discard: {
+    title: 'Foto verwerfen?',
+    message: 'Es ist nicht gespeichert und geht dabei verloren.',
+    cancel: 'Foto behalten',
+  },
+  replace: {
+    title: 'Voriges Foto ersetzen?',
+    message: 'Es ist nicht gespeichert und geht mit seinem Ergebnis verloren.',
+    confirm: 'Ersetzen',
   },
   save: {
     title: 'Zu einem Stich speichern',

@@ -57,6 +57,7 @@ export const analysis = {
   },
   nextSteps: {
     firstAidHint: 'Remove a tick step by step',
+    chooseTool: 'What do you have to hand?',
     inspect: 'Check again with the camera',
     inspectHint: 'Turn on Invert for more contrast',
     adjustCrop: 'Adjust the crop',
@@ -82,7 +83,17 @@ export const analysis = {
     message: 'A result is only kept when you attach it to a bite.',
     cancel: 'Back to the result',
   },
+  discardCapture: {
+    title: 'Discard the photo and its result?',
+    message: 'You cannot get them back. To keep both, attach them to a bite.',
+    cancel: 'Back to the result',
+  },
   failures: {
+    photoLimitReached: {
+      title: 'This bite already has {{maxCount}} photos',
+      message: 'The result is attached. To keep the whole photo too, add it to a new check-in.',
+      skip: 'Continue without the photo',
+    },
     unavailable: {
       title: 'Analysis unavailable on this device',
       message: 'If a tick is attached, remove it now. You can still save the photo to a bite.',

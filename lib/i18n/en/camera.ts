@@ -9,6 +9,13 @@ export const camera = {
   distanceHint: 'Hold about 20\u00a0cm away and zoom in',
   trueColorsHint: 'Photos keep their true colours',
   captureFailed: 'The photo could not be taken. Please try again.',
+  timer: {
+    switch: 'Self-timer, {{seconds}} seconds',
+    duration: '{{seconds}}\u00a0s',
+    start: 'Take photo in {{seconds}} seconds',
+    stop: 'Stop the self-timer',
+    hint: 'One buzz a second, two when the photo is taken',
+  },
   permission: {
     title: 'See small ticks more clearly',
     message: 'Tickmark needs your camera to show the skin up close.',
@@ -30,11 +37,21 @@ export const camera = {
   },
   review: {
     title: 'Your photo',
-    photo: 'The photo you just took',
+    photo: 'The photo to review',
     trueColors: 'Shown in its true colours',
     usePhoto: 'Use photo',
     retake: 'Retake',
     analyse: 'Analyse',
+  },
+  discard: {
+    title: 'Discard this photo?',
+    message: 'It has not been saved, so you cannot get it back.',
+    cancel: 'Keep the photo',
+  },
+  replace: {
+    title: 'Replace the earlier photo?',
+    message: 'It has not been saved, so you cannot get it or its result back.',
+    confirm: 'Replace',
   },
   save: {
     title: 'Save to a bite',
