@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
-import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 
 interface IllustratedRowProps {
   /** Decorative. Large text takes its room. */
@@ -13,10 +13,10 @@ interface IllustratedRowProps {
 }
 
 export function IllustratedRow({ illustration, title, text }: IllustratedRowProps): ReactElement {
-  const hasLargeText = useHasLargeText();
+  const hasExtraLargeText = useHasExtraLargeText();
   return (
     <View accessible style={styles.row}>
-      {!hasLargeText && <View style={styles.illustration}>{illustration}</View>}
+      {!hasExtraLargeText && <View style={styles.illustration}>{illustration}</View>}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary" color="textSecondary">

@@ -11,6 +11,7 @@ import { isCity } from '@/lib/domain/risk/places';
 import { getKnownAccuracy } from '@/lib/domain/risk/position';
 import type { RiskResult } from '@/lib/domain/risk/riskResult';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { formatAccuracy, formatDistrictName, formatResult } from '@/lib/i18n/formatRisk';
 
 import { RiskCaveat } from './RiskCaveat';
@@ -65,6 +66,7 @@ interface RiskResultCardProps {
 export function RiskResultCard({ result }: RiskResultCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { status, district, locality, position } = result;
+  const isRow = !useHasExtraLargeText();
   useAnnouncement(formatResult(t, result));
   if (status === 'unknown') {
     return null;
@@ -80,9 +82,9 @@ export function RiskResultCard({ result }: RiskResultCardProps): ReactElement | 
       {district && locality && !isCity({ district, locality }) && (
         <CardHeader icon="pin" title={locality.name} />
       )}
-      <CardBody style={styles.summary}>
+      <CardBody style={[styles.summary, isRow && styles.row]}>
         <Icon size={22} {...STATUS_ICONS[status]} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, isRow && styles.rowTexts]}>
           <ResultHeading district={district} />
           {details.map((detail) => (
             <Text key={detail} variant="secondary" color="textSecondary">
@@ -97,8 +99,10 @@ export function RiskResultCard({ result }: RiskResultCardProps): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACING.sm },
-  texts: { flex: 1, gap: 2 },
+  summary: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  texts: { gap: 2 },
+  rowTexts: { flex: 1 },
   // Smaller than a title, because names such as Hochsauerlandkreis cannot wrap.
   name: { fontSize: 24, lineHeight: 32 },
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { BiteLocation } from '@/lib/domain/entities';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 import { describeStoredRisk } from '@/lib/i18n/formatRisk';
 
 import { InsetCard } from './InsetCard';
@@ -19,6 +21,7 @@ export function SelectedLocation({
   onRemove,
 }: SelectedLocationProps): ReactElement | null {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const description = describeStoredRisk(t, location);
   if (description === null) {
     return null;
@@ -27,9 +30,16 @@ export function SelectedLocation({
     <InsetCard>
       <ListRow
         {...description}
-        accessory={<IconButton icon="close" label={t('risk.form.remove')} onPress={onRemove} />}
+        accessory={
+          !hasLargeText && (
+            <IconButton icon="close" label={t('risk.form.remove')} onPress={onRemove} />
+          )
+        }
       />
       {location.riskStatus === 'no_risk' && <RiskCaveat status="no_risk" />}
+      {hasLargeText && (
+        <Button isCompact variant="plain" label={t('risk.form.remove')} onPress={onRemove} />
+      )}
     </InsetCard>
   );
 }

@@ -48,7 +48,7 @@ export const risk: typeof english = {
   },
   question: {
     pendingTitle: 'Auf den Standort warten?',
-    pending: 'Ihr Gerät ermittelt ihn noch. Das dauert bis zu 15 Sekunden.',
+    pending: 'Ihr Gerät ermittelt ihn noch. Das dauert bis zu 15\u00A0Sekunden.',
     foundTitle: 'Standort ermittelt',
     failed: 'Sie können den Ort später ergänzen, wenn Sie den Stich bearbeiten.',
     wait: 'Warten',
@@ -58,7 +58,7 @@ export const risk: typeof english = {
   lookupStates: {
     locating: {
       title: 'Standort wird ermittelt …',
-      message: 'Das dauert bis zu 15 Sekunden.',
+      message: 'Das dauert bis zu 15\u00A0Sekunden.',
     },
     refining: {
       title: 'Genauerer Standort wird ermittelt …',
@@ -66,11 +66,13 @@ export const risk: typeof english = {
     },
     denied: {
       title: 'Kein Zugriff auf Ihren Standort',
-      message: 'Suchen Sie einen Ort oder erlauben Sie den Zugriff in den Systemeinstellungen.',
+      message:
+        'Suchen Sie einen Ort oder erlauben Sie den Zugriff in den Einstellungen des Geräts.',
     },
     servicesOff: {
       title: 'Die Ortungsdienste sind aus',
-      message: 'Schalten Sie die Ortung in den Systemeinstellungen ein oder suchen Sie einen Ort.',
+      message:
+        'Schalten Sie die Ortung in den Einstellungen des Geräts ein oder suchen Sie einen Ort.',
     },
     timeout: {
       title: 'Kein Standort nach 15\u00A0Sekunden',
@@ -138,7 +140,7 @@ export const risk: typeof english = {
     },
     bodyCheck: {
       title: 'Danach absuchen',
-      text: 'Duschen Sie und suchen Sie den ganzen Körper ab. Kleidung bei 60\u00A0°C waschen oder heiß in den Trockner geben.',
+      text: 'Duschen und den ganzen Körper absuchen. Kleidung bei 60\u00A0°C waschen oder heiß trocknen.',
     },
     vaccination: {
       title: 'Rechtzeitig impfen',

@@ -46,7 +46,7 @@ export const risk = {
   },
   question: {
     pendingTitle: 'Wait for your location?',
-    pending: 'Your phone is still finding it. This takes up to 15 seconds.',
+    pending: 'Your phone is still finding it. This takes up to 15\u00A0seconds.',
     foundTitle: 'Location found',
     failed: 'You can add the place later by editing the bite.',
     wait: 'Wait',
@@ -56,7 +56,7 @@ export const risk = {
   lookupStates: {
     locating: {
       title: 'Finding your location…',
-      message: 'This takes up to 15 seconds.',
+      message: 'This takes up to 15\u00A0seconds.',
     },
     refining: {
       title: 'Waiting for a more precise location…',
