@@ -27,7 +27,7 @@ test('a holiday village can be checked with location access denied', async ({ pa
   await page.getByText('No access to your location').waitFor();
 
   await clickButton(page, 'Find a place');
-  await findControl(page, 'textbox', 'Town, village or district').pressSequentially('oberstdorf');
+  await findControl(page, 'textbox', 'Town, village or district').pressSequentially('obersdorf');
   await clickButton(page, /^Oberstdorf/);
 
   await expect(

@@ -54,7 +54,7 @@ test('tools, result and picker', async ({ page, t, captureScreen }) => {
   await captureScreen('risk-picker');
   await searchPlace(page, t, 'Neustadt');
   await captureScreen('risk-picker-namesakes');
-  await searchPlace(page, t, 'Hof Saale');
+  await searchPlace(page, t, 'Singen');
   await captureScreen('risk-picker-suggestions');
   await searchPlace(page, t, '79098');
   await captureScreen('risk-picker-postcode');

@@ -31,7 +31,9 @@ function parseTable(text: string, requiredColumns: string[]): Table | null {
     });
     for (const [headerIndex, cells] of records.entries()) {
       const header = cells.map(normalizeColumnName);
-      if (requiredColumns.every((column) => header.includes(column))) {
+      // With a single column, a comma or semicolon is part of the value.
+      const isDelimiterPlausible = header.length > 1 || delimiter === '\t';
+      if (isDelimiterPlausible && requiredColumns.every((column) => header.includes(column))) {
         return { header, headerIndex, records };
       }
     }

@@ -229,7 +229,7 @@ describe('the place search', () => {
   });
 
   it.each([
-    ['Urlaub in Oberstdorf', 'Did you mean'],
+    ['Stutgart', 'Did you mean'],
     ['79098', 'Please type the town'],
     ['Mallorca', 'No place found'],
   ])('answers "%s" with "%s"', async (query, expectedText) => {

@@ -2,7 +2,10 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { z } from 'zod';
+
 import { DISTRICTS } from '@/lib/domain/risk/districts';
+import { readCsvRows } from '@/scripts/districts/readCsvRows';
 import { readDesignations } from '@/scripts/districts/readDesignations';
 import { readPoints } from '@/scripts/districts/readPoints';
 
@@ -15,6 +18,14 @@ function writeCsv(text) {
   writeFileSync(path, text);
   return path;
 }
+
+describe('readCsvRows', () => {
+  it('keeps an unquoted comma in a file with a single column', () => {
+    const path = writeCsv('query\nKiel, Stadt\n');
+
+    expect(readCsvRows(path, ['query'], z.any())).toEqual([{ query: 'Kiel, Stadt' }]);
+  });
+});
 
 describe('readPoints', () => {
   it.each([

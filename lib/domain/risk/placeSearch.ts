@@ -8,11 +8,12 @@ import {
 import { isVillage, type PlaceEntry, type PlaceIndex } from './placeIndex';
 import { getLetters, normalizeName, type NormalizedName } from './placeNames';
 import { getPlaceName, isCity, type Place } from './places';
+import { findMistypedNames, findMistypedPrefixes } from './typoSearch';
 
 export interface PlaceSearchResult {
   /** Places that fit every word of the query. */
   matches: Place[];
-  /** Places that fit if the query has a word too many. */
+  /** Places that fit if the query has a typo or a word too many. */
   suggestions: Place[];
 }
 
@@ -120,11 +121,15 @@ function findMatches(index: PlaceIndex, query: Query): Place[] {
   return matches.slice(0, MAX_MATCH_COUNT);
 }
 
-/** The last resort: entries that fit only a part of the query. */
+/** The last resort: entries that fit only a part of the query, or the start of a mistyped one. */
 function findPartialMatches(index: PlaceIndex, query: Query): PlaceEntry[] {
   const { key, words } = query;
-  const wordMatches = [...findContainedNames(index, words)];
+  const wordMatches = [
+    ...findContainedNames(index, words),
+    ...words.flatMap((word) => findMistypedNames(index, word)),
+  ];
   return [
+    ...findMistypedPrefixes(index, query),
     ...sortByRank(wordMatches, (entry) => countUnmatchedWords(index, entry, words)),
     ...findLeadingNames(index, key),
   ];
@@ -140,7 +145,10 @@ function findSuggestions(index: PlaceIndex, query: Query, matches: Place[]): Pla
   if (matches.length >= SUFFICIENT_MATCH_COUNT) {
     return [];
   }
+  // A typo can produce an `ae`, `oe` or `ue`, which the key shortens like an umlaut.
+  const spellings = [...new Set([query.key, query.letters])];
   const places = listPlaces([
+    ...spellings.flatMap((spelling) => findMistypedNames(index, spelling)),
     ...(matches.length === 0
       ? findPartialMatches(index, query)
       : findUnlistedNames(index, query, matches)),

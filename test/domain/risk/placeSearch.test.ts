@@ -147,6 +147,27 @@ describe('the matches of searchPlaces', () => {
 
 describe('the suggestions of searchPlaces', () => {
   it.each([
+    ['a missing letter', 'Stutgart', 'Stuttgart'],
+    ['an extra letter', 'Hinterzaarten', 'Hinterzarten'],
+    ['a wrong letter', 'Gengenbsch', 'Gengenbach'],
+    ['a wrong first letter', 'Pberstdorf', 'Oberstdorf'],
+    ['letters swapped across the middle', 'Hintezrarten', 'Hinterzarten'],
+    ['a typo that reads as an umlaut', 'Wiesbaen', 'Wiesbaden'],
+    ['a typo in a short name', 'Kölm', 'Köln'],
+    ['a typo and no suffix', 'Radolfszell', 'Radolfzell am Bodensee'],
+    ['a typo and an abbreviation', 'Frieburg i. Br.', 'Freiburg im Breisgau'],
+    ['a typo and an extra word', 'Oberstdrof Allgäu', 'Oberstdorf'],
+    ['a typo in an unfinished name', 'Hinterzrat', 'Hinterzarten'],
+  ])('correct %s ("%s")', (_, query, expectedName) => {
+    expect(listSuggestionNames(query)[0]).toBe(expectedName);
+  });
+
+  it('hold a larger place with a similar name, so that the exact one stays first', () => {
+    expect(listMatchNames('Singen')).toEqual(['Singen (Hohentwiel)']);
+    expect(listSuggestionNames('Singen')).toContain('Siegen');
+  });
+
+  it.each([
     ['Urlaub in Oberstdorf', 'Oberstdorf'],
     ['Hauptstraße 12, 79856 Hinterzarten', 'Hinterzarten'],
     ['Stuttgart-Vaihingen', 'Stuttgart'],
