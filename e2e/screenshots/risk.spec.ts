@@ -1,4 +1,4 @@
-import { clickBodySite, clickButton, clickLocator, findControl } from '@/e2e/support/pageActions';
+import { clickBodySite, clickButton, findControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
 import { DATASET_YEAR } from '@/lib/domain/risk/districts';
 
@@ -20,7 +20,7 @@ async function searchPlace(page, t, query) {
 
 async function pickPlace(page, t, name) {
   await searchPlace(page, t, name);
-  await clickLocator(page, page.getByRole('button', { name: new RegExp(`^${name}`) }).first());
+  await clickButton(page, new RegExp(`^${name},`));
 }
 
 /** Opens a bite form that can be saved, and scrolls to its place fields. */
