@@ -8,13 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSheet } from '@/components/ui/useSheet';
 import { RADIUS, SPACING } from '@/constants/layout';
-import type { AnalysisResult } from '@/lib/domain/entities';
+import type { DisplayedResult } from '@/lib/domain/analysisResult';
+import { formatAnalysisLabel } from '@/lib/i18n/formatAnalysisResult';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
 
 import { AnalysisSheet } from './AnalysisSheet';
 
 interface AnalysisRowProps {
-  result: AnalysisResult;
+  result: DisplayedResult;
   image: PhotoSource;
   date?: string;
   onRemove: () => void;
@@ -23,7 +24,7 @@ interface AnalysisRowProps {
 export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const label = t(`analysis.labels.${result.label}`);
+  const label = formatAnalysisLabel(t, result);
   return (
     <View style={styles.row}>
       <Touchable
@@ -34,6 +35,11 @@ export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps)
         <PhotoImage photo={image} style={styles.image} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{label}</Text>
+          {result.isSizeAnswered && (
+            <Text variant="secondary" color="textSecondary">
+              {t('analysis.sizeQuestion.answered')}
+            </Text>
+          )}
           <Text variant="secondary" color="textSecondary">
             {formatConfidence(t, result)}
           </Text>

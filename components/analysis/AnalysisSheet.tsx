@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,13 +9,16 @@ import { ListSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { SheetControls } from '@/components/ui/useSheet';
 import { RADIUS, SPACING } from '@/constants/layout';
-import type { AnalysisResult } from '@/lib/domain/entities';
+import { getDisplayLabel, isTickLabel, type DisplayedResult } from '@/lib/domain/analysisResult';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
+import { formatAnalysisLabel } from '@/lib/i18n/formatAnalysisResult';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
+
+import { ResultPills } from './ResultPills';
 
 interface AnalysisSheetProps {
   sheet: SheetControls;
-  result: AnalysisResult;
+  result: DisplayedResult;
   image: PhotoSource;
 }
 
@@ -30,11 +34,20 @@ export function AnalysisSheet({
   const isStored = 'fileUri' in image;
 
   return (
-    <ListSheet {...sheetState} title={t(`analysis.labels.${result.label}`)}>
+    <ListSheet {...sheetState} title={formatAnalysisLabel(t, result)}>
       <ScrollView contentContainerStyle={styles.content}>
         <PhotoImage photo={image} description={t('analysis.image')} style={styles.image} />
-        <Text variant="bodyStrong">{`${formatConfidence(t, result)} · ${t('analysis.disclaimer')}`}</Text>
-        <Text>{t(`analysis.insights.${result.label}`)}</Text>
+        <ResultPills result={result} />
+        <Text variant="bodyStrong">{formatConfidence(t, result)}</Text>
+        <Text>{t(`analysis.insights.${getDisplayLabel(result)}`)}</Text>
+        {isStored && !isTickLabel(result.label) && (
+          <Button
+            variant="secondary"
+            icon="search"
+            label={t('firstAid.tickOrMole.title')}
+            onPress={() => closeSheet(() => router.navigate('/help/tick-or-mole'))}
+          />
+        )}
         {isStored && (
           <Button
             variant="secondary"

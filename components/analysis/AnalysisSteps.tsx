@@ -26,7 +26,7 @@ interface AnalysisStepsProps {
 /** Shows the current step of `photo`. One guard covers all of them. */
 export function AnalysisSteps({ photo, onRetake, onDiscard }: AnalysisStepsProps): ReactElement {
   const { t } = useTranslation();
-  const { state, analyseSelection, returnToCrop } = usePhotoAnalysis(photo.uri);
+  const { state, analyseSelection, answerSize, returnToCrop } = usePhotoAnalysis(photo.uri);
   const unsavedPhoto = useUnsavedPhoto(photo, state.step === 'result' ? state.analysis : null);
   const { guard, isSaving, isOnlyAnalysisSaved, sharePhoto } = unsavedPhoto;
   const hasUnsavedResult = state.step === 'result' && !isOnlyAnalysisSaved;
@@ -54,8 +54,9 @@ export function AnalysisSteps({ photo, onRetake, onDiscard }: AnalysisStepsProps
           <PhotoLimitStep photo={photo} unsavedPhoto={unsavedPhoto} />
         ) : (
           <ResultStep
-            analysis={state.analysis}
+            state={state}
             unsavedPhoto={unsavedPhoto}
+            onAnswerSize={answerSize}
             onAdjustCrop={returnToCrop}
             onRetake={onRetake}
             onDiscard={requestDiscard}

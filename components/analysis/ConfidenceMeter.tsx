@@ -6,42 +6,37 @@ import { CardBody } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { ValueBar } from '@/components/ui/ValueBar';
 import { SPACING } from '@/constants/layout';
-import { getConfidencePercent } from '@/lib/domain/analysisResult';
-import { isBelowNotTickThreshold } from '@/lib/domain/classifier/prediction';
-import type { AnalysisResult } from '@/lib/domain/entities';
+import {
+  getConfidencePercent,
+  isTickLabel,
+  type DisplayedResult,
+} from '@/lib/domain/analysisResult';
 
 interface ConfidenceMeterProps {
-  result: AnalysisResult;
+  result: DisplayedResult;
 }
 
-/** `uncertain` has no bar: its confidence can be high, and a full bar would read as reassurance. */
-export function ConfidenceMeter({ result }: ConfidenceMeterProps): ReactElement {
+/** Only a tick has a bar, and `uncertain` has no number: either could read as an all-clear. */
+export function ConfidenceMeter({
+  result: { label, confidence },
+}: ConfidenceMeterProps): ReactElement {
   const { t } = useTranslation();
-  const percent = getConfidencePercent(result.confidence);
-  const isUncertain = result.label === 'uncertain';
+  const percent = getConfidencePercent(confidence);
+  const isTick = isTickLabel(label);
+  const title = t(isTick ? 'analysis.confidence.tickTitle' : 'analysis.confidence.title');
   return (
     <CardBody style={styles.body}>
       <View style={styles.row}>
-        <Text variant="bodyStrong">{t('analysis.confidence.title')}</Text>
-        <Text variant="heading">
-          {isUncertain
+        <Text variant="secondaryStrong" color="textSecondary">
+          {title}
+        </Text>
+        <Text variant="bodyStrong">
+          {label === 'uncertain'
             ? t('analysis.confidence.tooLow')
             : t('analysis.confidence.percent', { percent })}
         </Text>
       </View>
-      {isUncertain ? (
-        <Text variant="secondary" color="textSecondary">
-          {isBelowNotTickThreshold(result)
-            ? t('analysis.confidence.cannotRuleOut')
-            : t('analysis.confidence.tooLowDetail', { percent })}
-        </Text>
-      ) : (
-        <ValueBar
-          label={t('analysis.confidence.title')}
-          value={percent / 100}
-          color={result.label === 'not_tick' ? 'outline' : 'accent'}
-        />
-      )}
+      {isTick && <ValueBar label={title} value={percent / 100} />}
     </CardBody>
   );
 }

@@ -40,9 +40,8 @@ export function FailureStep({
         illustration={illustration}
         title={title}
         message={t(`analysis.failures.${messageGroup}.message`)}
-      >
-        {children}
-      </EmptyState>
+      />
+      {children}
     </Screen>
   );
 }

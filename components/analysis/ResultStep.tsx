@@ -1,44 +1,75 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnsavedPhoto } from '@/components/camera/useUnsavedPhoto';
-import { Card } from '@/components/ui/Card';
+import { Card, CardBody } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { needsReinspection } from '@/lib/domain/analysisResult';
-import type { DraftAnalysis } from '@/lib/domain/photo';
+import { Text } from '@/components/ui/Text';
+import { getDisplayLabel, isTickLabel, type TickLabel } from '@/lib/domain/analysisResult';
+import type { ResultState } from '@/lib/hooks/usePhotoAnalysis';
 
+import { ConfidenceMeter } from './ConfidenceMeter';
 import { FirstAidRow } from './FirstAidRow';
 import { ResultActions } from './ResultActions';
-import { ResultSummary } from './ResultSummary';
+import { ResultHeading } from './ResultHeading';
 import { SizeCard } from './SizeCard';
+import { SizeQuestion } from './SizeQuestion';
 
 interface ResultStepProps {
-  analysis: DraftAnalysis;
+  state: ResultState;
   unsavedPhoto: UnsavedPhoto;
+  onAnswerSize: (answer: TickLabel | null) => void;
   onAdjustCrop: () => void;
   onRetake: () => void;
   onDiscard: () => void;
 }
 
 export function ResultStep({
-  analysis,
+  state: { modelResult, sizeAnswer, analysis },
   unsavedPhoto,
+  onAnswerSize,
   onAdjustCrop,
   onRetake,
   onDiscard,
 }: ResultStepProps): ReactElement {
   const { t } = useTranslation();
+  const modelLabel = getDisplayLabel(modelResult);
+  const isTick = isTickLabel(modelResult.label);
+  const firstAidRow = <FirstAidRow getDraftId={unsavedPhoto.sharePhoto} />;
+
+  function openTickOrMole(): void {
+    const draftId = unsavedPhoto.sharePhoto();
+    router.navigate({ pathname: '/help/tick-or-mole', params: { draftId } });
+  }
+
   return (
     <Screen
       title={t('analysis.title')}
       footer={<ResultActions unsavedPhoto={unsavedPhoto} onDiscard={onDiscard} />}
     >
-      <ResultSummary analysis={analysis} />
+      <ResultHeading analysis={analysis} />
       <Card>
-        <FirstAidRow getDraftId={unsavedPhoto.sharePhoto} />
-        {needsReinspection(analysis.label) && (
+        <CardBody>
+          <Text>{t(`analysis.insights.${modelLabel}`)}</Text>
+        </CardBody>
+        {isTick && firstAidRow}
+        <ConfidenceMeter result={modelResult} />
+      </Card>
+      {modelLabel === 'unsized_tick' && (
+        <SizeQuestion answer={sizeAnswer} onAnswer={onAnswerSize} />
+      )}
+      {modelLabel === 'engorged_tick' && <SizeCard />}
+      <Card>
+        <ListRow
+          icon="search"
+          title={t('firstAid.tickOrMole.title')}
+          subtitle={t('firstAid.tickOrMole.summary')}
+          onPress={openTickOrMole}
+        />
+        {!isTick && (
           <ListRow
             icon="invert"
             title={t('analysis.nextSteps.inspect')}
@@ -47,8 +78,8 @@ export function ResultStep({
           />
         )}
         <ListRow icon="crop" title={t('analysis.nextSteps.adjustCrop')} onPress={onAdjustCrop} />
+        {!isTick && firstAidRow}
       </Card>
-      {analysis.label !== 'not_tick' && <SizeCard />}
       <Notice title={t('analysis.limits.title')} message={t('analysis.limits.message')} />
     </Screen>
   );

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { TICK_LABELS } from '@/lib/domain/analysisResult';
 
-import { SizeDrawing, TICK_STAGES } from './SizeDrawing';
-
-/** The captions are a third of the card wide, and must stay beneath their ticks. */
-const MAX_CAPTION_FONT_SCALE = 1.2;
+import { SizeCaption } from './SizeCaption';
+import { SizeDrawing } from './SizeDrawing';
 
 export function SizeCard(): ReactElement {
   const { t } = useTranslation();
@@ -21,21 +20,13 @@ export function SizeCard(): ReactElement {
         accessory={<Pill label={t('analysis.sizes.trueSize')} />}
       />
       <CardBody>
-        <SizeDrawing description={t('analysis.sizes.drawing')} />
+        <View accessible role="img" aria-label={t('analysis.sizes.drawing')}>
+          <SizeDrawing labels={TICK_LABELS} />
+        </View>
         <View style={styles.captions}>
-          {TICK_STAGES.map((stage) => (
-            <View key={stage} accessible style={styles.caption}>
-              <Text variant="label" align="center" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
-                {t(`analysis.sizes.${stage}.name`)}
-              </Text>
-              <Text
-                variant="caption"
-                color="textSecondary"
-                align="center"
-                maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
-              >
-                {t(`analysis.sizes.${stage}.length`)}
-              </Text>
+          {TICK_LABELS.map((label) => (
+            <View key={label} accessible style={styles.caption}>
+              <SizeCaption label={label} />
             </View>
           ))}
         </View>

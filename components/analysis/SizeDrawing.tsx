@@ -6,18 +6,17 @@ import { Tick } from '@/components/illustrations/parts/Tick';
 import { SceneCanvas } from '@/components/illustrations/Scene';
 import { useIllustrationColors } from '@/components/illustrations/useIllustrationColors';
 import { RADIUS } from '@/constants/layout';
+import type { TickLabel } from '@/lib/domain/analysisResult';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { EngorgedTick } from './EngorgedTick';
-
-export const TICK_STAGES = ['nymph', 'adult', 'engorged'] as const;
 
 /** A point is about 1/160 inch on both platforms. */
 const POINTS_PER_MM = 6.3;
 /** The body length of `Tick` and `EngorgedTick` at scale 1. */
 const PART_LENGTH = 108;
-const LENGTHS_MM = { nymph: 1.5, adult: 3.3, engorged: 11 };
-const ENLARGED_LENGTHS = { nymph: 36, adult: 50 };
+const LENGTHS_MM = { nymph: 1.5, adult_tick: 3.3, engorged_tick: 11 };
+const ENLARGED_LENGTHS = { nymph: 36, adult_tick: 50 };
 
 // One view box unit is one point, so the columns must not be stretched.
 const COLUMN_WIDTH = 80;
@@ -27,19 +26,19 @@ const LENS_Y = 50;
 const LENS_RADIUS = 37;
 
 interface SizeDrawingProps {
-  description: string;
+  labels: readonly TickLabel[];
 }
 
-/** The three stages at about their true size, above a millimetre scale. */
-export function SizeDrawing({ description }: SizeDrawingProps): ReactElement {
+/** Ticks at about their true size, above a millimetre scale. The parent carries the description. */
+export function SizeDrawing({ labels }: SizeDrawingProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={description} style={styles.panel}>
+    <View style={styles.panel}>
       <View style={styles.columns}>
-        {TICK_STAGES.map((stage) => (
-          <View key={stage} style={styles.column}>
+        {labels.map((label) => (
+          <View key={label} style={styles.column}>
             <SceneCanvas viewBox={`${-COLUMN_WIDTH / 2} 0 ${COLUMN_WIDTH} ${COLUMN_HEIGHT}`}>
-              <StageFigure stage={stage} />
+              <TickFigure label={label} />
             </SceneCanvas>
           </View>
         ))}
@@ -49,17 +48,17 @@ export function SizeDrawing({ description }: SizeDrawingProps): ReactElement {
   );
 }
 
-interface StageFigureProps {
-  stage: (typeof TICK_STAGES)[number];
+interface TickFigureProps {
+  label: TickLabel;
 }
 
-function StageFigure({ stage }: StageFigureProps): ReactElement {
+function TickFigure({ label }: TickFigureProps): ReactElement {
   const colors = useIllustrationColors();
-  const length = LENGTHS_MM[stage] * POINTS_PER_MM;
-  if (stage === 'engorged') {
+  const length = LENGTHS_MM[label] * POINTS_PER_MM;
+  if (label === 'engorged_tick') {
     return <EngorgedTick y={BASELINE_Y} scale={length / PART_LENGTH} />;
   }
-  const enlargedLength = ENLARGED_LENGTHS[stage];
+  const enlargedLength = ENLARGED_LENGTHS[label];
   return (
     <>
       <Path

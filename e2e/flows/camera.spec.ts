@@ -60,9 +60,7 @@ test.describe('acceptance check 10: the bundled model', () => {
     await clickButton(page, 'Zoom in');
     await clickButton(page, 'Analyse this area');
 
-    await expect(
-      findControl(page, 'heading', /^(Adult tick|Tick nymph|Engorged tick)$/),
-    ).toBeVisible();
+    await expect(findControl(page, 'heading', 'Tick (adult or nymph)')).toBeVisible();
     await expect(page.getByText(/^\d\d%$/)).toBeVisible();
     await expect(page.getByText(/^This looks like/)).toBeVisible();
   });
@@ -93,17 +91,58 @@ test('dragging the photo selects the area that is analysed', async ({ page }) =>
     .toEqual(BLUE);
 });
 
-test('the analysis of a capture appears in the bite that it is attached to', async ({ page }) => {
+test('the self-timer takes a photo without a second tap', async ({ page }) => {
   await setWebcamImage(page, await generateTickImage());
-  await page.goto('/tools?scenario=sample&analysisLabel=engorged_tick');
-  await clickButton(page, /^Inspect camera/);
+  await page.goto('/camera?scenario=empty');
   await clickButton(page, 'Continue');
-  await clickButton(page, 'Take photo');
-  await clickButton(page, 'Analyse');
-  await clickButton(page, 'Analyse this area');
+  await clickControl(page, 'switch', 'Self-timer, 5 seconds');
 
-  await clickButton(page, 'Attach to a bite');
-  await openSampleBite(page, 'Jonas');
+  await clickButton(page, 'Take photo in 5 seconds');
 
-  await expect(findControl(page, 'button', 'Remove analysis: Engorged tick')).toBeVisible();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expect(findControl(page, 'button', 'Save to a bite')).toBeVisible();
+});
+
+test.describe('the result of a capture, with its size answered', () => {
+  async function saveNewBite(page) {
+    await clickBodySite(page, 'leg');
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Not now');
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await setWebcamImage(page, await generateTickImage());
+    await page.goto('/tools?scenario=empty&analysisLabel=adult_tick');
+    await clickButton(page, /^Inspect camera/);
+    await clickButton(page, 'Continue');
+    await clickButton(page, 'Take photo');
+    await clickButton(page, 'Analyse');
+    await clickButton(page, 'Analyse this area');
+    await clickControl(page, 'radio', /^Nymph/);
+  });
+
+  test('reaches the PDF together with the photo', async ({ page, context }) => {
+    await clickButton(page, 'Attach to a bite');
+    await clickButton(page, 'New bite');
+    await saveNewBite(page);
+
+    const reportPagePromise = context.waitForEvent('page');
+    await clickButton(page, 'Export PDF');
+    const reportPage = await reportPagePromise;
+
+    await expect(reportPage.getByText('Tick nymph (size stated by the user)')).toBeVisible();
+    await expect(reportPage.locator('img[src^="data:image/jpeg"]')).toHaveCount(1);
+  });
+
+  test('passes through First aid to "Record this bite"', async ({ page }) => {
+    await clickButton(page, /^Open First aid/);
+    await clickButton(page, /^Tweezers,/);
+    await clickButton(page, 'All steps');
+    await clickButton(page, /Note the date/);
+    await clickButton(page, 'Record this bite');
+    await saveNewBite(page);
+
+    await expect(findControl(page, 'button', /^Photo from/)).toBeVisible();
+    await expect(findControl(page, 'button', 'Remove analysis: Tick nymph')).toBeVisible();
+  });
 });

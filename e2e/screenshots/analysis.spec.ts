@@ -1,5 +1,5 @@
-import { generateTickImage, pickImage } from '@/e2e/support/generatedImages';
-import { clickBodySite, clickButton } from '@/e2e/support/pageActions';
+import { generateTickImage, pickImage, setWebcamImage } from '@/e2e/support/generatedImages';
+import { clickBodySite, clickButton, clickControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -19,7 +19,13 @@ test('analysis for a new bite', async ({ page, t, captureScreen }) => {
   await captureScreen('analyse-crop');
   await clickButton(page, t('analysis.crop.action'));
   await page.getByText(t('analysis.disclaimer')).waitFor();
-  await captureScreen('analyse-adult_tick', FULL_HEIGHT);
+  await captureScreen('analyse-tick');
+  await captureScreen('analyse-size-question', FULL_HEIGHT);
+  await clickControl(page, 'radio', new RegExp(`^${t('analysis.sizes.nymph.name')}`));
+  await captureScreen('analyse-size-answered', FULL_HEIGHT);
+  await clickButton(page, new RegExp(`^${t('states.openFirstAid')}`));
+  await captureScreen('analyse-tools');
+  await clickButton(page, t('common.cancel'));
   await clickButton(page, t('common.close'));
   await captureScreen('analyse-discard');
   await clickButton(page, t('analysis.discard.cancel'));
@@ -30,12 +36,13 @@ test('analysis for a new bite', async ({ page, t, captureScreen }) => {
   await clickBodySite(page, 'leg');
   await clickButton(page, t('common.save'));
   await clickButton(page, t('common.notNow'));
+  await page.getByText(t('terms.noCheckIn')).last().waitFor();
   await captureScreen('analyse-attached', FULL_HEIGHT);
-  await clickButton(page, new RegExp(`^${t('analysis.labels.adult_tick')}`));
+  await clickButton(page, new RegExp(`^${t('analysis.labels.nymph')}`));
   await captureScreen('analyse-attached-picture');
 });
 
-for (const label of ['nymph', 'engorged_tick', 'not_tick', 'uncertain']) {
+for (const label of ['engorged_tick', 'not_tick', 'uncertain']) {
   test(`result ${label}`, async ({ page, t, captureScreen }) => {
     await page.goto(`/analyse?scenario=empty&analysisLabel=${label}`);
     await cropTickImage(page, t);
@@ -44,6 +51,22 @@ for (const label of ['nymph', 'engorged_tick', 'not_tick', 'uncertain']) {
     await captureScreen(`analyse-${label}`, FULL_HEIGHT);
   });
 }
+
+test('replacing a capture', async ({ page, t, captureScreen }) => {
+  await setWebcamImage(page, await generateTickImage());
+  await page.goto('/camera?scenario=empty&analysisLabel=not_tick');
+  await clickButton(page, t('camera.permission.action'));
+  await clickButton(page, t('camera.shutter'));
+  await clickButton(page, t('camera.review.analyse'));
+  await clickButton(page, t('analysis.crop.action'));
+  await clickButton(page, t('common.discard'));
+  await captureScreen('analyse-discard-capture');
+  await clickButton(page, t('analysis.discardCapture.cancel'));
+  await clickButton(page, new RegExp(`^${t('analysis.nextSteps.inspect')}`));
+  await clickButton(page, t('camera.shutter'));
+  await clickButton(page, t('camera.review.usePhoto'));
+  await captureScreen('analyse-replace');
+});
 
 test('progress', async ({ page, t, captureScreen }) => {
   // The request for the model never completes.

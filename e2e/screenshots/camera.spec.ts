@@ -39,6 +39,9 @@ test('capture without a bite', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('camera.shutter'));
   await page.getByText(t('camera.review.trueColors')).waitFor();
   await captureScreen('camera-review');
+  await clickButton(page, t('common.close'));
+  await captureScreen('camera-discard');
+  await clickButton(page, t('camera.discard.cancel'));
   await clickButton(page, t('camera.save.action'));
   await captureScreen('camera-no-bites');
   await clickButton(page, t('biteForm.newTitle'));
@@ -48,16 +51,32 @@ test('capture without a bite', async ({ page, t, captureScreen }) => {
   await captureScreen('camera-review-form');
 });
 
+test('self-timer', async ({ page, t, captureScreen }) => {
+  await page.goto('/camera?scenario=empty');
+  await startCamera(page, t);
+  await clickControl(page, 'switch', t('camera.timer.switch', { seconds: 5 }));
+  await captureScreen('camera-timer');
+  await clickButton(page, t('camera.timer.start', { seconds: 5 }));
+  await captureScreen('camera-countdown');
+});
+
 test('full bite', async ({ page, t, captureScreen }) => {
   await addFullBite(page, t);
-  await page.goto('/camera');
+  await page.goto('/camera?analysisLabel=adult_tick');
   await startCamera(page, t);
   await clickButton(page, t('camera.shutter'));
   await clickButton(page, t('camera.save.action'));
   await captureScreen('camera-choose-bite');
-  await clickButton(page, new RegExp(`^${t('terms.bodySites.leg')},`));
+  await clickButton(page, new RegExp(`^${t('terms.sidedBodySites.left.leg')},`));
   await page.getByText(t('camera.photoLimitReached.message')).waitFor();
   await captureScreen('camera-bite-full');
+  await clickButton(page, t('common.cancel'));
+  await clickButton(page, t('camera.review.analyse'));
+  await clickButton(page, t('analysis.crop.action'));
+  await clickButton(page, t('analysis.attach.action'));
+  await clickButton(page, new RegExp(`^${t('terms.sidedBodySites.left.leg')},`));
+  await page.getByText(t('analysis.failures.photoLimitReached.message')).waitFor();
+  await captureScreen('analyse-bite-full');
 });
 
 test('failures', async ({ page, t, captureScreen }) => {

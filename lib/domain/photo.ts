@@ -20,6 +20,7 @@ export interface DraftPhoto {
 export interface DraftAnalysis extends AnalysisResult {
   /** The analysed crop, in the cache directory. */
   uri: string;
+  isSizeAnswered: boolean;
 }
 
 export type FormPhoto = Photo | DraftPhoto;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { TickLabel } from '@/lib/domain/analysisResult';
 import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
 import type { CropSelection } from '@/lib/domain/crop';
 import type { ImageFile } from '@/lib/domain/image';
@@ -11,15 +12,24 @@ import { useDraftStore } from './useDrafts';
 import { usePreviewImage } from './usePreviewImage';
 import { useTask } from './useTask';
 
+export interface ResultState {
+  step: 'result';
+  modelResult: DraftAnalysis;
+  sizeAnswer: TickLabel | null;
+  /** `modelResult` with `sizeAnswer` as its label, if there is one. */
+  analysis: DraftAnalysis;
+}
+
 type AnalysisState =
   | { step: 'crop'; preview: ImageFile | null; selection: CropSelection | null }
   | { step: 'progress'; crop: ImageFile | null; progress: number }
-  | { step: 'result'; analysis: DraftAnalysis }
+  | ResultState
   | { step: 'unreadable' | 'unavailable' | 'failed' };
 
 interface PhotoAnalysis {
   state: AnalysisState;
   analyseSelection: (selection: CropSelection) => void;
+  answerSize: (answer: TickLabel | null) => void;
   returnToCrop: () => void;
 }
 
@@ -31,19 +41,21 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
   const [crop, setCrop] = useState<ImageFile | null>(null);
   const [selection, setSelection] = useState<CropSelection | null>(null);
   const [progress, setProgress] = useState(0);
+  const [sizeAnswer, setSizeAnswer] = useState<TickLabel | null>(null);
 
   const analysisTask = useTask(async (nextSelection: CropSelection) => {
     setSelection(nextSelection);
     const image = registerDraft(await renderCrop(dependencies, photoUri, nextSelection), photoUri);
     setCrop(image);
     const result = await dependencies.classifier.classifyImage(image.uri, setProgress);
-    return { ...result, uri: image.uri };
+    return { ...result, uri: image.uri, isSizeAnswered: false };
   });
 
   function returnToCrop(): void {
     analysisTask.resetTask();
     setCrop(null);
     setProgress(0);
+    setSizeAnswer(null);
   }
 
   function getState(): AnalysisState {
@@ -55,7 +67,8 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
       return { step: error instanceof ModelLoadError ? 'unavailable' : 'failed' };
     }
     if (result) {
-      return { step: 'result', analysis: result };
+      const analysis = sizeAnswer ? { ...result, label: sizeAnswer, isSizeAnswered: true } : result;
+      return { step: 'result', modelResult: result, sizeAnswer, analysis };
     }
     return isPending ? { step: 'progress', crop, progress } : { step: 'crop', preview, selection };
   }
@@ -63,6 +76,7 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
   return {
     state: getState(),
     analyseSelection: analysisTask.runTask,
+    answerSize: setSizeAnswer,
     returnToCrop,
   };
 }

@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { getConfidencePercent } from '@/lib/domain/analysisResult';
-import type { AnalysisResult } from '@/lib/domain/entities';
+import {
+  getConfidencePercent,
+  isTickLabel,
+  type DisplayedResult,
+} from '@/lib/domain/analysisResult';
 
-/** `uncertain` gets no percentage, since a high one would read as reassurance. */
-export function formatConfidence(t: TFunction, { label, confidence }: AnalysisResult): string {
-  return label === 'uncertain'
-    ? t('analysis.confidence.tooLowSummary')
-    : t('analysis.confidence.summary', { percent: getConfidencePercent(confidence) });
+/** The message of `uncertain` has no percentage, since any number could read as an all-clear. */
+export function formatConfidence(t: TFunction, { label, confidence }: DisplayedResult): string {
+  return t(`analysis.confidence.summaries.${isTickLabel(label) ? 'tick' : label}`, {
+    percent: getConfidencePercent(confidence),
+  });
 }

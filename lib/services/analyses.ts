@@ -20,7 +20,7 @@ export function insertAnalyses(
     label: draft.label,
     confidence: draft.confidence,
     modelVersion: draft.modelVersion,
-    isSizeAnswered: false,
+    isSizeAnswered: draft.isSizeAnswered,
     ...recordTime(now),
     updatedAt: now.toISOString(),
   }));

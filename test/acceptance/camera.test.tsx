@@ -55,8 +55,8 @@ describe('acceptance check 10: analysing a gallery image without a network', () 
     await pickImageToAnalyse(device);
     await analyseCrop();
 
-    expect(screen.getByRole('heading', { name: 'Adult tick' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Tick (adult or nymph)' })).toBeOnTheScreen();
     expect(screen.getByText('97%')).toBeOnTheScreen();
-    expect(screen.getByText(/a tick of 1–2 mm is a nymph/)).toBeOnTheScreen();
+    expect(screen.getByText(/still attached, remove it now/)).toBeOnTheScreen();
   });
 });

@@ -123,7 +123,7 @@ describe('the fields', () => {
   });
 
   it.each([
-    ['nymph', 'Tick nymph · 81% confidence'],
+    ['nymph', 'Tick (adult or nymph) · 81% confidence'],
     ['uncertain', 'Uncertain · May still be a tick'],
   ])('have the analysis label %s as the automatic estimate "%s"', async (label, expectedText) => {
     const biteId = await addBite(device);

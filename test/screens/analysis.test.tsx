@@ -82,7 +82,7 @@ describe('analysing', () => {
     await pressButton('Try again');
     await analyseCrop();
 
-    expect(screen.getByRole('heading', { name: 'Adult tick' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Tick (adult or nymph)' })).toBeOnTheScreen();
   });
 });
 
@@ -97,6 +97,13 @@ describe('when the model does not load', () => {
 
   it('says that analysis is unavailable', () => {
     expect(screen.getByText('Analysis unavailable on this device')).toBeOnTheScreen();
+  });
+
+  it('still leads to First aid', async () => {
+    await pressButton(/^Open First aid/);
+    await pressButton(/^Tweezers,/);
+
+    expect(screen).toHavePathname('/guide/tweezers');
   });
 
   it('still saves the photo', async () => {

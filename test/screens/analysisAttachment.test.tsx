@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeClassifier } from '@/dev/fakes/fakeClassifier';
 import { analyseCapture, attachResultTo, confirmDiscard } from '@/test/support/analysisActions';
 import { chooseBodySite } from '@/test/support/formActions';
+import { selectListedStep } from '@/test/support/guideActions';
 import { addBite, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
 import { navigateBack } from '@/test/support/renderApp';
 import {
@@ -10,7 +12,7 @@ import {
   failNextStatement,
   listCacheFiles,
 } from '@/test/support/testDevice';
-import { pressButton } from '@/test/support/userActions';
+import { pressButton, pressControl } from '@/test/support/userActions';
 
 const WHOLE_PHOTO_SIZE = { width: 1536, height: 2048 };
 
@@ -29,7 +31,7 @@ describe('attaching to a stored bite', () => {
   it('shows the analysis in Bite detail', async () => {
     await attachResultTo(/^Leg,/);
 
-    expect(screen.getByText('97% confidence')).toBeOnTheScreen();
+    expect(screen.getByText('97% confidence that it is a tick')).toBeOnTheScreen();
   });
 
   it('stores the whole photo', async () => {
@@ -41,14 +43,14 @@ describe('attaching to a stored bite', () => {
   it('opens the analysed picture from Bite detail', async () => {
     await attachResultTo(/^Leg,/);
 
-    await pressButton(/^Adult tick/);
+    await pressButton(/^Tick \(adult or nymph\)/);
 
     expect(screen.getByLabelText('The analysed area')).toBeOnTheScreen();
   });
 
   it('leads from the stored result to First aid', async () => {
     await attachResultTo(/^Leg,/);
-    await pressButton(/^Adult tick/);
+    await pressButton(/^Tick \(adult or nymph\)/);
 
     await pressButton('Open First aid');
 
@@ -58,7 +60,7 @@ describe('attaching to a stored bite', () => {
   it('can be undone in Bite detail', async () => {
     await attachResultTo(/^Leg,/);
 
-    await pressButton('Remove analysis: Adult tick');
+    await pressButton('Remove analysis: Tick (adult or nymph)');
     await pressButton('Remove');
 
     expect(screen.queryByText('Photo analysis')).toBeNull();
@@ -80,6 +82,18 @@ describe('attaching to a stored bite', () => {
       expect(countRows(device, 'analysis')).toBe(1);
     });
   });
+});
+
+it('links a stored result without a tick to "Tick or mole?"', async () => {
+  device.dependencies.classifier = createFakeClassifier('uncertain');
+  await addBite(device);
+  await analyseCapture(device);
+  await attachResultTo(/^Leg,/);
+  await pressButton(/^Uncertain/);
+
+  await pressButton('Tick or mole?');
+
+  expect(screen).toHavePathname('/help/tick-or-mole');
 });
 
 describe('attaching to a bite with six photos', () => {
@@ -166,5 +180,49 @@ describe('attaching to a new bite', () => {
     await confirmDiscard();
 
     expect(listCacheFiles(device)).toEqual([]);
+  });
+});
+
+describe('First aid, opened from a result', () => {
+  async function recordBite() {
+    await selectListedStep(/Note the date/);
+    await pressButton('Record this bite');
+    await chooseBodySite('Leg');
+    await pressButton('Save');
+  }
+
+  beforeEach(async () => {
+    await analyseCapture(device);
+    await pressControl('radio', /^Nymph/);
+    await pressButton(/^Open First aid/);
+  });
+
+  it('passes the photo and the result to "Record this bite"', async () => {
+    await pressButton(/^Tweezers,/);
+
+    await recordBite();
+
+    expect(loadBites(device)[0]).toMatchObject({
+      analyses: [{ label: 'nymph', isSizeAnswered: true }],
+      photos: [WHOLE_PHOTO_SIZE],
+    });
+  });
+
+  it('passes the photo on after a removal without a tool', async () => {
+    await pressButton(/^No tool/);
+    await pressButton('Removed with fingernails');
+
+    await recordBite();
+
+    expect(loadBites(device)[0].photos).toMatchObject([WHOLE_PHOTO_SIZE]);
+  });
+
+  it('closes together with Analyse on Save', async () => {
+    await pressButton(/^Tweezers,/);
+    await recordBite();
+
+    await navigateBack();
+
+    expect(screen).toHavePathname('/');
   });
 });

@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 describe('a result', () => {
   it.each([
-    ['nymph', /about 1–2 mm/],
+    ['adult_tick', /remove it now/],
     ['engorged_tick', /longer attachment time/],
     ['not_tick', /does not rule out a tick.*inverted camera/],
     ['uncertain', /may still be a tick/],
@@ -31,38 +31,48 @@ describe('a result', () => {
     },
   );
 
+  it.each([0.05, 0.48, 0.9])('of uncertain shows no percentage for %d', async (confidence) => {
+    jest
+      .spyOn(device.dependencies.classifier, 'classifyImage')
+      .mockResolvedValue({ label: 'uncertain', confidence, modelVersion: 'fake' });
+
+    await analyseGalleryImage(device);
+
+    expect(screen.getByText('Too low')).toBeOnTheScreen();
+    expect(screen.queryByText(/%/)).toBeNull();
+  });
+
   it.each([
     ['adult_tick', 1],
-    ['uncertain', 1],
     ['not_tick', 0],
-  ])('of %s has %d size drawings', async (label, expectedCount) => {
+    ['uncertain', 0],
+  ])('of %s has %d confidence bars', async (label, expectedCount) => {
     device.dependencies.classifier = createFakeClassifier(label);
 
     await analyseGalleryImage(device);
 
-    expect(screen.queryAllByRole('img', { name: /at about life size/ })).toHaveLength(
-      expectedCount,
-    );
+    expect(screen.queryAllByRole('progressbar')).toHaveLength(expectedCount);
   });
 
-  it('describes the confidence of uncertain as too low, without a bar', async () => {
-    device.dependencies.classifier = createFakeClassifier('uncertain');
+  it.each(['adult_tick', 'not_tick', 'uncertain'])(
+    'of %s links to "Tick or mole?"',
+    async (label) => {
+      device.dependencies.classifier = createFakeClassifier(label);
+      await analyseGalleryImage(device);
 
+      await pressButton(/^Tick or mole/);
+
+      expect(screen).toHavePathname('/help/tick-or-mole');
+    },
+  );
+
+  it('is kept when "Tick or mole?" leads to the removal', async () => {
     await analyseGalleryImage(device);
+    await pressButton(/^Tick or mole/);
 
-    expect(screen.getByText(/48%, which is not enough/)).toBeOnTheScreen();
-    expect(screen.queryByRole('progressbar', { name: 'Confidence' })).toBeNull();
-  });
+    await pressButton('It’s a tick: remove it');
 
-  it('shows no percentage when uncertain has a high confidence', async () => {
-    jest
-      .spyOn(device.dependencies.classifier, 'classifyImage')
-      .mockResolvedValue({ label: 'uncertain', confidence: 0.9, modelVersion: 'fake' });
-
-    await analyseGalleryImage(device);
-
-    expect(screen.getByText(/A tick is not ruled out/)).toBeOnTheScreen();
-    expect(screen.queryByText(/%/)).toBeNull();
+    expect(screen.getByRole('button', { name: /^Open First aid/ })).toBeEnabled();
   });
 
   it.each([

@@ -18,7 +18,7 @@ import {
   listPhotoPaths,
 } from '@/test/support/testDevice';
 
-const RESULT = { label: 'nymph', confidence: 0.82, modelVersion: 'test-1' };
+const RESULT = { label: 'nymph', confidence: 0.82, modelVersion: 'test-1', isSizeAnswered: true };
 
 let device;
 let analysis;

@@ -19,7 +19,7 @@ export const SAMPLE_NOTE = 'Rötung <b>3,5 cm & "warm" 🙂\nzweite Zeile';
 
 function addAnalysis(device, biteId) {
   const draft = createDraftPhoto(device, { content: 'analysed crop' });
-  const result = { label: 'nymph', confidence: 0.8, modelVersion: '1' };
+  const result = { label: 'nymph', confidence: 0.8, modelVersion: '1', isSizeAnswered: false };
   return attachAnalysis(device.context, biteId, { ...draft, ...result });
 }
 

@@ -23,6 +23,7 @@ export const analysis: typeof english = {
     message: 'Das Foto verlässt Ihr Gerät nicht.',
   },
   labels: {
+    unsized_tick: 'Zecke (erwachsen oder Nymphe)',
     adult_tick: 'Erwachsene Zecke',
     nymph: 'Zeckennymphe',
     engorged_tick: 'Vollgesogene Zecke',
@@ -30,27 +31,29 @@ export const analysis: typeof english = {
     uncertain: 'Nicht eindeutig',
   },
   insights: {
+    unsized_tick: 'Das sieht nach einer Zecke aus. Sitzt sie noch fest, entfernen Sie sie sofort.',
     adult_tick:
-      'Das sieht nach einer erwachsenen Zecke aus. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nMisst sie nur 1 bis 2\u00a0mm, ist es eine junge Zecke (Nymphe).',
+      'Vor dem Saugen misst eine erwachsene Zecke etwa 2,5 bis 4\u00a0mm. Suchen Sie die Haut nach weiteren ab: Junge Zecken sind viel kleiner.',
     nymph:
-      'Das sieht nach einer Nymphe aus, einer jungen Zecke. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nNymphen sind mit etwa 1 bis 2\u00a0mm winzig und leicht zu übersehen. Suchen Sie die Haut nach weiteren ab.',
+      'Nymphen sind junge Zecken. Mit etwa 1 bis 2\u00a0mm sind sie winzig und leicht zu übersehen. Suchen Sie die Haut nach weiteren ab.',
     engorged_tick:
-      'Das könnte eine vollgesogene Zecke sein. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nDie Analyse irrt sich hier oft. Ist die Zecke tatsächlich prall, hat sie wohl länger gesaugt. Notieren Sie das.',
+      'Das könnte eine vollgesogene Zecke sein. Sitzt sie noch fest, entfernen Sie sie sofort.\n\nSehen Sie sich die Zecke selbst an. Ist sie prall, hat sie wohl länger gesaugt. Notieren Sie das.',
     not_tick:
-      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.\n\nSitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
+      'Das schließt eine Zecke nicht aus: Kleine Zecken sind auf Fotos leicht zu übersehen. Prüfen Sie die Stelle noch einmal mit der Lupenkamera und invertierten Farben.\n\nLesen Sie „Zecke oder Muttermal?“, bevor Sie an etwas ziehen.',
     uncertain:
-      'Es kann trotzdem eine Zecke sein. Versuchen Sie einen engeren Ausschnitt oder ein schärferes Foto bei gutem Licht.\n\nSitzt etwas in der Haut fest, behandeln Sie es wie eine Zecke.',
+      'Es kann trotzdem eine Zecke sein. Ein engerer Ausschnitt oder ein Foto aus der Nähe kann helfen.\n\nLesen Sie „Zecke oder Muttermal?“, bevor Sie an etwas ziehen.',
   },
   image: 'Der analysierte Ausschnitt',
   confidence: {
     title: 'Erkennungs\u00adsicherheit',
+    tickTitle: 'Als Zecke erkannt zu',
     percent: '{{percent}}\u00a0%',
-    summary: 'Erkennung: {{percent}}\u00a0%',
     tooLow: 'Zu gering',
-    tooLowDetail:
-      'Der beste Treffer liegt bei {{percent}}\u00a0%. Das reicht nicht für eine Aussage.',
-    cannotRuleOut: 'Kein Treffer war eindeutig genug. Eine Zecke ist nicht ausgeschlossen.',
-    tooLowSummary: 'Kann trotzdem eine Zecke sein',
+    summaries: {
+      tick: 'Zu {{percent}}\u00a0% als Zecke erkannt',
+      not_tick: 'Erkennung: {{percent}}\u00a0%, eine Zecke bleibt möglich',
+      uncertain: 'Kann trotzdem eine Zecke sein',
+    },
   },
   disclaimer: 'Keine Diagnose',
   limits: {
@@ -65,15 +68,23 @@ export const analysis: typeof english = {
     inspectHint: 'Invertieren erhöht den Kontrast',
     adjustCrop: 'Ausschnitt ändern',
   },
+  sizeQuestion: {
+    title: 'Wie groß ist sie?',
+    hint: 'Halten Sie das Gerät neben die Zecke und tippen Sie auf die passende Größe. Die Kreise zeigen sie vergrößert.',
+    answer: 'Ihre Angabe: {{label}}',
+    clear: 'Angabe entfernen',
+    answered: 'Größe: Ihre Angabe',
+    reported: '{{label}} (Größe laut eigener Angabe)',
+  },
   sizes: {
     title: 'Größen\u00advergleich',
     trueSize: 'Etwa 1:1',
     drawing:
-      'Eine Nymphe, eine erwachsene und eine vollgesogene Zecke etwa in Originalgröße an einer Millimeterskala. Nymphe und erwachsene Zecke sind zusätzlich vergrößert.',
+      'Eine Nymphe, eine erwachsene Zecke und ein vollgesogenes Weibchen etwa in Originalgröße an einer Millimeterskala. Nymphe und erwachsene Zecke sind zusätzlich vergrößert.',
     hint: 'Ein Foto hat keinen Maßstab. Vergleichen Sie deshalb die echte Zecke mit dieser Zeichnung. Die Kreise zeigen die kleinen vergrößert.',
     nymph: { name: 'Nymphe', length: '1–2\u00a0mm' },
-    adult: { name: 'Erwachsen', length: '2,5–4\u00a0mm' },
-    engorged: { name: 'Voll\u00adgesogen', length: 'etwa 11\u00a0mm' },
+    adult_tick: { name: 'Erwachsen', length: '2,5–4\u00a0mm' },
+    engorged_tick: { name: 'Weibchen, voll\u00adgesogen', length: 'etwa 11\u00a0mm' },
   },
   attach: {
     title: 'Zu einem Stich speichern',
@@ -94,7 +105,7 @@ export const analysis: typeof english = {
   },
   failures: {
     photoLimitReached: {
-      title: 'Dieser Stich hat schon {{maxCount}} Fotos',
+      title: 'Dieser Stich hat schon {{maxCount}}\u00a0Fotos',
       message: 'Das Ergebnis ist gespeichert. Das ganze Foto hat in einer neuen Kontrolle Platz.',
       skip: 'Ohne Foto weiter',
     },

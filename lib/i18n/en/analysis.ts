@@ -21,6 +21,7 @@ export const analysis = {
     message: 'The photo never leaves your phone.',
   },
   labels: {
+    unsized_tick: 'Tick (adult or nymph)',
     adult_tick: 'Adult tick',
     nymph: 'Tick nymph',
     engorged_tick: 'Engorged tick',
@@ -28,26 +29,29 @@ export const analysis = {
     uncertain: 'Uncertain',
   },
   insights: {
+    unsized_tick: 'This looks like a tick. If it is still attached, remove it now.',
     adult_tick:
-      'This looks like an adult tick. If it is still attached, remove it now.\n\nCheck its size: a tick of 1–2\u00a0mm is a nymph, a young tick.',
+      'An unfed adult measures about 2.5–4\u00a0mm. Check the skin for more: young ticks are much smaller.',
     nymph:
-      'This looks like a nymph, a young tick. If it is still attached, remove it now.\n\nAt about 1–2\u00a0mm, nymphs are tiny and easy to miss. Check the skin for more.',
+      'A nymph is a young tick. At about 1–2\u00a0mm, nymphs are tiny and easy to miss. Check the skin for more.',
     engorged_tick:
-      'This may be a tick that has fed. If it is still attached, remove it now.\n\nThe analysis often gets this wrong, so look at the tick itself. A swollen tick suggests a longer attachment time, so note it.',
+      'This may be a tick that has fed. If it is still attached, remove it now.\n\nLook at the tick itself. A swollen body suggests a longer attachment time, so note it.',
     not_tick:
-      'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.\n\nIf something is attached to the skin, treat it as a tick.',
+      'That does not rule out a tick: small ones are easy to miss in a photo. Check the spot again with the inverted camera.\n\nBefore you pull at anything, read “Tick or mole?”',
     uncertain:
-      'This may still be a tick. Try a tighter crop or a sharper photo in good light.\n\nIf something is attached to the skin, treat it as a tick.',
+      'This may still be a tick. A tighter crop or a closer photo can help.\n\nBefore you pull at anything, read “Tick or mole?”',
   },
   image: 'The analysed area',
   confidence: {
     title: 'Confidence',
+    tickTitle: 'Confidence that it is a tick',
     percent: '{{percent}}%',
-    summary: '{{percent}}% confidence',
     tooLow: 'Too low',
-    tooLowDetail: 'The closest match reached {{percent}}%, which is not enough for an answer.',
-    cannotRuleOut: 'No match was clear enough. A tick is not ruled out.',
-    tooLowSummary: 'May still be a tick',
+    summaries: {
+      tick: '{{percent}}% confidence that it is a tick',
+      not_tick: '{{percent}}% confidence, but a tick is not ruled out',
+      uncertain: 'May still be a tick',
+    },
   },
   disclaimer: 'Not a diagnosis',
   limits: {
@@ -62,15 +66,23 @@ export const analysis = {
     inspectHint: 'Turn on Invert for more contrast',
     adjustCrop: 'Adjust the crop',
   },
+  sizeQuestion: {
+    title: 'How big is it?',
+    hint: 'Hold the phone beside the tick and tap the closest size. The circles are enlargements.',
+    answer: 'Your answer: {{label}}',
+    clear: 'Clear the answer',
+    answered: 'Size: your answer',
+    reported: '{{label}} (size stated by the user)',
+  },
   sizes: {
     title: 'Size guide',
     trueSize: 'About life-size',
     drawing:
-      'A nymph, an adult and an engorged tick at about life size on a millimetre scale. The nymph and the adult are also shown enlarged.',
+      'A nymph, an adult and an engorged female at about life size on a millimetre scale. The nymph and the adult are also shown enlarged.',
     hint: 'A photo has no scale, so compare the real tick with this drawing. The circles show the small ones enlarged.',
     nymph: { name: 'Nymph', length: '1–2\u00a0mm' },
-    adult: { name: 'Adult', length: '2.5–4\u00a0mm' },
-    engorged: { name: 'Engorged', length: 'about 11\u00a0mm' },
+    adult_tick: { name: 'Adult', length: '2.5–4\u00a0mm' },
+    engorged_tick: { name: 'Engorged female', length: 'about 11\u00a0mm' },
   },
   attach: {
     title: 'Attach to a bite',
@@ -90,7 +102,7 @@ export const analysis = {
   },
   failures: {
     photoLimitReached: {
-      title: 'This bite already has {{maxCount}} photos',
+      title: 'This bite already has {{maxCount}}\u00a0photos',
       message: 'The result is attached. To keep the whole photo too, add it to a new check-in.',
       skip: 'Continue without the photo',
     },
