@@ -1,7 +1,7 @@
 import { matchesConfirmationWord } from '@/lib/domain/confirmationWord';
 
 describe('matchesConfirmationWord', () => {
-  it.each(['LÖSCHEN', 'löschen', ' Löschen ', 'lö schen', 'lo\u0308schen'])(
+  it.each(['LÖSCHEN', 'löschen', ' Löschen ', 'lö schen', 'LOESCHEN', 'lo\u0308schen'])(
     'accepts %j',
     (text) => {
       expect(matchesConfirmationWord(text, 'LÖSCHEN')).toBe(true);
