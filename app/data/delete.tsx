@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptyJournalScene } from '@/components/illustrations/states/EmptyJournalScene';
 import { CompletionScreen } from '@/components/settings/CompletionScreen';
 import { DeleteDataForm } from '@/components/settings/DeleteDataForm';
-import { QueryScreen } from '@/components/states/QueryScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useRecoveryMutation } from '@/lib/hooks/useRecoveryMutation';
 import { useRecordCounts } from '@/lib/hooks/useSettingsQueries';
 import { deleteAllData } from '@/lib/services/deleteAllData';
 
 export default function DeleteDataScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useRecordCounts();
-  const deleteTask = useServiceMutation(deleteAllData);
+  const deleteTask = useRecoveryMutation(deleteAllData);
   const title = t('settings.deleteAll.title');
 
   if (deleteTask.isSuccess) {
@@ -27,9 +28,19 @@ export default function DeleteDataScreen(): ReactElement {
       </CompletionScreen>
     );
   }
+  // `isPending` is also true while a failed query runs again, which must not discard the typed word.
+  if (!query.isFetched) {
+    return (
+      <Screen title={title}>
+        <LoadingState />
+      </Screen>
+    );
+  }
   return (
-    <QueryScreen title={title} query={query}>
-      {(counts) => <DeleteDataForm counts={counts} deleteTask={deleteTask} />}
-    </QueryScreen>
+    <DeleteDataForm
+      counts={query.isSuccess ? query.data : undefined}
+      readError={query.error}
+      deleteTask={deleteTask}
+    />
   );
 }

@@ -1,32 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { BackupScene } from '@/components/illustrations/states/BackupScene';
-import { CompletionScreen } from '@/components/settings/CompletionScreen';
-import { NotificationNotice } from '@/components/settings/NotificationNotice';
 import { RestorePreview } from '@/components/settings/RestorePreview';
+import { RestoreResult } from '@/components/settings/RestoreResult';
 import { RestoreStart } from '@/components/settings/RestoreStart';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useBackupRestore } from '@/lib/hooks/useBackupRestore';
 
 export default function RestoreScreen(): ReactElement {
-  const { t } = useTranslation();
   const restore = useBackupRestore();
-
-  if (restore.addedBiteCount !== undefined) {
-    return (
-      <CompletionScreen title={t('backup.restore.title')}>
-        <EmptyState
-          illustration={<BackupScene />}
-          title={t('backup.restored.heading', { count: restore.addedBiteCount })}
-          message={t('backup.restored.message')}
-        />
-        <NotificationNotice />
-      </CompletionScreen>
-    );
+  if (restore.result) {
+    return <RestoreResult summary={restore.result} />;
   }
-  if (restore.summary) {
-    return <RestorePreview restore={restore} summary={restore.summary} />;
+  if (restore.preview) {
+    return <RestorePreview restore={restore} summary={restore.preview} />;
   }
   return <RestoreStart restore={restore} />;
 }

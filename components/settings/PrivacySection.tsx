@@ -1,14 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
-import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { updateSettings } from '@/lib/services/settings';
+
+import { DeleteDataRow } from './DeleteDataRow';
 
 interface PrivacySectionProps {
   crashReportsOn: boolean;
@@ -27,12 +27,7 @@ export function PrivacySection({ crashReportsOn }: PrivacySectionProps): ReactEl
           value={crashReportsOn}
           onChange={(isOn) => updateTask.runTask({ crashReportsOn: isOn })}
         />
-        <ListRow
-          isDestructive
-          icon="delete"
-          title={t('settings.deleteAll.title')}
-          onPress={() => router.navigate('/data/delete')}
-        />
+        <DeleteDataRow />
       </Card>
       <FieldError message={updateTask.error ? t('settings.saveFailed') : undefined} />
     </Section>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupScene } from '@/components/illustrations/states/BackupScene';
 import { ErrorScene } from '@/components/illustrations/states/ErrorScene';
+import { ReadErrorState } from '@/components/states/ReadErrorState';
 import { TaskProgress } from '@/components/states/TaskProgress';
 import { BenefitList } from '@/components/ui/BenefitList';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { BACKUP_SIZE_LIMITS } from '@/lib/backup/archiveLimits';
 import { BackupError } from '@/lib/backup/backupError';
+import { NewerDatabaseError } from '@/lib/db/migrateDatabase';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import type { BackupRestore } from '@/lib/hooks/useBackupRestore';
 
@@ -25,7 +27,7 @@ function RestoreIntroduction(): ReactElement {
         benefits={[
           { icon: 'eye', text: t('backup.restore.previewFirst') },
           { icon: 'add', text: t('backup.restore.addsMissing') },
-          { icon: 'shield', text: t('backup.restore.keepsExisting') },
+          { icon: 'clock', text: t('backup.restore.keepsLatest') },
         ]}
       />
     </EmptyState>
@@ -58,6 +60,13 @@ interface RestoreStartProps {
 export function RestoreStart({ restore }: RestoreStartProps): ReactElement {
   const { t } = useTranslation();
   const { pickFile, progress, error } = restore;
+  if (error instanceof NewerDatabaseError) {
+    return (
+      <Screen title={t('backup.restore.title')}>
+        <ReadErrorState error={error} />
+      </Screen>
+    );
+  }
   const footer =
     progress === null ? (
       <Button

@@ -5,20 +5,22 @@ import { BackupScene } from '@/components/illustrations/states/BackupScene';
 import { CountTiles } from '@/components/journal/CountTiles';
 import { TaskProgress } from '@/components/states/TaskProgress';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenIntroduction } from '@/components/ui/ScreenIntroduction';
 import { Section } from '@/components/ui/Section';
-import { BACKUP_SIZE_LIMITS } from '@/lib/backup/archiveLimits';
-import { BackupError } from '@/lib/backup/backupError';
 import type { RecordCounts } from '@/lib/db/journalQueries';
 import { useCancellableProgress } from '@/lib/hooks/useCancellableProgress';
 import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useDirectoryBackup } from '@/lib/hooks/useDirectoryBackup';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { useTask } from '@/lib/hooks/useTask';
 import { BACKUP_MIME_TYPE, createBackup } from '@/lib/services/createBackup';
+
+import { SaveBackupError } from './SaveBackupError';
+import { SavedBackupNotice } from './SavedBackupNotice';
 
 const TRANSFER_STEPS = [
   { icon: 'share', name: 'send' },
@@ -29,50 +31,49 @@ interface SaveBackupViewProps {
   counts: RecordCounts;
 }
 
-/** Shows no success message, because the share sheet does not report whether the file was saved. */
+/** Sharing shows no success message, because the share sheet does not report whether the file arrived. */
 export function SaveBackupView({ counts }: SaveBackupViewProps): ReactElement {
   const { t } = useTranslation();
   const { fileSharer } = useDependencies();
-  const { progress, trackProgress } = useCancellableProgress();
-  // Queued like a write, so that no record changes while its photos are read.
+  const directoryBackup = useDirectoryBackup();
+  const { progress: shareProgress, trackProgress } = useCancellableProgress();
   const createTask = useServiceMutation((context) =>
-    trackProgress((onProgress) => createBackup(context, onProgress)),
+    trackProgress((options) => createBackup(context, options)),
   );
   const shareTask = useTask((uri: string) => fileSharer.shareFile(uri, BACKUP_MIME_TYPE));
+  const progress = directoryBackup.progress ?? shareProgress;
 
   function saveBackup(): void {
+    createTask.resetTask();
+    shareTask.resetTask();
+    directoryBackup.saveBackup();
+  }
+
+  function shareBackup(): void {
+    directoryBackup.resetBackup();
     shareTask.resetTask();
     createTask.runTask(undefined, ({ uri }) => shareTask.runTask(uri));
   }
 
-  function getErrorMessage(): string | undefined {
-    if (createTask.error instanceof BackupError) {
-      return t('backup.save.oversized', BACKUP_SIZE_LIMITS);
-    }
-    if (createTask.error || shareTask.error) {
-      return t('backup.save.failed');
-    }
-    const count = createTask.result?.missingPhotoCount ?? 0;
-    return count > 0 ? t('backup.save.missingPhotos', { count }) : undefined;
-  }
-
-  const actions = (
-    <>
-      <FieldError message={getErrorMessage()} />
-      <Button icon="share" label={t('backup.save.action')} onPress={saveBackup} />
-    </>
-  );
+  const footer =
+    progress === null ? (
+      <>
+        <SaveBackupError
+          error={directoryBackup.error ?? createTask.error ?? shareTask.error}
+          result={createTask.result}
+        />
+        <ButtonRow>
+          <Button variant="secondary" label={t('backup.save.share')} onPress={shareBackup} />
+          <Button label={t('backup.save.toDirectory')} onPress={saveBackup} />
+        </ButtonRow>
+      </>
+    ) : (
+      <TaskProgress label={t('backup.progress.saving')} progress={progress} />
+    );
   return (
-    <Screen
-      title={t('backup.save.title')}
-      footer={
-        progress === null ? (
-          actions
-        ) : (
-          <TaskProgress label={t('backup.progress.saving')} progress={progress} />
-        )
-      }
-    >
+    // The key resets the scroll position, so that the notice is visible.
+    <Screen key={directoryBackup.result?.fileName} title={t('backup.save.title')} footer={footer}>
+      {directoryBackup.result && <SavedBackupNotice backup={directoryBackup.result} />}
       <ScreenIntroduction
         illustration={<BackupScene />}
         title={t('backup.save.heading')}

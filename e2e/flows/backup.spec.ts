@@ -25,11 +25,9 @@ test('a backup moves a bite and its photo to an empty installation', async ({ pa
   await page.goto('/?scenario=sample');
   const expectedText = await findBiteRow(page).textContent();
   const expectedThumbnail = await readThumbnail(page);
-  await openSettingsRow(page, t, 'Save a backup');
-  const backupPath = await saveBackup(page, t);
-  await page.goBack();
 
-  await clickRow(page, 'Delete all data');
+  await openSettingsRow(page, t, 'Delete all data');
+  const backupPath = await saveBackup(page, 'Save a backup first');
   await typeConfirmationWord(page, t);
   await clickButton(page, 'Delete everything');
   await clickButton(page, 'Go to Journal');
@@ -38,9 +36,25 @@ test('a backup moves a bite and its photo to an empty installation', async ({ pa
 
   await openSettingsRow(page, t, 'Restore');
   await pickFile(page, 'Choose backup file', backupPath);
-  await clickButton(page, /^Restore \d+ bites$/);
+  await clickButton(page, 'Restore now');
   await clickButton(page, 'Go to Journal');
 
   await expect(findBiteRow(page)).toHaveText(expectedText);
   expect(await readThumbnail(page)).toBe(expectedThumbnail);
+});
+
+test('a backup replaces a journal that cannot be opened', async ({ page, t }) => {
+  await page.goto('/?scenario=sample');
+  const expectedText = await findBiteRow(page).textContent();
+  await openSettingsRow(page, t, 'Save a backup');
+  const backupPath = await saveBackup(page, 'Save to a folder');
+
+  await page.goto('/settings?injectedFaults=database');
+  await clickRow(page, 'Restore');
+  await pickFile(page, 'Choose backup file', backupPath);
+  await clickButton(page, 'Replace journal');
+  await clickButton(page, 'Replace for good');
+  await clickButton(page, 'Go to Journal');
+
+  await expect(findBiteRow(page)).toHaveText(expectedText);
 });

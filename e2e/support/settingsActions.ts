@@ -11,9 +11,9 @@ export async function openSettingsRow(page, t, title) {
 }
 
 /** Returns the path of the saved file. */
-export async function saveBackup(page, t) {
+export async function saveBackup(page, buttonName) {
   const download = page.waitForEvent('download');
-  await clickButton(page, t('backup.save.action'));
+  await clickButton(page, buttonName);
   return (await download).path();
 }
 

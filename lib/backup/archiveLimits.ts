@@ -22,6 +22,10 @@ export function assertArchiveSize(archiveSize: number): void {
   assertAtMost('archiveSize', archiveSize, MAX_ARCHIVE_BYTES);
 }
 
+export function isAllowedEntrySize(entrySize: number): boolean {
+  return entrySize <= MAX_ENTRY_BYTES;
+}
+
 /** Bounds every buffer that is allocated for a size that the archive declares. */
 export function assertEntrySize(entrySize: number): void {
   assertAtMost('entrySize', entrySize, MAX_ENTRY_BYTES);

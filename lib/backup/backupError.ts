@@ -1,5 +1,7 @@
 type BackupErrorCode =
   | 'foreignFile'
+  | 'multipleBackups'
+  | 'nestedBackup'
   | 'truncated'
   | 'corrupted'
   | 'newerVersion'

@@ -3,6 +3,7 @@ import { Inflate } from 'fflate';
 
 import type { RandomAccessReader } from '@/lib/dependencies';
 
+import { assertEntrySize } from './archiveLimits';
 import { BackupError } from './backupError';
 import { readBytes, readView } from './byteRanges';
 import type { ZipEntry } from './zipDirectory';
@@ -52,6 +53,7 @@ export async function readZipEntry(
       `Entry ${name} is encrypted or has the unsupported compressionMethod ${compressionMethod}`,
     );
   }
+  assertEntrySize(entry.size);
   const data = await readBytes(reader, await findDataOffset(reader, entry), entry.compressedSize);
   const bytes = compressionMethod === DEFLATE_METHOD ? inflateEntry(entry, data) : data;
   if (bytes.length !== entry.size || computeCrc(bytes) !== entry.crc) {

@@ -1,4 +1,4 @@
-import { count, sql } from 'drizzle-orm';
+import { count, countDistinct, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
@@ -14,21 +14,34 @@ import {
 
 export interface RecordCounts {
   biteCount: number;
+  /** The rows of a group count once. */
   checkInCount: number;
-  /** Includes the images of analyses. */
   photoCount: number;
+  /** Also true for a journal that holds only persons or doctor's visits. */
+  hasRecords: boolean;
 }
 
-function countRows(database: Database, table: SQLiteTable): number {
-  return database.select({ rowCount: count() }).from(table).all()[0]?.rowCount ?? 0;
+function countRows(database: Database, table: SQLiteTable, rowCount = count()): number {
+  return database.select({ rowCount }).from(table).all()[0]?.rowCount ?? 0;
 }
 
 export function selectRecordCounts(database: Database): RecordCounts {
   return {
     biteCount: countRows(database, biteTable),
-    checkInCount: countRows(database, checkInTable),
-    photoCount: countRows(database, photoTable) + countRows(database, analysisTable),
+    checkInCount: countRows(database, checkInTable, countDistinct(checkInTable.groupId)),
+    photoCount: countRows(database, photoTable),
+    hasRecords: [biteTable, personTable, doctorVisitTable].some(
+      (table) => countRows(database, table) > 0,
+    ),
   };
+}
+
+/** Reads every page. The result names tables, indexes and row numbers, but no content. */
+export function assertIntegrity(database: Database): void {
+  const [row] = database.all<{ integrity_check: string }>(sql`pragma integrity_check(1)`);
+  if (row?.integrity_check !== 'ok') {
+    throw new Error(`integrity_check is ${row?.integrity_check ?? 'empty'}, expected ok`);
+  }
 }
 
 /** Deleting the bites cascades to every table that is not listed. */

@@ -1,19 +1,20 @@
-import { inspectBackup, restoreBackup, type BackupSummary } from '@/lib/services/restoreBackup';
+import { inspectBackup, restoreBackup, type RestoreSummary } from '@/lib/services/restoreBackup';
 
 import { useCancellableProgress } from './useCancellableProgress';
 import { useDependencies } from './useDependencies';
 import { useDraftStore } from './useDrafts';
-import { useServiceContextLoader } from './useServiceContextLoader';
-import { useServiceMutation } from './useServiceMutation';
+import { useRecoveryContext } from './useRecoveryContext';
+import { useRecoveryMutation } from './useRecoveryMutation';
 import { useTask } from './useTask';
 
 export interface BackupRestore {
   pickFile: () => void;
   /** Defined once the picked file has passed validation. */
-  summary: BackupSummary | undefined;
+  preview: RestoreSummary | undefined;
+  /** When `preview.isReplacement` is true, call it only after the user has confirmed that. */
   restoreFile: () => void;
   /** Defined once the restore has succeeded. */
-  addedBiteCount: number | undefined;
+  result: RestoreSummary | undefined;
   progress: number | null;
   error: Error | null;
 }
@@ -22,14 +23,15 @@ export interface BackupRestore {
 export function useBackupRestore(): BackupRestore {
   const { documentPicker } = useDependencies();
   const { registerDraft } = useDraftStore();
-  const loadContext = useServiceContextLoader();
+  const recoveryContext = useRecoveryContext();
   const { progress, trackProgress } = useCancellableProgress();
   const pickTask = useTask(() => documentPicker.pickDocument());
   const inspectTask = useTask((uri: string) =>
-    trackProgress(async (options) => inspectBackup(await loadContext(), uri, options)),
+    trackProgress((options) => inspectBackup(recoveryContext, uri, options)),
   );
-  const restoreTask = useServiceMutation((context, uri: string) =>
-    trackProgress((options) => restoreBackup(context, uri, options)),
+  const isReplacementConfirmed = inspectTask.result?.isReplacement;
+  const restoreTask = useRecoveryMutation((context, uri: string) =>
+    trackProgress((options) => restoreBackup(context, uri, { ...options, isReplacementConfirmed })),
   );
   const pickedUri = pickTask.result;
 
@@ -52,9 +54,9 @@ export function useBackupRestore(): BackupRestore {
 
   return {
     pickFile,
-    summary: inspectTask.result,
+    preview: inspectTask.result,
     restoreFile,
-    addedBiteCount: restoreTask.result,
+    result: restoreTask.result,
     progress,
     error: pickTask.error ?? inspectTask.error ?? restoreTask.error,
   };

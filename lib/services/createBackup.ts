@@ -1,22 +1,35 @@
-import { addImageEntry, addManifestEntry, isJpeg } from '@/lib/backup/backupArchive';
+import { lightFormat } from 'date-fns/lightFormat';
+
+import {
+  addImageEntry,
+  addManifestEntry,
+  BACKUP_NAME_PREFIX,
+  isJpeg,
+  readBackupFile,
+} from '@/lib/backup/backupArchive';
 import { createZipWriter, type ZipWriter } from '@/lib/backup/zipWriter';
 import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
 import { selectDoctorVisits } from '@/lib/db/doctorVisitQueries';
 import { selectPersons } from '@/lib/db/personQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
+import type { PickedDirectory } from '@/lib/dependencies';
 import type { BiteDetail } from '@/lib/domain/entities';
-import { formatLocalIsoDate } from '@/lib/domain/localDate';
 
 import { forEachWithProgress, type ProgressOptions } from './forEachWithProgress';
+import { deleteTemporaryFiles } from './imageFiles';
 import { logFailure } from './logFailure';
 import type { ServiceContext } from './serviceContext';
 
 export const BACKUP_MIME_TYPE = 'application/zip';
 
-interface CreatedBackup {
-  uri: string;
-  /** Images that were omitted, with their records, because their file is missing or unreadable. */
+export interface SavedBackup {
+  fileName: string;
+  /** Images that were omitted because their file is missing or unreadable. */
   missingPhotoCount: number;
+}
+
+interface TemporaryBackup extends SavedBackup {
+  uri: string;
 }
 
 function listImages({ photos, analyses }: BiteDetail): { id: string; path: string }[] {
@@ -26,12 +39,9 @@ function listImages({ photos, analyses }: BiteDetail): { id: string; path: strin
   ];
 }
 
-function omitImages(bite: BiteDetail, imageIds: Set<string>): BiteDetail {
-  return {
-    ...bite,
-    photos: bite.photos.filter(({ id }) => !imageIds.has(id)),
-    analyses: bite.analyses.filter(({ id }) => !imageIds.has(id)),
-  };
+/** An analysis keeps its result without its image. */
+function omitPhotos(bite: BiteDetail, imageIds: Set<string>): BiteDetail {
+  return { ...bite, photos: bite.photos.filter(({ id }) => !imageIds.has(id)) };
 }
 
 /** Returns the number of missing images. */
@@ -60,28 +70,55 @@ async function writeArchive(
     settings,
     persons,
     doctorVisits,
-    bites: bites.map((bite) => omitImages(bite, missingIds)),
+    bites: bites.map((bite) => omitPhotos(bite, missingIds)),
   });
   zipWriter.finishArchive();
   return missingIds.size;
 }
 
-/** Writes the whole journal to a zip file that replaces the earlier exports. */
-export async function createBackup(
+/** The name includes the time, so that a directory can hold several backups of one day. */
+async function writeBackupFile(
   context: ServiceContext,
-  options: ProgressOptions = {},
-): Promise<CreatedBackup> {
-  const { temporaryStorage, getCurrentTime } = context;
-  await temporaryStorage.deleteExports();
-  const file = temporaryStorage.createExportFile(
-    `tickmark-backup-${formatLocalIsoDate(getCurrentTime())}.zip`,
-  );
+  options: ProgressOptions,
+): Promise<TemporaryBackup> {
+  const time = lightFormat(context.getCurrentTime(), 'yyyy-MM-dd-HHmmss');
+  const fileName = `${BACKUP_NAME_PREFIX}-${time}.zip`;
+  const file = context.temporaryStorage.createExportFile(fileName);
   let missingPhotoCount: number;
   try {
     missingPhotoCount = await writeArchive(context, createZipWriter(file.appendBytes), options);
   } catch (error) {
-    await logFailure(context, 'deleteFile', temporaryStorage.deleteFile(file.closeFile()));
+    await deleteTemporaryFiles(context, [file.closeFile()]);
     throw error;
   }
-  return { uri: file.closeFile(), missingPhotoCount };
+  return { uri: file.closeFile(), fileName, missingPhotoCount };
+}
+
+/** Writes the whole journal to a zip file for sharing, which replaces the earlier exports. */
+export async function createBackup(
+  context: ServiceContext,
+  options: ProgressOptions = {},
+): Promise<TemporaryBackup> {
+  await context.temporaryStorage.deleteExports();
+  return writeBackupFile(context, options);
+}
+
+/**
+ * Resolves once `directory` holds an exact copy of a backup that the restore accepts. It keeps the
+ * earlier exports, which another app may still be reading.
+ */
+export async function saveBackupToDirectory(
+  context: ServiceContext,
+  directory: PickedDirectory,
+  options: ProgressOptions = {},
+): Promise<SavedBackup> {
+  const { uri, ...backup } = await writeBackupFile(context, options);
+  try {
+    await readBackupFile(context.temporaryStorage.openReader(uri), () =>
+      directory.saveVerifiedCopy(uri),
+    );
+  } finally {
+    await deleteTemporaryFiles(context, [uri]);
+  }
+  return backup;
 }

@@ -1,9 +1,13 @@
+import type { Database } from '@/lib/db/database';
 import { deleteAllRows, vacuumDatabase } from '@/lib/db/journalQueries';
+import type { Dependencies } from '@/lib/dependencies';
 import { withTimeout } from '@/lib/withTimeout';
 
+import { deleteDatabaseFiles, deleteStagingFile } from './databaseFiles';
 import { deleteStoredFiles } from './imageFiles';
+import { logFailure } from './logFailure';
 import { SCHEDULER_TIMEOUT_MS, waitForReconciliation } from './notifications';
-import type { ServiceContext } from './serviceContext';
+import { readStoredJournal, type RecoveryContext } from './storedJournal';
 
 /** The records are deleted, but files or notifications may remain. A retry removes them. */
 export class PartialDeletionError extends Error {
@@ -12,7 +16,7 @@ export class PartialDeletionError extends Error {
   }
 }
 
-async function deletePhotoFiles(context: ServiceContext): Promise<void> {
+async function deletePhotoFiles(context: Dependencies): Promise<void> {
   await deleteStoredFiles(context, await context.photoStorage.listPaths());
   const remainingPaths = await context.photoStorage.listPaths();
   if (remainingPaths.length > 0) {
@@ -22,7 +26,7 @@ async function deletePhotoFiles(context: ServiceContext): Promise<void> {
 
 async function deleteNotifications({
   notificationScheduler: scheduler,
-}: ServiceContext): Promise<void> {
+}: Dependencies): Promise<void> {
   // A running reconciliation may have read the rows before their deletion.
   await waitForReconciliation();
   await scheduler.cancelAllNotifications();
@@ -30,23 +34,39 @@ async function deleteNotifications({
   await Promise.all(deliveredIds.map((id) => scheduler.dismissNotification(id)));
 }
 
-const CLEANUP_STEPS: Record<string, (context: ServiceContext) => Promise<void> | void> = {
+type CleanupStep = (context: Dependencies, database: Database | null) => Promise<void> | void;
+
+const CLEANUP_STEPS: Record<string, CleanupStep> = {
+  deleteStagingFile,
   deletePhotoFiles,
   deleteTemporaryFiles: ({ temporaryStorage }) => temporaryStorage.deleteAllFiles(),
   deleteNotifications: (context) =>
     withTimeout('deleteNotifications', SCHEDULER_TIMEOUT_MS, deleteNotifications(context)),
   // Last, because it needs free storage.
-  vacuumDatabase: ({ database }) => vacuumDatabase(database),
+  vacuumDatabase: (_, database) => {
+    if (database) {
+      vacuumDatabase(database);
+    }
+  },
 };
 
-/** Any rejection other than a PartialDeletionError means that nothing was deleted. */
-export async function deleteAllData(context: ServiceContext): Promise<void> {
-  deleteAllRows(context.database);
+/**
+ * Empties a usable database, and deletes the file of any other, also that of a newer version.
+ * Any rejection other than a PartialDeletionError means that nothing was deleted.
+ */
+export async function deleteAllData(context: RecoveryContext): Promise<void> {
+  const stored = await logFailure(context, 'readStoredJournal', readStoredJournal(context));
+  const database = stored?.database ?? null;
+  if (database) {
+    deleteAllRows(database);
+  } else {
+    await deleteDatabaseFiles(context).finally(context.resetConnection);
+  }
 
   const failedStepNames: string[] = [];
   for (const [stepName, runStep] of Object.entries(CLEANUP_STEPS)) {
     try {
-      await runStep(context);
+      await runStep(context, database);
     } catch (error) {
       context.logError(stepName, error);
       failedStepNames.push(stepName);

@@ -1,174 +1,146 @@
-import { readBackupArchive, type BackupArchive } from '@/lib/backup/backupArchive';
-import { BackupError } from '@/lib/backup/backupError';
-import { buildJournalRows } from '@/lib/backup/buildJournalRows';
-import { listImageIds, type Manifest, type ManifestBite } from '@/lib/backup/manifest';
-import { selectBiteIds } from '@/lib/db/biteQueries';
-import type { Database } from '@/lib/db/database';
-import { upsertDoctorVisit } from '@/lib/db/doctorVisitQueries';
-import { insertRows } from '@/lib/db/insertRows';
-import type { RecordCounts } from '@/lib/db/journalQueries';
-import { deleteUnreferencedPersons, selectPersons } from '@/lib/db/personQueries';
-import { selectReferencedPaths } from '@/lib/db/photoQueries';
+import { readBackupFile, type BackupArchive } from '@/lib/backup/backupArchive';
+import { flattenManifest, type BackupRecords } from '@/lib/backup/flattenManifest';
+import { assertSameOwners, mergeJournals } from '@/lib/backup/mergeJournals';
+import { summarizeMerge, type MergeSummary, type MissingImages } from '@/lib/backup/summarizeMerge';
 import {
-  analysisTable,
-  biteTable,
-  checkInTable,
-  personTable,
-  photoTable,
-  symptomEntryTable,
-} from '@/lib/db/schema';
+  EMPTY_RECORDS,
+  writeJournalRecords,
+  type JournalRecords,
+} from '@/lib/db/journalRecordQueries';
 import { upsertSettings } from '@/lib/db/settingQueries';
-import type { BiteSummary, Person } from '@/lib/domain/entities';
-import { findPersonByName } from '@/lib/domain/personName';
-import { getPhotoPath } from '@/lib/domain/storagePaths';
+import type { Settings } from '@/lib/domain/settings';
 
+import { commitReplacement } from './databaseFiles';
 import { updateDerivedRows } from './derivedRows';
-import { forEachWithProgress, type ProgressOptions } from './forEachWithProgress';
-import { deleteStoredFiles } from './imageFiles';
+import type { ProgressOptions } from './forEachWithProgress';
+import { logFailure } from './logFailure';
 import { reconcileNotifications } from './notifications';
+import { copyMissingImages, findMissingImages } from './restoreImages';
 import type { ServiceContext } from './serviceContext';
+import { readStoredJournal, type RecoveryContext, type StoredJournal } from './storedJournal';
+import { throwIfAborted } from './throwIfAborted';
 
-export interface BackupSummary extends RecordCounts {
+export interface RestoreSummary extends MergeSummary {
   createdAt: string;
-  /** The bites that a restore would add. */
-  missingBites: Pick<
-    BiteSummary,
-    'id' | 'bittenAt' | 'bittenAtOffset' | 'bodySite' | 'bodySide' | 'personName'
-  >[];
-  willRestoreSettings: boolean;
+  /** True when the database is unusable, so that the restore replaces its file. */
+  isReplacement: boolean;
 }
 
-async function readArchiveFile<Result>(
-  { temporaryStorage }: ServiceContext,
+interface RestoreOptions extends ProgressOptions {
+  /** Without it, the restore rejects when the database is unusable. */
+  isReplacementConfirmed?: boolean;
+}
+
+interface RestoreInput {
+  stored: StoredJournal;
+  archive: BackupArchive;
+  backup: BackupRecords;
+}
+
+interface RestorePlan {
+  records: BackupRecords;
+  settings: Partial<Settings>;
+  summary: RestoreSummary;
+}
+
+async function readInput<Result>(
+  context: RecoveryContext,
   uri: string,
-  processArchive: (archive: BackupArchive) => Promise<Result>,
+  processInput: (input: RestoreInput) => Promise<Result>,
 ): Promise<Result> {
-  const reader = temporaryStorage.openReader(uri);
-  try {
-    return await processArchive(await readBackupArchive(reader));
-  } finally {
-    reader.closeFile();
-  }
+  const stored = await readStoredJournal(context);
+  return readBackupFile(context.temporaryStorage.openReader(uri), (archive) => {
+    const backup = flattenManifest(archive.manifest);
+    assertSameOwners(stored.records, backup);
+    return processInput({ stored, archive, backup });
+  });
 }
 
-/** A journal that has bites keeps its own settings. */
-function shouldRestoreSettings(database: Database): boolean {
-  return selectBiteIds(database).length === 0;
+/** A photo without a file gets no row. An analysis keeps its result. */
+function planRestore(
+  { stored, archive, backup }: RestoreInput,
+  images: MissingImages,
+): RestorePlan {
+  const photos = backup.photos.filter(({ id }) => !images.lostIds.has(id));
+  const mergeResult = mergeJournals(stored.records, { ...backup, photos });
+  const summary = summarizeMerge(stored.records, backup, mergeResult, images);
+  const { createdAt, settings } = archive.manifest;
+  return {
+    records: { ...mergeResult.records, reminders: backup.reminders },
+    settings: summary.includesSettings ? settings : {},
+    summary: { ...summary, createdAt, isReplacement: stored.database === null },
+  };
 }
 
-/** Throws when an image of a missing bite would overwrite the file of a stored record. */
-function findMissingBites(database: Database, { bites }: Manifest): ManifestBite[] {
-  const storedIds = new Set(selectBiteIds(database));
-  const storedPaths = new Set(selectReferencedPaths(database));
-  const missingBites = bites.filter(({ id }) => !storedIds.has(id));
-  const conflictingId = listImageIds(missingBites).find((id) => storedPaths.has(getPhotoPath(id)));
-  if (conflictingId !== undefined) {
-    throw new BackupError('corrupted', `imageId ${conflictingId} belongs to another bite`);
-  }
-  return missingBites;
-}
-
-/** Inserts the `persons` whose name is new, and maps the ids of the others to the stored ids. */
-function mergePersons(database: Database, persons: Person[]): Map<string | null, string> {
-  const storedPersons = selectPersons(database);
-  const storedIdsByBackupId = new Map<string | null, string>();
-  for (const { id, name } of persons) {
-    const storedPerson = findPersonByName(storedPersons, name);
-    if (storedPerson) {
-      storedIdsByBackupId.set(id, storedPerson.id);
-    }
-  }
-  insertRows(
-    database,
-    personTable,
-    persons.filter(({ id }) => !storedIdsByBackupId.has(id)),
-  );
-  return storedIdsByBackupId;
-}
-
-function insertRecords(
+function applyPlan(
   context: ServiceContext,
-  { settings, persons, doctorVisits, bites }: Manifest,
+  storedRecords: JournalRecords,
+  { records, settings }: RestorePlan,
 ): void {
   const { database } = context;
-  const storedIds = mergePersons(database, persons);
-  if (shouldRestoreSettings(database)) {
-    const defaultPersonId = storedIds.get(settings.defaultPersonId) ?? settings.defaultPersonId;
-    upsertSettings(database, { ...settings, defaultPersonId });
-  }
-  const rows = buildJournalRows(
-    bites.map((bite) => ({ ...bite, personId: storedIds.get(bite.personId) ?? bite.personId })),
-  );
-  insertRows(database, biteTable, rows.bites);
-  insertRows(database, checkInTable, rows.checkIns);
-  insertRows(database, symptomEntryTable, rows.symptoms);
-  insertRows(database, photoTable, rows.photos);
-  insertRows(database, analysisTable, rows.analyses);
-  for (const visit of doctorVisits) {
-    upsertDoctorVisit(database, {
-      ...visit,
-      personId: storedIds.get(visit.personId) ?? visit.personId,
-    });
-  }
-  updateDerivedRows(
-    context,
-    bites.map(({ id }) => id),
-    bites.flatMap(({ id: biteId, reminders }) =>
-      reminders.map((reminder) => ({ ...reminder, biteId })),
-    ),
-  );
-  deleteUnreferencedPersons(database);
-}
-
-/** Validates the whole file at `uri`, including every image, and changes nothing. */
-export function inspectBackup(
-  context: ServiceContext,
-  uri: string,
-  options: ProgressOptions = {},
-): Promise<BackupSummary> {
-  return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
-    const imageIds = listImageIds(manifest.bites);
-    await forEachWithProgress(imageIds, options, async (imageId) => {
-      await readImage(imageId);
-    });
-    return {
-      createdAt: manifest.createdAt,
-      biteCount: manifest.bites.length,
-      checkInCount: manifest.bites.flatMap((bite) => bite.checkIns).length,
-      photoCount: imageIds.length,
-      missingBites: findMissingBites(context.database, manifest).map((bite) => ({
-        id: bite.id,
-        bittenAt: bite.bittenAt,
-        bittenAtOffset: bite.bittenAtOffset,
-        bodySite: bite.bodySite,
-        bodySide: bite.bodySide,
-        personName: manifest.persons.find(({ id }) => id === bite.personId)?.name ?? null,
-      })),
-      willRestoreSettings: shouldRestoreSettings(context.database),
-    };
+  database.transaction(() => {
+    upsertSettings(database, settings);
+    writeJournalRecords(database, storedRecords, records);
+    updateDerivedRows(
+      context,
+      records.bites.map(({ id }) => id),
+      records.reminders,
+    );
   });
 }
 
-/** Adds the bites that the journal lacks, all or none, and returns their number. */
-export function restoreBackup(
-  context: ServiceContext,
-  uri: string,
-  options: ProgressOptions = {},
-): Promise<number> {
-  const { database, photoStorage } = context;
-  return readArchiveFile(context, uri, async ({ manifest, readImage }) => {
-    const bites = findMissingBites(database, manifest);
-    const imageIds = listImageIds(bites);
-    try {
-      await forEachWithProgress(imageIds, options, async (imageId) =>
-        photoStorage.writeFile(getPhotoPath(imageId), await readImage(imageId)),
-      );
-      database.transaction(() => insertRecords(context, { ...manifest, bites }));
-    } catch (error) {
-      await deleteStoredFiles(context, imageIds.map(getPhotoPath));
-      throw error;
+async function replaceDatabase(
+  context: RecoveryContext,
+  plan: RestorePlan,
+  signal?: AbortSignal,
+): Promise<void> {
+  await commitReplacement(context, async (database) => {
+    applyPlan({ ...context, database }, EMPTY_RECORDS, plan);
+    // Storage has just worked, so a database that only timed out or lacked space opens now.
+    if ((await readStoredJournal(context)).database) {
+      throw new Error('The stored database became usable before its replacement');
     }
-    reconcileNotifications(context);
-    return bites.length;
+    throwIfAborted(signal);
   });
+  context.resetConnection();
+}
+
+/** Returns what restoring the file at `uri` would do. It reads every image and changes nothing. */
+export function inspectBackup(
+  context: RecoveryContext,
+  uri: string,
+  options: ProgressOptions = {},
+): Promise<RestoreSummary> {
+  return readInput(context, uri, async (input) => {
+    const images = await findMissingImages(context, input.archive, options);
+    return planRestore(input, images).summary;
+  });
+}
+
+/** Merges the file at `uri` into the journal. A rejection means that no record changed. */
+export async function restoreBackup(
+  context: RecoveryContext,
+  uri: string,
+  options: RestoreOptions = {},
+): Promise<RestoreSummary> {
+  const summary = await readInput(context, uri, (input) => {
+    const { database, records } = input.stored;
+    if (!database && !options.isReplacementConfirmed) {
+      throw new Error('The stored database is unusable, and isReplacementConfirmed is not true');
+    }
+    return copyMissingImages(context, input.archive, options, async (images) => {
+      const plan = planRestore(input, images);
+      if (database) {
+        applyPlan({ ...context, database }, records, plan);
+      } else {
+        await replaceDatabase(context, plan, options.signal);
+      }
+      return plan.summary;
+    });
+  });
+  const database = await logFailure(context, 'loadDatabase', context.loadDatabase());
+  if (database) {
+    reconcileNotifications({ ...context, database });
+  }
+  return summary;
 }

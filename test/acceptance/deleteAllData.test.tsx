@@ -1,7 +1,15 @@
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { QueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
-import { addSampleRecords } from '@/test/support/backupFiles';
+import {
+  addSampleRecords,
+  readJournalState,
+  restoreBytes,
+  selectDirectory,
+} from '@/test/support/backupFiles';
 import { renderApp } from '@/test/support/renderApp';
 import {
   createTestDevice,
@@ -64,12 +72,55 @@ describe('the confirmation of Delete all data', () => {
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
 
-  it('accepts the German word in German', async () => {
+  it.each(['Löschen', 'LOESCHEN'])('accepts %s in German', async (word) => {
     await renderApp({ device, initialUrl: '/data/delete', language: 'de' });
 
-    await typeText('Zum Bestätigen LÖSCHEN eingeben', 'Löschen');
+    await typeText('Zum Bestätigen LÖSCHEN eingeben', word);
 
     expect(screen.getByRole('button', { name: 'Alles löschen' })).toBeEnabled();
+  });
+});
+
+describe('Save a backup first', () => {
+  let directory;
+
+  beforeEach(async () => {
+    directory = selectDirectory(device);
+    await renderApp({ device, initialUrl: '/data/delete' });
+  });
+
+  it('leaves a file that restores the journal after the deletion', async () => {
+    const expectedState = await readJournalState(device);
+    await pressButton('Save a backup first');
+    await confirmDeletion();
+
+    await restoreBytes(device, readFileSync(join(directory, readdirSync(directory)[0])));
+
+    expect(await readJournalState(device)).toEqual(expectedState);
+  });
+
+  it('confirms the verified file', async () => {
+    await pressButton('Save a backup first');
+
+    expect(screen.getByText('Backup saved and checked')).toBeOnTheScreen();
+  });
+
+  it('offers no deletion while it runs', async () => {
+    jest
+      .spyOn(device.dependencies.photoStorage, 'readFile')
+      .mockReturnValue(new Promise(jest.fn()));
+
+    await pressButton('Save a backup first');
+
+    expect(screen.queryByRole('button', { name: 'Delete everything' })).toBeNull();
+  });
+
+  it('reports a failure', async () => {
+    rmSync(directory, { recursive: true });
+
+    await pressButton('Save a backup first');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The backup could not be saved/);
   });
 });
 

@@ -134,12 +134,35 @@ async function runChangeSettings(device, model, choice) {
   return { ...model, settings };
 }
 
+function mergePhotoContents(record, backupRecord) {
+  return [...new Set([...backupRecord.photoContents, ...record.photoContents])];
+}
+
+/** Every stored version is at least as new as the backup's, so only deleted records return. */
+function mergeBite(bite, backupBite) {
+  const [backupCheckIn] = backupBite.checkIns;
+  const storedCheckIn = bite.checkIns.find(({ groupId }) => groupId === backupCheckIn.groupId);
+  const checkIn = storedCheckIn ?? backupCheckIn;
+  return {
+    ...bite,
+    photoContents: mergePhotoContents(bite, backupBite),
+    checkIns: [
+      { ...checkIn, photoContents: mergePhotoContents(checkIn, backupCheckIn) },
+      ...bite.checkIns.filter((other) => other !== storedCheckIn),
+    ],
+  };
+}
+
 async function runRestoreBackup(device, model) {
   const { backup } = model;
   await restoreBytes(device, backup.bytes);
-  const missingBites = backup.bites.filter(({ id }) => model.bites.every((bite) => bite.id !== id));
+  const [backupBite] = backup.bites;
+  const storedBite = model.bites.find(({ id }) => id === backupBite.id);
+  if (storedBite) {
+    return replaceBite(model, mergeBite(storedBite, backupBite));
+  }
   const settings = model.bites.length === 0 ? backup.settings : model.settings;
-  return { ...model, settings, bites: [...model.bites, ...missingBites] };
+  return { ...model, settings, bites: [...model.bites, backupBite] };
 }
 
 /** Moves the clock by up to 2 days back or 12 days forward, and launches the app. */

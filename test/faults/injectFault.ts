@@ -1,5 +1,6 @@
 const FAULT_TARGETS = {
   photoStorage: ['importFile', 'writeFile', 'readFile', 'deleteFile', 'listPaths'],
+  databaseFiles: ['hasFile', 'deleteFile', 'renameFile'],
   temporaryStorage: ['deleteFile'],
   imageProcessor: ['renderJpeg'],
   notificationScheduler: [
@@ -12,15 +13,18 @@ const FAULT_TARGETS = {
   ],
 };
 
-/** Makes the file, database or scheduler call number `failingCallIndex` fail, while `isEnabled`. */
-export function injectFault(device, failingCallIndex) {
+/**
+ * Makes the file, database or scheduler call number `failingCallIndex` fail, while `isEnabled`.
+ * With `isFatal`, every later call fails too, as if the process had been killed.
+ */
+export function injectFault(device, failingCallIndex, { isFatal = false } = {}) {
   const fault = { isEnabled: true, failedCall: null };
   let callIndex = -1;
 
   function countCall(callName) {
     callIndex += 1;
-    if (fault.isEnabled && callIndex === failingCallIndex) {
-      fault.failedCall = callName;
+    if (fault.isEnabled && (callIndex === failingCallIndex || (isFatal && fault.failedCall))) {
+      fault.failedCall ??= callName;
       throw new Error(`Injected failure of ${callName}`);
     }
   }

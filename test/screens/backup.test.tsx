@@ -1,7 +1,22 @@
+import { readdirSync, rmSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 
-import { addSampleRecords, createBackupBytes, selectDocument } from '@/test/support/backupFiles';
-import { loadBites } from '@/test/support/journalRecords';
+import {
+  addSampleRecords,
+  createBackupBytes,
+  flipBit,
+  selectDirectory,
+  selectDocument,
+  transferBackup,
+} from '@/test/support/backupFiles';
+import {
+  addBite,
+  addCheckIn,
+  createDraftPhotos,
+  editBite,
+  loadBites,
+} from '@/test/support/journalRecords';
 import { advanceTimers, navigateBack, renderApp } from '@/test/support/renderApp';
 import {
   createTestDevice,
@@ -14,6 +29,7 @@ import { doubleTapButton, pressButton } from '@/test/support/userActions';
 const FILE_DELAY_MS = 1000;
 
 let sourceDevice;
+let biteId;
 
 function delayMethod(storage, methodName) {
   const method = storage[methodName];
@@ -25,7 +41,7 @@ function delayMethod(storage, methodName) {
 
 beforeEach(async () => {
   sourceDevice = await createTestDevice();
-  await addSampleRecords(sourceDevice);
+  biteId = await addSampleRecords(sourceDevice);
 });
 
 describe('Save a backup', () => {
@@ -36,17 +52,39 @@ describe('Save a backup', () => {
   });
 
   it('shares one zip after a double tap', async () => {
-    await doubleTapButton('Save backup file');
+    await doubleTapButton('Share');
 
     expect(sourceDevice.sharedFiles).toEqual([
       { uri: expect.stringMatching(/\.zip$/), mimeType: 'application/zip' },
     ]);
   });
 
+  it('names the file that it saved to a picked directory', async () => {
+    const directory = selectDirectory(sourceDevice);
+
+    await pressButton('Save to a folder');
+
+    expect(screen.getByText(readdirSync(directory)[0])).toBeOnTheScreen();
+  });
+
+  it('reports nothing when the directory picker is cancelled', async () => {
+    await pressButton('Save to a folder');
+
+    expect(screen.queryByText(/saved/)).toBeNull();
+  });
+
+  it('reports a failure to write to the picked directory', async () => {
+    rmSync(selectDirectory(sourceDevice), { recursive: true });
+
+    await pressButton('Save to a folder');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^The backup could not be saved/);
+  });
+
   it('shows its progress', async () => {
     delayMethod(sourceDevice.dependencies.photoStorage, 'readFile');
 
-    await pressButton('Save backup file');
+    await pressButton('Share');
     await advanceTimers(FILE_DELAY_MS);
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 33 });
@@ -57,7 +95,7 @@ describe('Save a backup', () => {
       (await listPhotoPaths(sourceDevice))[0],
     );
 
-    await pressButton('Save backup file');
+    await pressButton('Share');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^1 photo could not be read/);
   });
@@ -67,13 +105,13 @@ describe('Save a backup', () => {
       .spyOn(sourceDevice.dependencies.fileSharer, 'shareFile')
       .mockRejectedValue(new Error('EIO'));
 
-    await pressButton('Save backup file');
+    await pressButton('Share');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^The backup could not be saved/);
   });
 });
 
-describe('Save a backup without bites', () => {
+describe('Save a backup of an empty journal', () => {
   it('explains that there is nothing to save', async () => {
     await renderApp({ initialUrl: '/data/backup' });
 
@@ -103,18 +141,45 @@ describe('Restore', () => {
     expect(screen.getByText('Behind the left knee · Mia')).toBeOnTheScreen();
   });
 
-  it('reports the added bites after a double tap', async () => {
+  it('counts the records as added after a double tap', async () => {
     await pickBytes(backupBytes);
 
-    await doubleTapButton('Restore 2 bites');
+    await doubleTapButton('Restore now');
 
-    expect(screen.getByText('2 bites restored')).toBeOnTheScreen();
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Added: 9')).toBeOnTheScreen();
+  });
+
+  it('previews the numbers of updated and unchanged records', async () => {
+    await transferBackup(sourceDevice, device);
+    await editBite(sourceDevice, biteId, { note: 'Newer note' });
+
+    await pickBytes(await createBackupBytes(sourceDevice));
+
+    expect(screen.getByText('1 updated, 1 unchanged')).toBeOnTheScreen();
+  });
+
+  it('offers no restore for a backup that holds nothing new', async () => {
+    await transferBackup(sourceDevice, device);
+
+    await pickBytes(backupBytes);
+
+    expect(screen.getByText('Nothing new to restore')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Restore now' })).toBeNull();
+  });
+
+  it('states the loss of a damaged photo in the result', async () => {
+    await pickBytes(flipBit(backupBytes, 'rash photo'));
+
+    await pressButton('Restore now');
+
+    expect(screen.getByText('1 photo cannot be restored')).toBeOnTheScreen();
   });
 
   it('offers to allow notifications on a new phone', async () => {
     await pickBytes(backupBytes);
 
-    await pressButton('Restore 2 bites');
+    await pressButton('Restore now');
 
     expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
   });
@@ -136,14 +201,14 @@ describe('Restore', () => {
 
     await pickBytes(backupBytes, 'Choose another file');
 
-    expect(screen.getByRole('button', { name: 'Restore 2 bites' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore now' })).toBeOnTheScreen();
   });
 
   it('says that nothing was restored when a write fails', async () => {
     await pickBytes(backupBytes);
     failNextStatement(device, 'insert into "bite"');
 
-    await pressButton('Restore 2 bites');
+    await pressButton('Restore now');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Nothing was restored/);
   });
@@ -159,11 +224,46 @@ describe('Restore', () => {
   it('adds nothing when the user leaves while it runs', async () => {
     delayMethod(device.dependencies.photoStorage, 'writeFile');
     await pickBytes(backupBytes);
-    await pressButton('Restore 2 bites');
+    await pressButton('Restore now');
 
     await navigateBack();
     await advanceTimers(4 * FILE_DELAY_MS);
 
     expect([...loadBites(device), ...(await listPhotoPaths(device))]).toEqual([]);
   });
+});
+
+describe('a record that a restore has brought above its photo limit', () => {
+  let device;
+  let groupId;
+
+  async function addPhotos(targetDevice) {
+    await editBite(targetDevice, biteId, { photos: createDraftPhotos(targetDevice, 4) });
+    await addCheckIn(targetDevice, biteId, {
+      groupId,
+      severities: { fever: 1 },
+      photos: createDraftPhotos(targetDevice, 3),
+    });
+  }
+
+  beforeEach(async () => {
+    device = await createTestDevice();
+    await addBite(sourceDevice, { personName: 'Mia' });
+    groupId = await addCheckIn(sourceDevice, biteId);
+    await transferBackup(sourceDevice, device);
+    await addPhotos(sourceDevice);
+    await addPhotos(device);
+    await transferBackup(sourceDevice, device);
+  });
+
+  it.each(['edit', 'edit-check-in'])(
+    'names the cause when the %s form is saved',
+    async (routeName) => {
+      await renderApp({ device, initialUrl: `/bite/${biteId}/${routeName}?groupId=${groupId}` });
+
+      await pressButton('Save');
+
+      expect(screen.getByText(/too many photos/)).toBeOnTheScreen();
+    },
+  );
 });

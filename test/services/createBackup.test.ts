@@ -1,10 +1,17 @@
-import { rmSync, writeFileSync } from 'node:fs';
-import { basename } from 'node:path';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import { unzipSync } from 'fflate';
 
-import { createBackup } from '@/lib/services/createBackup';
-import { addSampleRecords, createBackupBytes, restoreBytes } from '@/test/support/backupFiles';
+import { createBackup, saveBackupToDirectory } from '@/lib/services/createBackup';
+import {
+  addSampleRecords,
+  createBackupBytes,
+  readJournalState,
+  restoreBytes,
+  selectDirectory,
+  transferBackup,
+} from '@/test/support/backupFiles';
 import { loadBite } from '@/test/support/journalRecords';
 import { createTestDevice, listCacheFiles } from '@/test/support/testDevice';
 
@@ -22,12 +29,12 @@ beforeEach(async () => {
 });
 
 describe('createBackup', () => {
-  it('names the file after the local date', async () => {
+  it('names the file after the local date and time', async () => {
     device.now = new Date('2027-06-11T00:30');
 
     const { uri } = await createBackup(device.context);
 
-    expect(basename(uri)).toBe('tickmark-backup-2027-06-11.zip');
+    expect(basename(uri)).toBe('tickmark-backup-2027-06-11-003000.zip');
   });
 
   it('writes a zip of the manifest and every image', async () => {
@@ -66,6 +73,16 @@ describe('createBackup', () => {
     });
   });
 
+  it('keeps the result of an analysis whose image is missing', async () => {
+    const { analyses } = loadBite(device, biteId);
+    await device.context.photoStorage.deleteFile(analyses[0].imageUri);
+    const newDevice = await createTestDevice();
+
+    await transferBackup(device, newDevice);
+
+    expect(loadBite(newDevice, biteId).analyses).toEqual(analyses);
+  });
+
   describe('when a photo exceeds the size that a restore accepts', () => {
     beforeEach(() => writeFileSync(getFirstPhotoUri(), Buffer.alloc(32_000_001, 'ffd8ff', 'hex')));
 
@@ -78,5 +95,71 @@ describe('createBackup', () => {
 
       expect(listCacheFiles(device)).toEqual([]);
     });
+  });
+});
+
+describe('saveBackupToDirectory', () => {
+  let directory;
+
+  async function saveBackup() {
+    return saveBackupToDirectory(
+      device.context,
+      await device.context.directoryPicker.pickDirectory(),
+    );
+  }
+
+  beforeEach(() => {
+    directory = selectDirectory(device);
+  });
+
+  it('writes a file that restores the whole journal', async () => {
+    const { fileName } = await saveBackup();
+    const newDevice = await createTestDevice();
+
+    await restoreBytes(newDevice, readFileSync(join(directory, fileName)));
+
+    expect(await readJournalState(newDevice)).toEqual(await readJournalState(device));
+  });
+
+  it('keeps an earlier backup of the same day', async () => {
+    await saveBackup();
+    device.now = new Date('2027-06-10T12:00:05');
+
+    await saveBackup();
+
+    expect(readdirSync(directory)).toHaveLength(2);
+  });
+
+  it('keeps a file that was shared before', async () => {
+    const { uri } = await createBackup(device.context);
+    device.now = new Date('2027-06-10T12:00:05');
+
+    await saveBackup();
+
+    expect(existsSync(uri)).toBe(true);
+  });
+
+  it('leaves no file in the cache', async () => {
+    await saveBackup();
+
+    expect(listCacheFiles(device)).toEqual([]);
+  });
+
+  it('leaves no file in the cache when the copy fails', async () => {
+    rmSync(directory, { recursive: true });
+
+    await expect(saveBackup()).rejects.toThrow('ENOENT');
+
+    expect(listCacheFiles(device)).toEqual([]);
+  });
+
+  it('copies nothing when the written archive cannot be opened', async () => {
+    const { temporaryStorage } = device.context;
+    const file = temporaryStorage.createExportFile('empty.zip');
+    temporaryStorage.createExportFile = () => ({ ...file, appendBytes: jest.fn() });
+
+    await expect(saveBackup()).rejects.toThrow('too small for a zip');
+
+    expect(readdirSync(directory)).toEqual([]);
   });
 });

@@ -1,6 +1,11 @@
 import { createBackup } from '@/lib/services/createBackup';
 import { deleteAllData, PartialDeletionError } from '@/lib/services/deleteAllData';
-import { addSampleRecords, readJournalState, SAMPLE_NOTE } from '@/test/support/backupFiles';
+import {
+  addSampleRecords,
+  createRecoveryContext,
+  readJournalState,
+  SAMPLE_NOTE,
+} from '@/test/support/backupFiles';
 import { createImageFile, addPerson } from '@/test/support/journalRecords';
 import {
   countRows,
@@ -35,7 +40,7 @@ describe('deleteAllData', () => {
   it('empties every table', async () => {
     expect(listPopulatedTables()).toHaveLength(9);
 
-    await deleteAllData(device.context);
+    await deleteAllData(createRecoveryContext(device));
 
     expect(listPopulatedTables()).toEqual([]);
   });
@@ -45,7 +50,7 @@ describe('deleteAllData', () => {
     async (text) => {
       expect(readDatabaseFile().includes(text)).toBe(true);
 
-      await deleteAllData(device.context);
+      await deleteAllData(createRecoveryContext(device));
 
       expect(readDatabaseFile().includes(text)).toBe(false);
     },
@@ -55,13 +60,13 @@ describe('deleteAllData', () => {
     createImageFile(device);
     await createBackup(device.context);
 
-    await deleteAllData(device.context);
+    await deleteAllData(createRecoveryContext(device));
 
     expect(listCacheFiles(device)).toEqual([]);
   });
 
   it('dismisses delivered notifications', async () => {
-    await deleteAllData(device.context);
+    await deleteAllData(createRecoveryContext(device));
 
     expect(await device.context.notificationScheduler.listDeliveredIds()).toEqual([]);
   });
@@ -70,7 +75,7 @@ describe('deleteAllData', () => {
     const expectedState = await readJournalState(device);
     failNextStatement(device, 'delete from "setting"');
 
-    await expect(deleteAllData(device.context)).rejects.toThrow('disk is full');
+    await expect(deleteAllData(createRecoveryContext(device))).rejects.toThrow('disk is full');
 
     expect(await readJournalState(device)).toEqual(expectedState);
   });
@@ -84,19 +89,25 @@ describe('deleteAllData', () => {
   ])('reports a partial deletion when %s.%s fails', async (adapterName, methodName) => {
     jest.spyOn(device.context[adapterName], methodName).mockRejectedValue(new Error('EIO'));
 
-    await expect(deleteAllData(device.context)).rejects.toThrow(PartialDeletionError);
+    await expect(deleteAllData(createRecoveryContext(device))).rejects.toThrow(
+      PartialDeletionError,
+    );
   });
 
   it('reports a partial deletion when the vacuum fails', async () => {
     failNextStatement(device, 'vacuum');
 
-    await expect(deleteAllData(device.context)).rejects.toThrow(PartialDeletionError);
+    await expect(deleteAllData(createRecoveryContext(device))).rejects.toThrow(
+      PartialDeletionError,
+    );
   });
 
   describe('when one photo cannot be deleted', () => {
     beforeEach(async () => {
       jest.spyOn(device.context.photoStorage, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
-      await expect(deleteAllData(device.context)).rejects.toThrow(PartialDeletionError);
+      await expect(deleteAllData(createRecoveryContext(device))).rejects.toThrow(
+        PartialDeletionError,
+      );
     });
 
     it('deletes the other photos', async () => {
@@ -108,7 +119,7 @@ describe('deleteAllData', () => {
     });
 
     it('deletes it on a retry', async () => {
-      await deleteAllData(device.context);
+      await deleteAllData(createRecoveryContext(device));
 
       expect(await listPhotoPaths(device)).toEqual([]);
     });

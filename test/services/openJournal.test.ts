@@ -9,7 +9,7 @@ describe('openJournal', () => {
     jest.useFakeTimers();
 
     const result = openJournal({ ...dependencies, openDatabase: () => new Promise(jest.fn()) });
-    jest.advanceTimersByTime(15_000);
+    await Promise.allSettled([result, jest.advanceTimersByTimeAsync(15_000)]);
 
     await expect(result).rejects.toThrow('openDatabase exceeded timeoutMs 15000');
   });

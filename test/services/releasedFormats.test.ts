@@ -4,10 +4,13 @@ import { readFileSync } from 'node:fs';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 
+import { sumChanges } from '@/lib/backup/countChanges';
 import { selectSettings } from '@/lib/db/settingQueries';
+import { refreshReminders } from '@/lib/services/notifications';
 import version1Bites from '@/test/fixtures/bites-v1.json';
-import { restoreBytes } from '@/test/support/backupFiles';
+import { readJournalState, restoreBytes } from '@/test/support/backupFiles';
 import { loadBites } from '@/test/support/journalRecords';
+import { setTimeZone } from '@/test/support/setTimeZone';
 import { createTestDevice, launchServices } from '@/test/support/testDevice';
 
 const expectedBites = version1Bites.map(({ isBiteTimeUnknown, ...bite }) => ({
@@ -64,3 +67,35 @@ describe.each([
     });
   });
 });
+
+describe.each(['Europe/Berlin', 'Pacific/Auckland', 'America/Los_Angeles'])(
+  'backup-v1.zip restored in %s over its own database, migrated in Europe/Berlin',
+  (timeZone) => {
+    const backupBytes = readFileSync('test/fixtures/backup-v1.zip');
+    let device;
+
+    beforeEach(async () => {
+      device = await createTestDevice('2027-06-10T12:00');
+      await openDatabaseBytes(device, readFileSync('test/fixtures/database-v1.sqlite'));
+      setTimeZone(timeZone);
+      refreshReminders(device.context);
+    });
+
+    it('changes no record', async () => {
+      const expectedState = await readJournalState(device);
+
+      await restoreBytes(device, backupBytes);
+
+      expect(await readJournalState(device)).toEqual({
+        ...expectedState,
+        files: expect.anything(),
+      });
+    });
+
+    it('counts only the image files, which the database fixture lacks', async () => {
+      const { counts } = await restoreBytes(device, backupBytes);
+
+      expect([sumChanges(counts, 'added'), sumChanges(counts, 'updated')]).toEqual([0, 3]);
+    });
+  },
+);

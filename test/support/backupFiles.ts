@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -10,14 +10,15 @@ import { selectPersons } from '@/lib/db/personQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
 import { attachAnalysis } from '@/lib/services/analyses';
 import { createBackup } from '@/lib/services/createBackup';
-import { restoreBackup } from '@/lib/services/restoreBackup';
+import { openJournal } from '@/lib/services/openJournal';
+import { inspectBackup, restoreBackup } from '@/lib/services/restoreBackup';
 
 import { addBite, addCheckIn, addDoctorVisit, createDraftPhoto, loadBites } from './journalRecords';
 import { listPhotoPaths } from './testDevice';
 
 export const SAMPLE_NOTE = 'Rötung <b>3,5 cm & "warm" 🙂\nzweite Zeile';
 
-function addAnalysis(device, biteId) {
+export function addAnalysis(device, biteId) {
   const draft = createDraftPhoto(device, { content: 'analysed crop' });
   const result = { label: 'nymph', confidence: 0.8, modelVersion: '1', isSizeAnswered: false };
   return attachAnalysis(device.context, biteId, { ...draft, ...result });
@@ -86,8 +87,39 @@ export function selectDocument(device, bytes) {
   return device.documentSelection;
 }
 
-export function restoreBytes(device, bytes) {
-  return restoreBackup(device.context, selectDocument(device, bytes));
+/** Creates a directory outside the app as the directory picker's next selection, and returns it. */
+export function selectDirectory(device) {
+  device.directorySelection = join(device.documentDirectory, '../picked');
+  mkdirSync(device.directorySelection);
+  return device.directorySelection;
+}
+
+/** Keeps the open database in `device.context`, as the app keeps it in its query cache. */
+export function createRecoveryContext(device) {
+  return {
+    ...device.context,
+    loadDatabase: async () => (device.context.database ??= await openJournal(device.dependencies)),
+    resetConnection: () => delete device.context.database,
+  };
+}
+
+export function inspectBytes(device, bytes) {
+  return inspectBackup(createRecoveryContext(device), selectDocument(device, bytes));
+}
+
+export function restoreBytes(device, bytes, options) {
+  return restoreBackup(createRecoveryContext(device), selectDocument(device, bytes), options);
+}
+
+export async function transferBackup(sourceDevice, targetDevice) {
+  return restoreBytes(targetDevice, await createBackupBytes(sourceDevice));
+}
+
+/** Flips one bit at the first occurrence of `text`, such as the content of a fake image. */
+export function flipBit(bytes, text) {
+  const editedBytes = Buffer.from(bytes);
+  editedBytes[bytes.indexOf(text)] ^= 1;
+  return editedBytes;
 }
 
 /** Extracts `bytes`, and deflates the files that `editFiles` returns into a new zip. */

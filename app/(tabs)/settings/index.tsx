@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { JournalSection } from '@/components/settings/JournalSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
+import { RecoverySection } from '@/components/settings/RecoverySection';
 import { ReminderSection } from '@/components/settings/ReminderSection';
-import { ReadErrorState } from '@/components/states/ReadErrorState';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -19,7 +19,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <TabScreen title={t('common.tabs.settings')} subtitle={t('settings.subtitle')}>
       {query.isPending && <LoadingState />}
-      {query.isError && <ReadErrorState error={query.error} />}
+      {query.isError && <RecoverySection error={query.error} />}
       {query.isSuccess && (
         <>
           <ReminderSection settings={query.data} />

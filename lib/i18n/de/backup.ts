@@ -9,12 +9,14 @@ export const backup: typeof english = {
     unencryptedTitle: 'Die Datei ist unverschlüsselt',
     unencryptedMessage:
       'Wer sie hat, kann Ihr Tagebuch lesen. Bewahren Sie die Datei sicher auf, nicht nur auf diesem Gerät.',
-    action: 'Sicherung speichern',
+    toDirectory: 'In Ordner sichern',
+    share: 'Teilen',
+    saved: 'Sicherung gespeichert und geprüft',
     emptyTitle: 'Noch nichts zu sichern',
     emptyMessage:
-      'Ihr Tagebuch enthält keine Stiche. Eine Sicherung von einem anderen Gerät können Sie wiederherstellen.',
+      'Ihr Tagebuch ist leer. Eine Sicherung von einem anderen Gerät können Sie wiederherstellen.',
     failed:
-      'Die Sicherung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
+      'Die Sicherung wurde nicht gespeichert. Prüfen Sie den freien Speicher oder wählen Sie einen anderen Ort.',
     oversized:
       'Ihr Tagebuch ist zu groß für eine Sicherung. Die Grenze liegt bei {{gigabytes}} GB, für den Text oder ein einzelnes Foto bei {{megabytes}} MB.',
     missingPhotos_one:
@@ -35,33 +37,75 @@ export const backup: typeof english = {
   },
   restore: {
     title: 'Wiederherstellen',
-    subtitle: 'Stiche aus einer Sicherung',
+    subtitle: 'Einträge aus einer Sicherung',
+    link: 'Sicherung einlesen',
     heading: 'Tagebuch zurückholen',
     message: 'Wählen Sie Ihre Sicherung aus. Der Dateiname beginnt mit „tickmark-backup“.',
     previewFirst: 'Sie sehen zuerst den Inhalt',
-    addsMissing: 'Nur fehlende Stiche kommen hinzu',
-    keepsExisting: 'Ihre Einträge bleiben erhalten',
+    addsMissing: 'Alles Fehlende kommt hinzu',
+    keepsLatest: 'Die letzte Änderung gilt',
     pick: 'Sicherung auswählen',
     pickAnother: 'Andere Datei auswählen',
   },
   preview: {
-    heading: 'Ihre Sicherung',
-    nothingMissingTitle: 'Keine neuen Stiche',
-    nothingMissing:
-      'Alle Stiche aus dieser Sicherung stehen schon in Ihrem Tagebuch. Kontrollen und Fotos dazu werden nicht ergänzt.',
-    withSettings: 'Alles wird übernommen, samt Erinnerungen und Standardperson.',
-    bitesOnly: 'Ihre jetzigen Einträge und Einstellungen bleiben, wie sie sind.',
-    missingBites: 'Kommt hinzu',
-    moreBites: 'und {{count}} mehr',
-    action_one: '1 Stich wiederherstellen',
-    action_other: '{{count}} Stiche wiederherstellen',
+    heading: 'Das ändert sich',
+    nothingNew: 'Nichts Neues enthalten',
+    savedAt: 'Sicherung vom\n{{time}}',
+    addedBites: 'Neue Stiche',
+    withSettings:
+      'Auch die Einstellungen für Erinnerungen und die Standardperson werden übernommen.',
+    withoutSettings:
+      'Ihre Einstellungen bleiben, wie sie sind. Gelöschte Einträge kommen zurück, wenn die Sicherung sie enthält.',
+    action: 'Jetzt wiederherstellen',
     failed:
       'Es wurde nichts wiederhergestellt. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
   },
+  changes: {
+    types: { added: 'Neu', updated: 'Aktualisiert', unchanged: 'Unverändert' },
+    counts: {
+      added: '{{count}}\u00a0neu',
+      updated: '{{count}}\u00a0aktualisiert',
+      unchanged: '{{count}}\u00a0unverändert',
+    },
+    records: {
+      persons: 'Personen',
+      bites: 'Stiche',
+      checkIns: 'Kontrollen',
+      doctorVisits: 'Arztbesuche',
+      photos: 'Fotos',
+      analyses: 'Analysen',
+    },
+    lostImages: {
+      title_one: '1 Foto lässt sich nicht wieder\u00adherstellen',
+      title_other: '{{count}} Fotos lassen sich nicht wieder\u00adherstellen',
+      message_one:
+        'Es ist in dieser Datei beschädigt oder fehlt. Eine andere Kopie der Sicherung kann es später ergänzen.',
+      message_other:
+        'Die Fotos sind in dieser Datei beschädigt oder fehlen. Eine andere Kopie der Sicherung kann sie später ergänzen.',
+    },
+    earlierTimeBites: {
+      title_one: '1 Stich erhält seinen früheren Zeitpunkt',
+      title_other: '{{count}} Stiche erhalten ihren früheren Zeitpunkt',
+      message_one:
+        'Der Zeitpunkt wurde geändert, aber eine Kontrolle liegt vor dem neuen. Bitte prüfen Sie die Zeitangaben.',
+      message_other:
+        'Die Zeitpunkte wurden geändert, aber Kontrollen liegen vor den neuen. Bitte prüfen Sie die Zeitangaben.',
+    },
+    more: 'und {{count}} mehr',
+  },
+  replace: {
+    title: 'Das Tagebuch auf diesem Gerät ist nicht richtig lesbar',
+    message:
+      'Es muss nicht beschädigt sein. Geben Sie zuerst Speicher frei und starten Sie das Gerät neu. Hilft das nicht, kann diese Sicherung es ersetzen.',
+    action: 'Tagebuch ersetzen',
+    question: 'Tagebuch auf diesem Gerät ersetzen?',
+    consequence:
+      'Einträge, die nicht lesbar sind und in dieser Sicherung fehlen, gehen samt Fotos endgültig verloren. Schlägt das Ersetzen fehl, bleibt alles, wie es ist.',
+    confirm: 'Endgültig ersetzen',
+  },
   restored: {
-    heading_one: '1 Stich wiederhergestellt',
-    heading_other: '{{count}} Stiche wiederhergestellt',
-    message: 'Auch Kontrollen, Fotos und Erinnerungen sind wieder da.',
+    heading: 'Sicherung übernommen',
+    message: 'Das enthält Ihr Tagebuch jetzt.',
   },
   progress: {
     saving: 'Sicherung wird erstellt …',
@@ -74,6 +118,16 @@ export const backup: typeof english = {
       title: 'Das ist keine Tickmark-Sicherung',
       message: 'Suchen Sie eine ZIP-Datei, deren Name mit „tickmark-backup“ beginnt.',
     },
+    multipleBackups: {
+      title: 'Die Datei enthält mehrere Sicherungen',
+      message:
+        'Wählen Sie eine der Originaldateien oder packen Sie jede Sicherung einzeln. Sie lassen sich nacheinander wiederherstellen.',
+    },
+    nestedBackup: {
+      title: 'Die Sicherung liegt in dieser ZIP-Datei',
+      message:
+        'Entpacken Sie sie und wählen Sie dann die Datei, deren Name mit „tickmark-backup“ beginnt.',
+    },
     truncated: {
       title: 'Die Datei ist unvollständig',
       message: 'Das Ende fehlt. Kopieren Sie die Datei erneut oder laden Sie sie neu herunter.',
@@ -81,7 +135,7 @@ export const backup: typeof english = {
     corrupted: {
       title: 'Die Sicherung ist beschädigt',
       message:
-        'Ein Foto oder Eintrag darin fehlt oder wurde verändert. Versuchen Sie eine andere Kopie.',
+        'Die Einträge darin sind nicht lesbar oder wurden verändert. Versuchen Sie eine andere Kopie.',
     },
     newerVersion: {
       title: 'Bitte aktualisieren Sie Tickmark',

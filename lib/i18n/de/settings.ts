@@ -47,6 +47,13 @@ export const settings: typeof english = {
     warningMessage:
       'Alle Stiche, Kontrollen, Fotos, Namen, Erinnerungen und Einstellungen werden entfernt.',
     backupFirst: 'Vorher Sicherung erstellen',
+    noBackupTitle: 'Keine Sicherung möglich',
+    noBackup: {
+      readError:
+        'Ihr Tagebuch lässt sich nicht öffnen, muss aber nicht beschädigt sein. Geben Sie Speicher frei und starten Sie das Gerät neu, bevor Sie es löschen.',
+      newerDatabase:
+        'Ihr Tagebuch stammt aus einer neueren Version der App. Aktualisieren Sie Tickmark, um es zu behalten.',
+    },
     confirmationWord: 'LÖSCHEN',
     confirmationLabel: 'Zum Bestätigen {{word}} eingeben',
     sharedFiles:

@@ -7,10 +7,12 @@ export const backup = {
     unencryptedTitle: 'The file is not encrypted',
     unencryptedMessage:
       'Anyone who has it can read your journal. Keep it somewhere private, and not only on this phone.',
-    action: 'Save backup file',
+    toDirectory: 'Save to a folder',
+    share: 'Share',
+    saved: 'Backup saved and checked',
     emptyTitle: 'Nothing to back up yet',
-    emptyMessage: 'Your journal has no bites. If you have a backup from another phone, restore it.',
-    failed: 'The backup could not be saved. Check your phone’s free storage and try again.',
+    emptyMessage: 'Your journal is empty. If you have a backup from another phone, restore it.',
+    failed: 'The backup could not be saved. Check the free storage, or try another place.',
     oversized:
       'Your journal is too large for a backup. The limit is {{gigabytes}} GB, with {{megabytes}} MB for the text or a single photo.',
     missingPhotos_one: '1 photo could not be read on this phone. The backup holds everything else.',
@@ -30,32 +32,73 @@ export const backup = {
   },
   restore: {
     title: 'Restore',
-    subtitle: 'Add the bites from a backup',
+    subtitle: 'Entries from a backup file',
+    link: 'Restore a backup',
     heading: 'Bring your journal back',
     message: 'Choose the file that you saved. Its name starts with “tickmark-backup”.',
     previewFirst: 'Preview it before restoring',
-    addsMissing: 'Only missing bites are added',
-    keepsExisting: 'Your entries are not overwritten',
+    addsMissing: 'Everything missing is added',
+    keepsLatest: 'Each entry keeps its latest edit',
     pick: 'Choose backup file',
     pickAnother: 'Choose another file',
   },
   preview: {
-    heading: 'Your backup',
-    nothingMissingTitle: 'No new bites',
-    nothingMissing:
-      'Every bite in this backup is already in your journal. Restoring does not add check-ins or photos to existing bites.',
-    withSettings: 'All of it will be restored, with your reminder settings and default person.',
-    bitesOnly: 'Your current entries and settings stay as they are.',
-    missingBites: 'Will be added',
-    moreBites: 'and {{count}} more',
-    action_one: 'Restore 1 bite',
-    action_other: 'Restore {{count}} bites',
+    heading: 'Ready to restore',
+    nothingNew: 'Nothing new to restore',
+    savedAt: 'Backup of\n{{time}}',
+    addedBites: 'Bites that will be added',
+    withSettings: 'Your reminder settings and default person are restored too.',
+    withoutSettings:
+      'Your settings stay as they are. Entries that you deleted come back if the backup has them.',
+    action: 'Restore now',
     failed: 'Nothing was restored. Check your phone’s free storage and try again.',
   },
+  changes: {
+    types: { added: 'Added', updated: 'Updated', unchanged: 'Unchanged' },
+    counts: {
+      added: '{{count}}\u00a0added',
+      updated: '{{count}}\u00a0updated',
+      unchanged: '{{count}}\u00a0unchanged',
+    },
+    records: {
+      persons: 'People',
+      bites: 'Bites',
+      checkIns: 'Check-ins',
+      doctorVisits: 'Doctor’s visits',
+      photos: 'Photos',
+      analyses: 'Analyses',
+    },
+    lostImages: {
+      title_one: '1 photo cannot be restored',
+      title_other: '{{count}} photos cannot be restored',
+      message_one:
+        'It is damaged or missing in this file. Another copy of the backup can add it later.',
+      message_other:
+        'They are damaged or missing in this file. Another copy of the backup can add them later.',
+    },
+    earlierTimeBites: {
+      title_one: '1 bite gets its earlier time',
+      title_other: '{{count}} bites get their earlier time',
+      message_one:
+        'Its time was changed, but a check-in lies before the new one. Please check its times.',
+      message_other:
+        'Their times were changed, but check-ins lie before the new ones. Please check their times.',
+    },
+    more: 'and {{count}} more',
+  },
+  replace: {
+    title: 'The journal on this phone cannot be read properly',
+    message:
+      'It may still be intact. Free up storage and restart your phone first. If that does not help, this backup can replace it.',
+    action: 'Replace journal',
+    question: 'Replace the journal on this phone?',
+    consequence:
+      'Entries that cannot be read and are not in this backup are lost for good, with their photos. If the restore fails, everything stays as it is.',
+    confirm: 'Replace for good',
+  },
   restored: {
-    heading_one: '1 bite restored',
-    heading_other: '{{count}} bites restored',
-    message: 'Check-ins, photos and reminders are back in your journal too.',
+    heading: 'Backup restored',
+    message: 'This is what your journal holds now.',
   },
   progress: {
     saving: 'Preparing the backup…',
@@ -68,13 +111,22 @@ export const backup = {
       title: 'This is not a Tickmark backup',
       message: 'Look for a zip file whose name starts with “tickmark-backup”.',
     },
+    multipleBackups: {
+      title: 'This zip holds several backups',
+      message:
+        'Choose one of the original files, or zip each backup on its own. You can restore them one after the other.',
+    },
+    nestedBackup: {
+      title: 'The backup is inside this zip',
+      message: 'Unpack it, then choose the file whose name starts with “tickmark-backup”.',
+    },
     truncated: {
       title: 'The file is incomplete',
       message: 'Its end is missing. Copy or download it again.',
     },
     corrupted: {
       title: 'The backup is damaged',
-      message: 'A photo or an entry in it is missing or has been altered. Try another copy.',
+      message: 'Its entries cannot be read or have been altered. Try another copy.',
     },
     newerVersion: {
       title: 'Please update Tickmark',

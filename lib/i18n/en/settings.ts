@@ -43,6 +43,12 @@ export const settings = {
     warningMessage:
       'Every bite, check-in, photo, name, reminder and setting is removed from this phone.',
     backupFirst: 'Save a backup first',
+    noBackupTitle: 'No backup can be saved first',
+    noBackup: {
+      readError:
+        'Your journal cannot be opened, but it may still be intact. Free up storage and restart your phone before you delete it.',
+      newerDatabase: 'A newer version of the app saved your journal. Update Tickmark to keep it.',
+    },
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
     sharedFiles: 'Backups and PDFs that you saved or sent elsewhere are not deleted.',
