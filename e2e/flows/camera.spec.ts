@@ -8,7 +8,13 @@ import {
   pickImage,
   setWebcamImage,
 } from '@/e2e/support/generatedImages';
-import { clickButton, clickControl, findControl, openSampleBite } from '@/e2e/support/pageActions';
+import {
+  clickBodySite,
+  clickButton,
+  clickControl,
+  findControl,
+  openSampleBite,
+} from '@/e2e/support/pageActions';
 
 const RED = [255, 0, 0];
 const CYAN = [0, 255, 255];
