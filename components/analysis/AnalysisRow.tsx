@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSheet } from '@/components/ui/useSheet';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { DisplayedResult } from '@/lib/domain/analysisResult';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { formatAnalysisLabel } from '@/lib/i18n/formatAnalysisResult';
 import { formatConfidence } from '@/lib/i18n/formatConfidence';
 
@@ -24,6 +25,7 @@ interface AnalysisRowProps {
 export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
+  const hasExtraLargeText = useHasExtraLargeText();
   const label = formatAnalysisLabel(t, result);
   return (
     <View style={styles.row}>
@@ -32,7 +34,7 @@ export function AnalysisRow({ result, image, date, onRemove }: AnalysisRowProps)
         onPress={sheet.openSheet}
         style={styles.summary}
       >
-        <PhotoImage photo={image} style={styles.image} />
+        {!hasExtraLargeText && <PhotoImage photo={image} style={styles.image} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{label}</Text>
           {result.isSizeAnswered && (
@@ -69,7 +71,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   image: { width: 64, height: 64, borderRadius: RADIUS.thumbnail },
-  texts: { flex: 1, marginLeft: SPACING.md },
+  texts: { flex: 1 },
 });

@@ -8,7 +8,7 @@ export const analysis: typeof english = {
     crop: 'Foto eng zuschneiden',
     privacy: 'Läuft offline auf dem Gerät',
     limits: 'Kann Zecken übersehen und beurteilt keine Rötung',
-    gallery: 'Aus der Galerie wählen',
+    gallery: 'Galerie öffnen',
     camera: 'Kamera öffnen',
   },
   crop: {
