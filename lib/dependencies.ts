@@ -6,6 +6,7 @@ import type { AnalysisResult } from '@/lib/domain/entities';
 import type { ImageEdit, ImageFile, ImageSize } from '@/lib/domain/image';
 import type { GeometryLoader } from '@/lib/domain/risk/districtLookup';
 import type { Position } from '@/lib/domain/risk/position';
+import type { Language } from '@/lib/i18n/language';
 
 /** `requestable`: the system prompt can be shown. `denied`: only the system settings can grant it. */
 export type PermissionStatus = 'granted' | 'requestable' | 'denied';
@@ -152,6 +153,16 @@ export interface DirectoryPicker {
   pickDirectory: () => Promise<PickedDirectory | null>;
 }
 
+export interface SpeechSynthesizer {
+  hasVoice: (language: Language) => Promise<boolean>;
+  /**
+   * Resolves when the speech ends or is stopped. `text` must hold no user data, because Android's
+   * engine is another app and can use the network.
+   */
+  speakText: (text: string, language: Language) => Promise<void>;
+  stopSpeaking: () => Promise<void>;
+}
+
 export interface CameraHandle {
   /** Returns the original pixels, whether or not the preview is inverted. */
   capturePhoto: () => Promise<ImageFile>;
@@ -193,6 +204,8 @@ export interface Dependencies {
   documentPicker: DocumentPicker;
   directoryPicker: DirectoryPicker;
   cameraPermission: Permission;
+  speechSynthesizer: SpeechSynthesizer;
+  isScreenReaderEnabled: () => Promise<boolean>;
   openSystemSettings: () => Promise<void>;
   /** Records an error on the phone, without record content. `operationName` is a fixed text. */
   logError: (operationName: string, error: unknown) => void;

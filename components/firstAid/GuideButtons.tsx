@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
@@ -26,16 +25,14 @@ export function GuideButtons({
   const hasLargeText = useHasLargeText();
   const backProps = { label: t('common.back'), isDisabled: isBackDisabled, onPress: onBack };
   return (
-    <BottomBar>
-      <View style={styles.row}>
-        {hasLargeText ? (
-          <IconButton {...backProps} icon="chevronLeft" fill="surfaceRaised" size={BUTTON_HEIGHT} />
-        ) : (
-          <Button {...backProps} variant="secondary" style={styles.back} />
-        )}
-        <Button label={t(`guides.${forwardAction}`)} onPress={onForward} style={styles.forward} />
-      </View>
-    </BottomBar>
+    <View style={styles.row}>
+      {hasLargeText ? (
+        <IconButton {...backProps} icon="chevronLeft" fill="surfaceRaised" size={BUTTON_HEIGHT} />
+      ) : (
+        <Button {...backProps} variant="secondary" style={styles.back} />
+      )}
+      <Button label={t(`guides.${forwardAction}`)} onPress={onForward} style={styles.forward} />
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { useHasLargeText } from '@/lib/hooks/useHasLargeText';
 
 import { Explanation, type ExplanationProps } from './Explanation';
 
@@ -12,10 +13,12 @@ export function IllustratedCard({
   illustration,
   ...explanation
 }: IllustratedCardProps): ReactElement {
+  const isTextFirst = useHasLargeText();
   return (
     <Card>
-      {illustration}
+      {!isTextFirst && illustration}
       <Explanation {...explanation} />
+      {isTextFirst && illustration}
     </Card>
   );
 }

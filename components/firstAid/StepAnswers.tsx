@@ -21,7 +21,7 @@ export function TickIntactAnswer({ answers }: StepAnswerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ChipGroup
-      variant="compact"
+      variant="segments"
       label={t('biteForm.tickIntact')}
       options={[
         { value: true, label: t('biteForm.yes') },
@@ -78,7 +78,7 @@ export function RemovalAnswer({ answers }: StepAnswerProps): ReactElement | null
     <AnswerRow
       picture={<Icon name="checkCircleFilled" size={22} />}
       title={t('guides.answers.removedAt', { time: formatTime(removedAt) })}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join('\u00a0· ')}
       action={
         <TextButton
           label={t('guides.answers.undo')}

@@ -31,9 +31,9 @@ interface StepPageProps {
 export function StepPage({ step, answers, width, isActive }: StepPageProps): ReactElement {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const isCompact = useIsShortWindow();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const isTextFirst = windowHeight / fontScale < MIN_ILLUSTRATION_FIRST_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow() || isTextFirst;
   const fullHeight = Math.max(width - 2 * SPACING.lg, 0) / SCENE_ASPECT_RATIO;
   const { position, title, text } = translateStep(step, t);
   const { Illustration, Answer } = STEP_CONTENT[step.id];
@@ -76,7 +76,9 @@ export function StepPage({ step, answers, width, isActive }: StepPageProps): Rea
         <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
           {title}
         </Text>
-        <Text variant={isCompact ? 'body' : 'lead'}>{text}</Text>
+        <Text variant={isCompact ? 'body' : 'lead'} style={isTextFirst && styles.denseText}>
+          {text}
+        </Text>
       </View>
       {Answer && <Answer answers={answers} />}
       <StepNotesCard step={step} answers={answers} isCompact={isCompact} />
@@ -97,5 +99,6 @@ const styles = StyleSheet.create({
   // Absolute, so that the area sets the size of the illustration and not the reverse.
   illustration: { position: 'absolute', height: '100%', aspectRatio: SCENE_ASPECT_RATIO },
   texts: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  denseText: { lineHeight: 20 },
   compactTexts: { gap: SPACING.xs },
 });

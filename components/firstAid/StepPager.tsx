@@ -19,11 +19,18 @@ interface StepPagerProps {
   steps: GuideStep[];
   stepIndex: number;
   answers: GuideAnswers;
+  onSwipeStart: () => void;
   onSwipe: (stepIndex: number) => void;
 }
 
 /** Horizontal pages that follow `stepIndex`. Only that page and its neighbours are mounted. */
-export function StepPager({ steps, stepIndex, answers, onSwipe }: StepPagerProps): ReactElement {
+export function StepPager({
+  steps,
+  stepIndex,
+  answers,
+  onSwipeStart,
+  onSwipe,
+}: StepPagerProps): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
   const scrollRef = useRef<ScrollView>(null);
   // The page nearest to the scroll offset. It lags behind `stepIndex` during `scrollTo`.
@@ -65,6 +72,7 @@ export function StepPager({ steps, stepIndex, answers, onSwipe }: StepPagerProps
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onLayout={onLayout}
+      onScrollBeginDrag={onSwipeStart}
       onScroll={handleScroll}
       onContentSizeChange={alignCurrentPage}
       style={styles.pager}

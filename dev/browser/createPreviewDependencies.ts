@@ -12,6 +12,7 @@ import { browserImageProcessor } from './browserImageProcessor';
 import { browserPhotoStorage } from './browserPhotoStorage';
 import { browserDocumentPicker, browserImagePicker } from './browserPickers';
 import { browserFileSharer, browserPdfPrinter, downloadDirectory } from './browserSharing';
+import { createBrowserSpeechSynthesizer } from './browserSpeech';
 import { browserTemporaryStorage } from './browserTemporaryStorage';
 import { openPreviewDatabase, previewDatabaseFiles } from './openPreviewDatabase';
 import type { PreviewOptions } from './previewOptions';
@@ -83,6 +84,8 @@ export function createPreviewDependencies(options: PreviewOptions): Dependencies
           : downloadDirectory,
     },
     cameraPermission: createPermission('camera'),
+    speechSynthesizer: createBrowserSpeechSynthesizer(!injectedFaults.includes('voice')),
+    isScreenReaderEnabled: async () => false,
     openSystemSettings,
     logError: console.warn,
     getCurrentTime: injectedFaults.includes('clock') ? throwFault : () => new Date(),

@@ -41,6 +41,7 @@ const optionsSchema = z.object({
         'camera',
         'capture',
         'print',
+        'voice',
         'clock',
       ]),
     ),

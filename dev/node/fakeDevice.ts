@@ -13,6 +13,10 @@ import {
   type FakePositionProvider,
 } from '@/dev/fakes/fakePositionProvider';
 import { createFakeScheduler, type FakeScheduler } from '@/dev/fakes/fakeScheduler';
+import {
+  createFakeSpeechSynthesizer,
+  type FakeSpeechSynthesizer,
+} from '@/dev/fakes/fakeSpeechSynthesizer';
 import { loadDistrictGeometry } from '@/lib/adapters/districtGeometry';
 import type { Dependencies, PickedImage } from '@/lib/dependencies';
 import { DATABASE_FILE_NAME } from '@/lib/domain/storagePaths';
@@ -26,10 +30,13 @@ import {
 import { createFakeImageProcessor } from './fakeImages';
 import { createMemoryDatabases } from './memoryDatabases';
 
+export const UTTERANCE_DURATION_MS = 3000;
+
 interface FakeDependencies extends Dependencies {
   notificationScheduler: FakeScheduler;
   positionProvider: FakePositionProvider;
   cameraPermission: FakePermission;
+  speechSynthesizer: FakeSpeechSynthesizer;
 }
 
 export interface FakeDevice {
@@ -108,6 +115,8 @@ export async function createFakeDevice(
             : createPickedDirectory(device.directorySelection),
       },
       cameraPermission: createFakePermission('granted'),
+      speechSynthesizer: createFakeSpeechSynthesizer(() => UTTERANCE_DURATION_MS),
+      isScreenReaderEnabled: async () => false,
       openSystemSettings: async () => undefined,
       logError: (operationName) => device.loggedOperationNames.push(operationName),
       getCurrentTime: () => device.now,

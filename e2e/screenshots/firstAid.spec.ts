@@ -1,7 +1,7 @@
 import { generateTickImage, setWebcamImage } from '@/e2e/support/generatedImages';
-import { clickButton, clickControl, clickLocator } from '@/e2e/support/pageActions';
+import { clickButton, clickControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
-import { listGuideSteps } from '@/lib/domain/guides';
+import { isLastInSection, listGuideSteps } from '@/lib/domain/guides';
 
 const GUIDE_SECTIONS = {
   tweezers: 'removal',
@@ -25,8 +25,12 @@ const HELP_PAGES = {
 const TOPIC_LIST_ROUTES = ['difficult-spot', 'questions'];
 
 async function openStep(page, t, stepId) {
+  const { section, number, sectionStepCount } = listGuideSteps('tweezers').find(
+    ({ id }) => id === stepId,
+  );
+  const position = t(`guides.position.${section}`, { number, stepCount: sectionStepCount });
   await clickButton(page, t('guides.allSteps'));
-  await clickLocator(page, page.getByRole('button', { name: t(`guides.steps.${stepId}.title`) }));
+  await clickButton(page, new RegExp(`^${position}`));
 }
 
 test('First aid tab', async ({ page, t, captureScreen }) => {
@@ -82,7 +86,7 @@ for (const [guideId, section] of Object.entries(GUIDE_SECTIONS)) {
     for (const step of steps) {
       await page.getByRole('heading', { name: t(`guides.steps.${step.id}.title`) }).waitFor();
       await captureScreen(`guide-${guideId}-${step.number}`);
-      if (step.number < step.sectionStepCount) {
+      if (!isLastInSection(step)) {
         await page.getByRole('button', { name: t('guides.next'), exact: true }).click();
       }
     }
@@ -124,4 +128,28 @@ test('answers in a guide', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('guides.recordBite'));
   await page.getByRole('button', { name: t('common.save') }).waitFor();
   await captureScreen('guide-form');
+});
+
+test('hands-free', async ({ page, t, captureScreen }) => {
+  await page.goto('/guide/tweezers');
+  await openStep(page, t, 'tweezersPull');
+  await clickButton(page, t('guides.handsFree.turnOn'));
+  await captureScreen('hands-free-speaking');
+
+  await page.getByText(/in \d+\ss$/).waitFor();
+  await captureScreen('hands-free-waiting');
+
+  await page
+    .getByText(t('guides.handsFree.end.removal'), { exact: true })
+    .waitFor({ timeout: 60_000 });
+  await captureScreen('hands-free-end');
+
+  await openStep(page, t, 'tweezersGrip');
+  await captureScreen('hands-free-paused');
+});
+
+test('hands-free without a voice', async ({ page, t, captureScreen }) => {
+  await page.goto('/guide/loop?injectedFaults=voice');
+  await clickButton(page, t('guides.handsFree.turnOn'));
+  await captureScreen('hands-free-no-voice');
 });

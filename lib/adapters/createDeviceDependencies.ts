@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { createClassifier } from '@/lib/classifier/createClassifier';
 import type { Dependencies } from '@/lib/dependencies';
@@ -19,6 +19,7 @@ import { openDatabase } from './openDatabase';
 import { pdfPrinter } from './pdfPrinter';
 import { photoStorage } from './photoStorage';
 import { positionProvider } from './positionProvider';
+import { speechSynthesizer } from './speechSynthesizer';
 import { temporaryStorage } from './temporaryStorage';
 import { loadTfliteModel } from './tfliteModel';
 
@@ -40,6 +41,8 @@ export function createDeviceDependencies(): Omit<Dependencies, 'DateTimePicker'>
     documentPicker,
     directoryPicker,
     cameraPermission,
+    speechSynthesizer,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     openSystemSettings: () => Linking.openSettings(),
     logError,
     getCurrentTime: () => new Date(),

@@ -17,6 +17,9 @@ const AFTERCARE_STEP_IDS = [
   'noteDate',
 ] as const;
 
+const PULL_STEP_IDS: GuideStepId[] = ['tweezersPull', 'cardPush', 'loopPull'];
+const PAUSE_SECONDS = { short: 8, long: 20 };
+
 export type ToolId = (typeof TOOL_IDS)[number];
 export type GuideId = (typeof GUIDE_IDS)[number];
 type GuideSection = 'removal' | 'aftercare';
@@ -62,8 +65,18 @@ export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): Gu
   return step;
 }
 
-export function findAftercareIndex(steps: readonly GuideStep[]): number {
-  return steps.findIndex((step) => step.section === 'aftercare');
+export function isLastInSection(step: GuideStep): boolean {
+  return step.number === step.sectionStepCount;
+}
+
+/** Returns the time that hands-free leaves to carry `step` out. */
+export function getPauseSeconds({ id, section }: GuideStep): number {
+  return PAUSE_SECONDS[section === 'aftercare' || PULL_STEP_IDS.includes(id) ? 'long' : 'short'];
+}
+
+/** Returns the index of the first step of `section`. */
+export function findSectionIndex(steps: readonly GuideStep[], section: GuideSection): number {
+  return steps.findIndex((step) => step.section === section);
 }
 
 /** Returns the main action of a step. `finishRemoval` is still offered one swipe past the removal. */
@@ -75,7 +88,7 @@ export function getForwardAction(
   if (stepIndex === steps.length - 1) {
     return 'recordBite';
   }
-  const aftercareIndex = findAftercareIndex(steps);
+  const aftercareIndex = findSectionIndex(steps, 'aftercare');
   const isEndOfRemoval =
     aftercareIndex > 0 && [aftercareIndex - 1, aftercareIndex].includes(stepIndex);
   return isEndOfRemoval && !isTickRemoved ? 'finishRemoval' : 'next';

@@ -174,7 +174,7 @@ describe('a method without a guide', () => {
 
   it('continues in the guide that linked to it', async () => {
     await openScreen('/guide/tweezers');
-    await pressButton('Use your fingernails');
+    await pressButton('How to use fingernails');
     await pressButton('Removed with fingernails');
 
     await navigateBack();

@@ -16,6 +16,20 @@ export const guides = {
   next: 'Next step',
   finishRemoval: 'The tick is out',
   recordBite: 'Record this bite',
+  handsFree: {
+    turnOn: 'Read aloud, hands-free',
+    turnOff: 'Turn hands-free off',
+    speaking: 'Reading aloud',
+    waiting: 'Next step in {{seconds}}\u00A0s',
+    paused: 'Paused',
+    end: { removal: 'Not out yet?', aftercare: 'Last step' },
+    spokenEnd: 'That was the last step. To hear the steps again, tap Repeat.',
+    pause: 'Pause',
+    resume: 'Resume',
+    repeat: 'Repeat',
+    noVoice: 'No voice available',
+    screenReader: 'Your screen reader reads',
+  },
   answers: {
     removedAt: 'Out at {{time}}',
     undo: 'Undo',
@@ -29,7 +43,7 @@ export const guides = {
   },
   closing: {
     title: 'Record this bite?',
-    message: 'Nothing is saved yet. If you fall ill, a doctor will ask for the date and the site.',
+    message: 'Nothing is saved yet. A doctor may later ask for the date.',
     discard: 'Don’t record',
     cancel: 'Back to the guide',
   },
@@ -46,7 +60,7 @@ export const guides = {
     },
     tweezersGrip: {
       title: 'Grip it right at the skin',
-      text: 'Close the tips around the tick’s mouthparts, as near to the skin as you can get.',
+      text: 'Close the tips around the tick’s mouthparts, right at the skin.',
       illustration: 'The tips of the tweezers close around the mouthparts, below the tick’s body.',
     },
     tweezersPull: {
@@ -161,7 +175,7 @@ export const guides = {
   },
   links: {
     tweezers: 'Change to tweezers',
-    noTool: 'Use your fingernails',
+    noTool: 'How to use fingernails',
     stuck: 'It won’t come out',
     remnant: 'Part left in the skin?',
     doctor: 'When to get help',
