@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { getRemovalValues } from '@/lib/domain/biteFormValues';
+import type { RemovalMethod } from '@/lib/domain/entities';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useDraftStore, useDraftValues } from '@/lib/hooks/useDrafts';
 
 interface AftercareButtonProps {
-  removalMethod: 'fingers' | 'thread' | 'pliers' | 'hook';
+  removalMethod: RemovalMethod;
   /** Names the method where a page shows several of these buttons. */
   label?: string;
 }
 
-/** States a removal by a method that has no guide, and continues with the aftercare. */
+/** States a removal on a help page, and continues with the aftercare. */
 export function AftercareButton({ removalMethod, label }: AftercareButtonProps): ReactElement {
   const { t } = useTranslation();
   const { getCurrentTime } = useDependencies();

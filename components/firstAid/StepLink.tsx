@@ -14,8 +14,8 @@ import type { StepLinkId } from './stepContent';
 
 const LINKS: Record<StepLinkId, { icon: IconName; openLink: (answers: GuideAnswers) => void }> = {
   tweezers: { icon: 'tools', openLink: (answers) => answers.changeTool('tweezers') },
-  noTool: { icon: 'hand', openLink: (answers) => answers.openNoToolPage() },
-  stuck: { icon: 'help', openLink: () => router.navigate('/help/stuck') },
+  noTool: { icon: 'hand', openLink: (answers) => answers.openRemovalHelp('/help/no-tool') },
+  stuck: { icon: 'help', openLink: (answers) => answers.openRemovalHelp('/help/stuck') },
   remnant: { icon: 'help', openLink: () => router.navigate('/help/remnant') },
   doctor: { icon: 'doctor', openLink: () => router.navigate('/help/doctor') },
 };

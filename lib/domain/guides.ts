@@ -1,3 +1,5 @@
+import type { RemovalMethod } from './entities';
+
 export const TOOL_IDS = ['tweezers', 'card', 'loop'] as const;
 const GUIDE_IDS = [...TOOL_IDS, 'aftercare'] as const;
 
@@ -55,6 +57,11 @@ export function listGuideSteps(guideId: GuideId): GuideStep[] {
 
 export function parseGuideId(value: string | undefined): GuideId | null {
   return GUIDE_IDS.find((guideId) => guideId === value) ?? null;
+}
+
+/** Returns `unknown` unless `guideId` names a tool. */
+export function getRemovalMethod(guideId: string | undefined): RemovalMethod {
+  return TOOL_IDS.find((toolId) => toolId === guideId) ?? 'unknown';
 }
 
 export function getGuideStep(steps: readonly GuideStep[], stepIndex: number): GuideStep {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { getRemovalValues } from '@/lib/domain/biteFormValues';
-import type { GuideId, ToolId } from '@/lib/domain/guides';
+import { getRemovalMethod, type GuideId, type ToolId } from '@/lib/domain/guides';
 import type { DraftPhoto } from '@/lib/domain/photo';
 import type { DraftValues } from '@/lib/services/draftStore';
 
@@ -22,7 +22,7 @@ export interface GuideAnswers {
   takeSitePhoto: () => void;
   removeSitePhoto: () => void;
   changeTool: (toolId: ToolId) => void;
-  openNoToolPage: () => void;
+  openRemovalHelp: (pathname: '/help/no-tool' | '/help/stuck') => void;
   openBiteForm: () => void;
 }
 
@@ -31,7 +31,7 @@ function omitRemoval(values: DraftValues): DraftValues {
   return otherValues;
 }
 
-/** The answers are the route's draft values, so that the no-tool page can add a removal to them. */
+/** The answers are the route's draft values, so that a help page can add a removal to them. */
 export function useGuideAnswers(guideId: GuideId): GuideAnswers {
   const { getCurrentTime } = useDependencies();
   const { shareValues } = useDraftStore();
@@ -47,7 +47,7 @@ export function useGuideAnswers(guideId: GuideId): GuideAnswers {
   }
 
   function confirmRemoval(): void {
-    const removalMethod = guideId === 'aftercare' ? 'unknown' : guideId;
+    const removalMethod = getRemovalMethod(guideId);
     setDraftValues({ ...draftValues, ...getRemovalValues(getCurrentTime(), removalMethod) });
   }
 
@@ -61,8 +61,8 @@ export function useGuideAnswers(guideId: GuideId): GuideAnswers {
     takeSitePhoto,
     removeSitePhoto: () => setSitePhoto(null),
     changeTool: (toolId) => setDraftValues(omitRemoval(draftValues), toolId),
-    openNoToolPage: () =>
-      router.navigate({ pathname: '/help/no-tool', params: { draftId: shareValues(draftValues) } }),
+    openRemovalHelp: (pathname) =>
+      router.navigate({ pathname, params: { toolId: guideId, draftId: shareValues(draftValues) } }),
     openBiteForm: () =>
       router.navigate({ pathname: '/bite/new', params: { draftId: shareValues(values) } }),
   };

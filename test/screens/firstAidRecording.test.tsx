@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import * as draftStoreModule from '@/lib/services/draftStore';
 import { chooseBodySite } from '@/test/support/formActions';
 import { selectListedStep, swipeToPage } from '@/test/support/guideActions';
-import { loadBites } from '@/test/support/journalRecords';
-import { navigateBack, renderApp } from '@/test/support/renderApp';
+import { createDraftPhoto, loadBites } from '@/test/support/journalRecords';
+import { navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
 import { createTestDevice, listCacheFiles } from '@/test/support/testDevice';
 import { pressButton, pressControl } from '@/test/support/userActions';
 
@@ -181,6 +182,61 @@ describe('a method without a guide', () => {
     await pressButton('Don’t record');
 
     expect(screen).toHavePathname('/');
+  });
+});
+
+describe('"The tick is out" on the page for a stuck tick', () => {
+  it('saves the tool of the guide that opened the page', async () => {
+    await openScreen('/guide/loop');
+    swipeToPage(4);
+    await pressButton('It won’t come out');
+
+    await pressButton('The tick is out');
+
+    expect(await recordBite()).toMatchObject({ removalMethod: 'loop' });
+  });
+
+  it('saves only the time without a guide', async () => {
+    await openScreen('/help/stuck');
+
+    await pressButton('The tick is out');
+
+    expect(await recordBite()).toMatchObject({
+      removedAt: BEFORE_MIDNIGHT.toISOString(),
+      removalMethod: 'unknown',
+    });
+  });
+});
+
+describe('a photo and an analysis that were shared with the guide', () => {
+  beforeEach(async () => {
+    const createDraftStore = jest.spyOn(draftStoreModule, 'createDraftStore');
+    await openScreen('/analyse');
+    const draftId = createDraftStore.mock.results.at(-1).value.shareValues({
+      photos: [createDraftPhoto(device)],
+      analysis: {
+        label: 'nymph',
+        confidence: 0.9,
+        modelVersion: 'fake',
+        uri: createDraftPhoto(device).uri,
+      },
+    });
+    await navigateTo(`/guide/card?draftId=${draftId}`);
+  });
+
+  it('are saved after two changes of tool', async () => {
+    swipeToPage(4);
+    await pressButton('Change to tweezers');
+    await pressButton('How to use fingernails');
+    await pressButton('Removed with fingernails');
+
+    expect(await recordBite()).toMatchObject({ photos: [{}], analyses: [{ label: 'nymph' }] });
+  });
+
+  it('are saved beside the photo of the site', async () => {
+    await takeSitePhoto();
+
+    expect((await recordBite()).photos).toHaveLength(2);
   });
 });
 
