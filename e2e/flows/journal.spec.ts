@@ -45,6 +45,23 @@ test('a guide, its aftercare and "Record this bite" end in a Journal row that su
   await expect(findControl(page, 'button', /^Left leg, Found .*No check-in yet/)).toBeVisible();
 });
 
+test('closing a guide after a change of tool offers to record the bite with that tool', async ({
+  page,
+}) => {
+  await page.goto('/guide/tweezers?scenario=empty');
+  await clickButton(page, 'How to use fingernails');
+  await clickButton(page, 'Removed with a thread');
+  await expect(page.getByText('Aftercare 1 of 7')).toBeInViewport();
+
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Record this bite');
+  await saveBite(page, 'leg');
+  await clickButton(page, 'Turn on reminders');
+  await findControl(page, 'button', 'Add check-in').waitFor();
+
+  await expect(page.getByText('Thread', { exact: true })).toBeVisible();
+});
+
 test('a rash that grows for two weeks ends in the doctor panel and a report of each width', async ({
   page,
   context,
