@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TickIntactChoice } from '@/components/form/TickIntactChoice';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Icon } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import { RADIUS } from '@/constants/layout';
@@ -18,20 +18,7 @@ export interface StepAnswerProps {
 }
 
 export function TickIntactAnswer({ answers }: StepAnswerProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ChipGroup
-      variant="segments"
-      label={t('biteForm.tickIntact')}
-      options={[
-        { value: true, label: t('biteForm.yes') },
-        { value: false, label: t('biteForm.no') },
-        { value: null, label: t('biteForm.notSure') },
-      ]}
-      value={answers.values.tickIntact}
-      onChange={answers.setTickIntact}
-    />
-  );
+  return <TickIntactChoice value={answers.values.tickIntact} onChange={answers.setTickIntact} />;
 }
 
 export function SitePhotoAnswer({ answers }: StepAnswerProps): ReactElement {

@@ -26,7 +26,12 @@ export function useHandsFree(onStep: (stepIndex: number) => void): HandsFreeCont
 
   function startReading(steps: SpokenStep[]): void {
     const signal = createSignal();
-    void runHandsFree(dependencies, { steps, language, signal, onStep, onStatus: setStatus });
+    const run = { steps, language, signal, onStep, onStatus: setStatus };
+    runHandsFree(dependencies, run).catch((error: unknown) => {
+      if (!signal.aborted) {
+        dependencies.logError('runHandsFree', error);
+      }
+    });
   }
 
   function pauseReading(): void {

@@ -5,6 +5,7 @@ import type { Language } from '@/lib/i18n/language';
 import { withTimeout } from '@/lib/withTimeout';
 
 import { logFailure } from './logFailure';
+import { throwIfAborted } from './throwIfAborted';
 
 const VOICE_LOOKUP_TIMEOUT_MS = 5000;
 const READING_CHARACTERS_PER_SECOND = 12;
@@ -81,7 +82,7 @@ async function speakStep(
   }
 }
 
-/** Shows, speaks and waits for each of `steps`, and stops on the last. Nothing is reported after an abort. */
+/** Shows, speaks and waits for each of `steps`, and stops on the last. Rejects after an abort. */
 export async function runHandsFree(
   dependencies: SpeechDependencies,
   { steps, language, signal, onStep, onStatus }: HandsFreeRun,
@@ -91,16 +92,12 @@ export async function runHandsFree(
   let silenceReason = await findSilenceReason(dependencies, language);
 
   for (const step of steps) {
-    if (signal.aborted) {
-      return;
-    }
+    throwIfAborted(signal);
     onStep(step.stepIndex);
     if (silenceReason === null) {
       onStatus({ phase: 'speaking', silenceReason });
       const isSpoken = await speakStep(dependencies, step.text, language);
-      if (signal.aborted) {
-        return;
-      }
+      throwIfAborted(signal);
       if (!isSpoken) {
         stopSpeaking(dependencies);
         silenceReason = 'noVoice';
