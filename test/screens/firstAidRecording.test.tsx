@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import * as draftStoreModule from '@/lib/services/draftStore';
+import { analyseGalleryImage } from '@/test/support/analysisActions';
 import { chooseBodySite } from '@/test/support/formActions';
 import { selectListedStep, swipeToPage } from '@/test/support/guideActions';
-import { createDraftPhoto, loadBites } from '@/test/support/journalRecords';
-import { navigateBack, navigateTo, renderApp } from '@/test/support/renderApp';
+import { loadBites } from '@/test/support/journalRecords';
+import { navigateBack, renderApp } from '@/test/support/renderApp';
 import { createTestDevice, listCacheFiles } from '@/test/support/testDevice';
 import { pressButton, pressControl } from '@/test/support/userActions';
 
@@ -208,20 +208,11 @@ describe('"The tick is out" on the page for a stuck tick', () => {
   });
 });
 
-describe('a photo and an analysis that were shared with the guide', () => {
+describe('the photo and result of Analyse', () => {
   beforeEach(async () => {
-    const createDraftStore = jest.spyOn(draftStoreModule, 'createDraftStore');
-    await openScreen('/analyse');
-    const draftId = createDraftStore.mock.results.at(-1).value.shareValues({
-      photos: [createDraftPhoto(device)],
-      analysis: {
-        label: 'nymph',
-        confidence: 0.9,
-        modelVersion: 'fake',
-        uri: createDraftPhoto(device).uri,
-      },
-    });
-    await navigateTo(`/guide/card?draftId=${draftId}`);
+    await analyseGalleryImage(device);
+    await pressButton(/^Open First aid/);
+    await pressButton(/^Tick card,/);
   });
 
   it('are saved after two changes of tool', async () => {
@@ -230,7 +221,15 @@ describe('a photo and an analysis that were shared with the guide', () => {
     await pressButton('How to use fingernails');
     await pressButton('Removed with fingernails');
 
-    expect(await recordBite()).toMatchObject({ photos: [{}], analyses: [{ label: 'nymph' }] });
+    expect(await recordBite()).toMatchObject({ photos: [{}], analyses: [{ label: 'adult_tick' }] });
+  });
+
+  it('raise no discard question after Save', async () => {
+    await finishRemoval();
+
+    const { id } = await recordBite();
+
+    expect(screen).toHavePathname(`/bite/${id}`);
   });
 
   it('are saved beside the photo of the site', async () => {
