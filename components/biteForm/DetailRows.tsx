@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import type { BiteFormValues } from '@/lib/domain/biteSchema';
 
 import { BiteTimeFields } from './BiteTimeFields';
-import { LocationFields } from './LocationFields';
+import { LocationRow } from './LocationRow';
 import { RemovalFields } from './RemovalFields';
 import { useDetailSummaries } from './useDetailSummaries';
 
@@ -30,14 +30,7 @@ export function DetailRows(): ReactElement {
           <RemovalFields />
         </SummaryRow>
       )}
-      <SummaryRow
-        title={t('biteForm.where')}
-        summary={locationSummary}
-        placeholder={t('biteForm.wherePlaceholder')}
-        hasError={'placeText' in errors}
-      >
-        <LocationFields />
-      </SummaryRow>
+      <LocationRow summary={locationSummary} hasError={'placeText' in errors} />
     </Card>
   );
 }

@@ -20,7 +20,10 @@ interface CollapsibleFieldsProps {
   children: ReactNode;
 }
 
-/** Mounts `children` when first expanded, and keeps their state and tasks when collapsed again. */
+/**
+ * Mounts `children` when first expanded, and keeps their state and tasks when collapsed again.
+ * iOS creates no views for collapsed `children`, so a sheet among them cannot open.
+ */
 export function CollapsibleFields({
   isExpanded,
   children,

@@ -167,6 +167,19 @@ describe('Save during a position request', () => {
   });
 });
 
+describe('Save during a position request in a collapsed row', () => {
+  it('shows its question, although iOS mounts nothing inside a hidden view', async () => {
+    provider.position = null;
+    await openPlaceFields();
+    await pressButton('Use my location');
+    await pressButton(/^Where it happened/);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('heading', { name: 'Wait for your location?' })).toBeVisible();
+  });
+});
+
 describe('a position that may lie in districts of both statuses', () => {
   beforeEach(async () => {
     provider.position = HEILBRONN_BORDER;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormTextField';
+import { SummaryRow } from '@/components/form/SummaryRow';
 import { LocationChooser } from '@/components/risk/LocationChooser';
 import { LocationQuestion } from '@/components/risk/LocationQuestion';
 import { PlacePickerSheet } from '@/components/risk/PlacePickerSheet';
@@ -12,8 +13,13 @@ import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useRiskLocation } from '@/lib/hooks/useRiskLocation';
 import { formatResult } from '@/lib/i18n/formatRisk';
 
-/** The fields for `location` and `placeText`. Unmounting them cancels a position request. */
-export function LocationFields(): ReactElement {
+interface LocationRowProps {
+  summary: string;
+  hasError: boolean;
+}
+
+/** The row for `location` and `placeText`. Unmounting it cancels a position request. */
+export function LocationRow({ summary, hasError }: LocationRowProps): ReactElement {
   const { t } = useTranslation();
   const riskLocation = useRiskLocation();
   const picker = useSheet();
@@ -21,16 +27,23 @@ export function LocationFields(): ReactElement {
   useAnnouncement(acceptedResult ? formatResult(t, acceptedResult) : undefined);
   return (
     <>
-      <SelectedLocation location={location} onRemove={removeLocation} />
-      {acceptedResult && <ResultNotes result={acceptedResult} />}
-      {location.riskStatus === 'unknown' && (
-        <LocationChooser riskLocation={riskLocation} onOpenPicker={picker.openSheet} />
-      )}
-      <FormTextField
-        name="placeText"
-        label={t('biteForm.placeText')}
-        placeholder={t('biteForm.placeTextPlaceholder')}
-      />
+      <SummaryRow
+        title={t('biteForm.where')}
+        summary={summary}
+        placeholder={t('biteForm.wherePlaceholder')}
+        hasError={hasError}
+      >
+        <SelectedLocation location={location} onRemove={removeLocation} />
+        {acceptedResult && <ResultNotes result={acceptedResult} />}
+        {location.riskStatus === 'unknown' && (
+          <LocationChooser riskLocation={riskLocation} onOpenPicker={picker.openSheet} />
+        )}
+        <FormTextField
+          name="placeText"
+          label={t('biteForm.placeText')}
+          placeholder={t('biteForm.placeTextPlaceholder')}
+        />
+      </SummaryRow>
       <PlacePickerSheet {...picker.sheetState} onSelect={lookup.selectPlace} />
       <LocationQuestion riskLocation={riskLocation} />
     </>
