@@ -25,6 +25,7 @@ const PRIVACY_TOPICS = [
 const DATA_SOURCES = [
   { icon: 'pin', name: 'riskAreas' },
   { icon: 'map', name: 'boundaries' },
+  { icon: 'search', name: 'places' },
   { icon: 'scan', name: 'model' },
 ] as const;
 

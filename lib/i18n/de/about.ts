@@ -41,6 +41,7 @@ export const about: typeof english = {
       text: 'Ausgewiesen vom Robert Koch-Institut (RKI), Stand {{year}}',
     },
     boundaries: { title: 'Kreisgrenzen', text: '© GeoBasis-DE / BKG 2017 (Daten verändert)' },
+    places: { title: 'Ortsnamen', text: 'BKG und GeoNames (CC BY 4.0)' },
     model: {
       title: 'Fotoanalyse',
       text: 'Inception V3, angepasst mit frei lizenzierten Fotos von Wikimedia Commons, PAD-UFES-20 und Flickr',

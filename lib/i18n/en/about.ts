@@ -39,6 +39,7 @@ export const about = {
       title: 'District boundaries',
       text: '© GeoBasis-DE / BKG 2017 (Daten verändert)',
     },
+    places: { title: 'Place names', text: 'BKG and GeoNames (CC BY 4.0)' },
     model: {
       title: 'Photo analysis',
       text: 'Inception V3, adapted with openly licensed photos from Wikimedia Commons, PAD-UFES-20 and Flickr',
