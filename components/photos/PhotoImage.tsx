@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp } from 'react-native';
 
 import { useDependencies } from '@/lib/hooks/useDependencies';
+import { useTheme } from '@/lib/hooks/useTheme';
 
 /** A stored photo by its relative path, or a temporary file by its URI. */
 export type PhotoSource = { fileUri: string } | { uri: string };
@@ -24,6 +25,7 @@ export function PhotoImage({
   style,
 }: PhotoImageProps): ReactElement {
   const { photoStorage } = useDependencies();
+  const { colors } = useTheme();
   const uri = 'uri' in photo ? photo.uri : photoStorage.resolveUri(photo.fileUri);
   return (
     <Image
@@ -34,7 +36,7 @@ export function PhotoImage({
       allowDownscaling={!isZoomable}
       accessible={description !== undefined}
       accessibilityLabel={description}
-      style={style}
+      style={[!isZoomable && { backgroundColor: colors.surfaceRaised }, style]}
     />
   );
 }

@@ -1,4 +1,5 @@
 // Invariant: a file is written before its row and deleted after it, so no row lacks its file.
+// The one exception is an analysis that was restored without its image.
 import { selectReferencedPaths } from '@/lib/db/photoQueries';
 import { planLongEdgeLimit, type ImageSize } from '@/lib/domain/image';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@/lib/domain/photo';

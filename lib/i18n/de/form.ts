@@ -27,7 +27,7 @@ export const form: typeof english = {
     removalTooLate:
       'Das Entfernen darf höchstens {{maxAttachmentDays}} Tage nach dem Zeitpunkt oben liegen.',
     checkInBeforeBite: 'Eine Kontrolle kann nicht vor einem ihrer Stiche liegen.',
-    tooManyPhotos: 'Das sind zu viele Fotos. Entfernen Sie eines, um zu speichern.',
+    tooManyPhotos: 'Das sind zu viele Fotos. Entfernen Sie einige, um zu speichern.',
     diameterNotNumeric: 'Geben Sie nur eine Zahl ein, etwa 3,5, oder lassen Sie das Feld leer.',
     diameterOutOfRange: 'Der Durchmesser muss zwischen 0 und {{maxDiameterCm}} cm liegen.',
     temperatureNotNumeric: 'Geben Sie nur eine Zahl ein, etwa 38,5, oder lassen Sie das Feld leer.',

@@ -23,7 +23,7 @@ export const form = {
     removalBeforeBite: 'The removal cannot be earlier than the time above.',
     removalTooLate: 'The removal can be at most {{maxAttachmentDays}} days after the time above.',
     checkInBeforeBite: 'A check-in cannot be earlier than a bite that it covers.',
-    tooManyPhotos: 'There are too many photos. Remove one to save.',
+    tooManyPhotos: 'There are too many photos. Remove some to save.',
     diameterNotNumeric: 'Enter just one number, such as 3.5, or leave this empty.',
     diameterOutOfRange: 'The width must be between 0 and {{maxDiameterCm}} cm.',
     temperatureNotNumeric: 'Enter just one number, such as 38.5, or leave this empty.',
