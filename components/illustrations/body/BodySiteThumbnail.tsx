@@ -33,6 +33,8 @@ const CROPS: Record<BodySite, Crop> = {
 // Relative to the crop's edge length, so that outlines match across thumbnails.
 const STROKE_WIDTH_RATIO = 0.02;
 
+const HEAD_BOTTOM_Y = 52;
+
 const PIN_CROP_EDGE_LENGTH = 130;
 const PIN_CROP_MARGIN = 12;
 const PIN_RADIUS = 17;
@@ -66,6 +68,7 @@ export function BodySiteThumbnail({ location, size }: BodySiteThumbnailProps): R
           view={view}
           highlight={bodyPin ? undefined : location}
           strokeWidth={edgeLength * STROKE_WIDTH_RATIO}
+          hasHead={y < HEAD_BOTTOM_Y}
         />
         {bodyPin && <SiteMarker x={bodyPin.x} y={bodyPin.y} radius={PIN_RADIUS} />}
         {bodySite === 'other' && (

@@ -36,10 +36,17 @@ interface FigureProps {
   highlight?: BodyLocation;
   /** In figure coordinates. */
   strokeWidth?: number;
+  /** False for a crop below the head, which saves a third of the native views. */
+  hasHead?: boolean;
 }
 
 /** A standing person, drawn inside `FIGURE_BOUNDS`. */
-export function Figure({ view, highlight, strokeWidth = 1.8 }: FigureProps): ReactElement {
+export function Figure({
+  view,
+  highlight,
+  strokeWidth = 1.8,
+  hasHead = true,
+}: FigureProps): ReactElement {
   const colors = useArtworkColors();
   const clipId = useId();
   const highlightPath = highlight && getHighlightPaths(view)[highlight.bodySite];
@@ -85,7 +92,7 @@ export function Figure({ view, highlight, strokeWidth = 1.8 }: FigureProps): Rea
           <Path d={OUTLINE_PATH + HEM_PATHS[view]} />
           <Path d={DETAIL_PATHS[view]} strokeWidth={strokeWidth * 0.65} opacity={0.45} />
         </Mirrored>
-        <Head view={view} isHighlighted={highlight?.bodySite === 'head'} />
+        {hasHead && <Head view={view} isHighlighted={highlight?.bodySite === 'head'} />}
       </G>
     </>
   );

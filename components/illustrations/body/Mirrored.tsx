@@ -9,7 +9,7 @@ interface MirroredProps {
 export function Mirrored({ children }: MirroredProps): ReactElement {
   return (
     <>
-      <G>{children}</G>
+      {children}
       <G transform="scale(-1 1)">{children}</G>
     </>
   );
