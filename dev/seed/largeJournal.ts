@@ -98,10 +98,14 @@ function buildBiteRows(
 }
 
 /** Inserts one bite per past day, each with six check-ins and six reminders. */
-export function seedLargeJournal(context: ServiceContext, biteCount: number): void {
+export function seedLargeJournal(
+  context: ServiceContext,
+  biteCount: number,
+  personNames = PERSON_NAMES,
+): void {
   const { database } = context;
   database.transaction(() => {
-    const personIds = PERSON_NAMES.map((name) => resolvePersonId(context, name));
+    const personIds = personNames.map((name) => resolvePersonId(context, name));
     const bites = Array.from({ length: biteCount }, (_, index) =>
       buildBiteRows(context, index, getCyclicItem(personIds, index)),
     );
