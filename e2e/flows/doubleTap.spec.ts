@@ -94,6 +94,27 @@ test("a photo's remove button removes one photo", async ({ page }) => {
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(1);
 });
 
+test('"Find a place" chooses no row', async ({ page }) => {
+  await page.goto('/risk?scenario=sample&deniedPermissions=location');
+
+  await doubleTapButton(page, 'Find a place', 400);
+
+  await expect(findControl(page, 'textbox', 'Town, village or district')).toBeVisible();
+});
+
+test('Close on a help page leaves the guide open', async ({ page }) => {
+  await page.goto('/first-aid?scenario=empty');
+  await clickButton(page, /^Tweezers/);
+  await clickButton(page, 'All steps');
+  await clickButton(page, /Watch for 4 weeks/);
+  await clickButton(page, /^When to get help/);
+
+  await doubleTapButton(page, 'Close', 400);
+
+  await findControl(page, 'button', 'All steps').click({ trial: true });
+  await expect(page).toHaveURL(/guide/);
+});
+
 test('"Next step" advances two steps', async ({ page }) => {
   await page.goto('/guide/tweezers?scenario=empty');
 
