@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { TickIntactChoice } from '@/components/form/TickIntactChoice';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
 import type { BiteFormValues } from '@/lib/domain/biteSchema';
@@ -30,17 +31,7 @@ export function RemovalFields(): ReactElement {
         onChange={methodField.onChange}
       />
       <Text variant="secondaryStrong">{t('biteForm.tickIntact')}</Text>
-      <ChipGroup
-        variant="segments"
-        label={t('biteForm.tickIntact')}
-        options={[
-          { value: true, label: t('biteForm.yes') },
-          { value: false, label: t('biteForm.no') },
-          { value: null, label: t('biteForm.notSure') },
-        ]}
-        value={intactField.value}
-        onChange={intactField.onChange}
-      />
+      <TickIntactChoice value={intactField.value} onChange={intactField.onChange} />
       <RemovalTimeField />
     </>
   );

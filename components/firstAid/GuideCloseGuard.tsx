@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { useSheet } from '@/components/ui/useSheet';
 
 interface GuideCloseGuardProps {
   hasAnswers: boolean;
@@ -15,26 +14,16 @@ interface GuideCloseGuardProps {
 /** Offers to record the bite before the close button or Android's back button discards the answers. */
 export function GuideCloseGuard({ hasAnswers, onRecordBite }: GuideCloseGuardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { sheetState, openSheet, closeSheet } = useSheet();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   // After Save, the bite form closes the guide from above, which must not raise the question.
   const isFocused = useIsFocused();
-
-  usePreventRemove(hasAnswers && isFocused, ({ data }) => {
-    setBlockedAction(data.action);
-    openSheet();
+  const { dialogState, closeSheet } = useDiscardGuard({
+    hasUnsavedChanges: hasAnswers && isFocused,
+    isSaving: false,
   });
-
-  function closeGuide(): void {
-    if (blockedAction) {
-      navigation.dispatch(blockedAction);
-    }
-  }
 
   return (
     <ConfirmationDialog
-      {...sheetState}
+      {...dialogState}
       isDestructive={false}
       icon="journal"
       title={t('guides.closing.title')}
@@ -46,7 +35,7 @@ export function GuideCloseGuard({ hasAnswers, onRecordBite }: GuideCloseGuardPro
       <Button
         variant="secondary"
         label={t('guides.closing.discard')}
-        onPress={() => closeSheet(closeGuide)}
+        onPress={dialogState.onConfirm}
       />
     </ConfirmationDialog>
   );

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { SheetState } from '@/components/ui/SheetModal';
-import { useSheet } from '@/components/ui/useSheet';
+import { useSheet, type SheetControls } from '@/components/ui/useSheet';
 
 interface DiscardGuardOptions {
   hasUnsavedChanges: boolean;
@@ -14,7 +14,7 @@ interface DiscardGuardOptions {
   isHeldByForm?: () => boolean;
 }
 
-export interface DiscardGuardControls {
+export interface DiscardGuardControls extends Pick<SheetControls, 'closeSheet'> {
   dialogState: SheetState & { onConfirm: () => void };
   /** Calls `discardInput` after the question, or at once when nothing is unsaved. */
   confirmDiscard: (discardInput: () => void) => void;
@@ -63,6 +63,7 @@ export function useDiscardGuard({
 
   return {
     dialogState: { ...sheetState, onConfirm: () => closeSheet(discardInputRef.current) },
+    closeSheet,
     confirmDiscard,
     disableGuard: () => {
       isDisabledRef.current = true;
