@@ -9,8 +9,15 @@ const DOUBLE_TAP_RADIUS = 30;
 interface Press {
   controlKey: string;
   timeMs: number;
-  pageX: number;
-  pageY: number;
+  x: number;
+  y: number;
+}
+
+/** iOS measures `pageX` and `pageY` from the corner of a modal. Android sends only those two. */
+type TouchPosition = Record<'pageX' | 'pageY', number> & { screenX?: number; screenY?: number };
+
+function getScreenPosition(touch: TouchPosition): Pick<Press, 'x' | 'y'> {
+  return { x: touch.screenX ?? touch.pageX, y: touch.screenY ?? touch.pageY };
 }
 
 let previousPress: Press | null = null;
@@ -20,7 +27,7 @@ function isDoubleTapOnOtherControl(first: Press, second: Press): boolean {
   return (
     second.controlKey !== first.controlKey &&
     Math.abs(second.timeMs - first.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
-    Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY) < DOUBLE_TAP_RADIUS
+    Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_RADIUS
   );
 }
 
@@ -35,13 +42,17 @@ export function usePressGuard(
   const controlId = useId();
   const navigation = use(NavigationContext);
 
-  return function acceptPress({ timeStamp, nativeEvent: { pageX, pageY } }) {
+  return function acceptPress({ timeStamp, nativeEvent }) {
     // A tab button has the navigation context of the tab that it opens.
     if (role !== 'tab' && navigation?.isFocused() === false) {
       return false;
     }
     // `timeStamp` is set on the UI thread, so a slow render between the taps does not add to it.
-    const press = { controlKey: `${controlId} ${label ?? ''}`, timeMs: timeStamp, pageX, pageY };
+    const press = {
+      controlKey: `${controlId} ${label ?? ''}`,
+      timeMs: timeStamp,
+      ...getScreenPosition(nativeEvent),
+    };
     if (previousPress && isDoubleTapOnOtherControl(previousPress, press)) {
       return false;
     }

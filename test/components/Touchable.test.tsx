@@ -27,6 +27,14 @@ describe('after a tap on a control', () => {
     expect(onPress).not.toHaveBeenCalled();
   });
 
+  it('a control in an iOS modal ignores a tap at the same screen position', () => {
+    screen.rerender(<Touchable key="second" aria-label="Next" onPress={onPress} />);
+
+    tapButton({ intervalMs: 120, pageY: -57, screenY: 0 });
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
   it.each([
     ['after 500 ms', { intervalMs: 500 }],
     ['44 points away', { intervalMs: 120, pageY: 44 }],
