@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { AnalysesCard } from '@/components/analysis/AnalysesCard';
 import { ExportPdfButton } from '@/components/export/ExportPdfButton';
+import { CallButton } from '@/components/firstAid/CallButton';
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
 import { CareAdvice, EmergencyAdvice } from '@/components/level/CareAdvice';
 import { StoredRiskCard } from '@/components/risk/StoredRiskCard';
@@ -64,6 +65,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       }
       footer={
         <ButtonRow>
+          {bite.isPossibleEmergency && <CallButton service="emergency" variant="danger" />}
           {/* The doctor panel holds this button. */}
           {!hasOpenAdvice && <ExportPdfButton biteId={bite.id} variant="secondary" />}
           <Button
@@ -75,7 +77,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       }
     >
       <BiteHeading bite={bite} />
-      <CareAdvice bite={bite} />
+      <CareAdvice bite={bite} hasEmergencyFooter />
       <EmergencyAdvice bite={bite} />
       <BiteStats bite={bite} />
       {!hasCheckIns && anotherTickRow && <Card>{anotherTickRow}</Card>}

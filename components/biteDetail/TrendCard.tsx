@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LevelPill } from '@/components/level/LevelIndicators';
+import { getLevelPill } from '@/components/level/statusPills';
+import { Pill } from '@/components/ui/Pill';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { getDayOffset } from '@/lib/domain/biteTimes';
@@ -32,9 +33,7 @@ export function TrendCard({ bite }: TrendCardProps): ReactElement {
       <CardHeader
         icon="trend"
         title={t('biteDetail.trend')}
-        accessory={
-          <LevelPill level={bite.currentLevel} hasCheckIn={bite.latestCheckIn !== undefined} />
-        }
+        accessory={<Pill {...getLevelPill(t, bite)} />}
       />
       {dots.length > 0 && <TrendDots dots={dots} />}
       <ListRow

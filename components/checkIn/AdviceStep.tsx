@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallButton } from '@/components/firstAid/CallButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CareAdvice, EmergencyAdvice } from '@/components/level/CareAdvice';
 import { QueryScreen } from '@/components/states/QueryScreen';
 import { Button } from '@/components/ui/Button';
@@ -24,14 +26,19 @@ export function AdviceStep({ biteId, actionLabel, onContinue }: AdviceStepProps)
       {(bite) => (
         <Screen
           title={title}
-          footer={<Button variant="secondary" label={actionLabel} onPress={onContinue} />}
+          footer={
+            <ButtonRow>
+              {bite.isPossibleEmergency && <CallButton service="emergency" variant="danger" />}
+              <Button variant="secondary" label={actionLabel} onPress={onContinue} />
+            </ButtonRow>
+          }
         >
           <Text role="heading" variant="title">
             {bite.personName === null
               ? t('checkIn.saved')
               : t('checkIn.savedForPerson', { name: bite.personName })}
           </Text>
-          <CareAdvice bite={bite} />
+          <CareAdvice bite={bite} hasEmergencyFooter />
           <EmergencyAdvice bite={bite} />
         </Screen>
       )}

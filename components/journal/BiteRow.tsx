@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BodySiteThumbnail } from '@/components/illustrations/body/BodySiteThumbnail';
-import { LevelPill } from '@/components/level/LevelIndicators';
+import { listStatusPills } from '@/components/level/statusPills';
+import { Pill } from '@/components/ui/Pill';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,6 @@ import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
-import { getLevelKey } from '@/lib/i18n/messageKeys';
 
 const THUMBNAIL_SIZE = 68;
 
@@ -53,13 +53,8 @@ export function BiteRow({
   ]
     .filter(Boolean)
     .join(' · ');
-  const hasCheckIn = bite.checkInCount > 0;
-  const labelParts = [
-    title,
-    bite.bodySiteText,
-    subtitle,
-    t(getLevelKey(bite.currentLevel, hasCheckIn)),
-  ];
+  const pills = listStatusPills(t, bite);
+  const labelParts = [title, bite.bodySiteText, subtitle, ...pills.map(({ label }) => label)];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
@@ -87,7 +82,11 @@ export function BiteRow({
         <Text variant="secondary" color="textSecondary" style={styles.subtitle}>
           {subtitle}
         </Text>
-        <LevelPill level={bite.currentLevel} hasCheckIn={hasCheckIn} />
+        <View style={styles.pills}>
+          {pills.map((pill) => (
+            <Pill key={pill.label} {...pill} />
+          ))}
+        </View>
       </View>
       {accessory ?? <Icon name="chevronRight" size={16} color="textSecondary" />}
     </Touchable>
@@ -106,4 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
   photo: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   texts: { flex: 1, alignItems: 'flex-start', marginLeft: SPACING.md, marginRight: SPACING.xs },
   subtitle: { marginBottom: SPACING.xs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'stretch', gap: SPACING.xs },
 }));

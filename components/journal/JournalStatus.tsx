@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import type { CheckInDetail } from '@/lib/domain/entities';
 import { computeLevel } from '@/lib/domain/level';
+import { getAdviceBiteId } from '@/lib/domain/openAdvice';
 import { isDue } from '@/lib/domain/reminders';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useFormatters } from '@/lib/hooks/useFormatters';
@@ -46,13 +47,11 @@ export function JournalStatus({
 
   return (
     <>
-      {personAdvice.map((advice) => (
-        <AdviceCard
-          key={advice.checkIn.groupId}
-          advice={advice}
-          personName={findPersonName(advice.checkIn.biteIds[0])}
-        />
-      ))}
+      {personAdvice.map((advice) => {
+        const biteId = getAdviceBiteId(advice);
+        const bite = bites.find(({ id }) => id === biteId);
+        return bite && <AdviceCard key={biteId} advice={advice} bite={bite} />;
+      })}
       {savedTitle !== undefined && (
         <Notice
           icon="checkCircle"

@@ -3,19 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { EmergencyCard } from '@/components/firstAid/EmergencyCard';
 import { Notice } from '@/components/ui/Notice';
-import { startsWithEmergency } from '@/lib/domain/openAdvice';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import type { BiteFollowUp } from '@/lib/services/followUp';
 
 import { DoctorPanel } from './DoctorPanel';
 import { EmergencySignsLink } from './EmergencySignsLink';
 
-interface CareAdviceProps {
+interface EmergencyAdviceProps {
   bite: BiteFollowUp;
 }
 
+interface CareAdviceProps extends EmergencyAdviceProps {
+  /** True when the screen's footer holds the 112 button of a possible emergency. */
+  hasEmergencyFooter?: boolean;
+}
+
 /** The open advice, or else that of the latest check-in. Show `EmergencyAdvice` on the same screen. */
-export function CareAdvice({ bite }: CareAdviceProps): ReactElement | null {
+export function CareAdvice({
+  bite,
+  hasEmergencyFooter = false,
+}: CareAdviceProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatSymptom } = useFormatters();
   const {
@@ -24,7 +31,9 @@ export function CareAdvice({ bite }: CareAdviceProps): ReactElement | null {
     openAdvice: [mainAdvice],
   } = bite;
   if (mainAdvice) {
-    return <DoctorPanel bite={bite} mainAdvice={mainAdvice} />;
+    return (
+      <DoctorPanel bite={bite} mainAdvice={mainAdvice} hasEmergencyButton={!hasEmergencyFooter} />
+    );
   }
   if (!latestCheckIn || latestCheckIn.level === 'green') {
     return null;
@@ -52,8 +61,8 @@ export function CareAdvice({ bite }: CareAdviceProps): ReactElement | null {
 }
 
 /** The emergency signs for a red bite or red advice, unless the doctor panel already starts with them. */
-export function EmergencyAdvice({ bite }: CareAdviceProps): ReactElement | null {
+export function EmergencyAdvice({ bite }: EmergencyAdviceProps): ReactElement | null {
   const [mainAdvice] = bite.openAdvice;
   const isRed = bite.currentLevel === 'red' || mainAdvice?.checkIn.level === 'red';
-  return isRed && !startsWithEmergency(mainAdvice, bite.latestCheckIn) ? <EmergencyCard /> : null;
+  return isRed && !bite.isPossibleEmergency ? <EmergencyCard /> : null;
 }

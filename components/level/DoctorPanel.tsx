@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
-import { hasImproved, startsWithEmergency, type OpenAdvice } from '@/lib/domain/openAdvice';
+import { hasImproved, type OpenAdvice } from '@/lib/domain/openAdvice';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 import type { BiteFollowUp } from '@/lib/services/followUp';
 
@@ -23,15 +23,19 @@ interface DoctorPanelProps {
   bite: BiteFollowUp;
   /** The first of `bite.openAdvice`. */
   mainAdvice: OpenAdvice;
+  hasEmergencyButton: boolean;
 }
 
-export function DoctorPanel({ bite, mainAdvice }: DoctorPanelProps): ReactElement {
+export function DoctorPanel({
+  bite,
+  mainAdvice,
+  hasEmergencyButton,
+}: DoctorPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { openAdvice, latestCheckIn, personId } = bite;
+  const { openAdvice, latestCheckIn, personId, isPossibleEmergency } = bite;
   const { level } = mainAdvice.checkIn;
   const messageGroup = level === 'red' ? 'advice.doctorPromptly' : 'advice.doctorVisit';
-  const isPossibleEmergency = startsWithEmergency(mainAdvice, latestCheckIn);
   const hasFever = openAdvice.some(({ reasons }) => reasons.some(({ code }) => code === 'fever'));
   return (
     <Card style={level === 'red' ? styles.redPanel : styles.yellowPanel}>
@@ -47,7 +51,7 @@ export function DoctorPanel({ bite, mainAdvice }: DoctorPanelProps): ReactElemen
             {t('advice.possibleEmergency.warning')}
           </Text>
         )}
-        {isPossibleEmergency && (
+        {isPossibleEmergency && hasEmergencyButton && (
           // The button precedes the texts, so that it needs no scrolling on a small screen.
           <CallButton service="emergency" variant="danger" />
         )}

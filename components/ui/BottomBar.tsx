@@ -20,7 +20,11 @@ export function BottomBar({ children, onLayout }: BottomBarProps): ReactElement 
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View onLayout={onLayout} style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}>
+      <View
+        testID="bottom-bar"
+        onLayout={onLayout}
+        style={[styles.bar, { paddingBottom: insets.bottom + SPACING.md }]}
+      >
         <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>{children}</MaxFontScaleContext>
       </View>
     </KeyboardStickyView>

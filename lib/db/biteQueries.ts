@@ -1,13 +1,13 @@
 import { desc, eq, gte, inArray, or, sql } from 'drizzle-orm';
 
-import type { Bite, BiteSummary } from '@/lib/domain/entities';
+import type { Bite, StoredBiteSummary } from '@/lib/domain/entities';
 
 import type { Database } from './database';
 import { matchPerson } from './matchPerson';
 import { biteTable, checkInTable, personTable, photoTable, reminderTable } from './schema';
 
 /** Returns all bites, newest first, in one query. */
-export function selectBiteSummaries(database: Database, now: Date): BiteSummary[] {
+export function selectBiteSummaries(database: Database, now: Date): StoredBiteSummary[] {
   const photosOfBite = sql`${photoTable} where ${photoTable.biteId} = ${biteTable.id}`;
   const newestPhoto = sql`${photosOfBite} order by ${photoTable.takenAt} desc limit 1`;
   const checkInsOfBite = sql`${checkInTable} where ${checkInTable.biteId} = ${biteTable.id}`;
@@ -26,7 +26,7 @@ export function selectBiteSummaries(database: Database, now: Date): BiteSummary[
       bodySiteText: biteTable.bodySiteText,
       currentLevel: biteTable.currentLevel,
       thumbnailFileUri: sql<string | null>`(select ${photoTable.fileUri} from ${newestPhoto})`,
-      checkInCount: sql<number>`(select count(*) from ${pastCheckIns})`,
+      latestCheckInAt: sql<string | null>`(select max(${checkInTable.at}) from ${pastCheckIns})`,
     })
     .from(biteTable)
     .leftJoin(personTable, eq(biteTable.personId, personTable.id))

@@ -210,8 +210,7 @@ export interface BiteDetail extends Bite {
   analyses: Analysis[];
 }
 
-/** What a list row or picker shows of a bite. */
-export interface BiteSummary
+export interface StoredBiteSummary
   extends
     BodyLocation,
     Pick<
@@ -227,6 +226,14 @@ export interface BiteSummary
   personName: string | null;
   /** The newest photo, relative to the document directory. */
   thumbnailFileUri: string | null;
-  /** Without those in the future. */
-  checkInCount: number;
+  /** Check-ins in the future do not count. */
+  latestCheckInAt: string | null;
+}
+
+/** What a list row or picker shows of a bite. */
+export interface BiteSummary extends StoredBiteSummary {
+  /** The level of the check-in behind the most urgent open advice, or null without any. */
+  adviceLevel: Level | null;
+  /** True when a doctor's visit follows the symptoms of the latest check-in. */
+  isSeenByDoctor: boolean;
 }

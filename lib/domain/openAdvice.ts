@@ -1,6 +1,6 @@
 // Advice to see a doctor outlasts an improvement: the rash of Lyme disease fades untreated, and TBE
 // has a symptom-free interval between its two phases.
-import { isWatched, WATCH_PERIOD_DAYS, type BiteTimeFields } from './biteTimes';
+import { hasWatchEnded, isWatched, WATCH_PERIOD_DAYS, type BiteTimeFields } from './biteTimes';
 import { DOCTOR_URGENCIES, getCareAdvice, isDoctorUrgency, type DoctorUrgency } from './careAdvice';
 import type { CheckInGroup, GroupSymptom } from './checkInGroups';
 import type { CheckInDetail, DoctorVisit } from './entities';
@@ -73,6 +73,16 @@ export function concernsBite(
   return checkIn.biteIds.includes(bite.id) || isWatched(bite, checkIn);
 }
 
+/** Returns the first of the person's `openAdvice` that covers `bite` or precedes the end of its watch. */
+export function findRowAdvice(
+  openAdvice: OpenAdvice[],
+  bite: BiteTimeFields & { id: string },
+): OpenAdvice | undefined {
+  return openAdvice.find(
+    ({ checkIn }) => checkIn.biteIds.includes(bite.id) || !hasWatchEnded(bite, checkIn),
+  );
+}
+
 /** Whether `latestCheckIn` is later than the advice and lacks a symptom that caused it. */
 export function hasImproved(
   { checkIn, reasons }: OpenAdvice,
@@ -89,9 +99,9 @@ export function hasImproved(
 /** The emergency signs come first until a later check-in replaces the one that had such a sign. */
 export function startsWithEmergency(
   advice: OpenAdvice | undefined,
-  latestCheckIn: CheckInDetail | undefined,
+  latestCheckInAt: string | null,
 ): boolean {
-  return advice?.urgency === 'possibleEmergency' && advice.checkIn.at >= (latestCheckIn?.at ?? '');
+  return advice?.urgency === 'possibleEmergency' && advice.checkIn.at >= (latestCheckInAt ?? '');
 }
 
 /** Returns the bite with the skin symptom behind the advice, or else the first covered bite. */

@@ -1,17 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { selectBiteDetail } from '@/lib/db/biteDetailQueries';
-import { selectBiteSummaries } from '@/lib/db/biteQueries';
 import { selectPersons } from '@/lib/db/personQueries';
 import type { BiteDetail, BiteSummary, Person } from '@/lib/domain/entities';
-import { loadBiteFollowUp, type BiteFollowUp } from '@/lib/services/followUp';
+import { loadBiteFollowUp, loadBiteSummaries, type BiteFollowUp } from '@/lib/services/followUp';
 
 import { useServiceQuery, useServiceSnapshot } from './useServiceQuery';
 
 export function useBiteSummaries(): UseQueryResult<BiteSummary[]> {
-  return useServiceQuery(['biteSummaries'], ({ database, getCurrentTime }) =>
-    selectBiteSummaries(database, getCurrentTime()),
-  );
+  return useServiceQuery(['biteSummaries'], loadBiteSummaries);
 }
 
 /** The data is null when no bite has `biteId`. */

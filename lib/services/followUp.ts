@@ -15,6 +15,8 @@ import { findLatestCheckIn } from '@/lib/domain/level';
 import {
   concernsBite,
   findClosingVisit,
+  findRowAdvice,
+  startsWithEmergency,
   isRecentAdvice,
   listOpenAdvice,
   type OpenAdvice,
@@ -28,12 +30,13 @@ const QUERY_PERIOD_DAYS = WATCH_PERIOD_DAYS + 2;
 function loadOpenAdvice(
   { database, getCurrentTime }: ServiceContext,
   since: Date,
+  visits: DoctorVisit[],
   personId?: string | null,
 ): OpenAdvice[] {
   const checkIns = groupCheckIns(
     selectSymptomaticCheckIns(database, since.toISOString(), personId),
   );
-  return listOpenAdvice(checkIns, selectDoctorVisits(database, personId), getCurrentTime());
+  return listOpenAdvice(checkIns, visits, getCurrentTime());
 }
 
 export interface JournalOverview {
@@ -45,26 +48,44 @@ export interface JournalOverview {
   personAdvice: OpenAdvice[];
 }
 
-export function loadJournalOverview(context: ServiceContext): JournalOverview {
+function loadBitesAndAdvice(context: ServiceContext): Omit<JournalOverview, 'openReminders'> {
   const now = context.getCurrentTime();
-  const recentAdvice = loadOpenAdvice(context, subDays(now, QUERY_PERIOD_DAYS)).filter((advice) =>
-    isRecentAdvice(advice, now),
+  const visits = selectDoctorVisits(context.database);
+  const recentAdvice = loadOpenAdvice(context, subDays(now, QUERY_PERIOD_DAYS), visits).filter(
+    (advice) => isRecentAdvice(advice, now),
   );
-  return {
-    bites: selectBiteSummaries(context.database, now),
-    openReminders: selectOpenReminders(context.database),
-    personAdvice: [...groupBy(recentAdvice, ({ checkIn }) => checkIn.personId).values()].map(
-      ([advice]) => advice,
-    ),
-  };
+  const adviceByPerson = groupBy(recentAdvice, ({ checkIn }) => checkIn.personId);
+  const bites = selectBiteSummaries(context.database, now).map((bite) => {
+    const { personId, currentLevel, latestCheckInAt } = bite;
+    return {
+      ...bite,
+      adviceLevel: findRowAdvice(adviceByPerson.get(personId) ?? [], bite)?.checkIn.level ?? null,
+      isSeenByDoctor:
+        currentLevel !== 'green' &&
+        latestCheckInAt !== null &&
+        findClosingVisit({ personId, at: latestCheckInAt }, visits, now) !== undefined,
+    };
+  });
+  return { bites, personAdvice: [...adviceByPerson.values()].map(([advice]) => advice) };
+}
+
+/** Returns all bites, newest first. */
+export function loadBiteSummaries(context: ServiceContext): BiteSummary[] {
+  return loadBitesAndAdvice(context).bites;
+}
+
+export function loadJournalOverview(context: ServiceContext): JournalOverview {
+  return { ...loadBitesAndAdvice(context), openReminders: selectOpenReminders(context.database) };
 }
 
 export interface BiteFollowUp extends BiteDetail {
   /** Includes the person's recent advice, so that no bite looks calmer than the Journal. */
   openAdvice: OpenAdvice[];
+  isPossibleEmergency: boolean;
   /** The person's visits from the day of the bite on, in time order. */
   doctorVisits: DoctorVisit[];
   latestCheckIn: CheckInDetail | undefined;
+  latestCheckInAt: string | null;
   /** The first visit at or after `latestCheckIn`. */
   closingVisit: DoctorVisit | undefined;
 }
@@ -76,17 +97,20 @@ export function loadBiteFollowUp(context: ServiceContext, biteId: string): BiteF
   }
   const now = context.getCurrentTime();
   const since = min([bite.bittenAt, subDays(now, QUERY_PERIOD_DAYS)]);
-  const doctorVisits = selectDoctorVisits(context.database, bite.personId).filter(
-    (visit) => getDayOffset(bite, visit) >= 0,
-  );
+  const personVisits = selectDoctorVisits(context.database, bite.personId);
+  const doctorVisits = personVisits.filter((visit) => getDayOffset(bite, visit) >= 0);
   const latestCheckIn = findLatestCheckIn(bite.checkIns, now);
+  const latestCheckInAt = latestCheckIn?.at ?? null;
+  const openAdvice = loadOpenAdvice(context, since, personVisits, bite.personId).filter(
+    (advice) => concernsBite(advice, bite) || isRecentAdvice(advice, now),
+  );
   return {
     ...bite,
-    openAdvice: loadOpenAdvice(context, since, bite.personId).filter(
-      (advice) => concernsBite(advice, bite) || isRecentAdvice(advice, now),
-    ),
+    openAdvice,
+    isPossibleEmergency: startsWithEmergency(openAdvice[0], latestCheckInAt),
     doctorVisits,
     latestCheckIn,
+    latestCheckInAt,
     closingVisit:
       latestCheckIn &&
       findClosingVisit({ ...latestCheckIn, personId: bite.personId }, doctorVisits, now),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { setUpFamily } from '@/test/support/familyJournal';
 import { addCheckIn, addDoctorVisit } from '@/test/support/journalRecords';
@@ -64,6 +64,55 @@ describe('the advice in Bite detail', () => {
   });
 });
 
+describe('a possible emergency', () => {
+  beforeEach(() => addCheckIn(device, biteIds.leg, { severities: { stiff_neck: 1 } }));
+
+  it('has its 112 button in the footer of Bite detail', async () => {
+    await openLegBite();
+
+    expect(within(screen.getByTestId('bottom-bar')).getByText('Call 112')).toBeOnTheScreen();
+  });
+
+  it('has no second 112 button in Bite detail', async () => {
+    await openLegBite();
+
+    expect(screen.getAllByRole('button', { name: 'Call 112' })).toHaveLength(1);
+  });
+
+  it("has its warning on the Journal's card", async () => {
+    await renderApp({ device });
+
+    expect(screen.getByText('This can be an emergency.')).toBeOnTheScreen();
+  });
+
+  it("has no warning on the Journal's card after a later check-in", async () => {
+    device.now = new Date('2027-06-08T19:05');
+    await addCheckIn(device, biteIds.leg);
+
+    await renderApp({ device });
+
+    expect(screen.queryByText('This can be an emergency.')).toBeNull();
+  });
+});
+
+describe('the Journal row of a red bite', () => {
+  beforeEach(() => addCheckIn(device, biteIds.anna, { severities: { fever: 2 } }));
+
+  it('advises a doctor once', async () => {
+    await renderApp({ device });
+
+    expect(screen.getByRole('button', { name: /^Neck .*3, See a doctor$/ })).toBeOnTheScreen();
+  });
+
+  it('adds "Doctor seen" after a visit', async () => {
+    addDoctorVisit(device, biteIds.anna);
+
+    await renderApp({ device });
+
+    expect(screen.getByRole('button', { name: /See a doctor, Doctor seen$/ })).toBeOnTheScreen();
+  });
+});
+
 describe('after a rash of 6 cm and a later check-in without symptoms', () => {
   beforeEach(async () => {
     await addCheckIn(device, biteIds.arm, { severities: { expanding_rash: 1 }, rashDiameter: '6' });
@@ -78,6 +127,17 @@ describe('after a rash of 6 cm and a later check-in without symptoms', () => {
 
     expect(screen).toHavePathname(`/bite/${biteIds.arm}`);
   });
+
+  it.each(['/', '/symptoms', '/export'])(
+    'the green row at %s reads "Doctor advised"',
+    async (initialUrl) => {
+      await renderApp({ device, initialUrl: `${initialUrl}?biteId=${biteIds.arm}` });
+
+      expect(
+        screen.getByRole('button', { name: /^Left arm · Mia, .*Doctor advised, No symptoms$/ }),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it('that bite gives no all-clear', async () => {
     await renderApp({ device, initialUrl: `/bite/${biteIds.arm}` });

@@ -19,6 +19,10 @@ function listJournalUrgencies() {
   return loadJournalOverview(device.context).personAdvice.map(({ urgency }) => urgency);
 }
 
+function getRowAdviceLevel(biteId) {
+  return loadJournalOverview(device.context).bites.find(({ id }) => id === biteId).adviceLevel;
+}
+
 function countBiteAdvice(biteId) {
   return loadBiteFollowUp(device.context, biteId).openAdvice.length;
 }
@@ -69,6 +73,27 @@ describe('the advice for an expanding rash on 4 June at 19:05', () => {
     deleteDoctorVisit(device.context, addDoctorVisit(device, biteIds.arm));
 
     expect(listJournalUrgencies()).toHaveLength(1);
+  });
+
+  it('marks the row of each bite of its person', () => {
+    expect(Object.values(biteIds).map(getRowAdviceLevel)).toEqual([
+      'yellow',
+      'yellow',
+      'yellow',
+      null,
+    ]);
+  });
+
+  it('does not mark the row of a bite whose watch had ended', async () => {
+    const bittenAt = new Date('2027-04-01T12:00');
+
+    expect(getRowAdviceLevel(await addBite(device, { personName: 'Mia', bittenAt }))).toBeNull();
+  });
+
+  it('marks no row after a visit', () => {
+    addDoctorVisit(device, biteIds.arm);
+
+    expect(getRowAdviceLevel(biteIds.arm)).toBeNull();
   });
 
   it('shows a year later in each bite that the person had under watch', () => {

@@ -27,6 +27,7 @@ export const advice: typeof english = {
     message:
       'Wird es schlimmer oder kommt etwas Neues dazu, rufen Sie erneut die Praxis oder die 116\u00a0117 an.',
   },
+  pills: { open: 'Arztbesuch ratsam', closed: 'Beim Arzt gewesen' },
   noAllClear:
     'Eine Besserung ist keine Entwarnung. Eine Infektion kann pausieren, und ihre Rötung verblasst auch unbehandelt.',
   babyFever: 'Ein Baby unter 3 Monaten muss mit Fieber sofort zum Arzt.',

@@ -78,7 +78,7 @@ export const report: typeof english = {
   columns: {
     number: 'Nr.',
     date: 'Datum',
-    daysAgo: 'Tage her',
+    daysAgo: 'Tage seither',
     level: 'Stufe',
     wholeBody: 'Allgemein',
     skin: 'Haut',

@@ -22,6 +22,7 @@ export const advice = {
     message:
       'If this gets worse or something new appears, call the practice again or 116\u00a0117.',
   },
+  pills: { open: 'Doctor advised', closed: 'Doctor seen' },
   noAllClear:
     'Feeling better is not an all-clear. An infection can pause, and its rash fades even untreated.',
   babyFever: 'A baby under 3 months with a fever needs a doctor at once.',
