@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { SheetControls } from '@/components/ui/useSheet';
 import type { Reminder } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { answerNotificationPrompt } from '@/lib/services/notificationPrompt';
 
@@ -29,6 +30,7 @@ export function NotificationPrompt({
 }: NotificationPromptProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
+  const hasIllustration = !useHasExtraLargeText();
   const answerTask = useServiceMutation(answerNotificationPrompt);
   const schedule = t('reminders.prompt.schedule', {
     count: reminderCount,
@@ -42,11 +44,24 @@ export function NotificationPrompt({
     });
   }
 
+  const footer = (
+    <>
+      <Button label={t('reminders.prompt.accept')} onPress={() => answerPrompt(true)} />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('common.notNow')}
+        onPress={() => answerPrompt(false)}
+      />
+    </>
+  );
   return (
-    <Sheet {...sheet.sheetState} onClose={() => answerPrompt(false)}>
-      <View style={styles.illustration}>
-        <ReminderScene />
-      </View>
+    <Sheet {...sheet.sheetState} onClose={() => answerPrompt(false)} footer={footer}>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <ReminderScene />
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {t('reminders.prompt.title')}
       </Text>
@@ -59,13 +74,6 @@ export function NotificationPrompt({
           { icon: 'lock', text: t('reminders.prompt.privacy') },
           { icon: 'clock', text: t('reminders.prompt.settings') },
         ]}
-      />
-      <Button label={t('reminders.prompt.accept')} onPress={() => answerPrompt(true)} />
-      <Button
-        isCompact
-        variant="plain"
-        label={t('common.notNow')}
-        onPress={() => answerPrompt(false)}
       />
     </Sheet>
   );

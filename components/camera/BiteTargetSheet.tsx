@@ -34,15 +34,19 @@ export function BiteTargetSheet({
   }
 
   if (bitesQuery.data?.length === 0) {
+    const footer = (
+      <>
+        <Button icon="add" label={t('biteForm.newTitle')} onPress={selectNewBite} />
+        <Button isCompact variant="plain" label={t('common.cancel')} onPress={sheetState.onClose} />
+      </>
+    );
     return (
-      <Sheet {...sheetState}>
+      <Sheet {...sheetState} footer={footer}>
         <EmptyState
           illustration={<EmptyJournalScene />}
           title={t('journal.empty.title')}
           message={t(`${messageGroup}.newBiteHint`)}
         />
-        <Button icon="add" label={t('biteForm.newTitle')} onPress={selectNewBite} />
-        <Button isCompact variant="plain" label={t('common.cancel')} onPress={sheetState.onClose} />
       </Sheet>
     );
   }

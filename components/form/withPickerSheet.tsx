@@ -20,7 +20,11 @@ export function withPickerSheet(
     const [selectedValue, setSelectedValue] = useState(value);
 
     return (
-      <Sheet isVisible onClose={onCancel}>
+      <Sheet
+        isVisible
+        onClose={onCancel}
+        footer={<Button label={t('common.done')} onPress={() => onConfirm(selectedValue)} />}
+      >
         <Text role="heading" variant="heading">
           {title}
         </Text>
@@ -34,7 +38,6 @@ export function withPickerSheet(
           accentColor={colors.accent}
           onChange={setSelectedValue}
         />
-        <Button label={t('common.done')} onPress={() => onConfirm(selectedValue)} />
       </Sheet>
     );
   };

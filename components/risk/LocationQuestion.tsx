@@ -1,16 +1,13 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useSaveQuestion } from '@/components/form/useSaveQuestion';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
+import { SheetQuestion } from '@/components/ui/SheetQuestion';
 import type { RiskLocation } from '@/lib/hooks/useRiskLocation';
 import { formatResult } from '@/lib/i18n/formatRisk';
-import type { TFunction } from 'i18next';
 
 import { DistrictChoice } from './DistrictChoice';
 
@@ -48,24 +45,8 @@ export function LocationQuestion({ riskLocation }: LocationQuestionProps): React
     confirmSave();
   }
 
-  return (
-    <Sheet {...sheetState}>
-      <IconTile icon="pin" size={52} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-      </View>
-      {ambiguousResult && (
-        <DistrictChoice
-          result={ambiguousResult}
-          onSelect={(district) => {
-            resolveAmbiguity(district);
-            confirmSave();
-          }}
-        />
-      )}
+  const footer = (
+    <>
       {isLocating && <Button label={t('risk.question.wait')} onPress={sheetState.onClose} />}
       <Button
         variant={acceptedResult ? 'primary' : 'secondary'}
@@ -75,10 +56,20 @@ export function LocationQuestion({ riskLocation }: LocationQuestionProps): React
       {!isLocating && (
         <Button variant="secondary" label={t('common.cancel')} onPress={sheetState.onClose} />
       )}
+    </>
+  );
+  return (
+    <Sheet {...sheetState} footer={footer}>
+      <SheetQuestion icon="pin" title={title} message={message} />
+      {ambiguousResult && (
+        <DistrictChoice
+          result={ambiguousResult}
+          onSelect={(district) => {
+            resolveAmbiguity(district);
+            confirmSave();
+          }}
+        />
+      )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { gap: SPACING.xs, marginBottom: SPACING.sm },
-});

@@ -1,16 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { SPACING } from '@/constants/layout';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
-import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
 import type { SheetState } from './SheetModal';
-import { Text } from './Text';
+import { SheetQuestion } from './SheetQuestion';
 
 interface ConfirmationDialogProps extends SheetState {
   title: string;
@@ -41,15 +38,8 @@ export function ConfirmationDialog({
   ...sheetState
 }: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Sheet {...sheetState}>
-      <IconTile icon={icon} size={52} color={isDestructive ? 'red' : 'accent'} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-      </View>
+  const footer = (
+    <>
       <FieldError message={errorMessage} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
@@ -63,10 +53,16 @@ export function ConfirmationDialog({
         label={cancelLabel ?? t('common.cancel')}
         onPress={sheetState.onClose}
       />
+    </>
+  );
+  return (
+    <Sheet {...sheetState} footer={footer}>
+      <SheetQuestion
+        icon={icon}
+        iconColor={isDestructive ? 'red' : 'accent'}
+        title={title}
+        message={message}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { gap: SPACING.xs, marginBottom: SPACING.sm },
-});

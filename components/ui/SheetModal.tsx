@@ -87,7 +87,7 @@ export function SheetModal({ isVisible, onClose, onClosed, children }: SheetProp
             onPress={onClose}
             style={styles.dismissArea}
           />
-          {/* A sheet scrolls, so it does not inherit the limit of the bar that opens it. */}
+          {/* A sheet's content scrolls, so it does not inherit the limit of the bar that opens it. */}
           <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
         </KeyboardAvoidingView>
       </ControlLockContext>
