@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,10 +12,13 @@ import type { BiteFormValues } from '@/lib/domain/biteSchema';
 export function NoTickCheckbox(): ReactElement {
   const { t } = useTranslation();
   const { control, setValue, clearErrors } = useFormContext<BiteFormValues>();
-  const isChecked = useWatch({ control, name: 'timeBasis' }) === 'noticed';
+  const timeBasis = useWatch({ control, name: 'timeBasis' });
+  const previousBasisRef = useRef<BiteFormValues['timeBasis']>('found');
+  const isChecked = timeBasis === 'noticed';
 
   function toggleTimeBasis(): void {
-    setValue('timeBasis', isChecked ? 'found' : 'noticed', { shouldDirty: true });
+    setValue('timeBasis', isChecked ? previousBasisRef.current : 'noticed', { shouldDirty: true });
+    previousBasisRef.current = timeBasis;
     clearErrors('removedAt');
   }
 
