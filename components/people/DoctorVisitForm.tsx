@@ -24,6 +24,8 @@ import {
   type DoctorVisitScope,
 } from '@/lib/services/doctorVisits';
 
+import { VisitEffect } from './VisitEffect';
+
 export function DoctorVisitForm({ person, visit }: DoctorVisitScope): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
@@ -32,10 +34,12 @@ export function DoctorVisitForm({ person, visit }: DoctorVisitScope): ReactEleme
     createDoctorVisitSchema,
   );
   const { field, fieldState } = useController({ control: form.control, name: 'at' });
+  const visitTime = field.value ?? now;
+  const personId = person?.id ?? null;
   const saveTask = useServiceMutation((context, values: DoctorVisitFormValues) =>
     visit
       ? updateDoctorVisit(context, visit.id, values)
-      : createDoctorVisit(context, person?.id ?? null, values),
+      : createDoctorVisit(context, personId, values),
   );
   const deleteTask = useServiceMutation((context) => visit && deleteDoctorVisit(context, visit.id));
   const title = t('doctorVisit.title');
@@ -56,13 +60,11 @@ export function DoctorVisitForm({ person, visit }: DoctorVisitScope): ReactEleme
         <CardBody>
           <DateTimeInput
             label={title}
-            value={field.value ?? now}
+            value={visitTime}
             error={fieldState.error}
             onChange={field.onChange}
           />
-          <Text variant="secondary" color="textSecondary">
-            {t('doctorVisit.effect')}
-          </Text>
+          <VisitEffect personId={personId} visitId={visit?.id} visitTime={visitTime} />
         </CardBody>
       </Card>
       <NoteField placeholder={t('doctorVisit.notePlaceholder')} />

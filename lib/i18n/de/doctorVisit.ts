@@ -7,6 +7,11 @@ export const doctorVisit: typeof english = {
   questionForPerson: 'Wann war {{name}} beim Arzt?',
   effect:
     'Damit ist der Rat zu allen bis dahin eingetragenen Beschwerden erledigt. Die Erinnerungen laufen weiter.',
+  adviceStays: {
+    title: 'Der Rat bleibt bestehen',
+    message:
+      'Dieser Besuch liegt vor der Kontrolle vom {{time}} Uhr. Deren Rat, zum Arzt zu gehen, ist erst mit einem späteren Besuch erledigt.',
+  },
   notePlaceholder: 'Zum Beispiel: Diagnose und Medikamente',
   delete: {
     action: 'Arztbesuch löschen',

@@ -4,6 +4,11 @@ export const doctorVisit = {
   question: 'When did you see a doctor?',
   questionForPerson: 'When did {{name}} see a doctor?',
   effect: 'This closes the advice for symptoms recorded up to that time. Reminders continue.',
+  adviceStays: {
+    title: 'The advice stays open',
+    message:
+      'This visit is before the check-in of {{time}}. Only a later visit closes its advice to see a doctor.',
+  },
   notePlaceholder: 'For example: diagnosis and medicine',
   delete: {
     action: 'Delete visit',
