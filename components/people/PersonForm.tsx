@@ -41,6 +41,10 @@ export function PersonForm({
     savePerson(context, key, values),
   );
   const deleteTask = useServiceMutation((context) => deletePerson(context, key));
+  const nameHints = [
+    person === null && t('people.nameRequiredHint'),
+    biteCount > 0 && t('people.nameHint', { count: biteCount }),
+  ].filter(Boolean);
   return (
     <RecordForm
       title={t('people.person')}
@@ -54,7 +58,7 @@ export function PersonForm({
           <FormTextField
             name="personName"
             label={t('biteForm.personName')}
-            hint={biteCount > 0 ? t('people.nameHint', { count: biteCount }) : undefined}
+            hint={nameHints.length > 0 ? nameHints.join(' ') : undefined}
             autoCapitalize="words"
             autoCorrect={false}
           />

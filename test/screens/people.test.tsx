@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { selectPersons } from '@/lib/db/personQueries';
 import { setUpFamily } from '@/test/support/familyJournal';
+import { addBite } from '@/test/support/journalRecords';
 import { navigateTo, renderApp } from '@/test/support/renderApp';
 import { pickDateTime, pressButton, pressControl, typeText } from '@/test/support/userActions';
 
@@ -21,6 +22,17 @@ it('renames a person from Bite detail', async () => {
 
   expect(screen.getByRole('button', { name: 'Hanna' })).toBeOnTheScreen();
 });
+
+it.each(['unnamed', 'new'])(
+  'says before Save that the %s person needs a name',
+  async (personKey) => {
+    await addBite(device);
+
+    await renderApp({ device, initialUrl: `/people/${personKey}` });
+
+    expect(screen.getByText(/^The details below can only be saved with a name/)).toBeOnTheScreen();
+  },
+);
 
 describe('a person opened from Settings', () => {
   beforeEach(async () => {

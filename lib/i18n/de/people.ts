@@ -12,6 +12,7 @@ export const people: typeof english = {
   unnamed: 'Ohne Namen',
   addName: 'Namen angeben',
   editHint: 'Öffnet diese Person zum Bearbeiten',
+  nameRequiredHint: 'Die Angaben unten lassen sich nur mit einem Namen speichern.',
   nameHint_one: 'Der Name gilt für den Stich dieser Person.',
   nameHint_other: 'Der Name gilt für die {{count}} Stiche dieser Person.',
   isDefault: 'Standard\u00adperson',

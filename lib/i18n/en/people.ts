@@ -9,6 +9,7 @@ export const people = {
   unnamed: 'No name',
   addName: 'Add a name',
   editHint: 'Opens this person for editing',
+  nameRequiredHint: 'The details below can only be saved with a name.',
   nameHint_one: 'The name applies to this person’s bite.',
   nameHint_other: 'The name applies to this person’s {{count}} bites.',
   isDefault: 'Default person',
