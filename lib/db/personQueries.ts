@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, ne, notExists, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, notExists, sql } from 'drizzle-orm';
 
 import type { Person } from '@/lib/domain/entities';
 
@@ -41,9 +41,11 @@ export function selectBiteCountsByPerson(database: Database): Map<string | null,
   return new Map(rows.map(({ personId, biteCount }) => [personId, biteCount]));
 }
 
-/** Deletes each person of whom only a name is left, except the default person. */
-export function deleteUnreferencedPersons(database: Database): void {
-  const { defaultPersonId } = selectSettings(database);
+/** Deletes the person if only a name is left of them, unless they are the default person. */
+export function deleteUnreferencedPerson(database: Database, personId: string | null): void {
+  if (personId === null || personId === selectSettings(database).defaultPersonId) {
+    return;
+  }
   const referenceConditions = [biteTable, doctorVisitTable].map((table) =>
     notExists(
       database.select({ id: table.id }).from(table).where(eq(table.personId, personTable.id)),
@@ -53,7 +55,7 @@ export function deleteUnreferencedPersons(database: Database): void {
     .delete(personTable)
     .where(
       and(
-        ne(personTable.id, defaultPersonId ?? ''),
+        eq(personTable.id, personId),
         isNull(personTable.birthDate),
         isNull(personTable.tbeVaccination),
         ...referenceConditions,

@@ -1,8 +1,7 @@
 import { requireBiteDetail } from '@/lib/db/biteDetailQueries';
 import { deleteBiteRow, updateBiteRows } from '@/lib/db/biteQueries';
-import { updateCheckInRow } from '@/lib/db/checkInQueries';
 import { insertRows } from '@/lib/db/insertRows';
-import { deleteUnreferencedPersons } from '@/lib/db/personQueries';
+import { deleteUnreferencedPerson } from '@/lib/db/personQueries';
 import { deleteReminderRows } from '@/lib/db/reminderQueries';
 import { biteTable } from '@/lib/db/schema';
 import {
@@ -21,6 +20,7 @@ import { reconcileNotifications } from './notifications';
 import { resolvePersonId } from './persons';
 import { commitWithPhotos } from './photos';
 import type { ServiceContext } from './serviceContext';
+import { transferBiteRecords } from './transferBite';
 
 type EditableColumns = Omit<Bite, 'id' | 'personId' | 'currentLevel' | 'createdAt' | 'updatedAt'>;
 
@@ -73,19 +73,6 @@ export async function createBite(
   return biteId;
 }
 
-/** Makes each check-in of `bite` a group of its own, so that no group spans two persons. */
-function separateCheckIns(
-  { database, createId, getCurrentTime }: ServiceContext,
-  bite: BiteDetail,
-): void {
-  for (const { id, updatedAt } of bite.checkIns) {
-    updateCheckInRow(database, id, {
-      groupId: createId(),
-      updatedAt: getUpdateTime(getCurrentTime(), updatedAt),
-    });
-  }
-}
-
 /** Planning again then creates only those that are still in the future. */
 function deleteUpcomingReminders(
   { database, getCurrentTime }: ServiceContext,
@@ -117,8 +104,7 @@ export async function updateBite(
     const updatedAt = getUpdateTime(now, bite.updatedAt);
     updateBiteRows(database, [biteId], { ...convertToColumns(values), personId, updatedAt });
     if (personId !== bite.personId) {
-      separateCheckIns(context, bite);
-      deleteUnreferencedPersons(database);
+      transferBiteRecords(context, bite, personId);
     }
     if (getDayOffset(bite, values.bittenAt) !== 0) {
       deleteUpcomingReminders(context, bite);
@@ -129,11 +115,11 @@ export async function updateBite(
 
 export async function deleteBite(context: ServiceContext, biteId: string): Promise<void> {
   const { database } = context;
-  const { photos, analyses } = requireBiteDetail(database, biteId);
+  const { personId, photos, analyses } = requireBiteDetail(database, biteId);
 
   database.transaction(() => {
     deleteBiteRow(database, biteId);
-    deleteUnreferencedPersons(database);
+    deleteUnreferencedPerson(database, personId);
   });
   await deleteStoredFiles(context, [
     ...photos.map((photo) => photo.fileUri),

@@ -4,7 +4,13 @@ import { getPersonValues, UNNAMED_PERSON_KEY } from '@/lib/domain/personSchema';
 import { deleteBite } from '@/lib/services/bites';
 import { deletePerson, savePerson } from '@/lib/services/persons';
 import { setUpFamily } from '@/test/support/familyJournal';
-import { addBite, addDoctorVisit, loadBite } from '@/test/support/journalRecords';
+import {
+  addBite,
+  addDoctorVisit,
+  addPerson,
+  editBite,
+  loadBite,
+} from '@/test/support/journalRecords';
 
 let device;
 let biteIds;
@@ -85,5 +91,43 @@ describe('a person whose last bite is deleted', () => {
     deletePerson(device.context, annaId);
 
     expect(listNames()).toEqual(['Mia']);
+  });
+});
+
+it("keeps a person without bites when another person's bite is deleted", async () => {
+  addPerson(device, { personName: 'Tom' });
+
+  await deleteBite(device.context, biteIds.anna);
+
+  expect(listNames()).toEqual(['Mia', 'Tom']);
+});
+
+describe('giving a bite to another person', () => {
+  function listVisitPersonIds() {
+    return selectDoctorVisits(device.context.database).map(({ personId }) => personId);
+  }
+
+  it("moves the visits along with the person's only bite", async () => {
+    addDoctorVisit(device, biteIds.anna);
+
+    await editBite(device, biteIds.anna, { personName: 'Hanna' });
+
+    expect(listVisitPersonIds()).toEqual([loadBite(device, biteIds.anna).personId]);
+  });
+
+  it('leaves a visit from before the bite', async () => {
+    addDoctorVisit(device, biteIds.anna, { at: new Date('2027-05-01T09:00') });
+
+    await editBite(device, biteIds.anna, { personName: 'Hanna' });
+
+    expect(listVisitPersonIds()).toEqual([annaId]);
+  });
+
+  it('leaves the visits of a person with other bites', async () => {
+    addDoctorVisit(device, biteIds.arm);
+
+    await editBite(device, biteIds.arm, { personName: 'Anna' });
+
+    expect(listVisitPersonIds()).toEqual([miaId]);
   });
 });
