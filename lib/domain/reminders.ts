@@ -48,7 +48,8 @@ function getUnansweredStatus(
 ): ReminderStatus {
   const expiryOffset =
     REMINDER_DAY_OFFSETS.find((offset) => offset > dayOffset) ?? LAST_REMINDER_DAY;
-  const isExpired = getDueDate(parameters, expiryOffset) <= parameters.now;
+  const expiryDate = getDueDate(parameters, expiryOffset);
+  const isExpired = isDue({ dueAt: expiryDate.toISOString() }, parameters.now);
   const hasLaterCheckIn = checkInDays.some((day) => day > dayOffset + COMPLETION_WINDOW_DAYS);
   return isExpired || hasLaterCheckIn ? 'skipped' : 'scheduled';
 }

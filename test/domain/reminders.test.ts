@@ -63,10 +63,10 @@ describe('planReminders', () => {
   });
 
   it.each([
-    [3, '2027-10-27T18:59', 'scheduled'],
-    [3, '2027-10-27T19:00', 'skipped'],
-    [42, '2027-12-15T18:59', 'scheduled'],
-    [42, '2027-12-15T19:00', 'skipped'],
+    [3, '2027-10-26T23:59', 'scheduled'],
+    [3, '2027-10-27T00:00', 'skipped'],
+    [42, '2027-12-14T23:59', 'scheduled'],
+    [42, '2027-12-15T00:00', 'skipped'],
   ])('an unanswered day %i at %s is %s', (dayOffset, now, expectedStatus) => {
     expect(getStatuses(now)[dayOffset]).toBe(expectedStatus);
   });
