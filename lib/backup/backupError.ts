@@ -11,6 +11,8 @@ type BackupErrorCode =
 
 /** A fault in the backup's content, which a retry cannot fix. `code` selects the user's message. */
 export class BackupError extends Error {
+  override readonly name = 'BackupError';
+
   constructor(
     readonly code: BackupErrorCode,
     message: string,

@@ -5,6 +5,8 @@ import type { Database } from './database';
 const STATEMENT_SEPARATOR = '--> statement-breakpoint';
 
 export class NewerDatabaseError extends Error {
+  override readonly name = 'NewerDatabaseError';
+
   constructor(storedVersion: number, supportedVersion: number) {
     super(`user_version is ${storedVersion}, expected at most ${supportedVersion}`);
   }

@@ -11,6 +11,8 @@ import { readStoredJournal, type RecoveryContext } from './storedJournal';
 
 /** The records are deleted, but files or notifications may remain. A retry removes them. */
 export class PartialDeletionError extends Error {
+  override readonly name = 'PartialDeletionError';
+
   constructor(failedStepNames: string[]) {
     super(`${failedStepNames.join(', ')} failed after the rows were deleted`);
   }

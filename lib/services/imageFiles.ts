@@ -15,6 +15,8 @@ export interface StoredImage<Draft> extends ImageSize {
 }
 
 export class ImageRenderError extends Error {
+  override readonly name = 'ImageRenderError';
+
   constructor(
     readonly uri: string,
     cause: unknown,
