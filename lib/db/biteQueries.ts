@@ -34,14 +34,6 @@ export function selectBiteSummaries(database: Database, now: Date): StoredBiteSu
     .all();
 }
 
-export function selectBiteIds(database: Database): string[] {
-  return database
-    .select({ id: biteTable.id })
-    .from(biteTable)
-    .all()
-    .map(({ id }) => id);
-}
-
 const OLDEST_FIRST = [biteTable.bittenAt, biteTable.createdAt, sql`rowid`];
 
 /** Returns the bites with `biteIds`, oldest first. */

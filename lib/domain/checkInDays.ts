@@ -1,5 +1,5 @@
 import { getCareAdvice, isDoctorUrgency } from './careAdvice';
-import type { CheckInGroup, GroupSymptom } from './checkInGroups';
+import { getSymptomKey, type CheckInGroup, type GroupSymptom } from './checkInGroups';
 import type { DoctorVisit, Level } from './entities';
 import { groupBy } from './groupBy';
 import { computeLevel } from './level';
@@ -23,10 +23,6 @@ export interface CheckInDay extends RecordedTime {
   biteIds: string[];
   /** The first visit at or after the check-ins. */
   closingVisit: DoctorVisit | undefined;
-}
-
-function getSymptomKey({ code, otherText, bite }: GroupSymptom): string {
-  return JSON.stringify([code, otherText, bite?.id]);
 }
 
 /** Returns 0 for a symptom that was not measured. */

@@ -29,6 +29,11 @@ export function isSkinSymptom({ code }: Symptom): boolean {
   return SKIN_SYMPTOM_CODES.some((skinCode) => skinCode === code);
 }
 
+/** Equal for one symptom at one site. The texts of other symptoms may differ in case and spacing. */
+export function getSymptomKey({ code, otherText, bite }: Symptom & Partial<GroupSymptom>): string {
+  return JSON.stringify([code, otherText?.toLowerCase().replace(/\s/g, ''), bite?.id]);
+}
+
 /** Every row of a group holds the same time, note and whole-body symptoms. */
 function mergeRows(rows: [CheckInWithBite, ...CheckInWithBite[]]): CheckInGroup {
   const [{ groupId, at, atOffset, note, bite, symptoms: firstSymptoms }] = rows;

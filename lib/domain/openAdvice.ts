@@ -2,7 +2,7 @@
 // has a symptom-free interval between its two phases.
 import { hasWatchEnded, isWatched, WATCH_PERIOD_DAYS, type BiteTimeFields } from './biteTimes';
 import { DOCTOR_URGENCIES, getCareAdvice, isDoctorUrgency, type DoctorUrgency } from './careAdvice';
-import type { CheckInGroup, GroupSymptom } from './checkInGroups';
+import { getSymptomKey, type CheckInGroup, type GroupSymptom } from './checkInGroups';
 import type { CheckInDetail, DoctorVisit } from './entities';
 import { getEpochDay } from './recordedTime';
 
@@ -42,21 +42,13 @@ export function listOpenAdvice(
     .reverse();
 }
 
-function isSameSymptom(first: GroupSymptom, second: GroupSymptom): boolean {
-  return (
-    first.code === second.code &&
-    first.otherText === second.otherText &&
-    first.bite?.id === second.bite?.id
-  );
-}
-
 /** Keeps each entry of `openAdvice` that names a symptom which no earlier entry names. */
 export function omitRepeatedAdvice(openAdvice: OpenAdvice[]): OpenAdvice[] {
   return openAdvice.filter(({ reasons }, index) => {
-    const namedSymptoms = openAdvice.slice(0, index).flatMap((advice) => advice.reasons);
-    return reasons.some(
-      (reason) => !namedSymptoms.some((symptom) => isSameSymptom(symptom, reason)),
-    );
+    const namedKeys = openAdvice
+      .slice(0, index)
+      .flatMap((advice) => advice.reasons.map(getSymptomKey));
+    return reasons.some((reason) => !namedKeys.includes(getSymptomKey(reason)));
   });
 }
 

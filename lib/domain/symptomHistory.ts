@@ -1,3 +1,4 @@
+import { getSymptomKey } from './checkInGroups';
 import type { CheckInDetail, Severity, Symptom, SymptomCode } from './entities';
 import { groupBy } from './groupBy';
 import type { RecordedTime } from './recordedTime';
@@ -11,11 +12,6 @@ export interface SymptomHistory extends Pick<Symptom, 'code' | 'otherText'> {
 export interface RashMeasurement extends RecordedTime {
   code: SymptomCode;
   diameterCm: number;
-}
-
-/** Other symptoms are the same when their texts differ only in case or spacing. */
-function getSymptomKey({ code, otherText }: Symptom): string {
-  return `${code} ${otherText?.toLowerCase().replace(/\s/g, '') ?? ''}`;
 }
 
 function getPeakSeverity({ severities }: SymptomHistory): number {

@@ -2,8 +2,9 @@
 import { readFileSync } from 'node:fs';
 
 import { parseFakeImage } from '@/dev/node/fakeImages';
-import { selectBiteIds } from '@/lib/db/biteQueries';
 import { exportReport } from '@/lib/services/report';
+
+import { loadBites } from './journalRecords';
 
 export function readSharedHtml(device) {
   return readFileSync(device.sharedFiles.at(-1).uri, 'utf8');
@@ -40,7 +41,10 @@ export function readSharedSectionTitles(device) {
 }
 
 export function exportAllBites(device) {
-  return exportReport(device.context, selectBiteIds(device.context.database));
+  return exportReport(
+    device.context,
+    loadBites(device).map(({ id }) => id),
+  );
 }
 
 export function readSharedPhotos(device) {
