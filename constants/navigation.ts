@@ -40,7 +40,7 @@ const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
 
 /** Returns the options that a native stack needs before the screen of `routeName` mounts. */
 export function getRouteOptions(routeName: string): NativeStackNavigationOptions {
-  // Modals link to these. Above a modal, iOS presents every screen as a modal, without a back button.
+  // Modals link to these pages, so they open the same way from the tabs.
   if (routeName.startsWith('help/')) {
     return { presentation: 'modal' };
   }

@@ -30,7 +30,7 @@ export function useUnsavedPhoto(
   analysis: DraftAnalysis | null = null,
 ): UnsavedPhoto {
   const openBite = useOpenBite();
-  const { isHeldByForm, shareValues } = useDraftStore();
+  const { listFormValues, shareValues } = useDraftStore();
   const [selectedBiteId, setSelectedBiteId] = useState('');
   const saveTask = useServiceMutation(async (context, biteId: string) =>
     analysis
@@ -41,7 +41,8 @@ export function useUnsavedPhoto(
   const guard = useDiscardGuard({
     hasUnsavedChanges: !photo.isFromGallery || (analysis !== null && !isOnlyAnalysisSaved),
     isSaving: saveTask.isPending,
-    isHeldByForm: () => isHeldByForm(photo),
+    isHeldByForm: () =>
+      listFormValues().some(({ photos }) => photos?.some(({ uri }) => uri === photo.uri)),
   });
 
   function sharePhoto(): string {

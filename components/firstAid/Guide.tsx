@@ -21,7 +21,7 @@ export function Guide({ guideId }: GuideProps): ReactElement {
   return (
     <>
       <GuideSteps key={guideId} guideId={guideId} answers={answers} />
-      <GuideCloseGuard hasAnswers={answers.hasAnswers} onRecordBite={answers.openBiteForm} />
+      <GuideCloseGuard answers={answers} />
     </>
   );
 }

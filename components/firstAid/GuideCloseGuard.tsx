@@ -1,24 +1,22 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import type { GuideAnswers } from '@/lib/hooks/useGuideAnswers';
 
 interface GuideCloseGuardProps {
-  hasAnswers: boolean;
-  onRecordBite: () => void;
+  answers: GuideAnswers;
 }
 
 /** Offers to record the bite before the close button or Android's back button discards the answers. */
-export function GuideCloseGuard({ hasAnswers, onRecordBite }: GuideCloseGuardProps): ReactElement {
+export function GuideCloseGuard({ answers }: GuideCloseGuardProps): ReactElement {
   const { t } = useTranslation();
-  // After Save, the bite form closes the guide from above, which must not raise the question.
-  const isFocused = useIsFocused();
   const { dialogState, closeSheet } = useDiscardGuard({
-    hasUnsavedChanges: hasAnswers && isFocused,
+    hasUnsavedChanges: answers.hasAnswers,
     isSaving: false,
+    isHeldByForm: answers.isHeldByForm,
   });
 
   return (
@@ -30,7 +28,7 @@ export function GuideCloseGuard({ hasAnswers, onRecordBite }: GuideCloseGuardPro
       message={t('guides.closing.message')}
       confirmLabel={t('guides.recordBite')}
       cancelLabel={t('guides.closing.cancel')}
-      onConfirm={() => closeSheet(onRecordBite)}
+      onConfirm={() => closeSheet(answers.openBiteForm)}
     >
       <Button
         variant="secondary"

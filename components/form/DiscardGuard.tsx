@@ -1,6 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { useDraftStore, useDraftValues } from '@/lib/hooks/useDrafts';
+import { useDraftStore } from '@/lib/hooks/useDrafts';
 
 import { DiscardDialog } from './DiscardDialog';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -10,13 +11,13 @@ interface DiscardGuardProps {
   isSaving: boolean;
 }
 
-/** The guard of a form. It holds the photos shared with the form, so that Save can close their screen. */
+/** The guard of a form. It holds the values shared with the form, so that Save can close their screen. */
 export function DiscardGuard({ hasUnsavedChanges, isSaving }: DiscardGuardProps): ReactElement {
   const guard = useDiscardGuard({ hasUnsavedChanges, isSaving });
   const { holdInForm } = useDraftStore();
-  const { photos } = useDraftValues();
+  const { draftId } = useLocalSearchParams<{ draftId?: string }>();
 
-  useEffect(() => holdInForm(photos ?? []), [holdInForm, photos]);
+  useEffect(() => holdInForm(draftId), [holdInForm, draftId]);
 
   return <DiscardDialog guard={guard} messageGroup="form.discard" />;
 }

@@ -7,6 +7,12 @@ import { getRouteOptions, isModalRoute } from '@/constants/navigation';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/lib/hooks/useTheme';
 
+/** iOS also presents each screen above a modal as a modal, without a back button. */
+function isPresentedAsModal(routes: { key: string; name: string }[], routeKey: string): boolean {
+  const routeIndex = routes.findIndex(({ key }) => key === routeKey);
+  return routes.slice(0, routeIndex + 1).some(({ name }) => isModalRoute(name));
+}
+
 /** The native stack of the root and of each tab, with the header defined once. */
 export function AppStack(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +24,7 @@ export function AppStack(): ReactElement {
 
   return (
     <Stack
-      screenOptions={({ route }) => ({
+      screenOptions={({ route, navigation }) => ({
         title: '',
         headerShadowVisible: false,
         headerTitleAlign: 'center',
@@ -27,7 +33,9 @@ export function AppStack(): ReactElement {
         headerTintColor: colors.accent,
         headerStyle: { backgroundColor: colors.background },
         headerTitleStyle: { color: colors.text, fontFamily: FONT_FAMILIES.semiBold, fontSize: 17 },
-        headerLeft: isModalRoute(route.name) ? renderCloseButton : undefined,
+        headerLeft: isPresentedAsModal(navigation.getState().routes, route.key)
+          ? renderCloseButton
+          : undefined,
         contentStyle: { backgroundColor: colors.background },
         ...getRouteOptions(route.name),
       })}

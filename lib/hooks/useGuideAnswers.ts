@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { getRemovalValues } from '@/lib/domain/biteFormValues';
 import { getRemovalMethod, type GuideId, type ToolId } from '@/lib/domain/guides';
@@ -24,6 +24,8 @@ export interface GuideAnswers {
   changeTool: (toolId: ToolId) => void;
   openRemovalHelp: (pathname: '/help/no-tool' | '/help/stuck') => void;
   openBiteForm: () => void;
+  /** True while the form that `openBiteForm` opened is above the guide. */
+  isHeldByForm: () => boolean;
 }
 
 function omitRemoval(values: DraftValues): DraftValues {
@@ -34,9 +36,10 @@ function omitRemoval(values: DraftValues): DraftValues {
 /** The answers are the route's draft values, so that a help page can add a removal to them. */
 export function useGuideAnswers(guideId: GuideId): GuideAnswers {
   const { getCurrentTime } = useDependencies();
-  const { shareValues } = useDraftStore();
+  const { listFormValues, shareValues } = useDraftStore();
   const draftValues = useDraftValues();
   const [sitePhoto, setSitePhoto] = useState<DraftPhoto | null>(null);
+  const formValuesRef = useRef<DraftValues>(undefined);
   const takeSitePhoto = useOpenCamera('form', setSitePhoto);
   const values = sitePhoto
     ? { ...draftValues, photos: [...(draftValues.photos ?? []), sitePhoto] }
@@ -51,6 +54,11 @@ export function useGuideAnswers(guideId: GuideId): GuideAnswers {
     setDraftValues({ ...draftValues, ...getRemovalValues(getCurrentTime(), removalMethod) });
   }
 
+  function openBiteForm(): void {
+    formValuesRef.current = values;
+    router.navigate({ pathname: '/bite/new', params: { draftId: shareValues(values) } });
+  }
+
   return {
     values,
     sitePhoto,
@@ -63,7 +71,7 @@ export function useGuideAnswers(guideId: GuideId): GuideAnswers {
     changeTool: (toolId) => setDraftValues(omitRemoval(draftValues), toolId),
     openRemovalHelp: (pathname) =>
       router.navigate({ pathname, params: { toolId: guideId, draftId: shareValues(draftValues) } }),
-    openBiteForm: () =>
-      router.navigate({ pathname: '/bite/new', params: { draftId: shareValues(values) } }),
+    openBiteForm,
+    isHeldByForm: () => listFormValues().some((formValues) => formValues === formValuesRef.current),
   };
 }

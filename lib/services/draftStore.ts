@@ -22,9 +22,10 @@ export interface DraftStore {
   /** Returns the `draftId` route parameter under which the next screen finds `values`. */
   shareValues: (values: DraftValues) => string;
   getSharedValues: (draftId: string | undefined) => DraftValues;
-  /** Records that an open form holds `drafts`, until the returned function is called. */
-  holdInForm: (drafts: Draft[]) => () => void;
-  isHeldByForm: (draft: Draft) => boolean;
+  /** Records that an open form holds the values of `draftId`, until the returned function is called. */
+  holdInForm: (draftId: string | undefined) => () => void;
+  /** Returns the shared values that open forms hold. */
+  listFormValues: () => DraftValues[];
   /** Sets the receiver of the photo that the camera screen delivers next. */
   setPhotoListener: (listener: (photo: DraftPhoto) => void) => void;
   deliverPhoto: (photo: DraftPhoto) => void;
@@ -35,7 +36,7 @@ export interface DraftStore {
 export function createDraftStore(dependencies: Dependencies): DraftStore {
   const urisBySource = new Map<string, string[]>();
   const valuesById = new Map<string | undefined, DraftValues>();
-  const heldUris = new Set<string>();
+  const heldDraftIds = new Set<string | undefined>();
   let photoListener: ((photo: DraftPhoto) => void) | null = null;
 
   function isShared({ uri }: Draft): boolean {
@@ -62,11 +63,11 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
       return draftId;
     },
     getSharedValues: (draftId) => valuesById.get(draftId) ?? {},
-    holdInForm(drafts) {
-      drafts.forEach(({ uri }) => heldUris.add(uri));
-      return () => drafts.forEach(({ uri }) => heldUris.delete(uri));
+    holdInForm(draftId) {
+      heldDraftIds.add(draftId);
+      return () => heldDraftIds.delete(draftId);
     },
-    isHeldByForm: ({ uri }) => heldUris.has(uri),
+    listFormValues: () => [...heldDraftIds].flatMap((draftId) => valuesById.get(draftId) ?? []),
     setPhotoListener(listener) {
       photoListener = listener;
     },

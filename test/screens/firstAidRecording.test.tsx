@@ -108,6 +108,20 @@ describe('after "The tick is out" at 23:55', () => {
     expect(screen.getByText('Card · Not whole · 1 photo')).toBeOnTheScreen();
   });
 
+  it('keeps the answers when a form that lacks them is saved above the guide', async () => {
+    await selectListedStep(/Watch/);
+    await pressButton('When to get help');
+    await pressButton(/Found a rash/);
+    await pressButton('Record it: no tick seen');
+    await saveBiteForm();
+
+    await navigateBack();
+    await navigateBack();
+    swipeToPage(5);
+
+    expect(screen.getByText('Out at 23:55')).toBeOnTheScreen();
+  });
+
   it('closes the guide without a question after Save', async () => {
     await recordBite();
 
