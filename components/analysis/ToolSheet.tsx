@@ -3,23 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ToolCards } from '@/components/firstAid/ToolCards';
 import { TopicCard } from '@/components/firstAid/TopicCard';
-import { CardSlotScene } from '@/components/illustrations/firstAid/CardScenes';
-import { LoopPositionScene } from '@/components/illustrations/firstAid/LoopScenes';
 import { FingernailScene } from '@/components/illustrations/firstAid/NoToolScenes';
-import { TweezersPullScene } from '@/components/illustrations/firstAid/TweezersScenes';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { SheetControls } from '@/components/ui/useSheet';
 import { SPACING } from '@/constants/layout';
 import type { ToolId } from '@/lib/domain/guides';
-
-const TOOLS = [
-  { guideId: 'tweezers', Illustration: TweezersPullScene },
-  { guideId: 'card', Illustration: CardSlotScene },
-  { guideId: 'loop', Illustration: LoopPositionScene },
-] as const;
 
 interface ToolSheetProps {
   sheet: SheetControls;
@@ -51,15 +43,7 @@ export function ToolSheet({
         <IconButton icon="close" label={t('common.cancel')} onPress={sheetState.onClose} />
       </View>
       <View style={styles.tools}>
-        {TOOLS.map(({ guideId, Illustration }) => (
-          <TopicCard
-            key={guideId}
-            Illustration={Illustration}
-            title={t(`guides.titles.${guideId}`)}
-            summary={t(`guides.summaries.${guideId}`)}
-            onPress={() => closeSheet(() => openGuide(guideId))}
-          />
-        ))}
+        <ToolCards onSelect={(guideId) => closeSheet(() => openGuide(guideId))} />
         <TopicCard
           Illustration={FingernailScene}
           title={t('firstAid.noTool.title')}

@@ -2,24 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSlotScene } from '@/components/illustrations/firstAid/CardScenes';
 import { TickOrMoleScene } from '@/components/illustrations/firstAid/LookalikeScenes';
-import { LoopPositionScene } from '@/components/illustrations/firstAid/LoopScenes';
 import { FingernailScene } from '@/components/illustrations/firstAid/NoToolScenes';
-import { TweezersPullScene } from '@/components/illustrations/firstAid/TweezersScenes';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { TOOL_IDS } from '@/lib/domain/guides';
 
 import { Columns } from './Columns';
-import { TopicCard } from './TopicCard';
+import { ToolCards } from './ToolCards';
 import { TopicTile } from './TopicTile';
-
-const TOOL_ILLUSTRATIONS = {
-  tweezers: TweezersPullScene,
-  card: CardSlotScene,
-  loop: LoopPositionScene,
-};
 
 const HELP_PAGES = [
   { id: 'difficultSpot', icon: 'body', href: '/help/difficult-spot' },
@@ -31,15 +21,11 @@ export function RemovalTopics(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {TOOL_IDS.map((guideId) => (
-        <TopicCard
-          key={guideId}
-          Illustration={TOOL_ILLUSTRATIONS[guideId]}
-          title={t(`guides.titles.${guideId}`)}
-          summary={t(`guides.summaries.${guideId}`)}
-          onPress={() => router.navigate({ pathname: '/guide/[guideId]', params: { guideId } })}
-        />
-      ))}
+      <ToolCards
+        onSelect={(guideId) =>
+          router.navigate({ pathname: '/guide/[guideId]', params: { guideId } })
+        }
+      />
       <Columns>
         <TopicTile
           Illustration={FingernailScene}
