@@ -1,4 +1,4 @@
-// The binary fixtures were written by version 1.0.0 and must never be regenerated.
+// Release 1.0.0 wrote the format 1 fixtures and 1.1.0 those of format 2. Never regenerate them.
 import { readFileSync } from 'node:fs';
 
 import { drizzle } from 'drizzle-orm/sql-js';
@@ -8,10 +8,11 @@ import { sumChanges } from '@/lib/backup/countChanges';
 import { selectSettings } from '@/lib/db/settingQueries';
 import { refreshReminders } from '@/lib/services/notifications';
 import version1Bites from '@/test/fixtures/bites-v1.json';
+import version2Journal from '@/test/fixtures/journal-v2.json';
 import { readJournalState, restoreBytes } from '@/test/support/backupFiles';
 import { loadBites } from '@/test/support/journalRecords';
 import { setTimeZone } from '@/test/support/setTimeZone';
-import { createTestDevice, launchServices } from '@/test/support/testDevice';
+import { createTestDevice, launchServices, listPhotoPaths } from '@/test/support/testDevice';
 
 const expectedBites = version1Bites.map(({ isBiteTimeUnknown, ...bite }) => ({
   ...bite,
@@ -99,3 +100,26 @@ describe.each(['Europe/Berlin', 'Pacific/Auckland', 'America/Los_Angeles'])(
     });
   },
 );
+
+it.each([
+  ['database-v2.sqlite', openDatabaseBytes],
+  ['backup-v2.zip', restoreBytes],
+])('%s yields all its records and settings', async (fileName, loadFixture) => {
+  const device = await createTestDevice('2027-06-10T12:00');
+
+  await loadFixture(device, readFileSync(`test/fixtures/${fileName}`));
+
+  expect(await readJournalState(device)).toMatchObject(version2Journal);
+});
+
+it('backup-v2.zip yields the file of each photo and analysis', async () => {
+  const device = await createTestDevice('2027-06-10T12:00');
+  const expectedPaths = version2Journal.bites.flatMap(({ photos, analyses }) => [
+    ...photos.map(({ fileUri }) => fileUri),
+    ...analyses.map(({ imageUri }) => imageUri),
+  ]);
+
+  await restoreBytes(device, readFileSync('test/fixtures/backup-v2.zip'));
+
+  expect((await listPhotoPaths(device)).sort()).toEqual(expectedPaths.sort());
+});
