@@ -6,11 +6,10 @@ import {
   isLastInSection,
   type GuideStep,
 } from '@/lib/domain/guides';
+import { removeSoftHyphens } from '@/lib/i18n/softHyphens';
 import type { SpokenStep } from '@/lib/services/handsFree';
 
 import { translateStep } from './translateStep';
-
-const SOFT_HYPHEN = '\u00ad';
 
 function getSpokenText(step: GuideStep, t: TFunction): string {
   const { position, title, text, caution, tip } = translateStep(step, t);
@@ -23,7 +22,7 @@ function getSpokenText(step: GuideStep, t: TFunction): string {
     tip,
     isLastInSection(step) && t('guides.handsFree.spokenEnd'),
   ];
-  return sentences.filter(Boolean).join(' ').replaceAll(SOFT_HYPHEN, '');
+  return removeSoftHyphens(sentences.filter(Boolean).join(' '));
 }
 
 /** Returns the steps from `startIndex` to the end of its section. Only the user leaves a section. */

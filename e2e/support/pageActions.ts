@@ -1,3 +1,5 @@
+import { removeSoftHyphens } from '@/lib/i18n/softHyphens';
+
 /** The app ignores a tap on a new control this soon after, and this close to, the previous tap. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 const DOUBLE_TAP_RADIUS = 30;
@@ -64,7 +66,7 @@ export async function chooseSymptom(page, symptomName, severity = 1) {
   await clickControl(page, 'switch', symptomName);
   await clickLocator(
     page,
-    findControl(page, 'radiogroup', new RegExp(`: ${symptomName}$`))
+    findControl(page, 'radiogroup', new RegExp(`: ${removeSoftHyphens(symptomName)}$`))
       .getByRole('radio')
       .nth(severity - 1),
   );

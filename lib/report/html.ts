@@ -1,3 +1,5 @@
+import { removeSoftHyphens } from '@/lib/i18n/softHyphens';
+
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -24,7 +26,10 @@ function serializeContent(content: HtmlContent): string {
   if (typeof content === 'object') {
     return content.markup;
   }
-  return String(content).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
+  return removeSoftHyphens(String(content)).replace(
+    /[&<>"']/g,
+    (character) => ENTITIES[character] ?? character,
+  );
 }
 
 /** A template tag that escapes every interpolated string. All markup of the report is built with it. */

@@ -9,6 +9,10 @@ describe('html', () => {
     expect(html`<p>${'<b> & "warm"'}</p>`.markup).toBe('<p>&lt;b&gt; &amp; &quot;warm&quot;</p>');
   });
 
+  it('removes soft hyphens from an interpolated string', () => {
+    expect(html`${'Kopf\u00adschmerzen'}`.markup).toBe('Kopfschmerzen');
+  });
+
   it('escapes the strings of a list', () => {
     expect(html`${['<', '>']}`.markup).toBe('&lt;&gt;');
   });

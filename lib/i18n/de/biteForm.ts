@@ -24,7 +24,7 @@ export const biteForm: typeof english = {
   timeBasis: 'Art des Zeitpunkts',
   timeBasisHint: 'Wählen Sie „Gestochen“ nur, wenn Sie wissen, wann die Zecke gestochen hat.',
   foundAndRemoved: 'Entdeckt und entfernt',
-  removal: 'Entfernen',
+  removal: 'Entfernung',
   removalPlaceholder: 'Womit und wann',
   removalMethod: 'Entfernt mit',
   tickIntact: 'Kam die Zecke vollständig heraus?',

@@ -6,7 +6,7 @@ export const doctorVisit: typeof english = {
   question: 'Wann waren Sie beim Arzt?',
   questionForPerson: 'Wann war {{name}} beim Arzt?',
   effect:
-    'Damit ist der Rat zu allen bis dahin eingetragenen Beschwerden erledigt. Die Erinnerungen laufen weiter.',
+    'Damit ist der Rat zu allen bis dahin einge\u00adtragenen Beschwerden erledigt. Die Erinnerungen laufen weiter.',
   adviceStays: {
     title: 'Der Rat bleibt bestehen',
     message:

@@ -274,7 +274,7 @@ export const firstAid: typeof english = {
     ],
     checkIn: 'Neue Kontrolle',
     chooseBite: 'Stich auswählen',
-    recordWithoutTick: 'Ohne Zecke eintragen',
+    recordWithoutTick: 'Rötung eintragen',
   },
   sources: {
     title: 'Quellen',

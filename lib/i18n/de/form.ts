@@ -5,7 +5,7 @@ export const form: typeof english = {
   time: 'Uhrzeit',
   invalid: 'Noch nicht gespeichert. Bitte prüfen Sie das markierte Feld.',
   saveFailed:
-    'Speichern fehlgeschlagen. Ihre Eingaben sind noch da. Prüfen Sie den freien Speicher.',
+    'Speichern fehl\u00adgeschlagen. Ihre Eingaben sind noch da. Prüfen Sie den freien Speicher.',
   recordMissing: 'Speichern nicht möglich, weil dieser Eintrag gelöscht wurde.',
   imageUnreadable: 'Noch nicht gespeichert. Ein Bild lässt sich nicht lesen.',
   photoUnreadable:
@@ -35,7 +35,7 @@ export const form: typeof english = {
       'Die Temperatur muss zwischen {{minTemperature}} und {{maxTemperature}} °C liegen.',
     severityRequired: 'Wählen Sie die Stärke aus.',
     noBiteIncluded: 'Nehmen Sie mindestens einen Stich auf.',
-    yearInvalid: 'Geben Sie ein vierstelliges Jahr ein oder lassen Sie das Feld leer.',
+    yearInvalid: 'Geben Sie ein vier\u00adstelliges Jahr ein oder lassen Sie das Feld leer.',
     doseBeforeBirth: 'Dieses Jahr liegt vor dem Geburtsdatum.',
     otherTextRequired: 'Beschreiben Sie die Beschwerden in wenigen Worten.',
   },

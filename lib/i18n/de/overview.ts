@@ -1,7 +1,7 @@
 import type { overview as english } from '@/lib/i18n/en/overview';
 
 export const overview: typeof english = {
-  title: 'Symptomverlauf',
+  title: 'Symptom\u00adverlauf',
   chooseBite: 'Stich auswählen',
   overall: 'Gesamt',
   temperature: 'Gemessen, °C',

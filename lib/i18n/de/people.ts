@@ -22,7 +22,11 @@ export const people: typeof english = {
   addBirthDate: 'Datum angeben',
   clearBirthDate: 'Geburtsdatum löschen',
   vaccination: 'FSME-Impfung',
-  vaccinationStatuses: { none: 'Keine', incomplete: 'Unvollständig', complete: 'Vollständig' },
+  vaccinationStatuses: {
+    none: 'Keine',
+    incomplete: 'Unvoll\u00adständig',
+    complete: 'Vollständig',
+  },
   lastDoseYear: 'Jahr der letzten Dosis',
   merge: {
     title: 'Mit {{name}} zusammen\u00adführen?',

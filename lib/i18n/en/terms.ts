@@ -60,7 +60,6 @@ export const terms = {
   severities: { grade1: 'Mild', grade2: 'Moderate', grade3: 'Severe' },
   levels: { green: 'No symptoms', yellow: 'Symptoms noted', red: 'See a doctor' },
   noCheckIn: 'No check-in yet',
-  unknown: 'Unknown',
   notMeasured: 'not measured',
   timeBases: { found: 'Found', bitten: 'Bitten', noticed: 'Rash noticed' },
   biteDates: {
