@@ -10,6 +10,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { StatusBarBackdrop } from '@/components/ui/StatusBarBackdrop';
 import { SPACING } from '@/constants/layout';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
+import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { useServiceQuery } from '@/lib/hooks/useServiceQuery';
 import { loadJournalOverview } from '@/lib/services/followUp';
 
@@ -20,20 +21,25 @@ export default function JournalScreen(): ReactElement {
   const now = useCurrentTime();
   const query = useServiceQuery(['journalOverview'], loadJournalOverview);
   const [isScrolled, setIsScrolled] = useState(false);
+  const isShortWindow = useIsShortWindow();
   const bites = query.isSuccess ? query.data.bites : [];
+  // In a short window, the First aid button of the empty state would need scrolling.
+  const hasHeroButton = !query.isError && (query.isPending || bites.length > 0 || isShortWindow);
 
   const header = (
     <>
       <JournalHero
         latestBite={bites[0]}
         isLoading={query.isPending}
-        hasFirstAidButton={query.isPending || bites.length > 0}
+        hasFirstAidButton={hasHeroButton}
         now={now}
       />
       <View style={styles.status}>
         {query.isPending && <LoadingState />}
         {query.isError && <ReadErrorState error={query.error} />}
-        {query.isSuccess && bites.length === 0 && <NoBitesState />}
+        {query.isSuccess && bites.length === 0 && (
+          <NoBitesState hasFirstAidButton={!hasHeroButton} />
+        )}
         {query.isSuccess && <JournalStatus overview={query.data} now={now} />}
       </View>
     </>

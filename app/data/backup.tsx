@@ -15,7 +15,7 @@ export default function SaveBackupScreen(): ReactElement {
   const query = useRecordCounts();
   const title = t('backup.save.title');
 
-  if (query.data?.biteCount === 0) {
+  if (query.data?.biteCount === 0 && query.data.rashCount === 0) {
     return (
       <Screen title={title}>
         <EmptyState

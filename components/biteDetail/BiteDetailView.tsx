@@ -7,7 +7,6 @@ import { AnalysesCard } from '@/components/analysis/AnalysesCard';
 import { ExportPdfButton } from '@/components/export/ExportPdfButton';
 import { CallButton } from '@/components/firstAid/CallButton';
 import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
-import { CareAdvice, EmergencyAdvice } from '@/components/level/CareAdvice';
 import { StoredRiskCard } from '@/components/risk/StoredRiskCard';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -15,11 +14,13 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
+import { isRashRecord } from '@/lib/domain/rashRecords';
 import type { Task } from '@/lib/hooks/useTask';
 import type { BiteFollowUp } from '@/lib/services/followUp';
 
 import { BiteHeading } from './BiteHeading';
 import { BiteStats } from './BiteStats';
+import { BiteStatus } from './BiteStatus';
 import { DetailsCard } from './DetailsCard';
 import { PhotosCard } from './PhotosCard';
 import { TimelineCard } from './TimelineCard';
@@ -35,7 +36,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const params = { biteId: bite.id };
   const hasOpenAdvice = bite.openAdvice.length > 0;
-  const isRash = bite.timeBasis === 'noticed';
+  const isRash = isRashRecord(bite);
   const messageGroup = isRash ? 'biteDetail.rash' : 'biteDetail';
   const hasCheckIns = bite.checkIns.length > 0;
 
@@ -77,8 +78,7 @@ export function BiteDetailView({ bite, deleteTask }: BiteDetailViewProps): React
       }
     >
       <BiteHeading bite={bite} />
-      <CareAdvice bite={bite} hasEmergencyFooter />
-      <EmergencyAdvice bite={bite} />
+      <BiteStatus bite={bite} />
       <BiteStats bite={bite} />
       {!hasCheckIns && anotherTickRow && <Card>{anotherTickRow}</Card>}
       <TrendCard bite={bite} />

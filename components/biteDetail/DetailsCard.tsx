@@ -6,6 +6,7 @@ import { Card, CardBody, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getBiteTime, getRemovalTime } from '@/lib/domain/biteTimes';
 import type { Bite } from '@/lib/domain/entities';
+import { isRashRecord } from '@/lib/domain/rashRecords';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 
 interface DetailsCardProps {
@@ -27,7 +28,7 @@ export function DetailsCard({ bite }: DetailsCardProps): ReactElement {
     <Card>
       <CardHeader icon="note" title={t('biteDetail.details')} />
       <CardBody>
-        {bite.timeBasis === 'noticed' && <Text>{t('terms.noTickSeen')}</Text>}
+        {isRashRecord(bite) && <Text>{t('terms.noTickSeen')}</Text>}
         {fields.map(({ label, value }) => (
           <View key={label}>
             <Text variant="secondary" color="textSecondary">

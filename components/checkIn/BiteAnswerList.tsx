@@ -6,56 +6,70 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
 import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
+import type { CheckInScope } from '@/lib/domain/checkInFormValues';
 import { isSkinSymptom } from '@/lib/domain/checkInGroups';
-import type { Bite } from '@/lib/domain/entities';
+import type { Bite, Symptom } from '@/lib/domain/entities';
 import { findLatestCheckIn } from '@/lib/domain/level';
+import { isRashRecord } from '@/lib/domain/rashRecords';
+import { getLargestDiameter } from '@/lib/domain/largestDiameter';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
 
 import { BiteAnswerRow } from './BiteAnswerRow';
-import { useCheckInTime, useIncludedBiteCount } from './useCheckInState';
+import { useCheckInTime, useIncludedBites } from './useCheckInState';
 
 interface BiteAnswerListProps {
   bites: Bite[];
-  /** Of the check-in that is edited. */
-  groupId: string | undefined;
+  scope: CheckInScope;
 }
 
-export function BiteAnswerList({ bites, groupId }: BiteAnswerListProps): ReactElement {
+export function BiteAnswerList({
+  bites,
+  scope: { sourceBiteIds, storedRows, undescribedRashIds },
+}: BiteAnswerListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatSymptom } = useFormatters();
   const { time } = useCheckInTime();
-  const includedCount = useIncludedBiteCount();
+  const includedCount = useIncludedBites(bites).length;
+  const isOpenedForRash = bites.filter(({ id }) => sourceBiteIds.includes(id)).every(isRashRecord);
   const biteIds = bites.map(({ id }) => id);
   const { data: details } = useServiceSnapshot(['listedBites', biteIds], ({ database }) =>
     selectBiteDetails(database, biteIds),
   );
 
-  function describePreviousCheckIn(biteId: string): string | undefined {
+  /** Returns the skin symptoms of the previous check-in, or undefined when there is none. */
+  function listPreviousSymptoms(biteId: string): Symptom[] | undefined {
     const checkIns = details?.find(({ id }) => id === biteId)?.checkIns ?? [];
-    const previousCheckIn = findLatestCheckIn(
-      checkIns.filter((checkIn) => checkIn.groupId !== groupId),
-      time,
-    );
-    if (!previousCheckIn) {
-      return undefined;
+    const otherCheckIns = checkIns.filter(({ groupId }) => groupId !== storedRows[0]?.groupId);
+    return findLatestCheckIn(otherCheckIns, time)?.symptoms.filter(isSkinSymptom);
+  }
+
+  function describePreviousCheckIn(biteId: string): string | undefined {
+    if (undescribedRashIds.includes(biteId)) {
+      return t('checkIn.undescribedRash');
     }
-    const symptoms = previousCheckIn.symptoms.filter(isSkinSymptom).map(formatSymptom).join(', ');
-    return t('checkIn.lastTime', { symptoms: symptoms || t('checkIn.noSkinSymptoms') });
+    const symptoms = listPreviousSymptoms(biteId)?.map(formatSymptom).join(', ');
+    return symptoms === undefined
+      ? undefined
+      : t('checkIn.lastTime', { symptoms: symptoms || t('checkIn.noSkinSymptoms') });
   }
 
   return (
     <Section
       title={
-        bites.some(({ timeBasis }) => timeBasis === 'noticed')
+        bites.some(isRashRecord)
           ? t('checkIn.onTheSkin')
           : t('checkIn.atTheBite', { count: bites.length })
       }
       accessory={
-        <TextButton
-          label={t('checkIn.compareRashes')}
-          onPress={() => router.navigate({ pathname: '/help/rash', params: { source: 'checkIn' } })}
-        />
+        !isOpenedForRash && (
+          <TextButton
+            label={t('checkIn.compareRashes')}
+            onPress={() =>
+              router.navigate({ pathname: '/help/rash', params: { source: 'checkIn' } })
+            }
+          />
+        )
       }
     >
       <Card>
@@ -67,7 +81,8 @@ export function BiteAnswerList({ bites, groupId }: BiteAnswerListProps): ReactEl
             subtitle={[bite.bodySiteText, formatDay(bite, time), describePreviousCheckIn(bite.id)]
               .filter(Boolean)
               .join(' · ')}
-            isOnlyBite={bites.length === 1}
+            previousDiameterCm={getLargestDiameter(listPreviousSymptoms(bite.id) ?? [])}
+            isInitiallyExpanded={bites.length === 1 || undescribedRashIds.includes(bite.id)}
             canLeaveOut={includedCount > 1}
           />
         ))}

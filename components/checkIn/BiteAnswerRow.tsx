@@ -14,12 +14,18 @@ import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
-import { SKIN_SYMPTOM_CODES, type Bite } from '@/lib/domain/entities';
+import type { Bite } from '@/lib/domain/entities';
 import { MAX_CHECK_IN_PHOTO_COUNT } from '@/lib/domain/limits';
-import { listPresentCodes } from '@/lib/domain/symptomAnswers';
+import { isRashRecord } from '@/lib/domain/rashRecords';
+import {
+  getRednessWidth,
+  hasUnreportedGrowth,
+  listPresentCodes,
+} from '@/lib/domain/symptomAnswers';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
+import { GrowthHint } from './GrowthHint';
 import { SymptomField } from './SymptomField';
 
 const BADGE_SIZE = 28;
@@ -29,7 +35,9 @@ interface BiteAnswerRowProps {
   /** The number of its pin. */
   number: number;
   subtitle: string;
-  isOnlyBite: boolean;
+  /** 0 when the previous check-in measured nothing. */
+  previousDiameterCm: number;
+  isInitiallyExpanded: boolean;
   canLeaveOut: boolean;
 }
 
@@ -38,7 +46,8 @@ export function BiteAnswerRow({
   bite,
   number,
   subtitle,
-  isOnlyBite,
+  previousDiameterCm,
+  isInitiallyExpanded,
   canLeaveOut,
 }: BiteAnswerRowProps): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +63,7 @@ export function BiteAnswerRow({
   const { errors } = useFormState({ control, name: path });
   const hasPhotos = photos.length > 0;
   const { isExpanded, toggleExpansion } = useExpansion(
-    isOnlyBite || hasPhotos,
+    isInitiallyExpanded || hasPhotos,
     errors.bites?.[bite.id] !== undefined || (hasPhotos && saveError !== null),
   );
 
@@ -100,14 +109,25 @@ export function BiteAnswerRow({
       <CollapsibleFields isExpanded={isOpen}>
         <Separator />
         <Card>
-          {SKIN_SYMPTOM_CODES.map((code) => (
-            <SymptomField key={code} code={code} path={`${path}.symptoms`} />
-          ))}
+          <SymptomField code="redness" path={`${path}.symptoms`}>
+            {hasUnreportedGrowth(symptoms, previousDiameterCm) && (
+              <GrowthHint previousDiameterCm={previousDiameterCm} />
+            )}
+          </SymptomField>
+          <SymptomField
+            code="expanding_rash"
+            path={`${path}.symptoms`}
+            initialDetail={getRednessWidth(symptoms)}
+          />
+          <SymptomField code="swelling" path={`${path}.symptoms`} />
           <CardBody>
             <PhotoField name={`${path}.photos`} maxCount={MAX_CHECK_IN_PHOTO_COUNT} />
           </CardBody>
           {canLeaveOut && (
-            <TextButton label={t('checkIn.leaveOut')} onPress={() => setIsIncluded(false)} />
+            <TextButton
+              label={t(isRashRecord(bite) ? 'checkIn.leaveOutRash' : 'checkIn.leaveOut')}
+              onPress={() => setIsIncluded(false)}
+            />
           )}
         </Card>
       </CollapsibleFields>

@@ -68,9 +68,9 @@ export function CheckInForm({
 
   return (
     <RecordForm form={form} saveTask={saveTask} {...frameProps}>
-      <CheckInHeader personName={scope.personName} onTimeChange={updateListedBites} />
+      <CheckInHeader bites={bites} personName={scope.personName} onTimeChange={updateListedBites} />
       <PinsCard bites={bites} scope={scope} />
-      <BiteAnswerList bites={bites} groupId={groupId} />
+      <BiteAnswerList bites={bites} scope={scope} />
       <Section title={t('checkIn.wholeBody')}>
         <Card>
           {WHOLE_BODY_SYMPTOM_CODES.map((code) => (
@@ -84,7 +84,7 @@ export function CheckInForm({
           <DeleteRecordRow messageGroup="checkIn" deleteTask={frameProps.deleteTask} />
         </Card>
       )}
-      <NoSymptomsQuestion />
+      <NoSymptomsQuestion undescribedRashIds={scope.undescribedRashIds} />
     </RecordForm>
   );
 }

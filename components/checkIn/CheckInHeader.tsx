@@ -11,22 +11,29 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
+import type { Bite } from '@/lib/domain/entities';
 import type { Time } from '@/lib/domain/recordedTime';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { formatRecordCount } from '@/lib/i18n/formatRecordCount';
 
-import { useCheckInTime, useIncludedBiteCount } from './useCheckInState';
+import { useCheckInTime, useIncludedBites } from './useCheckInState';
 
 interface CheckInHeaderProps {
+  bites: Bite[];
   personName: string | null;
   onTimeChange: (time: Time) => void;
 }
 
 /** The question, and a line with the number of bites and the time, which opens the time fields. */
-export function CheckInHeader({ personName, onTimeChange }: CheckInHeaderProps): ReactElement {
+export function CheckInHeader({
+  bites,
+  personName,
+  onTimeChange,
+}: CheckInHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatRecentDateTime } = useFormatters();
   const { time, now, isToday } = useCheckInTime();
-  const biteCount = useIncludedBiteCount();
+  const includedBites = useIncludedBites(bites);
   const {
     field: { ref, onChange },
     fieldState,
@@ -53,8 +60,8 @@ export function CheckInHeader({ personName, onTimeChange }: CheckInHeaderProps):
         onPress={toggleExpansion}
         style={[styles.timeLine, !isExpanded && styles.collapsedTimeLine]}
       >
-        {biteCount > 1 && (
-          <Text color="textSecondary">{`${t('terms.biteCount', { count: biteCount })} ·`}</Text>
+        {includedBites.length > 1 && (
+          <Text color="textSecondary">{`${formatRecordCount(t, includedBites)} ·`}</Text>
         )}
         <Text variant="bodyStrong" color="accent">
           {timeText}

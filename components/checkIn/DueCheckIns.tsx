@@ -37,11 +37,11 @@ export function DueCheckIns({ scopes }: DueCheckInsProps): ReactElement | null {
   }
 
   function handleSaved({ groupId, biteIds, needsDoctor }: SavedCheckIn): void {
+    addSavedCheckIn(groupId);
     if (firstDueBiteId !== undefined && otherDueBiteIds.length === 0) {
       openBite(firstDueBiteId);
       return;
     }
-    addSavedCheckIn(groupId);
     if (needsDoctor) {
       setAdviceBiteId(biteIds[0]);
     } else {

@@ -8,18 +8,27 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
+import type { Bite } from '@/lib/domain/entities';
+import { formatRecordCount } from '@/lib/i18n/formatRecordCount';
 
-import { useCheckInTime, useHasSymptoms, useIncludedBiteCount } from './useCheckInState';
+import { useCheckInTime, useHasSymptoms } from './useCheckInState';
+
+interface NoSymptomsButtonProps {
+  includedBites: Bite[];
+}
 
 /** Saves with one tap. It is disabled once a symptom is on. */
-export function NoSymptomsButton(): ReactElement {
+export function NoSymptomsButton({ includedBites }: NoSymptomsButtonProps): ReactElement {
   const { t } = useTranslation();
   const { saveForm } = useRecordForm();
   const { isToday } = useCheckInTime();
-  const count = useIncludedBiteCount();
   const hasSymptoms = useHasSymptoms();
   const label = t(isToday ? 'checkIn.today.noSymptoms' : 'checkIn.pastDay.noSymptoms');
-  const hint = hasSymptoms ? t('checkIn.symptomsSelected') : t('checkIn.noSymptomsHint', { count });
+  const saveHint =
+    includedBites.length > 1
+      ? t('checkIn.savesFor', { recordCount: formatRecordCount(t, includedBites) })
+      : t('checkIn.tapToSave');
+  const hint = hasSymptoms ? t('checkIn.symptomsSelected') : saveHint;
   return (
     <Touchable
       aria-label={label}

@@ -1,26 +1,36 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveQuestion } from '@/components/form/useSaveQuestion';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { hasAnySymptom } from '@/lib/domain/checkInFormValues';
+import { hasAnySymptom, hasUnansweredRash } from '@/lib/domain/checkInFormValues';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
 
-/** Save without a symptom asks first, because a photo or a note may describe one. */
-export function NoSymptomsQuestion(): ReactElement {
+interface NoSymptomsQuestionProps {
+  undescribedRashIds: string[];
+}
+
+/** Save asks before it records no symptom at all, or none for a rash that has no check-in yet. */
+export function NoSymptomsQuestion({ undescribedRashIds }: NoSymptomsQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { getValues } = useFormContext<CheckInFormValues>();
-  const { sheetState, confirmSave } = useSaveQuestion(() => !hasAnySymptom(getValues()));
+  const isRashUnanswered = useWatch({
+    compute: (values: CheckInFormValues) => hasUnansweredRash(values, undescribedRashIds),
+  });
+  const { sheetState, confirmSave } = useSaveQuestion(
+    () => isRashUnanswered || !hasAnySymptom(getValues()),
+  );
+  const messageGroup = isRashUnanswered ? 'checkIn.noRashQuestion' : 'checkIn.noSymptomsQuestion';
   return (
     <ConfirmationDialog
       {...sheetState}
       isDestructive={false}
       icon="help"
-      title={t('checkIn.noSymptomsQuestion.title')}
-      message={t('checkIn.noSymptomsQuestion.message')}
-      confirmLabel={t('checkIn.noSymptomsQuestion.confirm')}
-      cancelLabel={t('checkIn.noSymptomsQuestion.cancel')}
+      title={t(`${messageGroup}.title`)}
+      message={t(`${messageGroup}.message`)}
+      confirmLabel={t(`${messageGroup}.confirm`)}
+      cancelLabel={t(`${messageGroup}.cancel`)}
       onConfirm={confirmSave}
     />
   );

@@ -11,6 +11,7 @@ import type { Bite } from '@/lib/domain/entities';
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 
 import { NoSymptomsButton } from './NoSymptomsButton';
+import { useIncludedBites } from './useCheckInState';
 
 const FIGURE_HEIGHTS = { short: 120, regular: 156 };
 const MIN_TEXT_WIDTH = 120;
@@ -20,14 +21,16 @@ interface PinsCardProps {
   scope: CheckInScope;
 }
 
-/** Shows where to look, above the one-tap answer. */
+/** Shows where to look, above the one-tap answer, which never covers an undescribed rash. */
 export function PinsCard({
   bites,
-  scope: { personName, needsRashDescription },
+  scope: { personName, undescribedRashIds },
 }: PinsCardProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const figureHeight = FIGURE_HEIGHTS[useIsShortWindow() ? 'short' : 'regular'];
+  const includedBites = useIncludedBites(bites);
+  const needsRashDescription = includedBites.some(({ id }) => undescribedRashIds.includes(id));
   const count = bites.length;
   const feelingQuestion =
     personName === null
@@ -54,7 +57,7 @@ export function PinsCard({
           </Text>
         </View>
       </View>
-      {!needsRashDescription && <NoSymptomsButton />}
+      {!needsRashDescription && <NoSymptomsButton includedBites={includedBites} />}
     </Card>
   );
 }

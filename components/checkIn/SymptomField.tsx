@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,10 +19,19 @@ type AnswersPath = 'symptoms' | `bites.${string}.symptoms`;
 interface SymptomFieldProps {
   code: SymptomCode;
   path: AnswersPath;
+  /** Fills an empty detail field when the symptom is switched on. */
+  initialDetail?: string;
+  /** Shown below the fields while the symptom is on. */
+  children?: ReactNode;
 }
 
 /** A switch that reveals the severity, which has no default, and the symptom's measurement or text. */
-export function SymptomField({ code, path }: SymptomFieldProps): ReactElement {
+export function SymptomField({
+  code,
+  path,
+  initialDetail = '',
+  children,
+}: SymptomFieldProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value: answer = EMPTY_ANSWER, onChange },
@@ -35,13 +44,19 @@ export function SymptomField({ code, path }: SymptomFieldProps): ReactElement {
   const symptom = t(`terms.symptoms.${code}`);
   const detailType = DETAIL_TYPES[code];
   const hasHint = code === 'redness' || code === 'expanding_rash' || code === 'facial_weakness';
+
+  function setIsPresent(isPresent: boolean): void {
+    const detail = isPresent && answer.detail.trim() === '' ? initialDetail : answer.detail;
+    onChange({ ...answer, isPresent, detail });
+  }
+
   return (
     <FieldAnchor ref={ref}>
       <SwitchRow
         title={symptom}
         subtitle={hasHint ? t(`checkIn.hints.${code}`) : undefined}
         value={answer.isPresent}
-        onChange={(isPresent) => onChange({ ...answer, isPresent })}
+        onChange={setIsPresent}
       />
       {answer.isPresent && (
         <CardBody style={styles.details}>
@@ -66,6 +81,7 @@ export function SymptomField({ code, path }: SymptomFieldProps): ReactElement {
               onChangeText={(detail) => onChange({ ...answer, detail })}
             />
           )}
+          {children}
         </CardBody>
       )}
     </FieldAnchor>

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { hasAnySymptom, listIncludedBiteIds } from '@/lib/domain/checkInFormValues';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
+import type { Bite } from '@/lib/domain/entities';
 import { getEpochDay, type Time } from '@/lib/domain/recordedTime';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 
@@ -12,8 +13,11 @@ export function useCheckInTime(): { time: Time; now: Date; isToday: boolean } {
   return { time, now, isToday: getEpochDay(time) === getEpochDay(now) };
 }
 
-export function useIncludedBiteCount(): number {
-  return useWatch({ compute: ({ bites }: CheckInFormValues) => listIncludedBiteIds(bites).length });
+export function useIncludedBites(listedBites: Bite[]): Bite[] {
+  const biteIds = useWatch({
+    compute: ({ bites }: CheckInFormValues) => listIncludedBiteIds(bites),
+  });
+  return listedBites.filter(({ id }) => biteIds.includes(id));
 }
 
 export function useHasSymptoms(): boolean {

@@ -14,13 +14,14 @@ import {
   type ExportChoices,
   type ExportSelection,
 } from '@/lib/domain/exportSelection';
+import { countBitesAndRashes, isRashRecord } from '@/lib/domain/rashRecords';
 
 import { PersonPicker } from './PersonPicker';
 
 function countRecords(bites: BiteSummary[]): TileCounts {
   return {
     personCount: new Set(bites.map(({ personId }) => personId)).size,
-    biteCount: bites.length,
+    ...countBitesAndRashes(bites),
   };
 }
 
@@ -39,6 +40,9 @@ export function ExportChoiceFields({
 }: ExportChoiceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [selectedBite] = selectedBites;
+  const messageGroup = bites.some(isRashRecord)
+    ? 'report.export.entryScopes'
+    : 'report.export.biteScopes';
 
   /** "One person" starts with the person of the chosen bite. */
   function selectBite(biteId: string): void {
@@ -55,13 +59,13 @@ export function ExportChoiceFields({
 
   return (
     <>
-      <Section title={t('report.export.scope')}>
+      <Section title={t(`${messageGroup}.title`)}>
         <ChipGroup
           variant="segments"
-          label={t('report.export.scope')}
+          label={t(`${messageGroup}.title`)}
           options={EXPORT_SCOPES.map((value) => ({
             value,
-            label: t(`report.export.scopes.${value}`),
+            label: t(`${messageGroup}.${value}`),
           }))}
           value={scope}
           onChange={(value) => onChange({ scope: value })}

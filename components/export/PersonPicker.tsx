@@ -8,6 +8,7 @@ import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { groupBy } from '@/lib/domain/groupBy';
+import { formatRecordCount } from '@/lib/i18n/formatRecordCount';
 
 interface PersonPickerProps {
   bites: BiteSummary[];
@@ -19,11 +20,11 @@ interface PersonPickerProps {
 export function PersonPicker({ bites, selectedId, onSelect }: PersonPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('report.export.scopes.person')}>
+    <View role="radiogroup" aria-label={t('report.export.biteScopes.person')}>
       <Card>
         {[...groupBy(bites, (bite) => bite.personId)].map(([personId, personBites]) => {
           const title = personBites[0].personName ?? t('report.unnamedPerson');
-          const subtitle = t('terms.biteCount', { count: personBites.length });
+          const subtitle = formatRecordCount(t, personBites);
           const isSelected = personId === selectedId;
           return (
             <Touchable

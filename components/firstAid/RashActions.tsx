@@ -39,7 +39,6 @@ export function RashActions(): ReactElement {
       <Button {...recordProps} isCompact variant="secondary" />
       <BitePickerSheet
         {...sheetState}
-        title={t('firstAid.rash.chooseBite')}
         bites={bites}
         onSelect={(bite) => closeSheet(() => openCheckIn(bite))}
       />

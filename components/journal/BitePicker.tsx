@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import type { BiteSummary } from '@/lib/domain/entities';
+import { getPickerTitleKey } from '@/lib/i18n/messageKeys';
 
 import { BitePickerSheet } from './BitePickerSheet';
 import { BiteRow } from './BiteRow';
@@ -28,12 +29,11 @@ export function BitePicker({ bites, selectedBite, onSelect }: BitePickerProps): 
       <BiteRow
         bite={selectedBite}
         accessory={<Icon name="chevronDown" size={16} />}
-        accessibilityHint={t('overview.chooseBite')}
+        accessibilityHint={t(getPickerTitleKey(bites))}
         onPress={() => setIsOpen(true)}
       />
       <BitePickerSheet
         isVisible={isOpen}
-        title={t('overview.chooseBite')}
         bites={bites}
         selectedBiteId={selectedBite.id}
         onSelect={selectBite}

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RadioIndicator } from '@/components/ui/RadioIndicator';
@@ -8,11 +9,12 @@ import { ListSheet } from '@/components/ui/Sheet';
 import type { SheetState } from '@/components/ui/SheetModal';
 import { SPACING } from '@/constants/layout';
 import type { BiteSummary } from '@/lib/domain/entities';
+import { getPickerTitleKey } from '@/lib/i18n/messageKeys';
 
 import { BiteRow } from './BiteRow';
 
 interface BitePickerSheetProps extends SheetState {
-  title: string;
+  title?: string;
   bites: BiteSummary[];
   selectedBiteId?: string;
   /** Shown above the bites. */
@@ -28,8 +30,9 @@ export function BitePickerSheet({
   onSelect,
   ...sheetState
 }: BitePickerSheetProps): ReactElement {
+  const { t } = useTranslation();
   return (
-    <ListSheet {...sheetState} title={title}>
+    <ListSheet {...sheetState} title={title ?? t(getPickerTitleKey(bites))}>
       <FlashList
         data={bites}
         keyExtractor={(bite) => bite.id}

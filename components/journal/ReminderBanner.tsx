@@ -13,7 +13,7 @@ import type { BiteSummary } from '@/lib/domain/entities';
 import { getDaysUntilDue, isDue } from '@/lib/domain/reminders';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
-import { formatPersonBites } from '@/lib/i18n/formatPersonBites';
+import { formatPersonRecords } from '@/lib/i18n/formatRecordCount';
 
 const MIN_SUMMARY_WIDTH = 190;
 
@@ -55,7 +55,13 @@ export function ReminderBanner({
     persons.flatMap(({ biteIds }) => biteIds).length === 1
       ? `${t('terms.day', { dayOffset: firstReminder.dayOffset })} · ${formatBiteTitle(firstBite)}`
       : persons
-          .map((person) => formatPersonBites(t, person.personName, person.biteIds.length))
+          .map(({ personName, biteIds }) =>
+            formatPersonRecords(
+              t,
+              personName,
+              bites.filter(({ id }) => biteIds.includes(id)),
+            ),
+          )
           .join(', ');
   return (
     <View style={[styles.banner, isAnyoneDue && styles.dueBanner]}>

@@ -7,7 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 
-export function NoBitesState(): ReactElement {
+interface NoBitesStateProps {
+  hasFirstAidButton?: boolean;
+}
+
+export function NoBitesState({ hasFirstAidButton = true }: NoBitesStateProps): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   return (
@@ -16,11 +20,13 @@ export function NoBitesState(): ReactElement {
       title={t('journal.empty.title')}
       message={t('journal.empty.message')}
     >
-      <Button
-        icon="firstAid"
-        label={t('states.openFirstAid')}
-        onPress={() => openTab('/first-aid')}
-      />
+      {hasFirstAidButton && (
+        <Button
+          icon="firstAid"
+          label={t('states.openFirstAid')}
+          onPress={() => openTab('/first-aid')}
+        />
+      )}
       <Button
         variant="plain"
         isCompact

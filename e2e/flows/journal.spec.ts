@@ -84,3 +84,13 @@ test('a rash that grows for two weeks ends in the doctor panel and a report of e
   const reportPage = await reportPagePromise;
   await expect(reportPage.locator('body')).toContainText(/2\scm.*3\.5\scm.*6\scm/s);
 });
+
+test('the empty Journal has one First aid button, in view at 320 × 568', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/?scenario=empty');
+  await page.getByText('No bites recorded').waitFor();
+
+  await expect(
+    page.getByRole('button', { name: /^(Remove a tick|Open First aid)$/ }),
+  ).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,8 @@
 import { count, countDistinct, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { countBitesAndRashes } from '@/lib/domain/rashRecords';
+
 import type { Database } from './database';
 import {
   analysisTable,
@@ -14,6 +16,7 @@ import {
 
 export interface RecordCounts {
   biteCount: number;
+  rashCount: number;
   /** The rows of a group count once. */
   checkInCount: number;
   photoCount: number;
@@ -27,7 +30,9 @@ function countRows(database: Database, table: SQLiteTable, rowCount = count()): 
 
 export function selectRecordCounts(database: Database): RecordCounts {
   return {
-    biteCount: countRows(database, biteTable),
+    ...countBitesAndRashes(
+      database.select({ timeBasis: biteTable.timeBasis }).from(biteTable).all(),
+    ),
     checkInCount: countRows(database, checkInTable, countDistinct(checkInTable.groupId)),
     photoCount: countRows(database, photoTable),
     hasRecords: [biteTable, personTable, doctorVisitTable].some(

@@ -19,8 +19,8 @@ export interface CheckInScope {
   sourceBiteIds: string[];
   /** The rows of the check-in that is edited. Empty for a new one. */
   storedRows: CheckInDetail[];
-  /** The source is a rash without a tick, which no check-in has described yet. */
-  needsRashDescription: boolean;
+  /** The person's rash records that have no check-in yet. */
+  undescribedRashIds: string[];
 }
 
 function hasBiteInput({ symptoms, photos }: BiteAnswers): boolean {
@@ -98,4 +98,12 @@ export function hasAnySymptom({ symptoms, bites }: CheckInFormValues): boolean {
     bite.isIncluded ? bite.symptoms : [],
   );
   return [symptoms, ...skinAnswers].some((answers) => listPresentCodes(answers).length > 0);
+}
+
+/** Whether saving would record no skin symptom for one of `rashIds`. */
+export function hasUnansweredRash({ bites }: CheckInFormValues, rashIds: string[]): boolean {
+  return rashIds.some((rashId) => {
+    const answers = bites[rashId];
+    return answers?.isIncluded && listPresentCodes(answers.symptoms).length === 0;
+  });
 }

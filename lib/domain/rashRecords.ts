@@ -13,3 +13,11 @@ export function needsRashDescription(
 ): boolean {
   return isRashRecord(bite) && bite.latestCheckInAt === null;
 }
+
+export function countBitesAndRashes(records: TimeBasisFields[]): {
+  biteCount: number;
+  rashCount: number;
+} {
+  const rashCount = records.filter(isRashRecord).length;
+  return { biteCount: records.length - rashCount, rashCount };
+}

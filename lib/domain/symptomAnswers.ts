@@ -80,6 +80,19 @@ export function listPresentCodes(answers: SymptomAnswers): SymptomCode[] {
   return SYMPTOM_CODES.filter((code) => answers[code]?.isPresent);
 }
 
+/** Returns the typed width of the redness, or an empty string while it is off. */
+export function getRednessWidth({ redness }: SymptomAnswers): string {
+  return redness?.isPresent ? redness.detail : '';
+}
+
+/** Whether the redness is wider than a measured `previousDiameterCm` while `expanding_rash` is off. */
+export function hasUnreportedGrowth(answers: SymptomAnswers, previousDiameterCm: number): boolean {
+  const diameterCm = parseMeasurement('diameter', getRednessWidth(answers)) ?? 0;
+  return (
+    previousDiameterCm > 0 && diameterCm > previousDiameterCm && !answers.expanding_rash?.isPresent
+  );
+}
+
 /** `answers` must have passed `validateAnswer`. */
 export function convertToSymptoms(answers: SymptomAnswers): Symptom[] {
   return SYMPTOM_CODES.flatMap((code) => {

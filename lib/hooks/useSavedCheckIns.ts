@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 
@@ -18,8 +18,9 @@ function clearSavedCheckIns(): void {
   useSavedGroupStore.setState(useSavedGroupStore.getInitialState());
 }
 
-/** Returns the rows of each due check-in that was just saved, until the user leaves the screen or the app. */
+/** Returns the rows of each check-in that was just saved, until the user leaves the screen or the app. */
 export function useSavedCheckIns(): CheckInDetail[][] {
+  const isFocused = useIsFocused();
   const groupIds = useSavedGroupStore((state) => state.groupIds);
   const { data } = useServiceQuery(['savedCheckIns', groupIds], ({ database }) =>
     groupIds.map((groupId) => selectGroupRows(database, groupId)).filter((rows) => rows.length > 0),
@@ -28,5 +29,6 @@ export function useSavedCheckIns(): CheckInDetail[][] {
   useFocusEffect(useCallback(() => clearSavedCheckIns, []));
   useForegroundEffect(clearSavedCheckIns);
 
-  return data ?? [];
+  // The Journal stays mounted below Bite detail, and must not announce the same check-in.
+  return isFocused ? (data ?? []) : [];
 }

@@ -1,5 +1,6 @@
 import type { CheckInDay } from '@/lib/domain/checkInDays';
 import type { ReportBite } from '@/lib/domain/personReport';
+import { isRashRecord } from '@/lib/domain/rashRecords';
 
 import { formatNumberRanges } from './fragments';
 import { html, type Html } from './html';
@@ -12,7 +13,7 @@ export function renderBiteNumber({ number, bodyPin }: ReportBite): Html {
 
 /** Bite 3 · Behind the left knee */
 export function formatSectionTitle({ t, formatBodySite }: ReportContext, bite: ReportBite): string {
-  const titleKey = bite.timeBasis === 'noticed' ? 'report.rashTitle' : 'report.biteTitle';
+  const titleKey = isRashRecord(bite) ? 'report.rashTitle' : 'report.biteTitle';
   return t(titleKey, { number: bite.number, site: formatBodySite(bite) });
 }
 

@@ -1,6 +1,8 @@
 import { getBiteTime } from '@/lib/domain/biteTimes';
 import { isSkinSymptom } from '@/lib/domain/checkInGroups';
 import type { ReportBite } from '@/lib/domain/personReport';
+import { isRashRecord } from '@/lib/domain/rashRecords';
+import { formatRecordCount } from '@/lib/i18n/formatRecordCount';
 
 import { renderBiteNumber } from './biteNumbers';
 import { renderBodyMap } from './bodyMap';
@@ -11,14 +13,9 @@ import type { ReportContext } from './reportContext';
 /** The height of the figure in table rows. Only a longer table may continue on the next page. */
 const FIGURE_ROW_COUNT = 10;
 
-/** An entry without a tick is never called a bite. */
 function formatTitle({ t, bites }: ReportContext): string {
-  const rashCount = bites.filter(({ timeBasis }) => timeBasis === 'noticed').length;
-  const biteCount = bites.length - rashCount;
-  return joinParts([
-    biteCount > 0 && t('terms.biteCount', { count: biteCount }),
-    rashCount > 0 && t('report.bites.rashCount', { count: rashCount }),
-  ]);
+  const recordCount = formatRecordCount(t, bites);
+  return bites.some(isRashRecord) ? t('report.bites.withRashes', { recordCount }) : recordCount;
 }
 
 /** Returns an empty string when nothing is known. */

@@ -1,4 +1,5 @@
 import type { PersonReport } from '@/lib/domain/personReport';
+import { getReportMessageGroup } from '@/lib/i18n/messageKeys';
 
 import { BITE_STYLES } from './biteStyles';
 import { html } from './html';
@@ -12,11 +13,12 @@ export function buildReportHtml(reports: PersonReport[], options: ReportOptions)
   const sections = reports.map((report, index) =>
     renderPersonSection(createReportContext(report, options), index),
   );
+  const messageGroup = getReportMessageGroup(reports.flatMap(({ bites }) => bites));
   return html`<!doctype html>
     <html lang="${options.language}">
       <head>
         <meta charset="utf-8" />
-        <title>${options.t('report.title')}</title>
+        <title>${options.t(`${messageGroup}.title`)}</title>
         ${PAGE_STYLES} ${SUMMARY_STYLES} ${BITE_STYLES}
       </head>
       <body>

@@ -1,6 +1,7 @@
 import type { CheckInDay, DaySymptom } from '@/lib/domain/checkInDays';
 import { groupBy } from '@/lib/domain/groupBy';
 import type { ReportBite } from '@/lib/domain/personReport';
+import { isRashRecord } from '@/lib/domain/rashRecords';
 
 import { renderBiteNumber } from './biteNumbers';
 import { joinParts } from './fragments';
@@ -19,8 +20,7 @@ function renderSkinCaption(context: ReportContext, day: CheckInDay, bite: Report
 function formatWholeBodyCaption(context: ReportContext, day: CheckInDay): string | null {
   const { t, bites, formatDay } = context;
   const earlierBites = bites.filter(({ bittenAt }) => bittenAt <= day.at);
-  const lastBite =
-    earlierBites.findLast(({ timeBasis }) => timeBasis !== 'noticed') ?? earlierBites.at(-1);
+  const lastBite = earlierBites.findLast((bite) => !isRashRecord(bite)) ?? earlierBites.at(-1);
   if (!lastBite) {
     return null;
   }

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Person } from '@/lib/domain/entities';
 import { RED_RASH_DIAMETER_CM } from '@/lib/domain/level';
 import { listSelectedBites } from '@/lib/domain/personReport';
+import { getReportMessageGroup } from '@/lib/i18n/messageKeys';
 
 import { renderBiteOverview } from './biteOverview';
 import { renderBiteSection } from './biteSection';
@@ -48,7 +49,7 @@ export function renderPersonSection(context: ReportContext, personIndex: number)
   return html`<section style="page: ${pageName}">
     ${renderPageFooter(context, pageName, personName)}
     <header>
-      <h1>${t('report.title')}</h1>
+      <h1>${t(`${getReportMessageGroup(bites)}.title`)}</h1>
       <p class="small">
         ${t('report.generatedOn', { date: formatDate(generatedAt) })} · ${t('report.disclaimer')}
       </p>

@@ -4,12 +4,14 @@ import { selectPerson } from '@/lib/db/personQueries';
 import { selectOpenReminders } from '@/lib/db/reminderQueries';
 import type { CheckInScope } from '@/lib/domain/checkInFormValues';
 import { listDuePersons } from '@/lib/domain/duePersons';
+import { findLatestCheckIn } from '@/lib/domain/level';
+import { isRashRecord } from '@/lib/domain/rashRecords';
 
 import type { ServiceContext } from './serviceContext';
 
 /** For a new check-in. `sourceBiteIds` belong to one person. Returns null when none of them exists. */
 export function loadNewCheckInScope(
-  { database }: ServiceContext,
+  { database, getCurrentTime }: ServiceContext,
   sourceBiteIds: string[],
 ): CheckInScope | null {
   const [sourceBite] = selectBites(database, sourceBiteIds);
@@ -17,13 +19,16 @@ export function loadNewCheckInScope(
     return null;
   }
   const { personId } = sourceBite;
+  const bites = selectPersonBites(database, personId);
+  const undescribedRashes = bites
+    .filter(isRashRecord)
+    .filter(({ id }) => !findLatestCheckIn(selectCheckIns(database, [id]), getCurrentTime()));
   return {
     personName: selectPerson(database, personId)?.name ?? null,
-    bites: selectPersonBites(database, personId),
+    bites,
     sourceBiteIds,
     storedRows: [],
-    needsRashDescription:
-      sourceBite.timeBasis === 'noticed' && selectCheckIns(database, [sourceBite.id]).length === 0,
+    undescribedRashIds: undescribedRashes.map(({ id }) => id),
   };
 }
 

@@ -21,6 +21,7 @@ import {
   listOpenAdvice,
   type OpenAdvice,
 } from '@/lib/domain/openAdvice';
+import { isDue } from '@/lib/domain/reminders';
 
 import type { ServiceContext } from './serviceContext';
 
@@ -88,6 +89,8 @@ export interface BiteFollowUp extends BiteDetail {
   latestCheckInAt: string | null;
   /** The first visit at or after `latestCheckIn`. */
   closingVisit: DoctorVisit | undefined;
+  /** The person's first reminder that is not due yet, of any bite. */
+  nextReminder: OpenReminder | undefined;
 }
 
 export function loadBiteFollowUp(context: ServiceContext, biteId: string): BiteFollowUp | null {
@@ -114,5 +117,8 @@ export function loadBiteFollowUp(context: ServiceContext, biteId: string): BiteF
     closingVisit:
       latestCheckIn &&
       findClosingVisit({ ...latestCheckIn, personId: bite.personId }, doctorVisits, now),
+    nextReminder: selectOpenReminders(context.database).find(
+      (reminder) => reminder.personId === bite.personId && !isDue(reminder, now),
+    ),
   };
 }

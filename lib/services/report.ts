@@ -1,5 +1,6 @@
 import { formatLocalIsoDate } from '@/lib/domain/localDate';
 import { listSelectedBites } from '@/lib/domain/personReport';
+import { getReportMessageGroup } from '@/lib/i18n/messageKeys';
 import { buildReportHtml } from '@/lib/report/buildReportHtml';
 import { withTimeout } from '@/lib/withTimeout';
 
@@ -34,9 +35,13 @@ function printReport(
 }
 
 /** An export is kept until the next one, since an app may read it after the share sheet closes. */
-async function replaceExports(context: ServiceContext, printedUri: string): Promise<string> {
-  const { t, temporaryStorage } = context;
-  const fileName = `${t('report.fileName')}-${formatLocalIsoDate(context.getCurrentTime())}.pdf`;
+async function replaceExports(
+  context: ServiceContext,
+  printedUri: string,
+  baseName: string,
+): Promise<string> {
+  const { temporaryStorage } = context;
+  const fileName = `${baseName}-${formatLocalIsoDate(context.getCurrentTime())}.pdf`;
   await temporaryStorage.deleteExports();
   return temporaryStorage.moveToExports(printedUri, fileName);
 }
@@ -67,7 +72,8 @@ async function createPdf(
     await context.temporaryStorage.deleteFile(printedUri);
   }
   throwIfAborted(signal);
-  return replaceExports(context, printedUri);
+  const messageGroup = getReportMessageGroup(reports.flatMap((report) => report.bites));
+  return replaceExports(context, printedUri, t(`${messageGroup}.fileName`));
 }
 
 /**

@@ -99,3 +99,17 @@ describe('user text', () => {
     expect((await exportText()).match(/Slept badly/g)).toHaveLength(1);
   });
 });
+
+describe('a report of a rash without a tick', () => {
+  beforeEach(() => addBite(device, { timeBasis: 'noticed' }));
+
+  it('names no bite in its text', async () => {
+    expect(await exportText()).not.toMatch(/bite/i);
+  });
+
+  it('names no bite in its file name', async () => {
+    await exportAllBites(device);
+
+    expect(device.sharedFiles[0].uri).toMatch(/\/Rash-report-2027-06-10\.pdf$/);
+  });
+});

@@ -83,7 +83,7 @@ describe('the table of bites', () => {
     await addBite(device);
     await addBite(device, { timeBasis: 'noticed' });
 
-    expect(await exportSummary()).toContain('1 bite · 1 rash, no tick seen');
+    expect(await exportSummary()).toContain('1 bite and 1 rash (no tick seen)');
   });
 });
 

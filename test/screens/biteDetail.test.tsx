@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { chooseBodySite } from '@/test/support/formActions';
 import { addBite, addCheckIn, createDraftPhotos, loadBites } from '@/test/support/journalRecords';
 import { listLabels } from '@/test/support/listLabels';
-import { renderApp } from '@/test/support/renderApp';
+import { navigateBack, renderApp } from '@/test/support/renderApp';
 import { failNextStatement } from '@/test/support/testDevice';
 import { pressButton } from '@/test/support/userActions';
 import { setUpWeekOldBite } from '@/test/support/weekOldBite';
@@ -105,6 +105,55 @@ describe('Bite detail', () => {
       expect(screen.getByText('This entry no longer exists')).toBeOnTheScreen();
     },
   );
+});
+
+describe('the confirmation of a saved check-in', () => {
+  const NEXT_DATE_TEXT = 'Next check-in: 15 June 2027';
+
+  it.each([
+    ['Bite detail', () => `/bite/${biteId}`, 'Add check-in'],
+    ['the banner', () => '/', 'Check in'],
+  ])('names the next date after a check-in from %s', async (_, getUrl, buttonName) => {
+    await renderApp({ device, initialUrl: getUrl() });
+
+    await pressButton(buttonName);
+    await pressButton('No symptoms today');
+
+    expect(screen.getByText(NEXT_DATE_TEXT)).toBeOnTheScreen();
+  });
+
+  it("names the date of the person's other bite when that is earlier", async () => {
+    await addBite(device, { personName: 'Mia' });
+    await openBite();
+
+    await pressButton('Add check-in');
+    await pressButton('No symptoms today');
+
+    expect(screen.getByText('Next check-in: 11 June 2027')).toBeOnTheScreen();
+  });
+
+  it('is not repeated in the Journal', async () => {
+    await renderApp({ device });
+    await pressButton('Check in');
+    await pressButton('No symptoms today');
+
+    await navigateBack();
+
+    expect(screen.queryByText(NEXT_DATE_TEXT)).toBeNull();
+  });
+});
+
+it.each([
+  ['2027-07-13T23:59', 0],
+  ['2027-07-14T00:00', 1],
+])('at %s states %i times that watching has ended', async (localTime, expectedCount) => {
+  device.now = new Date('2027-07-13T19:05');
+  await addCheckIn(device, biteId);
+  device.now = new Date(localTime);
+
+  await openBite();
+
+  expect(screen.queryAllByText('The six weeks of watching are over')).toHaveLength(expectedCount);
 });
 
 it('does not call an unknown link a deleted entry', async () => {

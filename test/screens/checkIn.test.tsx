@@ -109,6 +109,54 @@ describe('Check-in', () => {
   });
 });
 
+describe('a redness that was 2 cm wide last time', () => {
+  const WIDTH_LABEL = 'Width at the widest point, in cm';
+  const GROWTH_HINT = 'Wider than last time (2 cm)';
+
+  beforeEach(async () => {
+    await addCheckIn(device, biteId, { severities: { redness: 1 }, rashDiameter: '2' });
+    await openNewCheckIn();
+    await chooseSymptom('Redness');
+  });
+
+  it.each([
+    ['2', 0],
+    ['2,5', 1],
+  ])('at "%s" cm has %i growth hints', async (diameter, expectedCount) => {
+    await typeText(WIDTH_LABEL, diameter);
+
+    expect(screen.queryAllByText(GROWTH_HINT)).toHaveLength(expectedCount);
+  });
+
+  it('is not stored as an expanding rash unasked', async () => {
+    await typeText(WIDTH_LABEL, '7');
+    await pressButton('Save');
+
+    expect(loadBite(device, biteId).checkIns[1].symptoms).toMatchObject([{ code: 'redness' }]);
+  });
+
+  describe('at 7 cm, after "Expanding rash" is switched on', () => {
+    beforeEach(async () => {
+      await typeText(WIDTH_LABEL, '7');
+      await chooseSymptom('Expanding rash');
+    });
+
+    it('shows the width in both fields', () => {
+      expect(screen.getAllByDisplayValue('7')).toHaveLength(2);
+    });
+
+    it('has no growth hint', () => {
+      expect(screen.queryByText(GROWTH_HINT)).toBeNull();
+    });
+
+    it('is saved as red', async () => {
+      await pressButton('Save');
+
+      expect(loadBite(device, biteId).currentLevel).toBe('red');
+    });
+  });
+});
+
 describe('Save with only a note', () => {
   beforeEach(async () => {
     await openNewCheckIn();

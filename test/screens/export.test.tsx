@@ -66,7 +66,9 @@ describe('Export with bites', () => {
   });
 
   it('states that one bite comes with the last three months', () => {
-    expect(screen.getByText(/other bites and symptoms of the last three months/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/other entries and symptoms of the last three months/),
+    ).toBeOnTheScreen();
   });
 
   it('starts "One person" with the person of the picked bite', async () => {
@@ -104,7 +106,7 @@ describe('Export with bites', () => {
     expect(listExportedSites(device)).toEqual(['Arm', 'Neck', 'Leg']);
   });
 
-  it('suggests fewer bites when an export of several fails', async () => {
+  it('suggests fewer entries when an export of several fails', async () => {
     jest
       .spyOn(device.dependencies.pdfPrinter, 'printToFile')
       .mockRejectedValue(new Error('out of memory'));
@@ -112,7 +114,7 @@ describe('Export with bites', () => {
 
     await pressButton('Generate PDF');
 
-    expect(screen.getByText(/export fewer bites at once/)).toBeOnTheScreen();
+    expect(screen.getByText(/export fewer entries at once/)).toBeOnTheScreen();
   });
 
   describe('while the printer runs', () => {

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CheckInForm } from '@/components/checkIn/CheckInForm';
 import { QueryScreen } from '@/components/states/QueryScreen';
 import { useOpenBite } from '@/lib/hooks/useOpenBite';
+import { addSavedCheckIn } from '@/lib/hooks/useSavedCheckIns';
+import type { SavedCheckIn } from '@/lib/services/checkIns';
 import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
 import { loadNewCheckInScope } from '@/lib/services/checkInScope';
 
@@ -16,9 +18,15 @@ export default function CheckInScreen(): ReactElement {
     loadNewCheckInScope(context, [biteId]),
   );
   const title = t('checkIn.title');
+
+  function handleSaved({ groupId }: SavedCheckIn): void {
+    addSavedCheckIn(groupId);
+    openBite(biteId);
+  }
+
   return (
     <QueryScreen title={title} query={scopeQuery}>
-      {(scope) => <CheckInForm title={title} scope={scope} onSaved={() => openBite(biteId)} />}
+      {(scope) => <CheckInForm title={title} scope={scope} onSaved={handleSaved} />}
     </QueryScreen>
   );
 }

@@ -10,6 +10,10 @@ export const biteDetail: typeof english = {
   checkInCount_one: 'Kontrolle',
   checkInCount_other: 'Kontrollen',
   nextCheckIn: 'Fällig',
+  watchEnded: {
+    title: 'Die sechs Wochen Beobachtung sind vorbei',
+    message: 'Lassen Sie spätere Beschwerden ärztlich abklären und erwähnen Sie jeden Zeckenstich.',
+  },
   trend: 'Verlauf',
   plannedCheckIn: 'Kontrolle geplant',
   checkIns: 'Kontrollen',

@@ -273,7 +273,6 @@ export const firstAid: typeof english = {
       'Zeichnen Sie den Rand mit einem Stift nach. So sehen Sie, ob sie wächst.',
     ],
     checkIn: 'Neue Kontrolle',
-    chooseBite: 'Stich auswählen',
     recordWithoutTick: 'Rötung eintragen',
   },
   sources: {

@@ -9,11 +9,16 @@ export const journal: typeof english = {
   noBiteCaption: 'Draußen gewesen?\nNach Zecken absuchen.',
   removeTick: 'Zecke entfernen',
   sections: { watching: 'In Beobachtung', earlier: 'Früher' },
+  rashCount_one: '1 Rötung',
+  rashCount_other: '{{count}} Rötungen',
+  bitesAndRashes: '{{bites}} und {{rashes}}',
+  chooseBite: 'Stich auswählen',
+  chooseEntry: 'Eintrag auswählen',
   saved: {
     title_one: 'Kontrolle gespeichert',
     title_other: '{{count}} Kontrollen gespeichert',
     next: 'Nächste Kontrolle: {{date}}',
-    last: 'Es ist keine weitere Kontrolle geplant. Lassen Sie spätere Beschwerden ärztlich abklären und erwähnen Sie den Stich.',
+    last: 'Es ist keine weitere Kontrolle geplant. Lassen Sie spätere Beschwerden ärztlich abklären und erwähnen Sie jeden Zeckenstich.',
   },
   empty: {
     title: 'Keine Stiche eingetragen',

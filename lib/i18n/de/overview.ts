@@ -2,7 +2,6 @@ import type { overview as english } from '@/lib/i18n/en/overview';
 
 export const overview: typeof english = {
   title: 'Symptom\u00adverlauf',
-  chooseBite: 'Stich auswählen',
   overall: 'Gesamt',
   temperature: 'Gemessen, °C',
   absent: 'Nicht angegeben',

@@ -3,6 +3,7 @@ import type { report as english } from '@/lib/i18n/en/report';
 export const report: typeof english = {
   title: 'Zeckenstich-Bericht',
   fileName: 'Zeckenstich-Bericht',
+  rashOnly: { title: 'Bericht zur Hautrötung', fileName: 'Hautroetung-Bericht' },
   generatedOn: 'Erstellt am {{date}}',
   disclaimer: 'Eigene Angaben, keine Diagnose',
   origin: 'Eigene Angaben aus der App Tickmark. Keine Diagnose.',
@@ -53,8 +54,7 @@ export const report: typeof english = {
     unmarked_other: '{{count}} Einträge sind hier nicht nummeriert.',
   },
   bites: {
-    rashCount_one: '1 Rötung ohne Zeckenfund',
-    rashCount_other: '{{count}} Rötungen ohne Zeckenfund',
+    withRashes: '{{recordCount}} (keine Zecke gesehen)',
     whole: 'vollständig',
     notWhole: 'unvollständig',
     emphasis: 'Fett: Dort wurden Hautbeschwerden eingetragen.',
@@ -102,17 +102,22 @@ export const report: typeof english = {
       title: 'Das steht im PDF',
       summary: 'Eine Übersicht je Person',
       checkIns: 'Alle Kontrollen und Notizen',
-      photos: 'Bis zu sechs Fotos je Stich',
+      photos: 'Bis zu sechs Fotos je Stelle',
     },
     exportPdf: 'PDF teilen',
     generatePdf: 'PDF erstellen',
-    scope: 'Umfang',
-    scopes: { bite: 'Ein Stich', person: 'Eine Person', all: 'Alle Stiche' },
+    biteScopes: { title: 'Umfang', bite: 'Ein Stich', person: 'Eine Person', all: 'Alle Stiche' },
+    entryScopes: {
+      title: 'Umfang',
+      bite: 'Ein Eintrag',
+      person: 'Eine Person',
+      all: 'Alle Einträge',
+    },
     year: 'Jahr',
     allYears: 'Alle Jahre',
     summaryScope: {
-      bite: 'Die Übersicht zeigt auch die anderen Stiche und Beschwerden dieser Person aus den letzten drei Monaten, Arztbesuche und offene Empfehlungen.',
-      year: 'Unabhängig vom Jahr zeigt die Übersicht auch Stiche und Beschwerden der letzten drei Monate, Arztbesuche und offene Empfehlungen.',
+      bite: 'Die Übersicht zeigt auch die anderen Einträge und Beschwerden dieser Person aus den letzten drei Monaten, Arztbesuche und offene Empfehlungen.',
+      year: 'Unabhängig vom Jahr zeigt die Übersicht auch Einträge und Beschwerden der letzten drei Monate, Arztbesuche und offene Empfehlungen.',
     },
     privacy: {
       title: 'Sie entscheiden, wer es erhält',
@@ -130,7 +135,7 @@ export const report: typeof english = {
       message_one:
         'Ihr Tagebuch ist unverändert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
       message_other:
-        'Prüfen Sie den freien Speicher oder exportieren Sie weniger Stiche auf einmal.',
+        'Prüfen Sie den freien Speicher oder exportieren Sie weniger Einträge auf einmal.',
     },
   },
 };

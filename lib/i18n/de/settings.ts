@@ -36,6 +36,8 @@ export const settings: typeof english = {
     personCount_other: 'Personen',
     biteCount_one: 'Stich',
     biteCount_other: 'Stiche',
+    rashCount_one: 'Rötung',
+    rashCount_other: 'Rötungen',
     checkInCount_one: 'Kontrolle',
     checkInCount_other: 'Kontrollen',
     photoCount_one: 'Foto',

@@ -8,6 +8,10 @@ export const biteDetail = {
   checkInCount_one: 'Check-in',
   checkInCount_other: 'Check-ins',
   nextCheckIn: 'Next due',
+  watchEnded: {
+    title: 'The six weeks of watching are over',
+    message: 'If symptoms appear later, see a doctor and mention any tick bite.',
+  },
   trend: 'Trend',
   plannedCheckIn: 'Check-in planned',
   checkIns: 'Check-ins',

@@ -263,7 +263,6 @@ export const firstAid = {
       'Trace its edge with a pen to see whether it grows.',
     ],
     checkIn: 'Add check-in',
-    chooseBite: 'Choose a bite',
     recordWithoutTick: 'Record it: no tick seen',
   },
   sources: {

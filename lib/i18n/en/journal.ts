@@ -7,11 +7,16 @@ export const journal = {
   noBiteCaption: 'Been outdoors?\nCheck for ticks.',
   removeTick: 'Remove a tick',
   sections: { watching: 'Watching', earlier: 'Earlier' },
+  rashCount_one: '1 rash',
+  rashCount_other: '{{count}} rashes',
+  bitesAndRashes: '{{bites}} and {{rashes}}',
+  chooseBite: 'Choose a bite',
+  chooseEntry: 'Choose an entry',
   saved: {
     title_one: 'Check-in saved',
     title_other: '{{count}} check-ins saved',
     next: 'Next check-in: {{date}}',
-    last: 'No further check-in is planned. If symptoms appear later, see a doctor and mention the bite.',
+    last: 'No further check-in is planned. If symptoms appear later, see a doctor and mention any tick bite.',
   },
   empty: {
     title: 'No bites recorded',

@@ -1,6 +1,5 @@
 export const overview = {
   title: 'Symptom overview',
-  chooseBite: 'Choose a bite',
   overall: 'Overall',
   temperature: 'Measured, °C',
   absent: 'Not reported',

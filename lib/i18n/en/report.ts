@@ -1,6 +1,7 @@
 export const report = {
   title: 'Tick bite report',
   fileName: 'Tick-bite-report',
+  rashOnly: { title: 'Rash report', fileName: 'Rash-report' },
   generatedOn: 'Generated on {{date}}',
   disclaimer: 'User-recorded, not a diagnosis',
   origin: 'User-recorded in the Tickmark app. Not a diagnosis.',
@@ -51,8 +52,7 @@ export const report = {
     unmarked_other: '{{count}} entries are not numbered here.',
   },
   bites: {
-    rashCount_one: '1 rash, no tick seen',
-    rashCount_other: '{{count}} rashes, no tick seen',
+    withRashes: '{{recordCount}} (no tick seen)',
     whole: 'whole',
     notWhole: 'not whole',
     emphasis: 'Bold: a skin symptom was recorded there.',
@@ -99,17 +99,22 @@ export const report = {
       title: 'In the PDF',
       summary: 'A summary for each person',
       checkIns: 'All check-ins and notes',
-      photos: 'Up to six dated photos per bite',
+      photos: 'Up to six dated photos per site',
     },
     exportPdf: 'Export PDF',
     generatePdf: 'Generate PDF',
-    scope: 'Which bites',
-    scopes: { bite: 'One bite', person: 'One person', all: 'All bites' },
+    biteScopes: { title: 'Which bites', bite: 'One bite', person: 'One person', all: 'All bites' },
+    entryScopes: {
+      title: 'Which entries',
+      bite: 'One entry',
+      person: 'One person',
+      all: 'All entries',
+    },
     year: 'Year',
     allYears: 'All years',
     summaryScope: {
-      bite: 'The summary also shows this person’s other bites and symptoms of the last three months, doctor’s visits and any open advice.',
-      year: 'Whatever the year, the summary also shows bites and symptoms of the last three months, doctor’s visits and any open advice.',
+      bite: 'The summary also shows this person’s other entries and symptoms of the last three months, doctor’s visits and any open advice.',
+      year: 'Whatever the year, the summary also shows entries and symptoms of the last three months, doctor’s visits and any open advice.',
     },
     privacy: {
       title: 'You choose who receives it',
@@ -125,7 +130,7 @@ export const report = {
       title: 'The PDF could not be created',
       message_one:
         'Your journal is unchanged. Check that your phone has free storage, then try again.',
-      message_other: 'Check that your phone has free storage, or export fewer bites at once.',
+      message_other: 'Check that your phone has free storage, or export fewer entries at once.',
     },
   },
 };

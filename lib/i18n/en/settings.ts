@@ -32,6 +32,8 @@ export const settings = {
     personCount_other: 'People',
     biteCount_one: 'Bite',
     biteCount_other: 'Bites',
+    rashCount_one: 'Rash',
+    rashCount_other: 'Rashes',
     checkInCount_one: 'Check-in',
     checkInCount_other: 'Check-ins',
     photoCount_one: 'Photo',
