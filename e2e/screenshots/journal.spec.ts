@@ -45,6 +45,15 @@ test('new bite and rash without a tick', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('common.notNow'));
   await page.getByText(t('checkIn.wholeBody'), { exact: true }).waitFor();
   await captureScreen('check-in-no-tick');
+  await clickButton(page, t('common.save'));
+  await captureScreen('check-in-rash-question');
+  await clickButton(page, t('checkIn.noRashQuestion.cancel'));
+  await clickButton(page, t('common.close'));
+  await captureScreen('bite-detail-undescribed-rash');
+  await page.goto('/');
+  await findControl(page, 'button', t('overview.title')).waitFor();
+  await captureScreen('journal-undescribed-rash', FULL_HEIGHT);
+  await clickButton(page, new RegExp(`^${t('checkIn.describeRash.title')}, `));
   await chooseSymptom(page, t('terms.symptoms.expanding_rash'));
   await clickButton(page, t('common.save'));
   await captureScreen('bite-detail-no-tick', FULL_HEIGHT);
@@ -123,6 +132,34 @@ test('possible emergency', async ({ page, t, captureScreen }) => {
   await clickButton(page, t('common.save'));
   await page.getByText(t('advice.possibleEmergency.warning')).waitFor();
   await captureScreen('bite-detail-emergency');
+  await page.goto('/');
+  await page.getByText(t('advice.possibleEmergency.warning')).waitFor();
+  await captureScreen('journal-emergency');
+});
+
+test('widening redness and open advice', async ({ page, t, captureScreen }) => {
+  await page.goto('/bite/new?scenario=empty');
+  await clickBodySite(page, 'leg');
+  await clickButton(page, t('common.save'));
+  await clickButton(page, t('common.notNow'));
+  await clickButton(page, t('biteDetail.addCheckIn'));
+  await chooseSymptom(page, t('terms.symptoms.redness'));
+  await page.getByLabel(t('checkIn.details.diameter')).fill('2');
+  await clickButton(page, t('common.save'));
+  await captureScreen('bite-detail-saved');
+  await clickButton(page, t('biteDetail.addCheckIn'));
+  await chooseSymptom(page, t('terms.symptoms.redness'));
+  await page.getByLabel(t('checkIn.details.diameter')).fill('7');
+  await findControl(page, 'switch', t('terms.symptoms.expanding_rash')).scrollIntoViewIfNeeded();
+  await captureScreen('check-in-growth');
+  await chooseSymptom(page, t('terms.symptoms.expanding_rash'));
+  await clickButton(page, t('common.save'));
+  await clickButton(page, t('biteDetail.addCheckIn'));
+  await clickButton(page, t('checkIn.today.noSymptoms'));
+  await captureScreen('bite-detail-improved');
+  await page.goto('/');
+  await page.getByText(t('advice.pills.open')).waitFor();
+  await captureScreen('journal-improved', FULL_HEIGHT);
 });
 
 test('people', async ({ page, t, captureScreen }) => {
