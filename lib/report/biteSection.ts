@@ -8,9 +8,9 @@ import { html, type Html } from './html';
 import { renderPhotos } from './photos';
 import type { ReportContext } from './reportContext';
 
-/** WebKit prints no page footer, so the heading of each bite repeats the name and the disclaimer. */
+/** WebKit prints no page footer, so a heading has the name, and among several the disclaimer. */
 export function renderBiteSection(context: ReportContext, bite: ReportBite): Html {
-  const { t, person } = context;
+  const { t, person, hasSeveralSections } = context;
   const note =
     bite.note !== '' &&
     html`<div class="bite-note">
@@ -21,7 +21,9 @@ export function renderBiteSection(context: ReportContext, bite: ReportBite): Htm
     <div class="unbreakable">
       <div class="bite-heading">
         <h3>${formatSectionTitle(context, bite)}</h3>
-        <p class="small">${joinParts([person?.name, t('report.disclaimer')])}</p>
+        <p class="small">
+          ${joinParts([person?.name, hasSeveralSections && t('report.disclaimer')])}
+        </p>
       </div>
       ${renderFields(context, bite)} ${renderCheckInTable(context, bite)}
     </div>

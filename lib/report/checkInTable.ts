@@ -3,12 +3,14 @@ import { getLargestDiameter } from '@/lib/domain/largestDiameter';
 import { RED_RASH_DIAMETER_CM } from '@/lib/domain/level';
 import { splitIntoRuns, type Run } from '@/lib/domain/splitIntoRuns';
 
+import { needsCourse } from './course';
 import {
   EMPTY_CELL,
   formatDateRange,
   formatNumberRange,
   formatNumberRanges,
   getDayNumber,
+  renderNote,
 } from './fragments';
 import { html, type Html } from './html';
 import { renderLevelBadge } from './levelBadge';
@@ -47,20 +49,32 @@ export function renderCheckInTable(context: ReportContext, bite: BiteDetail): Ht
   }
   const largestDiameterCm = getLargestDiameter(bite.checkIns.flatMap(({ symptoms }) => symptoms));
   const fullBarCm = Math.max(RED_RASH_DIAMETER_CM, largestDiameterCm);
+  const hasCourse = needsCourse(context);
+
+  /** The course holds the notes when there is one. */
+  function hasNoteRow({ note }: CheckInDetail): boolean {
+    return !hasCourse && note !== '';
+  }
 
   function renderRow(checkIn: CheckInDetail): Html {
     const symptomText = checkIn.symptoms.map(formatSymptom).join('; ');
+    const noteRow =
+      hasNoteRow(checkIn) &&
+      html`<tr class="note-row">
+        <td class="small">${t('terms.note')}</td>
+        <td colspan="3">${renderNote(checkIn.note)}</td>
+      </tr>`;
     return html`<tr>
-      <td class="emphasis">${getDayNumber(bite, checkIn)}</td>
-      <td>${formatMediumDate(checkIn)}<span class="secondary">, ${formatTime(checkIn)}</span></td>
-      <td>${renderLevelBadge(context, checkIn.level)}</td>
-      <td>${renderDiameterBar(checkIn, fullBarCm)}${symptomText || EMPTY_CELL}</td>
-    </tr>`;
+        <td class="emphasis">${getDayNumber(bite, checkIn)}</td>
+        <td>${formatMediumDate(checkIn)}<span class="secondary">, ${formatTime(checkIn)}</span></td>
+        <td>${renderLevelBadge(context, checkIn.level)}</td>
+        <td>${renderDiameterBar(checkIn, fullBarCm)}${symptomText || EMPTY_CELL}</td>
+      </tr>
+      ${noteRow}`;
   }
 
-  const rows = splitIntoRuns(
-    bite.checkIns,
-    (previousCheckIn, checkIn) => previousCheckIn.level === 'green' && checkIn.level === 'green',
+  const rows = splitIntoRuns(bite.checkIns, (...neighbours) =>
+    neighbours.every((checkIn) => checkIn.level === 'green' && !hasNoteRow(checkIn)),
   ).map((run) =>
     run.items.length >= MIN_SHARED_ROW_COUNT
       ? renderSharedRow(context, bite, run)

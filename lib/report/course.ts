@@ -1,4 +1,5 @@
 import type { CheckInDay, DaySymptom } from '@/lib/domain/checkInDays';
+import { isSkinSymptom } from '@/lib/domain/checkInGroups';
 import type { DoctorVisit } from '@/lib/domain/entities';
 import { splitIntoRuns, type Run } from '@/lib/domain/splitIntoRuns';
 
@@ -72,10 +73,23 @@ function renderVisitRow(
   </tr>`;
 }
 
+/** False when the check-in table of the only selected bite holds every check-in and every symptom. */
+export function needsCourse({ bites, hasSeveralSections }: ReportContext): boolean {
+  const selectedBite = bites.find(({ isSelected }) => isSelected);
+  const groupIds = new Set(selectedBite?.checkIns.map(({ groupId }) => groupId));
+  const otherCheckIns = bites.flatMap((bite) => (bite === selectedBite ? [] : bite.checkIns));
+  return (
+    hasSeveralSections ||
+    otherCheckIns.some(
+      ({ groupId, symptoms }) => !groupIds.has(groupId) || symptoms.some(isSkinSymptom),
+    )
+  );
+}
+
 /** One table of the person's check-ins, their notes and the visits, across all bites. */
 export function renderCourse(context: ReportContext): Html | null {
   const { t, bites, days, visits } = context;
-  if (days.length === 0) {
+  if (days.length === 0 || !needsCourse(context)) {
     return null;
   }
   const hasCheckedColumn = days.some((day) => listCheckedBites(context, day).length < bites.length);

@@ -46,13 +46,15 @@ export function renderPersonSection(context: ReportContext, personIndex: number)
   const { t, person, bites, generatedAt, formatDate, formatDiameter } = context;
   const pageName = `person-${personIndex}`;
   const personName = person?.name ?? t('report.unnamedPerson');
+  const headerParts = [
+    t('report.generatedOn', { date: formatDate(generatedAt) }),
+    context.hasSeveralSections && t('report.disclaimer'),
+  ];
   return html`<section style="page: ${pageName}">
     ${renderPageFooter(context, pageName, personName)}
     <header>
       <h1>${t(`${getReportMessageGroup(bites)}.title`)}</h1>
-      <p class="small">
-        ${t('report.generatedOn', { date: formatDate(generatedAt) })} · ${t('report.disclaimer')}
-      </p>
+      <p class="small">${joinParts(headerParts)}</p>
     </header>
     <div class="person">
       <h2 class="${person === null && 'unnamed'}">${personName}</h2>

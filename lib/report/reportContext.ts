@@ -15,6 +15,8 @@ export interface ReportOptions {
 /** The first parameter of every function that renders a part of one person's pages. */
 export interface ReportContext extends PersonReport, ReportOptions, Formatters {
   bitesById: Map<string, ReportBite>;
+  /** True when more than one of `bites` is selected. */
+  hasSeveralSections: boolean;
 }
 
 export function createReportContext(report: PersonReport, options: ReportOptions): ReportContext {
@@ -25,6 +27,7 @@ export function createReportContext(report: PersonReport, options: ReportOptions
     ...options,
     ...formatters,
     bitesById: new Map(report.bites.map((bite) => [bite.id, bite])),
+    hasSeveralSections: report.bites.filter(({ isSelected }) => isSelected).length > 1,
     // The report uses the clinical term for a stiff neck.
     formatSymptom: (symptom) =>
       symptom.code === 'stiff_neck'

@@ -177,7 +177,7 @@ export const SUMMARY_STYLES = html`<style>
     padding-top: 0;
     border-top: none;
   }
-  .note-row td + td,
+  .course .note-row td + td,
   .visit-row td + td {
     padding-left: 14.5pt;
   }

@@ -55,17 +55,13 @@ describe('the fields', () => {
   it('omit everything that is unknown', async () => {
     await addBite(device, { bittenAt, personName: 'Mia' });
 
-    expect(await exportSection()).toBe(
-      'Bite 1 · Leg Mia · User-recorded, not a diagnosis Found 1 Jun 2027, 09:00 No check-in yet',
-    );
+    expect(await exportSection()).toBe('Bite 1 · Leg Mia Found 1 Jun 2027, 09:00 No check-in yet');
   });
 
   it('do not call a rash without a tick a bite', async () => {
     await addBite(device, { bittenAt, timeBasis: 'noticed' });
 
-    expect(await exportSection()).toMatch(
-      /^Rash 1 · Leg · No tick seen .* Rash noticed 1 Jun 2027/,
-    );
+    expect(await exportSection()).toMatch(/^Rash 1 · Leg · No tick seen Rash noticed 1 Jun 2027/);
   });
 
   it.each([

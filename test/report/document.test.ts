@@ -1,3 +1,4 @@
+import { exportReport } from '@/lib/services/report';
 import {
   addBite,
   addCheckIn,
@@ -26,10 +27,20 @@ async function exportHtml() {
 describe('the document', () => {
   beforeEach(() => addBite(device, { photos: createDraftPhotos(device, 1) }));
 
-  it('opens with the title, the generation date and the disclaimer', async () => {
-    expect(await exportText()).toMatch(
-      /^Tick bite report Generated on 10 June 2027 · User-recorded, not a diagnosis/,
-    );
+  it('opens with the title and the generation date', async () => {
+    expect(await exportText()).toMatch(/^Tick bite report Generated on 10 June 2027/);
+  });
+
+  it('has the disclaimer of one bite only in the footer', async () => {
+    expect((await exportText()).match(/User-recorded.*?diagnosis/g)).toEqual([
+      'User-recorded in the Tickmark app. Not a diagnosis',
+    ]);
+  });
+
+  it('repeats the disclaimer in the header and at each of two bites', async () => {
+    await addBite(device);
+
+    expect((await exportText()).match(/User-recorded, not a diagnosis/g)).toHaveLength(3);
   });
 
   it('is in the language of the app', async () => {
@@ -66,6 +77,47 @@ describe('the persons', () => {
     await addCheckIn(device, olderBiteId, { severities: { fever: 1 } });
 
     expect(await exportPersonNames()).toEqual(['Jonas', 'Mia']);
+  });
+});
+
+describe('the report of one of two bites', () => {
+  let biteId;
+  let otherBiteId;
+
+  beforeEach(async () => {
+    biteId = await addBite(device);
+    otherBiteId = await addBite(device, { bodySite: 'arm' });
+  });
+
+  async function exportBiteText() {
+    await exportReport(device.context, [biteId]);
+    return readSharedText(device);
+  }
+
+  it('has no course when its check-in table holds everything', async () => {
+    await addCheckIn(device, biteId, { severities: { fever: 1, redness: 1 } });
+
+    expect(await exportBiteText()).not.toContain('Course');
+  });
+
+  it('keeps the note among three check-ins without symptoms', async () => {
+    await addCheckIn(device, biteId);
+    await addCheckIn(device, biteId, { note: 'Scab came off' });
+    await addCheckIn(device, biteId);
+
+    expect(await exportBiteText()).toContain('No symptoms – Note Scab came off');
+  });
+
+  it('has a course for a skin symptom of the other bite', async () => {
+    await addCheckIn(device, otherBiteId, { severities: { redness: 1 } });
+
+    expect(await exportBiteText()).toContain('Course');
+  });
+
+  it('has a course for a check-in that left it out', async () => {
+    await addCheckIn(device, otherBiteId, { excludedBiteIds: [biteId] });
+
+    expect(await exportBiteText()).toContain('Course');
   });
 });
 
