@@ -130,7 +130,7 @@ test('possible emergency', async ({ page, t, captureScreen }) => {
   await captureScreen('check-in-edit', FULL_HEIGHT);
   await chooseSymptom(page, t('terms.symptoms.stiff_neck'));
   await clickButton(page, t('common.save'));
-  await page.getByText(t('advice.possibleEmergency.warning')).waitFor();
+  await findControl(page, 'button', t('firstAid.call.emergency.label')).waitFor();
   await captureScreen('bite-detail-emergency');
   await page.goto('/');
   await page.getByText(t('advice.possibleEmergency.warning')).waitFor();
