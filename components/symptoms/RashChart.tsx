@@ -10,15 +10,17 @@ import { RED_RASH_DIAMETER_CM } from '@/lib/domain/level';
 import { listScaleValues } from '@/lib/domain/rashScale';
 import type { RashMeasurement } from '@/lib/domain/symptomHistory';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useLayoutSize } from '@/lib/hooks/useLayoutSize';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
 
+import { fitColumns } from './fitColumns';
 import { RashBar } from './RashBar';
 import { RashChartLegend } from './RashChartLegend';
 
 const PLOT_HEIGHT = 130;
 /** Of the value above a bar, and of the date below it. */
 const LABEL_HEIGHT = 28;
-const MIN_COLUMN_WIDTH = 56;
+const MIN_COLUMN_WIDTH = 52;
 const SCALE_WIDTH = 36;
 
 interface RashChartProps {
@@ -30,8 +32,13 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDiameter, formatNumber, formatShortDate } = useFormatters();
-  const minWidth =
-    MIN_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
+  const { width: viewportWidth, onLayout } = useLayoutSize();
+  const { columnWidth, visibleColumnCount } = fitColumns(
+    viewportWidth,
+    MIN_COLUMN_WIDTH * fontScale,
+  );
+  const isScrollable = viewportWidth > 0 && measurements.length > visibleColumnCount;
   const scrollRef = useRef<ScrollView>(null);
   const scaleValues = listScaleValues(measurements.map(({ diameterCm }) => diameterCm));
   const pointsPerCm = PLOT_HEIGHT / Math.max(...scaleValues);
@@ -49,7 +56,7 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
         key={index}
         accessible
         aria-label={`${t(`terms.symptoms.${code}`)}, ${date}: ${diameter}`}
-        style={[styles.column, { minWidth }]}
+        style={[styles.column, { minWidth: columnWidth }]}
       >
         <Text variant="label" style={styles.value}>
           {diameter}
@@ -89,6 +96,8 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
               ref={scrollRef}
               horizontal
               persistentScrollbar
+              testID="rash-columns"
+              onLayout={onLayout}
               style={styles.columns}
               contentContainerStyle={styles.columnsContent}
               onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
@@ -96,6 +105,11 @@ export function RashChart({ measurements }: RashChartProps): ReactElement {
               {measurements.map(renderColumn)}
             </ScrollView>
           </View>
+          {isScrollable && (
+            <Text variant="caption" color="textSecondary" align="right">
+              {t('overview.scrollHint')}
+            </Text>
+          )}
         </MaxFontScaleContext>
         <RashChartLegend codes={[...new Set(measurements.map(({ code }) => code))]} />
       </CardBody>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addBite, addCheckIn } from '@/test/support/journalRecords';
 import { listLabels } from '@/test/support/listLabels';
@@ -36,6 +36,18 @@ describe('measurements', () => {
     await renderApp({ device, initialUrl: '/symptoms' });
 
     expect(screen.getAllByText(/^(2|12|3) cm$/)).toHaveLength(3);
+  });
+
+  it('says that earlier widths are out of view', async () => {
+    await addCheckIn(device, biteId, { severities: { redness: 1 }, rashDiameter: '2' });
+    await addCheckIn(device, biteId, { severities: { redness: 1 }, rashDiameter: '3' });
+    await renderApp({ device, initialUrl: '/symptoms' });
+
+    fireEvent(screen.getByTestId('rash-columns'), 'layout', {
+      nativeEvent: { layout: { width: 100, height: 186 } },
+    });
+
+    expect(screen.getByText('Swipe for earlier check-ins')).toBeOnTheScreen();
   });
 
   it('shows a temperature', async () => {
