@@ -56,8 +56,10 @@ export default function PeopleScreen(): ReactElement {
             />
           ) : (
             <>
-              <Text color="textSecondary">{t('people.introduction')}</Text>
               <Card>{profiles.map(renderRow)}</Card>
+              <Text variant="secondary" color="textSecondary">
+                {t('people.editingHint')}
+              </Text>
             </>
           )}
         </Screen>

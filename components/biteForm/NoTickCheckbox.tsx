@@ -39,5 +39,11 @@ export function NoTickCheckbox(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingVertical: SPACING.sm,
+  },
 });

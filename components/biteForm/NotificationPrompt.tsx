@@ -11,6 +11,7 @@ import type { SheetControls } from '@/components/ui/useSheet';
 import type { Reminder } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
 import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
+import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { useServiceMutation } from '@/lib/hooks/useServiceMutation';
 import { answerNotificationPrompt } from '@/lib/services/notificationPrompt';
 
@@ -30,7 +31,8 @@ export function NotificationPrompt({
 }: NotificationPromptProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const hasIllustration = !useHasExtraLargeText();
+  const hasExtraLargeText = useHasExtraLargeText();
+  const isShortWindow = useIsShortWindow();
   const answerTask = useServiceMutation(answerNotificationPrompt);
   const schedule = t('reminders.prompt.schedule', {
     count: reminderCount,
@@ -57,7 +59,7 @@ export function NotificationPrompt({
   );
   return (
     <Sheet {...sheet.sheetState} onClose={() => answerPrompt(false)} footer={footer}>
-      {hasIllustration && (
+      {!hasExtraLargeText && !isShortWindow && (
         <View style={styles.illustration}>
           <ReminderScene />
         </View>

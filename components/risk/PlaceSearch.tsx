@@ -2,8 +2,10 @@ import { useDeferredValue, useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MaxFontScaleContext } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { getPlaceIndex } from '@/lib/domain/risk/placeIndex';
 import type { Place } from '@/lib/domain/risk/places';
 
@@ -28,15 +30,17 @@ export function PlaceSearch({ onSelect }: PlaceSearchProps): ReactElement {
   return (
     <>
       <View style={styles.searchField}>
-        <TextField
-          label={t('risk.picker.search')}
-          placeholder={t('risk.picker.placeholder')}
-          onChangeText={setQuery}
-          autoFocus
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-        />
+        <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+          <TextField
+            label={t('risk.picker.search')}
+            placeholder={t('risk.picker.placeholder')}
+            onChangeText={setQuery}
+            autoFocus
+            autoCorrect={false}
+            clearButtonMode="while-editing"
+            enterKeyHint="search"
+          />
+        </MaxFontScaleContext>
       </View>
       <PlaceList query={deferredQuery} onSelect={onSelect} />
     </>

@@ -63,7 +63,7 @@ export function ListSheet({ title, children, ...sheetState }: ListSheetProps): R
     <SheetModal {...sheetState}>
       <View style={[styles.sheet, styles.tallSheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={sheetState.onClose} />

@@ -8,7 +8,7 @@ import { createThemedStyles, useTheme } from '@/lib/hooks/useTheme';
 
 import { ControlLockContext } from './ControlLockContext';
 import { FieldError } from './FieldError';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 const BORDER_WIDTH = 1.5;
 const MIN_MULTILINE_HEIGHT = 104;
@@ -28,6 +28,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const isLocked = use(ControlLockContext);
+  const maxFontScale = use(MaxFontScaleContext);
   const { fontScale } = useWindowDimensions();
   const { colors } = useTheme();
   const isInvalid = errorMessage !== undefined;
@@ -42,6 +43,7 @@ export function TextField({
           aria-label={label}
           editable={!isLocked}
           accessibilityHint={hint}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           onFocus={() => isFocused.set(true)}

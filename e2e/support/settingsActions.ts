@@ -1,8 +1,10 @@
+import { removeSoftHyphens } from '@/lib/i18n/softHyphens';
+
 import { clickButton, findControl } from './pageActions';
 
 /** A row's name is its title, followed by its subtitle if it has one. */
 export function clickRow(page, title) {
-  return clickButton(page, new RegExp(`^${title}(,|$)`));
+  return clickButton(page, new RegExp(`^${removeSoftHyphens(title)}(,|$)`));
 }
 
 export async function openSettingsRow(page, t, title) {

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { MaxFontScaleContext } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 
 jest.useFakeTimers();
@@ -31,6 +32,16 @@ describe('TextField', () => {
     fireInputEvent('blur');
 
     expect(getFocusBorderOpacity()).toBe(0);
+  });
+
+  it('inherits the font scale limit of MaxFontScaleContext', () => {
+    render(
+      <MaxFontScaleContext value={1.4}>
+        <TextField label="Note" />
+      </MaxFontScaleContext>,
+    );
+
+    expect(screen.getByLabelText('Note')).toHaveProp('maxFontSizeMultiplier', 1.4);
   });
 
   it('causes no React commit on focus or blur', () => {

@@ -34,6 +34,12 @@ it.each(['unnamed', 'new'])(
   },
 );
 
+it('lists the people before the hint, which fills a small screen with large text', async () => {
+  await renderApp({ device, initialUrl: '/people' });
+
+  expect(screen.getAllByText(/^(Mia$|Correct a name)/)[0]).toHaveTextContent('Mia');
+});
+
 describe('a person opened from Settings', () => {
   beforeEach(async () => {
     await renderApp({ device, initialUrl: '/settings' });

@@ -36,7 +36,7 @@ export const backup: typeof english = {
     },
   },
   restore: {
-    title: 'Wiederherstellen',
+    title: 'Wieder\u00adherstellen',
     subtitle: 'Einträge aus einer Sicherung',
     link: 'Sicherung einlesen',
     heading: 'Tagebuch zurückholen',

@@ -7,12 +7,12 @@ export const checkIn: typeof english = {
   today: {
     question: 'Wie geht es Ihnen heute?',
     questionForPerson: 'Wie geht es {{name}} heute?',
-    noSymptoms: 'Keine Beschwerden',
+    noSymptoms: 'Keine Be\u00adschwerden',
   },
   pastDay: {
     question: 'Wie ging es Ihnen an dem Tag?',
     questionForPerson: 'Wie ging es {{name}} an dem Tag?',
-    noSymptoms: 'Keine Beschwerden',
+    noSymptoms: 'Keine Be\u00adschwerden',
   },
   when: 'Kontrolliert',
   look: {

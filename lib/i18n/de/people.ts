@@ -3,7 +3,7 @@ import type { people as english } from '@/lib/i18n/en/people';
 export const people: typeof english = {
   title: 'Personen',
   person: 'Person',
-  introduction:
+  editingHint:
     'Korrigieren Sie Namen oder ergänzen Sie Angaben für die Praxis. Zwei Personen führen Sie zusammen, indem Sie einer den Namen der anderen geben.',
   emptyTitle: 'Noch keine Personen',
   emptyMessage:
@@ -31,7 +31,7 @@ export const people: typeof english = {
   merge: {
     title: 'Mit {{name}} zusammen\u00adführen?',
     message:
-      '{{name}} steht schon in Ihrem Tagebuch. Alle Stiche und Arztbesuche beider gehören dann zu {{name}}, und hier gemachte Angaben ersetzen die bisherigen. Das lässt sich nicht rückgängig machen.',
+      'Das lässt sich nicht rückgängig machen. {{name}} steht schon in Ihrem Tagebuch. Alle Stiche und Arztbesuche beider gehören dann zu {{name}}, und hier gemachte Angaben ersetzen die bisherigen.',
     confirm: 'Zusammen\u00adführen',
   },
   delete: {

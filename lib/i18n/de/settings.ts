@@ -8,7 +8,7 @@ export const settings: typeof english = {
     'Die Änderung wurde nicht gespeichert. Prüfen Sie den freien Speicher und versuchen Sie es erneut.',
   reminders: {
     section: 'Kontrollen',
-    title: 'Erinnerungen',
+    title: 'Erinne\u00adrungen',
     subtitle: 'Als Mitteilung. Der Hinweis im Tagebuch bleibt immer.',
     time: 'Uhrzeit',
   },

@@ -1,7 +1,7 @@
 export const people = {
   title: 'People',
   person: 'Person',
-  introduction:
+  editingHint:
     'Correct a name, or add details for the doctor. To merge two people, give one the other’s name.',
   emptyTitle: 'No people yet',
   emptyMessage: 'Add yourself or your family now, or type a name when you record a bite.',
@@ -24,7 +24,7 @@ export const people = {
   merge: {
     title: 'Merge with {{name}}?',
     message:
-      '{{name}} is already in your journal. All bites and visits of both will belong to {{name}}, and details entered here replace theirs. This cannot be undone.',
+      'This cannot be undone. {{name}} is already in your journal. All bites and visits of both will belong to {{name}}, and details entered here replace theirs.',
     confirm: 'Merge',
   },
   delete: {
