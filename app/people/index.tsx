@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { NEW_PERSON_KEY } from '@/lib/domain/personSchema';
 import { useServiceQuery } from '@/lib/hooks/useServiceQuery';
+import { formatRecordCount } from '@/lib/i18n/formatRecordCount';
 import { loadPersonProfiles, type PersonProfile } from '@/lib/services/personProfiles';
 
 function openPerson(personId: string): void {
@@ -23,11 +24,8 @@ export default function PeopleScreen(): ReactElement {
   const profilesQuery = useServiceQuery(['personProfiles'], loadPersonProfiles);
   const title = t('people.title');
 
-  function renderRow({ key, person, biteCount, isDefault }: PersonProfile): ReactElement {
-    const subtitleParts = [
-      t('terms.biteCount', { count: biteCount }),
-      isDefault && t('people.isDefault'),
-    ];
+  function renderRow({ key, person, bites, isDefault }: PersonProfile): ReactElement {
+    const subtitleParts = [formatRecordCount(t, bites), isDefault && t('people.isDefault')];
     return (
       <ListRow
         key={key}

@@ -13,7 +13,7 @@ interface DetailsCardProps {
   bite: Bite;
 }
 
-export function DetailsCard({ bite }: DetailsCardProps): ReactElement {
+export function DetailsCard({ bite }: DetailsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const removalTime = getRemovalTime(bite);
@@ -24,6 +24,10 @@ export function DetailsCard({ bite }: DetailsCardProps): ReactElement {
     { label: t('biteForm.placeText'), value: bite.placeText },
     { label: t('terms.note'), value: bite.note },
   ].filter(({ value }) => value);
+  // The heading and the tiles already state the time.
+  if (fields.length === 1 && !isRashRecord(bite)) {
+    return null;
+  }
   return (
     <Card>
       <CardHeader icon="note" title={t('biteDetail.details')} />

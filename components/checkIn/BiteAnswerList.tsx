@@ -5,43 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
-import { selectBiteDetails } from '@/lib/db/biteDetailQueries';
 import type { CheckInScope } from '@/lib/domain/checkInFormValues';
 import { isSkinSymptom } from '@/lib/domain/checkInGroups';
 import type { Bite, Symptom } from '@/lib/domain/entities';
-import { findLatestCheckIn } from '@/lib/domain/level';
 import { isRashRecord } from '@/lib/domain/rashRecords';
 import { getLargestDiameter } from '@/lib/domain/largestDiameter';
 import { useFormatters } from '@/lib/hooks/useFormatters';
-import { useServiceSnapshot } from '@/lib/hooks/useServiceQuery';
 
 import { BiteAnswerRow } from './BiteAnswerRow';
 import { useCheckInTime, useIncludedBites } from './useCheckInState';
+import { usePreviousCheckIns } from './usePreviousCheckIns';
 
 interface BiteAnswerListProps {
   bites: Bite[];
   scope: CheckInScope;
 }
 
-export function BiteAnswerList({
-  bites,
-  scope: { sourceBiteIds, storedRows, undescribedRashIds },
-}: BiteAnswerListProps): ReactElement {
+export function BiteAnswerList({ bites, scope }: BiteAnswerListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatSymptom } = useFormatters();
+  const { sourceBiteIds, undescribedRashIds } = scope;
   const { time } = useCheckInTime();
   const includedCount = useIncludedBites(bites).length;
   const isOpenedForRash = bites.filter(({ id }) => sourceBiteIds.includes(id)).every(isRashRecord);
-  const biteIds = bites.map(({ id }) => id);
-  const { data: details } = useServiceSnapshot(['listedBites', biteIds], ({ database }) =>
-    selectBiteDetails(database, biteIds),
-  );
+  const previousCheckIns = usePreviousCheckIns(bites, scope);
 
   /** Returns the skin symptoms of the previous check-in, or undefined when there is none. */
   function listPreviousSymptoms(biteId: string): Symptom[] | undefined {
-    const checkIns = details?.find(({ id }) => id === biteId)?.checkIns ?? [];
-    const otherCheckIns = checkIns.filter(({ groupId }) => groupId !== storedRows[0]?.groupId);
-    return findLatestCheckIn(otherCheckIns, time)?.symptoms.filter(isSkinSymptom);
+    return previousCheckIns
+      .find((checkIn) => checkIn.biteId === biteId)
+      ?.symptoms.filter(isSkinSymptom);
   }
 
   function describePreviousCheckIn(biteId: string): string | undefined {

@@ -5,14 +5,12 @@ import { DeleteRecordRow } from '@/components/form/DeleteRecordRow';
 import { NoteField } from '@/components/form/NoteField';
 import { RecordForm } from '@/components/form/RecordForm';
 import { Card } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
 import {
   getCheckInValues,
   listBiteAnswers,
   type CheckInScope,
 } from '@/lib/domain/checkInFormValues';
 import { createCheckInSchema, type CheckInFormValues } from '@/lib/domain/checkInSchema';
-import { WHOLE_BODY_SYMPTOM_CODES } from '@/lib/domain/entities';
 import type { Time } from '@/lib/domain/recordedTime';
 import { useDependencies } from '@/lib/hooks/useDependencies';
 import { useDraftValues } from '@/lib/hooks/useDrafts';
@@ -26,7 +24,7 @@ import { BiteAnswerList } from './BiteAnswerList';
 import { CheckInHeader } from './CheckInHeader';
 import { NoSymptomsQuestion } from './NoSymptomsQuestion';
 import { PinsCard } from './PinsCard';
-import { SymptomField } from './SymptomField';
+import { WholeBodyAnswers } from './WholeBodyAnswers';
 
 interface CheckInFormProps {
   title: string;
@@ -71,13 +69,7 @@ export function CheckInForm({
       <CheckInHeader bites={bites} personName={scope.personName} onTimeChange={updateListedBites} />
       <PinsCard bites={bites} scope={scope} />
       <BiteAnswerList bites={bites} scope={scope} />
-      <Section title={t('checkIn.wholeBody')}>
-        <Card>
-          {WHOLE_BODY_SYMPTOM_CODES.map((code) => (
-            <SymptomField key={code} code={code} path="symptoms" />
-          ))}
-        </Card>
-      </Section>
+      <WholeBodyAnswers bites={bites} scope={scope} />
       <NoteField placeholder={t('checkIn.notePlaceholder')} />
       {frameProps.deleteTask && (
         <Card>

@@ -7,6 +7,8 @@ import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
 import { hasAnySymptom, hasUnansweredRash } from '@/lib/domain/checkInFormValues';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
 
+import { RashGoneSheet } from './RashGoneSheet';
+
 interface NoSymptomsQuestionProps {
   undescribedRashIds: string[];
 }
@@ -21,16 +23,18 @@ export function NoSymptomsQuestion({ undescribedRashIds }: NoSymptomsQuestionPro
   const { sheetState, confirmSave } = useSaveQuestion(
     () => isRashUnanswered || !hasAnySymptom(getValues()),
   );
-  const messageGroup = isRashUnanswered ? 'checkIn.noRashQuestion' : 'checkIn.noSymptomsQuestion';
+  if (isRashUnanswered) {
+    return <RashGoneSheet {...sheetState} onConfirm={confirmSave} />;
+  }
   return (
     <ConfirmationDialog
       {...sheetState}
       isDestructive={false}
       icon="help"
-      title={t(`${messageGroup}.title`)}
-      message={t(`${messageGroup}.message`)}
-      confirmLabel={t(`${messageGroup}.confirm`)}
-      cancelLabel={t(`${messageGroup}.cancel`)}
+      title={t('checkIn.noSymptomsQuestion.title')}
+      message={t('checkIn.noSymptomsQuestion.message')}
+      confirmLabel={t('checkIn.noSymptomsQuestion.confirm')}
+      cancelLabel={t('checkIn.noSymptomsQuestion.cancel')}
       onConfirm={confirmSave}
     />
   );

@@ -39,7 +39,7 @@ export function CareAdvice({
     return null;
   }
 
-  const reason = t('advice.reason', {
+  const reason = t(closingVisit ? 'advice.doctorSeen.reason' : 'advice.reason', {
     date: formatDate(latestCheckIn),
     symptoms: latestCheckIn.symptoms.map(formatSymptom).join(', '),
   });

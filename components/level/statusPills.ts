@@ -17,13 +17,10 @@ interface StatusPill {
 }
 
 export function getLevelPill(t: TFunction, bite: LevelFields): StatusPill {
-  if (needsRashDescription(bite)) {
-    return { tone: 'yellow', icon: 'edit', label: t('checkIn.describeRash.title') };
-  }
   const { currentLevel, latestCheckInAt } = bite;
   const hasCheckIn = latestCheckInAt !== null;
   return {
-    tone: currentLevel,
+    tone: needsRashDescription(bite) ? 'yellow' : currentLevel,
     icon: hasCheckIn ? LEVEL_ICONS[currentLevel] : 'clock',
     label: t(getLevelKey(currentLevel, hasCheckIn)),
   };

@@ -29,7 +29,7 @@ interface PersonFormProps {
 }
 
 export function PersonForm({
-  profile: { key, person, isDefault, biteCount, visitCount },
+  profile: { key, person, isDefault, bites, visitCount },
 }: PersonFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm<PersonFormValues>(
@@ -43,7 +43,7 @@ export function PersonForm({
   const deleteTask = useServiceMutation((context) => deletePerson(context, key));
   const nameHints = [
     person === null && t('people.nameRequiredHint'),
-    biteCount > 0 && t('people.nameHint', { count: biteCount }),
+    bites.length > 0 && t('people.nameHint', { count: bites.length }),
   ].filter(Boolean);
   return (
     <RecordForm
@@ -77,7 +77,7 @@ export function PersonForm({
         </Card>
       </Section>
       {visitCount > 0 && <DoctorVisitList personId={person?.id ?? null} />}
-      {person && biteCount === 0 && (
+      {person && bites.length === 0 && (
         <Card>
           <DeleteRecordRow messageGroup="people" deleteTask={deleteTask} />
         </Card>

@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 
 import type { Person } from '@/lib/domain/entities';
 
@@ -29,16 +29,6 @@ export function upsertPerson(database: Database, person: Person): void {
 
 export function deletePersonRow(database: Database, personId: string): void {
   database.delete(personTable).where(eq(personTable.id, personId)).run();
-}
-
-/** The key of the unnamed person is null. */
-export function selectBiteCountsByPerson(database: Database): Map<string | null, number> {
-  const rows = database
-    .select({ personId: biteTable.personId, biteCount: count() })
-    .from(biteTable)
-    .groupBy(biteTable.personId)
-    .all();
-  return new Map(rows.map(({ personId, biteCount }) => [personId, biteCount]));
 }
 
 /** Deletes the person if only a name is left of them, unless they are the default person. */

@@ -1,7 +1,8 @@
+import { selectPersonBites } from '@/lib/db/biteQueries';
 import { selectDoctorVisits } from '@/lib/db/doctorVisitQueries';
-import { selectBiteCountsByPerson, selectPersons } from '@/lib/db/personQueries';
+import { selectPersons } from '@/lib/db/personQueries';
 import { selectSettings } from '@/lib/db/settingQueries';
-import type { Person } from '@/lib/domain/entities';
+import type { Bite, Person } from '@/lib/domain/entities';
 import { NEW_PERSON_KEY, UNNAMED_PERSON_KEY } from '@/lib/domain/personSchema';
 
 import type { ServiceContext } from './serviceContext';
@@ -12,14 +13,13 @@ export interface PersonProfile {
   /** Null for the unnamed person and a new one. */
   person: Person | null;
   isDefault: boolean;
-  biteCount: number;
+  bites: Bite[];
   visitCount: number;
 }
 
 /** Lists the unnamed person last, and only while they have a record. */
 export function loadPersonProfiles({ database }: ServiceContext): PersonProfile[] {
   const { defaultPersonId } = selectSettings(database);
-  const biteCounts = selectBiteCountsByPerson(database);
   const visits = selectDoctorVisits(database);
   return [...selectPersons(database), null]
     .map((person) => {
@@ -28,12 +28,12 @@ export function loadPersonProfiles({ database }: ServiceContext): PersonProfile[
         key: personId ?? UNNAMED_PERSON_KEY,
         person,
         isDefault: personId !== null && personId === defaultPersonId,
-        biteCount: biteCounts.get(personId) ?? 0,
+        bites: selectPersonBites(database, personId),
         visitCount: visits.filter((visit) => visit.personId === personId).length,
       };
     })
     .filter(
-      ({ person, biteCount, visitCount }) => person !== null || biteCount > 0 || visitCount > 0,
+      ({ person, bites, visitCount }) => person !== null || bites.length > 0 || visitCount > 0,
     );
 }
 
@@ -42,7 +42,7 @@ export function loadPersonProfile(
   personKey: string,
 ): PersonProfile | null {
   if (personKey === NEW_PERSON_KEY) {
-    return { key: personKey, person: null, isDefault: false, biteCount: 0, visitCount: 0 };
+    return { key: personKey, person: null, isDefault: false, bites: [], visitCount: 0 };
   }
   return loadPersonProfiles(context).find(({ key }) => key === personKey) ?? null;
 }

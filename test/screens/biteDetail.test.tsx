@@ -50,6 +50,14 @@ describe('Bite detail', () => {
     expect(screen.queryByText('Method')).toBeNull();
   });
 
+  it('has no Details card that would only repeat the time', async () => {
+    biteId = await addBite(device, { removedAt: null });
+
+    await openBite();
+
+    expect(screen.queryByText('Details')).toBeNull();
+  });
+
   it('copies only person, times and place to another tick', async () => {
     await openBite();
 

@@ -95,6 +95,15 @@ describe('a possible emergency', () => {
   });
 });
 
+it('tells the date of the symptoms from that of the visit', async () => {
+  await addCheckIn(device, biteIds.leg, { severities: { fever: 2 } });
+  addDoctorVisit(device, biteIds.leg);
+
+  await openLegBite();
+
+  expect(screen.getByText('Symptoms on 4 June 2027: Fever (moderate)')).toBeOnTheScreen();
+});
+
 describe('the Journal row of a red bite', () => {
   beforeEach(() => addCheckIn(device, biteIds.anna, { severities: { fever: 2 } }));
 

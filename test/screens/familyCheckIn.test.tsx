@@ -77,6 +77,19 @@ describe('the check-in of a person with three bites', () => {
     expect(screen.getByText('Day 3 · Last time: Redness (mild, 2 cm)')).toBeOnTheScreen();
   });
 
+  it("states the whole-body symptoms of the person's latest check-in", async () => {
+    const at = new Date('2027-06-03T12:00');
+    await addCheckIn(device, biteIds.head, { at, severities: { headache: 1 } });
+    await addCheckIn(device, biteIds.arm, {
+      severities: { fever: 2 },
+      excludedBiteIds: [biteIds.head, biteIds.leg],
+    });
+
+    await openCheckIn();
+
+    expect(screen.getByText('Last time: Fever (moderate)')).toBeOnTheScreen();
+  });
+
   it('drops a later bite from the list when the date moves before it', async () => {
     await addBite(device, { personName: 'Mia', bodySite: 'groin' });
     await openCheckIn();

@@ -24,6 +24,7 @@ export const advice: typeof english = {
   },
   doctorSeen: {
     title: 'Arztbesuch am {{date}}',
+    reason: 'Beschwerden am {{date}}:\n{{symptoms}}',
     message:
       'Wird es schlimmer oder kommt etwas Neues dazu, rufen Sie erneut die Praxis oder die 116\u00a0117 an.',
   },

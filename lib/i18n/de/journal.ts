@@ -22,7 +22,7 @@ export const journal: typeof english = {
   },
   empty: {
     title: 'Keine Stiche eingetragen',
-    message: 'Zecke entdeckt? Entfernen Sie sie zuerst und tragen Sie den Stich dann mit + ein.',
+    message: 'Zecke entdeckt? Erst entfernen, dann mit + eintragen.',
     restore: 'Sicherung wiederherstellen',
   },
 };

@@ -19,6 +19,7 @@ export const advice = {
   },
   doctorSeen: {
     title: 'Doctor seen on {{date}}',
+    reason: 'Symptoms on {{date}}:\n{{symptoms}}',
     message:
       'If this gets worse or something new appears, call the practice again or 116\u00a0117.',
   },
