@@ -76,7 +76,7 @@ export function CheckInForm({
           <DeleteRecordRow messageGroup="checkIn" deleteTask={frameProps.deleteTask} />
         </Card>
       )}
-      <NoSymptomsQuestion undescribedRashIds={scope.undescribedRashIds} />
+      <NoSymptomsQuestion scope={scope} />
     </RecordForm>
   );
 }

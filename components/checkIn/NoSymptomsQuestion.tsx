@@ -4,27 +4,33 @@ import { useTranslation } from 'react-i18next';
 
 import { useSaveQuestion } from '@/components/form/useSaveQuestion';
 import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { hasAnySymptom, hasUnansweredRash } from '@/lib/domain/checkInFormValues';
+import {
+  hasAnySymptom,
+  listUnansweredRashIds,
+  type CheckInScope,
+} from '@/lib/domain/checkInFormValues';
 import type { CheckInFormValues } from '@/lib/domain/checkInSchema';
 
 import { RashGoneSheet } from './RashGoneSheet';
 
 interface NoSymptomsQuestionProps {
-  undescribedRashIds: string[];
+  scope: CheckInScope;
 }
 
 /** Save asks before it records no symptom at all, or none for a rash that has no check-in yet. */
-export function NoSymptomsQuestion({ undescribedRashIds }: NoSymptomsQuestionProps): ReactElement {
+export function NoSymptomsQuestion({ scope }: NoSymptomsQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { getValues } = useFormContext<CheckInFormValues>();
-  const isRashUnanswered = useWatch({
-    compute: (values: CheckInFormValues) => hasUnansweredRash(values, undescribedRashIds),
+  const rashIds = useWatch({
+    compute: (values: CheckInFormValues) => listUnansweredRashIds(values, scope.undescribedRashIds),
   });
+  const isRashUnanswered = rashIds.length > 0;
   const { sheetState, confirmSave } = useSaveQuestion(
     () => isRashUnanswered || !hasAnySymptom(getValues()),
   );
   if (isRashUnanswered) {
-    return <RashGoneSheet {...sheetState} onConfirm={confirmSave} />;
+    const rashes = scope.bites.filter(({ id }) => rashIds.includes(id));
+    return <RashGoneSheet {...sheetState} rashes={rashes} onConfirm={confirmSave} />;
   }
   return (
     <ConfirmationDialog

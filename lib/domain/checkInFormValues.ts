@@ -100,9 +100,9 @@ export function hasAnySymptom({ symptoms, bites }: CheckInFormValues): boolean {
   return [symptoms, ...skinAnswers].some((answers) => listPresentCodes(answers).length > 0);
 }
 
-/** Whether saving would record no skin symptom for one of `rashIds`. */
-export function hasUnansweredRash({ bites }: CheckInFormValues, rashIds: string[]): boolean {
-  return rashIds.some((rashId) => {
+/** Returns those of `rashIds` for which saving would record no skin symptom. */
+export function listUnansweredRashIds({ bites }: CheckInFormValues, rashIds: string[]): string[] {
+  return rashIds.filter((rashId) => {
     const answers = bites[rashId];
     return answers?.isIncluded && listPresentCodes(answers.symptoms).length === 0;
   });

@@ -61,8 +61,13 @@ export function renderCheckInTable(context: ReportContext, bite: BiteDetail): Ht
     const noteRow =
       hasNoteRow(checkIn) &&
       html`<tr class="note-row">
-        <td class="small">${t('terms.note')}</td>
-        <td colspan="3">${renderNote(checkIn.note)}</td>
+        <td></td>
+        <td colspan="3">
+          <p class="small">
+            ${t('report.checkInNote', { dayOffset: getDayNumber(bite, checkIn) })}
+          </p>
+          ${renderNote(checkIn.note)}
+        </td>
       </tr>`;
     return html`<tr>
         <td class="emphasis">${getDayNumber(bite, checkIn)}</td>

@@ -105,7 +105,7 @@ describe('the report of one of two bites', () => {
     await addCheckIn(device, biteId, { note: 'Scab came off' });
     await addCheckIn(device, biteId);
 
-    expect(await exportBiteText()).toContain('No symptoms – Note Scab came off');
+    expect(await exportBiteText()).toContain('No symptoms – Note on day 0 Scab came off');
   });
 
   it('has a course for a skin symptom of the other bite', async () => {

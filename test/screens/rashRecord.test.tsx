@@ -110,6 +110,10 @@ describe('with a bite of the same person, both due', () => {
       expect(screen.getByText('Has the rash gone?')).toBeOnTheScreen();
     });
 
+    it('names the site of the rash', () => {
+      expect(screen.getByText(/^Arm: no skin symptom is switched on/)).toBeOnTheScreen();
+    });
+
     it('stores the check-in once that is confirmed', async () => {
       await pressButton('Yes, it has gone');
 

@@ -72,7 +72,7 @@ export const checkIn: typeof english = {
   noRashQuestion: {
     title: 'Ist die Rötung verschwunden?',
     message:
-      'Sie haben für diese Stelle nichts ausgewählt. Tickmark wertet Notizen und Fotos nicht aus.',
+      '{{sites}}: Sie haben dafür nichts ausgewählt. Tickmark wertet Notizen und Fotos nicht aus.',
     confirm: 'Ja, sie ist weg',
     cancel: 'Rötung beschreiben',
   },

@@ -17,6 +17,7 @@ export const report: typeof english = {
   rashTitle: 'Rötung {{number}} · {{site}} · Keine Zecke gesehen',
   biteNumbers: 'Nr.\u00a0{{numbers}}',
   dateRange: '{{firstDate}} bis {{lastDate}}',
+  checkInNote: 'Notiz zu Tag {{dayOffset}}',
   checkInsOnDays: '{{count}} Kontrollen: Tag {{days}}',
   person: {
     birthDate: 'Geboren am {{date}}',

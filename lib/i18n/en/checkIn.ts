@@ -70,7 +70,7 @@ export const checkIn = {
   noRashQuestion: {
     title: 'Has the rash gone?',
     message:
-      'No skin symptom is switched on for it. Tickmark does not read notes or photos, so switch on what you noticed.',
+      '{{sites}}: no skin symptom is switched on. Tickmark does not read notes or photos, so switch on what you noticed.',
     confirm: 'Yes, it has gone',
     cancel: 'Describe the rash',
   },

@@ -15,6 +15,7 @@ export const report = {
   rashTitle: 'Rash {{number}} · {{site}} · No tick seen',
   biteNumbers: 'No.\u00a0{{numbers}}',
   dateRange: '{{firstDate}} to {{lastDate}}',
+  checkInNote: 'Note on day {{dayOffset}}',
   checkInsOnDays: '{{count}} check-ins: day {{days}}',
   person: {
     birthDate: 'Born {{date}}',
