@@ -21,6 +21,8 @@ import { PersonField } from './PersonField';
 interface BiteFormProps<Result> {
   title: string;
   initialValues: BiteFormValues;
+  /** The values of a stored bite are no presets, so they are not repeated above Save. */
+  isStored?: boolean;
   /** Of the bite that is edited, in time order. */
   checkIns?: CheckIn[];
   saveTask: Task<BiteFormValues, Result>;
@@ -30,6 +32,7 @@ interface BiteFormProps<Result> {
 export function BiteForm<Result>({
   title,
   initialValues,
+  isStored = false,
   checkIns = [],
   saveTask,
   onSaved,
@@ -45,7 +48,7 @@ export function BiteForm<Result>({
       form={form}
       saveTask={saveTask}
       onSaved={onSaved}
-      footerNote={<DetailsNote rowsLayout={rowsLayout} />}
+      footerNote={!isStored && <DetailsNote rowsLayout={rowsLayout} />}
     >
       <PersonField checkInCount={checkIns.length} />
       <BodySiteField />

@@ -78,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.sm,
   },
   body: { gap: SPACING.md, padding: SPACING.lg },
 }));

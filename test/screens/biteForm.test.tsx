@@ -311,6 +311,16 @@ describe('Edit bite', () => {
     expect(screen.getByRole('heading', { name: 'Neck' })).toBeOnTheScreen();
   });
 
+  it('does not repeat the stored values above Save', async () => {
+    await renderApp({ device, initialUrl: `/bite/${await addBite(device)}/edit` });
+
+    fireEvent(screen.getByText('Found'), 'layout', {
+      nativeEvent: { layout: { y: 2000, height: 150 } },
+    });
+
+    expect(screen.queryByText(/^Found: /, { includeHiddenElements: true })).toBeNull();
+  });
+
   it('disables the gallery at 6 photos', async () => {
     const biteId = await addBite(device, { photos: createDraftPhotos(device, 6) });
 

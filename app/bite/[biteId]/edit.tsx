@@ -25,6 +25,7 @@ export default function EditBiteScreen(): ReactElement {
         <BiteForm
           title={bite.timeBasis === 'noticed' ? t('biteDetail.rash.editTitle') : title}
           initialValues={getStoredBiteValues(bite)}
+          isStored
           checkIns={bite.checkIns}
           saveTask={saveTask}
           onSaved={() => router.back()}
