@@ -42,11 +42,12 @@ export function listOpenAdvice(
     .reverse();
 }
 
-/** Keeps each entry of `openAdvice` that names a symptom which no earlier entry names. */
+/** Omits an entry when more urgent or equally urgent advice names its symptoms at a time as late. */
 export function omitRepeatedAdvice(openAdvice: OpenAdvice[]): OpenAdvice[] {
-  return openAdvice.filter(({ reasons }, index) => {
+  return openAdvice.filter(({ reasons, checkIn }, index) => {
     const namedKeys = openAdvice
       .slice(0, index)
+      .filter((advice) => advice.checkIn.at >= checkIn.at)
       .flatMap((advice) => advice.reasons.map(getSymptomKey));
     return reasons.some((reason) => !namedKeys.includes(getSymptomKey(reason)));
   });

@@ -95,6 +95,18 @@ describe('a possible emergency', () => {
   });
 });
 
+it("lists today's mild fever beside an earlier, moderate one", async () => {
+  await addCheckIn(device, biteIds.leg, {
+    at: new Date('2027-06-03T12:00'),
+    severities: { fever: 2 },
+  });
+  await addCheckIn(device, biteIds.leg, { severities: { fever: 1 }, temperature: '38.9' });
+
+  await openLegBite();
+
+  expect(screen.getByText(/^Recorded on 4 June 2027: Fever \(mild, 38.9/)).toBeOnTheScreen();
+});
+
 it('tells the date of the symptoms from that of the visit', async () => {
   await addCheckIn(device, biteIds.leg, { severities: { fever: 2 } });
   addDoctorVisit(device, biteIds.leg);
