@@ -26,6 +26,9 @@ import { NoSymptomsQuestion } from './NoSymptomsQuestion';
 import { PinsCard } from './PinsCard';
 import { WholeBodyAnswers } from './WholeBodyAnswers';
 
+/** A longer list of bites would push fever and the emergency signs several screens down. */
+const MAX_LEADING_BITE_COUNT = 5;
+
 interface CheckInFormProps {
   title: string;
   scope: CheckInScope;
@@ -57,6 +60,7 @@ export function CheckInForm({
     saveCheckIn(context, values, { groupId, fromReminder }),
   );
   const bites = scope.bites.filter(({ id }) => listedIds.includes(id));
+  const areBitesFirst = bites.length <= MAX_LEADING_BITE_COUNT;
 
   function updateListedBites(time: Time): void {
     const answers = listBiteAnswers(scope, time, form.getValues('bites'));
@@ -68,8 +72,9 @@ export function CheckInForm({
     <RecordForm form={form} saveTask={saveTask} {...frameProps}>
       <CheckInHeader bites={bites} personName={scope.personName} onTimeChange={updateListedBites} />
       <PinsCard bites={bites} scope={scope} />
-      <BiteAnswerList bites={bites} scope={scope} />
+      {areBitesFirst && <BiteAnswerList bites={bites} scope={scope} />}
       <WholeBodyAnswers bites={bites} scope={scope} />
+      {!areBitesFirst && <BiteAnswerList bites={bites} scope={scope} />}
       <NoteField placeholder={t('checkIn.notePlaceholder')} />
       {frameProps.deleteTask && (
         <Card>

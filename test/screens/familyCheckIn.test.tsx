@@ -101,6 +101,20 @@ describe('the check-in of a person with three bites', () => {
   });
 });
 
+it.each([
+  [5, 'At the bites'],
+  [6, 'Whole body'],
+])('a check-in for %i bites starts with "%s"', async (biteCount, expectedHeading) => {
+  for (let index = 3; index < biteCount; index += 1) {
+    await addBite(device, { personName: 'Mia' });
+  }
+
+  await renderApp({ device, initialUrl: `/bite/${biteIds.arm}/check-in` });
+
+  const [firstHeading] = screen.getAllByRole('heading', { name: /^(At the bites|Whole body)$/ });
+  expect(firstHeading).toHaveTextContent(expectedHeading);
+});
+
 describe('the reminder banner', () => {
   it('counts a bite once when two of its reminders are due', async () => {
     device.now = new Date('2027-06-08T12:00');
