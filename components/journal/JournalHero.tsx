@@ -12,6 +12,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { getDayPeriod } from '@/lib/domain/dayPeriod';
 import type { BiteSummary } from '@/lib/domain/entities';
 import { useFormatters } from '@/lib/hooks/useFormatters';
+import { useHasExtraLargeText } from '@/lib/hooks/useHasLargeText';
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
 import { useOpenTab } from '@/lib/hooks/useOpenTab';
 import { createThemedStyles } from '@/lib/hooks/useTheme';
@@ -36,6 +37,8 @@ export function JournalHero({
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  // The headline would push the open advice off a small screen.
+  const isHeadlineOmitted = useHasExtraLargeText() && isShortWindow;
   const openTab = useOpenTab();
   const insets = useSafeAreaInsets();
   const { formatDay, formatShortDate } = useFormatters();
@@ -58,12 +61,16 @@ export function JournalHero({
           onPress={() => router.navigate('/bite/new')}
         />
       </View>
-      <View aria-hidden={isLoading} style={[styles.headline, isLoading && styles.hidden]}>
-        <Text variant="hero">{latestBite ? formatDay(latestBite, now) : formatShortDate(now)}</Text>
-        <Text maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.caption}>
-          {caption}
-        </Text>
-      </View>
+      {!isHeadlineOmitted && (
+        <View aria-hidden={isLoading} style={[styles.headline, isLoading && styles.hidden]}>
+          <Text variant="hero">
+            {latestBite ? formatDay(latestBite, now) : formatShortDate(now)}
+          </Text>
+          <Text maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.caption}>
+            {caption}
+          </Text>
+        </View>
+      )}
       {hasFirstAidButton ? (
         <Button
           isCompact
