@@ -22,11 +22,11 @@ export const form: typeof english = {
     textTooLong: 'Dieser Text darf höchstens {{maxTextLength}} Zeichen haben.',
     noteTooLong: 'Eine Notiz darf höchstens {{maxNoteLength}} Zeichen haben.',
     timeInFuture: 'Dieser Zeitpunkt liegt in der Zukunft.',
-    biteAfterCheckIn: 'Der Stich kann nicht nach der ersten Kontrolle liegen.',
+    biteAfterCheckIn: 'Dieser Zeitpunkt kann nicht nach der ersten Kontrolle liegen.',
     removalBeforeBite: 'Das Entfernen kann nicht vor dem Zeitpunkt oben liegen.',
     removalTooLate:
       'Das Entfernen darf höchstens {{maxAttachmentDays}} Tage nach dem Zeitpunkt oben liegen.',
-    checkInBeforeBite: 'Eine Kontrolle kann nicht vor einem ihrer Stiche liegen.',
+    checkInBeforeBite: 'Eine Kontrolle kann nicht vor ihrem Stich oder ihrer Rötung liegen.',
     tooManyPhotos: 'Das sind zu viele Fotos. Entfernen Sie einige, um zu speichern.',
     diameterNotNumeric: 'Geben Sie nur eine Zahl ein, etwa 3,5, oder lassen Sie das Feld leer.',
     diameterOutOfRange: 'Der Durchmesser muss zwischen 0 und {{maxDiameterCm}} cm liegen.',
@@ -34,7 +34,7 @@ export const form: typeof english = {
     temperatureOutOfRange:
       'Die Temperatur muss zwischen {{minTemperature}} und {{maxTemperature}} °C liegen.',
     severityRequired: 'Wählen Sie die Stärke aus.',
-    noBiteIncluded: 'Nehmen Sie mindestens einen Stich auf.',
+    noBiteIncluded: 'Nehmen Sie mindestens eine Stelle auf.',
     yearInvalid: 'Geben Sie ein vier\u00adstelliges Jahr ein oder lassen Sie das Feld leer.',
     doseBeforeBirth: 'Dieses Jahr liegt vor dem Geburtsdatum.',
     otherTextRequired: 'Beschreiben Sie die Beschwerden in wenigen Worten.',
