@@ -2,6 +2,7 @@
 import type { ComponentType, Ref } from 'react';
 
 import type { Database } from '@/lib/db/database';
+import type { Prediction } from '@/lib/domain/classifier/prediction';
 import type { AnalysisResult } from '@/lib/domain/entities';
 import type { ImageEdit, ImageFile, ImageSize } from '@/lib/domain/image';
 import type { GeometryLoader } from '@/lib/domain/risk/districtLookup';
@@ -122,7 +123,10 @@ export interface Classifier {
    * Loads the model on the first call, and rejects with a `ModelLoadError` when that fails or
    * exceeds `MODEL_LOAD_TIMEOUT_MS`. `onProgress` receives values from 0 to 1.
    */
-  classifyImage: (uri: string, onProgress?: (progress: number) => void) => Promise<AnalysisResult>;
+  classifyImage: (
+    uri: string,
+    onProgress?: (progress: number) => void,
+  ) => Promise<AnalysisResult & Prediction>;
 }
 
 export interface PdfPrinter {

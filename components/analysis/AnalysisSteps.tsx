@@ -11,6 +11,7 @@ import type { DraftPhoto } from '@/lib/domain/photo';
 import { usePhotoAnalysis } from '@/lib/hooks/usePhotoAnalysis';
 
 import { CropStep } from './CropStep';
+import { DefectStep } from './DefectStep';
 import { FailureStep } from './FailureStep';
 import { FirstAidRow } from './FirstAidRow';
 import { PhotoLimitStep } from './PhotoLimitStep';
@@ -50,8 +51,18 @@ export function AnalysisSteps({ photo, onRetake, onDiscard }: AnalysisStepsProps
       case 'progress':
         return <ProgressStep crop={state.crop} progress={state.progress} />;
       case 'result':
-        return isOnlyAnalysisSaved ? (
-          <PhotoLimitStep photo={photo} unsavedPhoto={unsavedPhoto} />
+        if (isOnlyAnalysisSaved) {
+          return <PhotoLimitStep photo={photo} unsavedPhoto={unsavedPhoto} />;
+        }
+        return state.defect ? (
+          <DefectStep
+            defect={state.defect}
+            analysis={state.analysis}
+            unsavedPhoto={unsavedPhoto}
+            onAdjustCrop={returnToCrop}
+            onRetake={onRetake}
+            onDiscard={requestDiscard}
+          />
         ) : (
           <ResultStep
             state={state}

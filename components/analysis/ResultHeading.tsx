@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { DraftAnalysis } from '@/lib/domain/photo';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
-import { formatAnalysisLabel } from '@/lib/i18n/formatAnalysisResult';
+import { createThemedStyles } from '@/lib/hooks/useTheme';
 
 import { ResultPills } from './ResultPills';
 
 interface ResultHeadingProps {
   analysis: DraftAnalysis;
+  title: string;
 }
 
-export function ResultHeading({ analysis }: ResultHeadingProps): ReactElement {
+export function ResultHeading({ analysis, title }: ResultHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const title = formatAnalysisLabel(t, analysis);
+  const styles = useStyles();
   useAnnouncement(title);
   return (
     <View style={styles.heading}>
@@ -30,8 +31,15 @@ export function ResultHeading({ analysis }: ResultHeadingProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   heading: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.xs },
-  image: { width: '32%', aspectRatio: 1, borderRadius: RADIUS.sheet },
+  // The border separates a black or white photo from the background.
+  image: {
+    width: '32%',
+    aspectRatio: 1,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.separator,
+  },
   pills: { alignSelf: 'stretch', justifyContent: 'center' },
-});
+}));

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { getDisplayLabel, isTickLabel, type TickLabel } from '@/lib/domain/analysisResult';
 import type { ResultState } from '@/lib/hooks/usePhotoAnalysis';
+import { formatAnalysisLabel } from '@/lib/i18n/formatAnalysisResult';
 
 import { ConfidenceMeter } from './ConfidenceMeter';
 import { FirstAidRow } from './FirstAidRow';
@@ -17,6 +17,7 @@ import { ResultActions } from './ResultActions';
 import { ResultHeading } from './ResultHeading';
 import { SizeCard } from './SizeCard';
 import { SizeQuestion } from './SizeQuestion';
+import { TickOrMoleRow } from './TickOrMoleRow';
 
 interface ResultStepProps {
   state: ResultState;
@@ -40,17 +41,12 @@ export function ResultStep({
   const isTick = isTickLabel(modelResult.label);
   const firstAidRow = <FirstAidRow getDraftId={unsavedPhoto.sharePhoto} />;
 
-  function openTickOrMole(): void {
-    const draftId = unsavedPhoto.sharePhoto();
-    router.navigate({ pathname: '/help/tick-or-mole', params: { draftId } });
-  }
-
   return (
     <Screen
       title={t('analysis.title')}
       footer={<ResultActions unsavedPhoto={unsavedPhoto} onDiscard={onDiscard} />}
     >
-      <ResultHeading analysis={analysis} />
+      <ResultHeading analysis={analysis} title={formatAnalysisLabel(t, analysis)} />
       <Card>
         <CardBody>
           <Text>{t(`analysis.insights.${modelLabel}`)}</Text>
@@ -63,12 +59,7 @@ export function ResultStep({
       )}
       {modelLabel === 'engorged_tick' && <SizeCard />}
       <Card>
-        <ListRow
-          icon="search"
-          title={t('firstAid.tickOrMole.title')}
-          subtitle={t('firstAid.tickOrMole.summary')}
-          onPress={openTickOrMole}
-        />
+        <TickOrMoleRow />
         {!isTick && (
           <ListRow
             icon="invert"

@@ -12,12 +12,14 @@ import type { UnsavedPhoto } from './useUnsavedPhoto';
 interface SaveToBiteButtonProps {
   unsavedPhoto: UnsavedPhoto;
   messageGroup: 'camera.save' | 'analysis.attach';
+  variant?: 'primary' | 'secondary';
 }
 
 /** Asks for the bite, and offers a new check-in when that bite has no room for the photo. */
 export function SaveToBiteButton({
   unsavedPhoto: { isSaving, saveToBite, openNewBite, openNewCheckIn },
   messageGroup,
+  variant,
 }: SaveToBiteButtonProps): ReactElement {
   const { t } = useTranslation();
   const targetSheet = useSheet();
@@ -25,6 +27,7 @@ export function SaveToBiteButton({
   return (
     <>
       <Button
+        variant={variant}
         label={t(`${messageGroup}.action`)}
         isBusy={isSaving}
         onPress={targetSheet.openSheet}

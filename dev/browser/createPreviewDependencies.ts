@@ -26,11 +26,18 @@ async function rejectWithFault(): Promise<never> {
   return throwFault();
 }
 
-function createPreviewClassifier({ injectedFaults, analysisLabel }: PreviewOptions): Classifier {
+function createPreviewClassifier({
+  injectedFaults,
+  analysisLabel,
+  photoDefect,
+}: PreviewOptions): Classifier {
   if (injectedFaults.includes('classifier')) {
     return {
       classifyImage: () => Promise.reject(new ModelLoadError('injectedFaults includes classifier')),
     };
+  }
+  if (photoDefect) {
+    return createFakeClassifier('uncertain', photoDefect);
   }
   return analysisLabel ? createFakeClassifier(analysisLabel) : browserClassifier;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { PHOTO_DEFECTS } from '@/lib/domain/classifier/photoDefect';
 import { ANALYSIS_LABELS } from '@/lib/domain/entities';
 
 /** Gengenbach, in the designated Ortenaukreis. */
@@ -25,6 +26,8 @@ const optionsSchema = z.object({
     })),
   /** Replaces the model with a fake that returns this label. */
   analysisLabel: z.enum(ANALYSIS_LABELS).optional(),
+  /** Replaces the model with a fake that returns `uncertain` with this defect. */
+  photoDefect: z.enum(PHOTO_DEFECTS).optional(),
   deniedPermissions: commaListSchema.pipe(z.array(z.enum(['camera', 'location', 'notifications']))),
   injectedFaults: commaListSchema.pipe(
     z.array(

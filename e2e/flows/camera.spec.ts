@@ -5,6 +5,7 @@ import { test } from '@/e2e/support/fixtures';
 import {
   generateBlankImage,
   generateTickImage,
+  generateUnusableImage,
   pickImage,
   setWebcamImage,
 } from '@/e2e/support/generatedImages';
@@ -72,13 +73,20 @@ test.describe('acceptance check 10: the bundled model', () => {
   });
 
   for (const color of ['white', 'black', 'peachpuff']) {
-    test(`finds no tick in a blank ${color} image`, async ({ page }) => {
+    test(`reports a blank ${color} image as empty`, async ({ page }) => {
       await openCropStep(page, await generateBlankImage(color));
       await clickButton(page, 'Analyse this area');
 
-      await expect(findControl(page, 'heading', /^(Uncertain|No tick recognised)$/)).toBeVisible();
+      await expect(findControl(page, 'heading', 'The photo is empty')).toBeVisible();
     });
   }
+
+  test('asks for a retake of a blurred photo', async ({ page }) => {
+    await openCropStep(page, await generateUnusableImage('blurred'));
+    await clickButton(page, 'Analyse this area');
+
+    await expect(findControl(page, 'heading', 'The photo is blurred')).toBeVisible();
+  });
 });
 
 test('dragging the photo selects the area that is analysed', async ({ page }) => {

@@ -1,6 +1,12 @@
-import { generateTickImage, pickImage, setWebcamImage } from '@/e2e/support/generatedImages';
+import {
+  generateTickImage,
+  generateUnusableImage,
+  pickImage,
+  setWebcamImage,
+} from '@/e2e/support/generatedImages';
 import { clickBodySite, clickButton, clickControl } from '@/e2e/support/pageActions';
 import { test } from '@/e2e/support/screenshotFixtures';
+import { PHOTO_DEFECTS } from '@/lib/domain/classifier/photoDefect';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
@@ -49,6 +55,19 @@ for (const label of ['engorged_tick', 'not_tick', 'uncertain']) {
     await clickButton(page, t('analysis.crop.action'));
     await page.getByText(t('analysis.disclaimer')).waitFor();
     await captureScreen(`analyse-${label}`, FULL_HEIGHT);
+  });
+}
+
+for (const defect of PHOTO_DEFECTS) {
+  test(`unusable photo ${defect}`, async ({ page, t, captureScreen }) => {
+    await page.goto(`/analyse?scenario=empty&photoDefect=${defect}`);
+    await pickImage(page, t('analysis.source.gallery'), await generateUnusableImage(defect));
+    await clickButton(page, t('analysis.crop.action'));
+    await page
+      .getByText(t(`analysis.defects.${defect}.title`))
+      .first()
+      .waitFor();
+    await captureScreen(`analyse-${defect}`);
   });
 }
 

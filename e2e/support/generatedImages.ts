@@ -37,6 +37,17 @@ export function generateTickImage() {
   return sharp(Buffer.from(TICK_ON_SKIN_SVG)).jpeg({ quality: 90 }).toBuffer();
 }
 
+const DEFECT_EDITS = {
+  blurred: (image) => image.blur(40),
+  tooDark: (image) => image.linear(0.08, 0),
+  tooBright: (image) => image.linear(0.1, 232),
+  empty: (image) => image.linear(0, 128),
+};
+
+export async function generateUnusableImage(defect) {
+  return DEFECT_EDITS[defect](sharp(await generateTickImage())).toBuffer();
+}
+
 export function generateBlankImage(background) {
   return sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background } })
     .jpeg()

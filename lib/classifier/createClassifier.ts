@@ -1,20 +1,13 @@
 import parameters from '@/assets/model/heads.json';
 import type { Classifier } from '@/lib/dependencies';
-import { isBlankImage } from '@/lib/domain/classifier/blankCheck';
-import { computeProbabilities } from '@/lib/domain/classifier/heads';
 import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
-import {
-  BLANK_PREDICTION,
-  selectPrediction,
-  type Prediction,
-} from '@/lib/domain/classifier/prediction';
+import { findPhotoDefect } from '@/lib/domain/classifier/photoDefect';
+import { computePhotoStatistics } from '@/lib/domain/classifier/photoStatistics';
+import { predictLabel, type Prediction } from '@/lib/domain/classifier/prediction';
+import { VIEWS } from '@/lib/domain/classifier/views';
 import { withTimeout } from '@/lib/withTimeout';
 
-import {
-  extractFeatures,
-  type InferenceProgressListener,
-  type RunInference,
-} from './extractFeatures';
+import { extractFeatures, type RunInference } from './extractFeatures';
 import { readInputPixels, type ImageDependencies } from './readInputPixels';
 
 /** The first load on Android also copies the 24 MB model out of the app package. */
@@ -41,28 +34,28 @@ export function createClassifier(dependencies: ClassifierDependencies): Classifi
     return modelPromise;
   }
 
-  async function predictLabel(
+  async function analyseImage(
     uri: string,
-    onProgress?: InferenceProgressListener,
+    onProgress?: (progress: number) => void,
   ): Promise<Prediction> {
     const [runInference, pixels] = await Promise.all([
       loadModelOnce(),
       readInputPixels(dependencies, uri),
     ]);
-    if (isBlankImage(pixels)) {
-      return BLANK_PREDICTION;
-    }
-    const viewFeatures = await extractFeatures(runInference, pixels, onProgress);
-    return selectPrediction(
-      computeProbabilities(parameters.heads, viewFeatures),
-      parameters.minNotTickConfidence,
-    );
+    const defect = findPhotoDefect(computePhotoStatistics(pixels));
+    const prediction = await predictLabel(parameters, defect, (view) => {
+      // Decoding counts as the first step.
+      onProgress?.((VIEWS.indexOf(view) + 1) / (VIEWS.length + 1));
+      return extractFeatures(runInference, pixels, view);
+    });
+    onProgress?.(1);
+    return prediction;
   }
 
   return {
     classifyImage: async (uri, onProgress) => {
       // The runtime does not serialise inferences, and a cancelled analysis may still be running.
-      const analysis = previousAnalysis.then(() => predictLabel(uri, onProgress));
+      const analysis = previousAnalysis.then(() => analyseImage(uri, onProgress));
       previousAnalysis = Promise.allSettled([analysis]);
       return { ...(await analysis), modelVersion: parameters.modelVersion };
     },

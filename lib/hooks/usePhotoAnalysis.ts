@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { TickLabel } from '@/lib/domain/analysisResult';
 import { ModelLoadError } from '@/lib/domain/classifier/modelLoadError';
+import type { PhotoDefect } from '@/lib/domain/classifier/photoDefect';
 import type { CropSelection } from '@/lib/domain/crop';
 import type { ImageFile } from '@/lib/domain/image';
 import type { DraftAnalysis } from '@/lib/domain/photo';
@@ -15,6 +16,7 @@ import { useTask } from './useTask';
 export interface ResultState {
   step: 'result';
   modelResult: DraftAnalysis;
+  defect: PhotoDefect | null;
   sizeAnswer: TickLabel | null;
   /** `modelResult` with `sizeAnswer` as its label, if there is one. */
   analysis: DraftAnalysis;
@@ -47,8 +49,11 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
     setSelection(nextSelection);
     const image = registerDraft(await renderCrop(dependencies, photoUri, nextSelection), photoUri);
     setCrop(image);
-    const result = await dependencies.classifier.classifyImage(image.uri, setProgress);
-    return { ...result, uri: image.uri, isSizeAnswered: false };
+    const { defect, ...result } = await dependencies.classifier.classifyImage(
+      image.uri,
+      setProgress,
+    );
+    return { defect, modelResult: { ...result, uri: image.uri, isSizeAnswered: false } };
   });
 
   function returnToCrop(): void {
@@ -67,8 +72,11 @@ export function usePhotoAnalysis(photoUri: string): PhotoAnalysis {
       return { step: error instanceof ModelLoadError ? 'unavailable' : 'failed' };
     }
     if (result) {
-      const analysis = sizeAnswer ? { ...result, label: sizeAnswer, isSizeAnswered: true } : result;
-      return { step: 'result', modelResult: result, sizeAnswer, analysis };
+      const { modelResult, defect } = result;
+      const analysis = sizeAnswer
+        ? { ...modelResult, label: sizeAnswer, isSizeAnswered: true }
+        : modelResult;
+      return { step: 'result', modelResult, defect, sizeAnswer, analysis };
     }
     return isPending ? { step: 'progress', crop, progress } : { step: 'crop', preview, selection };
   }

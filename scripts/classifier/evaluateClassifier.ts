@@ -1,35 +1,16 @@
-// Runs the app's classifier on a manifest's images, writes the results and prints the figures.
+// Runs the app's classifier on a manifest's images, writes the results and prints the metrics.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { sharpImageDependencies } from '@/dev/node/sharpImages';
-import { createClassifier } from '@/lib/classifier/createClassifier';
-import type { RunInference } from '@/lib/classifier/extractFeatures';
-import { getErrorMessage, runCommand } from '@/scripts/command';
+import { runCommand } from '@/scripts/command';
 
-import { formatFigures, type Outcome } from './figures';
+import { classifyRow } from './classifyRow';
 import { mapWithInference } from './inferencePool';
-import { readManifest, type ManifestRow } from './manifest';
+import { readManifest } from './manifest';
+import { formatMetrics } from './metrics';
 import { formatReliability } from './reliability';
-
-interface RowResult extends Outcome {
-  row: ManifestRow;
-}
-
-async function classifyRow(row: ManifestRow, runInference: RunInference): Promise<RowResult> {
-  const classifier = createClassifier({
-    ...sharpImageDependencies,
-    loadModel: () => Promise.resolve(runInference),
-  });
-  try {
-    const { label, confidence } = await classifier.classifyImage(row.path);
-    return { row, shownLabel: label, confidence };
-  } catch (error) {
-    throw new Error(`Cannot classify ${row.path}: ${getErrorMessage(error)}`, { cause: error });
-  }
-}
 
 async function evaluateClassifier(manifestPath: string, outputPath: string): Promise<void> {
   if (outputPath === manifestPath) {
@@ -44,7 +25,7 @@ async function evaluateClassifier(manifestPath: string, outputPath: string): Pro
     confidence.toFixed(4),
   ]);
   await writeFile(outputPath, stringify([['file', 'label', 'confidence'], ...records]));
-  console.log(formatFigures(results));
+  console.log(formatMetrics(results));
   console.log(formatReliability(results));
 }
 

@@ -1,30 +1,35 @@
-// Compares each label's mean confidence with the share of its results that are right.
-import type { ClassLabel } from '@/lib/domain/classifier/heads';
-import { CLASS_LABELS } from '@/lib/domain/classifier/prediction';
+// Compares the mean confidence of results with the share of them that is right.
+import { isShownAsNotTick, isShownAsTick, isTick, type Outcome } from './metrics';
 
-import type { Outcome } from './figures';
+const HIGH_CONFIDENCE = 0.9;
 
-/** A tick of unknown stage refutes `not_tick`, but neither confirms nor refutes a stage. */
-function isVerifiable({ row, shownLabel }: Outcome): boolean {
-  return row.label === 'tick_stage_unknown' ? shownLabel === 'not_tick' : row.label !== undefined;
-}
+const RESULT_GROUPS: Record<string, (outcome: Outcome) => boolean> = {
+  'a tick': isShownAsTick,
+  'a tick below 90%': (outcome) => isShownAsTick(outcome) && outcome.confidence < HIGH_CONFIDENCE,
+  'a tick from 90%': (outcome) => isShownAsTick(outcome) && outcome.confidence >= HIGH_CONFIDENCE,
+  not_tick: isShownAsNotTick,
+};
 
 function formatPercent(fraction: number): string {
   return `${(100 * fraction).toFixed(1)}%`;
 }
 
-function formatLabelReliability(label: ClassLabel, outcomes: Outcome[]): string {
-  const results = outcomes.filter(({ shownLabel }) => shownLabel === label).filter(isVerifiable);
-  if (results.length === 0) {
-    return `Shown as ${label}: no verifiable results`;
+function formatGroup(name: string, outcomes: Outcome[]): string {
+  if (outcomes.length === 0) {
+    return `Shown as ${name}: no labelled images`;
   }
-  const totalConfidence = results.reduce((sum, { confidence }) => sum + confidence, 0);
-  const correctCount = results.filter(({ row }) => row.label === label).length;
-  const meanConfidence = formatPercent(totalConfidence / results.length);
-  const precision = formatPercent(correctCount / results.length);
-  return `Shown as ${label}: mean confidence ${meanConfidence}, right ${precision} (${correctCount} of ${results.length})`;
+  const totalConfidence = outcomes.reduce((sum, { confidence }) => sum + confidence, 0);
+  const correctCount = outcomes.filter(
+    (outcome) => isShownAsTick(outcome) === isTick(outcome.row),
+  ).length;
+  const meanConfidence = formatPercent(totalConfidence / outcomes.length);
+  const precision = formatPercent(correctCount / outcomes.length);
+  return `Shown as ${name}: mean confidence ${meanConfidence}, right ${precision} (${correctCount} of ${outcomes.length})`;
 }
 
 export function formatReliability(outcomes: Outcome[]): string {
-  return CLASS_LABELS.map((label) => formatLabelReliability(label, outcomes)).join('\n');
+  const labelledOutcomes = outcomes.filter(({ row }) => row.label !== undefined);
+  return Object.entries(RESULT_GROUPS)
+    .map(([name, isInGroup]) => formatGroup(name, labelledOutcomes.filter(isInGroup)))
+    .join('\n');
 }

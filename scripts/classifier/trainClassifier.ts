@@ -4,17 +4,24 @@ import { writeFile } from 'node:fs/promises';
 import { stringify } from 'csv-stringify/sync';
 
 import { sharpImageDependencies } from '@/dev/node/sharpImages';
-import { extractFeatures } from '@/lib/classifier/extractFeatures';
+import { extractFeatures, type RunInference } from '@/lib/classifier/extractFeatures';
 import { readInputPixels } from '@/lib/classifier/readInputPixels';
 import { convertToFeatures } from '@/lib/domain/classifier/heads';
+import { findPhotoDefect } from '@/lib/domain/classifier/photoDefect';
+import { computePhotoStatistics } from '@/lib/domain/classifier/photoStatistics';
+import { VIEWS } from '@/lib/domain/classifier/views';
 import { runCommand } from '@/scripts/command';
 
-import { formatFigures } from './figures';
+import { formatMetrics } from './metrics';
 import { mapWithInference } from './inferencePool';
-import { readLabelledManifest, type ManifestRow } from './manifest';
+import { readLabelledManifest, type LabelledRow, type ManifestRow } from './manifest';
 import { computeSha256, CREDITS_PATH, HEADS_PATH } from './modelFile';
 import { formatReliability } from './reliability';
-import { calibrateHeads, crossValidateCalibration } from './training/calibration';
+import {
+  calibrateHeads,
+  crossValidateCalibration,
+  type CalibrationPhoto,
+} from './training/calibration';
 import { fitHeads } from './training/fitHeads';
 import { listSamples } from './training/samples';
 
@@ -34,6 +41,18 @@ function formatCredits(rows: ManifestRow[]): string {
   return ['source,licence,credit\n', ...new Set(lines.sort())].join('');
 }
 
+async function measurePhoto(
+  row: LabelledRow,
+  runInference: RunInference,
+): Promise<CalibrationPhoto> {
+  const pixels = await readInputPixels(sharpImageDependencies, row.path);
+  const viewFeatures: number[][] = [];
+  for (const view of VIEWS) {
+    viewFeatures.push(await extractFeatures(runInference, pixels, view));
+  }
+  return { ...row, defect: findPhotoDefect(computePhotoStatistics(pixels)), viewFeatures };
+}
+
 async function trainClassifier(trainingPath: string, calibrationPath: string): Promise<void> {
   const trainingRows = readLabelledManifest(trainingPath);
   const calibrationRows = readLabelledManifest(calibrationPath);
@@ -45,17 +64,14 @@ async function trainClassifier(trainingPath: string, calibrationPath: string): P
       features: convertToFeatures(await runInference(await renderPixels())),
     }),
   );
-  const photos = await mapWithInference(calibrationRows, async (row, runInference) => {
-    const pixels = await readInputPixels(sharpImageDependencies, row.path);
-    return { ...row, viewFeatures: await extractFeatures(runInference, pixels) };
-  });
+  const photos = await mapWithInference(calibrationRows, measurePhoto);
 
   const heads = fitHeads(samples);
   await writeFile(HEADS_PATH, formatParameters(calibrateHeads(heads, photos)));
   await writeFile(CREDITS_PATH, formatCredits(trainingRows));
-  console.log(`Wrote ${HEADS_PATH}. Figures with the calibration cross-validated by group_id:`);
-  const outcomes = crossValidateCalibration(heads, photos);
-  console.log(formatFigures(outcomes));
+  console.log(`Wrote ${HEADS_PATH}. Metrics with the calibration cross-validated by group_id:`);
+  const outcomes = await crossValidateCalibration(heads, photos);
+  console.log(formatMetrics(outcomes));
   console.log(formatReliability(outcomes));
 }
 

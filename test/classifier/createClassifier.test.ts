@@ -11,6 +11,7 @@ function encodeJpeg(size, getValue) {
 }
 
 const STRIPED_JPEG = encodeJpeg(INPUT_SIZE, (offset) => offset % 200);
+const DARK_JPEG = encodeJpeg(INPUT_SIZE, (offset) => (offset % 60 < 30 ? 0 : 50));
 
 function createSubject(jpeg = STRIPED_JPEG) {
   const runInference = jest.fn(async () => new Uint8Array(FEATURE_COUNT).fill(1));
@@ -59,20 +60,20 @@ describe('createClassifier', () => {
   });
 
   it('passes one full input for each view', async () => {
-    const { classifier, runInference } = createSubject();
+    const { classifier, runInference } = createSubject(DARK_JPEG);
 
     await classifier.classifyImage('crop.jpg');
 
     const byteLengths = runInference.mock.calls.map(([pixels]) => pixels.buffer.byteLength);
-    expect(byteLengths).toEqual(Array(2).fill(INPUT_BYTE_LENGTH));
+    expect(byteLengths).toEqual(Array(3).fill(INPUT_BYTE_LENGTH));
   });
 
   it('reports progress after each step', async () => {
     const onProgress = jest.fn();
 
-    await createSubject().classifier.classifyImage('crop.jpg', onProgress);
+    await createSubject(DARK_JPEG).classifier.classifyImage('crop.jpg', onProgress);
 
-    expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
+    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
   });
 
   it('returns the version of the heads', async () => {
@@ -81,12 +82,12 @@ describe('createClassifier', () => {
     expect(modelVersion).toBe(parameters.modelVersion);
   });
 
-  it('returns uncertain for a blank image', async () => {
+  it('returns uncertain and the defect for a blank image', async () => {
     const { classifier } = createSubject(encodeJpeg(INPUT_SIZE, () => 180));
 
     expect(await classifier.classifyImage('crop.jpg')).toMatchObject({
       label: 'uncertain',
-      confidence: 0,
+      defect: 'empty',
     });
   });
 
@@ -108,14 +109,14 @@ describe('createClassifier', () => {
   });
 
   it('runs concurrent analyses one after the other', async () => {
-    const { classifier } = createSubject();
+    const { classifier } = createSubject(DARK_JPEG);
     const events = [];
 
     await Promise.all(
       ['a', 'b'].map((uri) => classifier.classifyImage(uri, () => events.push(uri))),
     );
 
-    expect(events.join('')).toBe('aaabbb');
+    expect(events.join('')).toBe('aaaabbbb');
   });
 
   it('analyses the next image after an unreadable one', async () => {

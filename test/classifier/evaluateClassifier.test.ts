@@ -13,8 +13,9 @@ import { drawEngorgedTick } from '@/scripts/classifier/training/subjects';
 import { drawSoftSpot, fillScene } from '@/scripts/classifier/training/svg';
 
 const COLORS = ['white', 'black', 'saddlebrown', 'peachpuff', 'green'];
-// Uneven light defeats the blank check, so the model itself decides.
 const UNEVEN_LIGHT = drawSoftSpot('light', 'grey', 0, 'cx="40" rx="90" ry="90" opacity="0.5"');
+const CHECKS =
+  '<path d="M-50 0H50M0 -50V50" stroke="steelblue" stroke-width="100" stroke-dasharray="4"/>';
 
 const random = createRandom('test');
 const SCENES = {
@@ -23,6 +24,7 @@ const SCENES = {
     COLORS.map((color) => [`shaded-${color}.png`, fillScene(color) + UNEVEN_LIGHT]),
   ),
   'transparent.png': '',
+  'fabric.png': fillScene('peachpuff') + CHECKS,
   'tick.jpg': fillScene('peachpuff') + positionSubject(random, 0.4, drawEngorgedTick(random)),
 };
 
@@ -71,8 +73,12 @@ describe('evaluateClassifier', () => {
     expect(getLabel(`${color}.png`)).toBe('uncertain');
   });
 
-  it.each(COLORS)('finds no tick on an unevenly lit %s surface', (color) => {
-    expect(['uncertain', 'not_tick']).toContain(getLabel(`shaded-${color}.png`));
+  it.each(COLORS)('gives uncertain for an unevenly lit %s surface', (color) => {
+    expect(getLabel(`shaded-${color}.png`)).toBe('uncertain');
+  });
+
+  it('gives not_tick for a sharp photo of checked fabric', () => {
+    expect(getLabel('fabric.png')).toBe('not_tick');
   });
 
   it('recognises a generated scene of an engorged tick', () => {

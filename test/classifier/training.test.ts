@@ -39,8 +39,8 @@ describe('fitLogisticRegression', () => {
 
 describe('listExamples', () => {
   it('rejects images that lack one class of the head', () => {
-    expect(() => listExamples('nymph', [{ label: 'adult_tick', features: [1] }])).toThrow(
-      'The nymph head needs an image whose label is nymph',
+    expect(() => listExamples('engorged', [{ label: 'adult_tick', features: [1] }])).toThrow(
+      'The engorged head needs an image whose label is engorged_tick',
     );
   });
 });
@@ -60,8 +60,8 @@ describe('fitHeads', () => {
     expect(extendedHeads.engorged).not.toEqual(heads.engorged);
   });
 
-  it.each(['tick', 'nymph'])('fits the %s head without the samples of another head', (headName) => {
-    expect(extendedHeads[headName]).toEqual(heads[headName]);
+  it('fits the tick head without the samples of the engorged head', () => {
+    expect(extendedHeads.tick).toEqual(heads.tick);
   });
 });
 

@@ -34,7 +34,7 @@ describe('a result', () => {
   it.each([0.05, 0.48, 0.9])('of uncertain shows no percentage for %d', async (confidence) => {
     jest
       .spyOn(device.dependencies.classifier, 'classifyImage')
-      .mockResolvedValue({ label: 'uncertain', confidence, modelVersion: 'fake' });
+      .mockResolvedValue({ label: 'uncertain', confidence, defect: null, modelVersion: 'fake' });
 
     await analyseGalleryImage(device);
 
@@ -89,7 +89,7 @@ describe('a result', () => {
     expect(screen).toHavePathname(expectedPathname);
   });
 
-  it('is still open when the guide is closed', async () => {
+  it('can still be attached after a return from the guide', async () => {
     await analyseGalleryImage(device);
     await pressButton(/^Open First aid/);
     await pressButton(/^Tweezers,/);

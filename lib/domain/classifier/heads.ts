@@ -1,28 +1,13 @@
-import type { AnalysisLabel } from '@/lib/domain/entities';
-
-export type ClassLabel = Exclude<AnalysisLabel, 'uncertain'>;
-export type ClassProbabilities = Record<ClassLabel, number>;
-
-/**
- * `tick`: a tick of any stage against everything else. `engorged`: an engorged tick against other
- * ticks. `nymph`: a nymph against an adult.
- */
-export type HeadName = 'tick' | 'engorged' | 'nymph';
-
 export interface LinearModel {
   weights: number[];
   bias: number;
 }
 
 /** A logistic regression on the features. `slope` and `offset` calibrate its score. */
-export interface Head extends LinearModel {
+export interface CalibratedModel extends LinearModel {
   slope: number;
   offset: number;
-  /** The upper limit of the output, for a head that is often wrong even at its highest scores. */
-  maxProbability: number;
 }
-
-export type Heads = Record<HeadName, Head>;
 
 /** At 1, `computeScore` averages the views' odds. At larger values it approaches their mean logit. */
 const POOLING_TEMPERATURE = 2;
@@ -49,19 +34,6 @@ export function computeSigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
 
-function applyHead(head: Head, viewFeatures: number[][]): number {
-  const logit = head.slope * computeScore(head, viewFeatures) + head.offset;
-  return head.maxProbability * computeSigmoid(logit);
-}
-
-export function computeProbabilities(heads: Heads, viewFeatures: number[][]): ClassProbabilities {
-  const tick = applyHead(heads.tick, viewFeatures);
-  const engorged = applyHead(heads.engorged, viewFeatures);
-  const nymph = applyHead(heads.nymph, viewFeatures);
-  return {
-    adult_tick: tick * (1 - engorged) * (1 - nymph),
-    nymph: tick * (1 - engorged) * nymph,
-    engorged_tick: tick * engorged,
-    not_tick: 1 - tick,
-  };
+export function computeProbability(model: CalibratedModel, viewFeatures: number[][]): number {
+  return computeSigmoid(model.slope * computeScore(model, viewFeatures) + model.offset);
 }

@@ -6,11 +6,16 @@ export interface View {
   isTransposed: boolean;
 }
 
-/** The model runs once per view. The magnified view finds a tick that is small in the image. */
-export const VIEWS: View[] = [
+/** These run for every photo. The magnified view finds a tick that is small in the image. */
+export const PRIMARY_VIEWS: View[] = [
   { cropFraction: 1, isTransposed: false },
   { cropFraction: 0.4, isTransposed: true },
 ];
+
+/** Runs only when `PRIMARY_VIEWS` give `uncertain`. */
+export const EXTRA_VIEW: View = { cropFraction: 0.8, isTransposed: true };
+
+export const VIEWS = [...PRIMARY_VIEWS, EXTRA_VIEW];
 
 const ROW_STRIDE = INPUT_SIZE * CHANNEL_COUNT;
 

@@ -43,6 +43,29 @@ export const analysis: typeof english = {
     uncertain:
       'Es kann trotzdem eine Zecke sein. Ein engerer Ausschnitt oder ein Foto aus der Nähe kann helfen.\n\nLesen Sie „Zecke oder Muttermal?“, bevor Sie an etwas ziehen.',
   },
+  unusable: {
+    message: 'Das Ergebnis ist nicht eindeutig. Eine Zecke bleibt möglich.',
+    tipTitle: 'Für das nächste Foto',
+    retake: 'Neues Foto',
+  },
+  defects: {
+    blurred: {
+      title: 'Das Foto ist unscharf',
+      tip: 'Stützen Sie die Hand ab und halten Sie etwas mehr Abstand.',
+    },
+    tooDark: {
+      title: 'Das Foto ist zu dunkel',
+      tip: 'Schalten Sie das Licht der Kamera ein und halten Sie die Linse frei.',
+    },
+    tooBright: {
+      title: 'Das Foto ist zu hell',
+      tip: 'Schalten Sie das Licht der Kamera aus oder gehen Sie in den Schatten.',
+    },
+    empty: {
+      title: 'Das Foto ist leer',
+      tip: 'Halten Sie die Linse frei und richten Sie die Kamera auf die Stelle.',
+    },
+  },
   image: 'Der analysierte Ausschnitt',
   confidence: {
     title: 'Erkennungs\u00adsicherheit',

@@ -41,6 +41,29 @@ export const analysis = {
     uncertain:
       'This may still be a tick. A tighter crop or a closer photo can help.\n\nBefore you pull at anything, read “Tick or mole?”',
   },
+  unusable: {
+    message: 'The result is uncertain. A photo like this cannot rule out a tick.',
+    tipTitle: 'For the next photo',
+    retake: 'Retake',
+  },
+  defects: {
+    blurred: {
+      title: 'The photo is blurred',
+      tip: 'Rest your hand on something and move the phone back until the spot is sharp.',
+    },
+    tooDark: {
+      title: 'The photo is too dark',
+      tip: 'Turn on the torch, and keep your fingers clear of the lens.',
+    },
+    tooBright: {
+      title: 'The photo is too bright',
+      tip: 'Turn off the torch, or shade the spot from the sun.',
+    },
+    empty: {
+      title: 'The photo is empty',
+      tip: 'Check that nothing covers the lens, and aim at the spot.',
+    },
+  },
   image: 'The analysed area',
   confidence: {
     title: 'Confidence',

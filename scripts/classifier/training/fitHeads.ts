@@ -1,10 +1,10 @@
-import type { HeadName, LinearModel } from '@/lib/domain/classifier/heads';
+import type { LinearModel } from '@/lib/domain/classifier/heads';
 import { FEATURE_COUNT } from '@/lib/domain/classifier/modelShape';
 import type { ManifestLabel } from '@/scripts/classifier/manifest';
 import { readImageNetWeights } from '@/scripts/classifier/modelFile';
 
 import { fitLogisticRegression, type Example } from './logisticRegression';
-import type { Sample } from './samples';
+import type { HeadName, Sample } from './samples';
 
 const IMAGENET_TICK_INDEX = 79;
 /** Converts an ImageNet weight to the scale of the square-rooted features. */
@@ -15,11 +15,11 @@ const HEAD_LABELS: Record<HeadName, { positive: ManifestLabel[]; negative: Manif
     positive: ['adult_tick', 'nymph', 'engorged_tick', 'tick_stage_unknown'],
     negative: ['not_tick'],
   },
-  engorged: { positive: ['engorged_tick'], negative: ['adult_tick', 'nymph'] },
-  nymph: { positive: ['nymph'], negative: ['adult_tick'] },
+  // The negatives include other animals, because the tick head takes some of them for ticks.
+  engorged: { positive: ['engorged_tick'], negative: ['adult_tick', 'nymph', 'not_tick'] },
 };
 
-const PENALTIES: Record<HeadName, number> = { tick: 0.3, engorged: 0.2, nymph: 0.6 };
+const PENALTIES: Record<HeadName, number> = { tick: 0.3, engorged: 0.2 };
 
 export type FittedHeads = Record<HeadName, LinearModel>;
 
@@ -58,6 +58,5 @@ export function fitHeads(samples: LabelledFeatures[]): FittedHeads {
   return {
     tick: fitHead('tick', tickWeights),
     engorged: fitHead('engorged', zeroWeights),
-    nymph: fitHead('nymph', zeroWeights),
   };
 }

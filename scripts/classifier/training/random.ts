@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 export interface Random {
   getNumber: (min: number, max: number) => number;
   getBoolean: (probability: number) => boolean;
+  getBytes: (length: number) => Uint8Array;
   pickItem: <Item>(items: readonly Item[]) => Item;
 }
 
@@ -19,6 +20,10 @@ export function createRandom(seed: string): Random {
   return {
     getNumber,
     getBoolean: (probability) => getNumber(0, 1) < probability,
+    getBytes: (length) =>
+      createHash('shake128', { outputLength: length })
+        .update(String(getNumber(0, 1)))
+        .digest(),
     pickItem: (items) => {
       const item = items[Math.floor(getNumber(0, items.length))];
       if (item === undefined) {

@@ -1,5 +1,4 @@
 // The training set: the manifest's photos, and scenes that are generated from them with a fixed seed.
-import type { HeadName } from '@/lib/domain/classifier/heads';
 import type { LabelledRow, ManifestLabel } from '@/scripts/classifier/manifest';
 
 import { createRandom, type Random } from './random';
@@ -20,9 +19,11 @@ const SEED = 1;
 /** By the manifest's `category`. */
 const DISTANT_COPY_COUNTS: Record<string, number> = { tick: 10, other_arthropod: 2 };
 
+export type HeadName = 'tick' | 'engorged';
+
 export interface Sample {
   label: ManifestLabel;
-  /** The only head that is fitted on the sample. By default, all heads are. */
+  /** The only head that is fitted on the sample. By default, both heads are. */
   headName?: HeadName;
   renderPixels: () => Promise<Uint8Array<ArrayBuffer>>;
 }
@@ -31,7 +32,7 @@ type Draw = (random: Random) => string | Promise<string>;
 
 /** Each sample has its own seed, so a changed `count` leaves the other samples and their cache intact. */
 function createSamples(
-  recipe: string,
+  seedPrefix: string,
   label: ManifestLabel,
   count: number,
   drawScene: Draw,
@@ -39,7 +40,7 @@ function createSamples(
   return Array.from({ length: count }, (_, index) => ({
     label,
     renderPixels: async () => {
-      const random = createRandom(`${SEED}:${recipe}:${index}`);
+      const random = createRandom(`${SEED}:${seedPrefix}:${index}`);
       return renderScene(random, await drawScene(random));
     },
   }));
@@ -77,7 +78,7 @@ function listCompositeSamples(sources: Sources): Sample[] {
   }
 
   // Without these, the engorged head associates a smooth body with engorgement and a close-up with
-  // an adult. They do not improve the other heads.
+  // an adult. They do not improve the tick head.
   const engorgedHeadSamples = [
     ...createSamples('drawnAdult', 'adult_tick', 300, composeScene(drawAdultTick, 0.1, 0.9)),
     ...createSamples(
