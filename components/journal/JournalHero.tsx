@@ -81,7 +81,7 @@ export function JournalHero({
           style={[styles.firstAidButton, isShortWindow && styles.shortWindowButton]}
         />
       ) : (
-        <View style={styles.spacer} />
+        <View style={isShortWindow ? styles.shortWindowSpacer : styles.spacer} />
       )}
     </View>
   );
@@ -93,7 +93,9 @@ const useStyles = createThemedStyles((colors) => ({
   headline: { marginTop: -SPACING.md, pointerEvents: 'none' },
   // The sun and the tall spruces take the right third of the artwork.
   caption: { maxWidth: '67%' },
-  spacer: { height: 56 },
+  // Keeps the caption above the trees.
+  spacer: { height: 88 },
+  shortWindowSpacer: { height: 56 },
   hidden: { opacity: 0 },
   firstAidButton: {
     alignSelf: 'flex-start',
