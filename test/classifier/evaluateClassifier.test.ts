@@ -14,8 +14,7 @@ import { drawSoftSpot, fillScene } from '@/scripts/classifier/training/svg';
 
 const COLORS = ['white', 'black', 'saddlebrown', 'peachpuff', 'green'];
 const UNEVEN_LIGHT = drawSoftSpot('light', 'grey', 0, 'cx="40" rx="90" ry="90" opacity="0.5"');
-const CHECKS =
-  '<path d="M-50 0H50M0 -50V50" stroke="steelblue" stroke-width="100" stroke-dasharray="4"/>';
+const PLASTER = '<rect x="-30" y="-20" width="60" height="40" fill="steelblue"/>';
 
 const random = createRandom('test');
 const SCENES = {
@@ -24,7 +23,7 @@ const SCENES = {
     COLORS.map((color) => [`shaded-${color}.png`, fillScene(color) + UNEVEN_LIGHT]),
   ),
   'transparent.png': '',
-  'fabric.png': fillScene('peachpuff') + CHECKS,
+  'plaster.png': fillScene('peachpuff') + PLASTER,
   'tick.jpg': fillScene('peachpuff') + positionSubject(random, 0.4, drawEngorgedTick(random)),
 };
 
@@ -77,8 +76,8 @@ describe('evaluateClassifier', () => {
     expect(getLabel(`shaded-${color}.png`)).toBe('uncertain');
   });
 
-  it('gives not_tick for a sharp photo of checked fabric', () => {
-    expect(getLabel('fabric.png')).toBe('not_tick');
+  it('gives not_tick for a sharp photo of a plaster on skin', () => {
+    expect(getLabel('plaster.png')).toBe('not_tick');
   });
 
   it('recognises a generated scene of an engorged tick', () => {
