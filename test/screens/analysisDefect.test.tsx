@@ -37,7 +37,7 @@ describe('the result of a blurred capture', () => {
   });
 
   it('does not rule out a tick', () => {
-    expect(screen.getByText(/uncertain.*cannot rule out a tick/)).toBeOnTheScreen();
+    expect(screen.getByText(/uncertain.*may still be a tick/)).toBeOnTheScreen();
   });
 
   it('opens the camera for a retake', async () => {

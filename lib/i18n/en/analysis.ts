@@ -42,7 +42,7 @@ export const analysis = {
       'This may still be a tick. A tighter crop or a closer photo can help.\n\nBefore you pull at anything, read “Tick or mole?”',
   },
   unusable: {
-    message: 'The result is uncertain. A photo like this cannot rule out a tick.',
+    message: 'The result is uncertain. There may still be a\u00a0tick.',
     tipTitle: 'For the next photo',
     retake: 'Retake',
   },
@@ -56,8 +56,8 @@ export const analysis = {
       tip: 'Turn on the torch, and keep your fingers clear of the lens.',
     },
     tooBright: {
-      title: 'The photo is too bright',
-      tip: 'Turn off the torch, or shade the spot from the sun.',
+      title: 'The photo is too\u00a0bright',
+      tip: 'Turn off the torch, or move into the shade.',
     },
     empty: {
       title: 'The photo is empty',
