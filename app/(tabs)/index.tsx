@@ -11,15 +11,14 @@ import { StatusBarBackdrop } from '@/components/ui/StatusBarBackdrop';
 import { SPACING } from '@/constants/layout';
 import { useCurrentTime } from '@/lib/hooks/useCurrentTime';
 import { useIsShortWindow } from '@/lib/hooks/useIsShortWindow';
-import { useServiceQuery } from '@/lib/hooks/useServiceQuery';
-import { loadJournalOverview } from '@/lib/services/followUp';
+import { useJournalOverview } from '@/lib/hooks/useJournalOverview';
 
 // A crash stays inside this tab, so that First aid remains reachable.
 export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
 export default function JournalScreen(): ReactElement {
   const now = useCurrentTime();
-  const query = useServiceQuery(['journalOverview'], loadJournalOverview);
+  const { query, loadNextPage } = useJournalOverview();
   const [isScrolled, setIsScrolled] = useState(false);
   const isShortWindow = useIsShortWindow();
   const bites = query.isSuccess ? query.data.bites : [];
@@ -50,6 +49,8 @@ export default function JournalScreen(): ReactElement {
         bites={bites}
         now={now}
         header={header}
+        isScrolled={isScrolled}
+        onEndReached={loadNextPage}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.xl)}
       />
       {isScrolled && <StatusBarBackdrop />}

@@ -14,6 +14,9 @@ import { groupBy } from '@/lib/domain/groupBy';
 
 import { BiteRow } from './BiteRow';
 
+/** How far beyond the window rows are rendered, in points. */
+const DRAW_DISTANCE = 250;
+
 type SectionName = 'watching' | 'earlier';
 type ListItem = SectionName | BiteSummary;
 
@@ -62,10 +65,19 @@ interface BiteListProps {
   bites: BiteSummary[];
   now: Date;
   header: ReactElement;
+  isScrolled: boolean;
+  onEndReached: () => void;
   onScroll: FlashListProps<ListItem>['onScroll'];
 }
 
-export function BiteList({ bites, now, header, onScroll }: BiteListProps): ReactElement {
+export function BiteList({
+  bites,
+  now,
+  header,
+  isScrolled,
+  onEndReached,
+  onScroll,
+}: BiteListProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
@@ -75,8 +87,11 @@ export function BiteList({ bites, now, header, onScroll }: BiteListProps): React
       getItemType={(item) => typeof item}
       // A new bite appears at the top instead of above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
+      // FlashList first fills a whole window below the header, which is enough of a buffer.
+      drawDistance={isScrolled ? DRAW_DISTANCE : 0}
       ListHeaderComponent={header}
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
+      onEndReached={onEndReached}
       onScroll={onScroll}
     />
   );

@@ -94,3 +94,15 @@ test('the empty Journal has one First aid button, in view at 320 × 568', async 
     page.getByRole('button', { name: /^(Remove a tick|Open First aid)$/ }),
   ).toBeInViewport({ ratio: 1 });
 });
+
+test('scrolling the Journal loads the bites beyond its first page', async ({ page }) => {
+  await page.clock.setSystemTime('2027-06-10T12:00+02:00');
+  await page.goto('/?scenario=large');
+  await findControl(page, 'button', 'Symptom overview').hover();
+
+  // There is one bite a day, so those of January are on the third page.
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText(/^Found \d+\sJan/).first()).toBeAttached({ timeout: 500 });
+  }).toPass({ timeout: 120_000 });
+});

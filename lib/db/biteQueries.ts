@@ -1,4 +1,4 @@
-import { desc, eq, gte, inArray, or, sql } from 'drizzle-orm';
+import { desc, eq, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Bite, StoredBiteSummary } from '@/lib/domain/entities';
 
@@ -6,8 +6,46 @@ import type { Database } from './database';
 import { matchPerson } from './matchPerson';
 import { biteTable, checkInTable, personTable, photoTable, reminderTable } from './schema';
 
-/** Returns all bites, newest first, in one query. */
-export function selectBiteSummaries(database: Database, now: Date): StoredBiteSummary[] {
+const NEWEST_FIRST = [desc(biteTable.bittenAt), desc(biteTable.createdAt)];
+
+/** Matches the bites that have an open reminder, or whose time or a check-in is after `since`. */
+function matchActiveBite(database: Database, since: string): SQL | undefined {
+  const withOpenReminder = database
+    .select({ id: reminderTable.biteId })
+    .from(reminderTable)
+    .where(eq(reminderTable.status, 'scheduled'));
+  const withRecentCheckIn = database
+    .select({ id: checkInTable.biteId })
+    .from(checkInTable)
+    .where(gte(checkInTable.at, since));
+  return or(
+    gte(biteTable.bittenAt, since),
+    inArray(biteTable.id, withOpenReminder),
+    inArray(biteTable.id, withRecentCheckIn),
+  );
+}
+
+/** The newest `biteCount` bites, and every older one that is active after `activeSince`. */
+interface BitePage {
+  biteCount: number;
+  activeSince: string;
+}
+
+function matchPage(database: Database, { biteCount, activeSince }: BitePage): SQL | undefined {
+  const newestIds = database
+    .select({ id: biteTable.id })
+    .from(biteTable)
+    .orderBy(...NEWEST_FIRST)
+    .limit(biteCount);
+  return or(inArray(biteTable.id, newestIds), matchActiveBite(database, activeSince));
+}
+
+/** Returns the bites of `page`, or else all, newest first and in one query. */
+export function selectBiteSummaries(
+  database: Database,
+  now: Date,
+  page?: BitePage,
+): StoredBiteSummary[] {
   const photosOfBite = sql`${photoTable} where ${photoTable.biteId} = ${biteTable.id}`;
   const newestPhoto = sql`${photosOfBite} order by ${photoTable.takenAt} desc limit 1`;
   const checkInsOfBite = sql`${checkInTable} where ${checkInTable.biteId} = ${biteTable.id}`;
@@ -30,7 +68,8 @@ export function selectBiteSummaries(database: Database, now: Date): StoredBiteSu
     })
     .from(biteTable)
     .leftJoin(personTable, eq(biteTable.personId, personTable.id))
-    .orderBy(desc(biteTable.bittenAt), desc(biteTable.createdAt))
+    .where(page && matchPage(database, page))
+    .orderBy(...NEWEST_FIRST)
     .all();
 }
 
@@ -56,26 +95,11 @@ export function selectPersonBites(database: Database, personId: string | null): 
     .all();
 }
 
-/** Returns the bites that have an open reminder, or whose time or a check-in is after `since`. */
 export function selectActiveBiteIds(database: Database, since: string): string[] {
-  const withOpenReminder = database
-    .select({ id: reminderTable.biteId })
-    .from(reminderTable)
-    .where(eq(reminderTable.status, 'scheduled'));
-  const withRecentCheckIn = database
-    .select({ id: checkInTable.biteId })
-    .from(checkInTable)
-    .where(gte(checkInTable.at, since));
   return database
     .select({ id: biteTable.id })
     .from(biteTable)
-    .where(
-      or(
-        gte(biteTable.bittenAt, since),
-        inArray(biteTable.id, withOpenReminder),
-        inArray(biteTable.id, withRecentCheckIn),
-      ),
-    )
+    .where(matchActiveBite(database, since))
     .all()
     .map(({ id }) => id);
 }

@@ -14,7 +14,7 @@ type DataReader<Data> = (context: ServiceContext) => Data | Promise<Data>;
 export function useServiceQuery<Data>(
   queryKey: QueryKey,
   readData: DataReader<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'staleTime'>,
+  options?: Pick<UseQueryOptions<Data>, 'staleTime' | 'placeholderData'>,
 ): UseQueryResult<Data> {
   const loadContext = useServiceContextLoader();
   return useQuery({ queryKey, queryFn: async () => readData(await loadContext()), ...options });

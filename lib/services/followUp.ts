@@ -28,6 +28,8 @@ import type { ServiceContext } from './serviceContext';
 /** The two further days cover any difference between time zones. */
 const QUERY_PERIOD_DAYS = WATCH_PERIOD_DAYS + 2;
 
+export const JOURNAL_PAGE_SIZE = 50;
+
 function loadOpenAdvice(
   { database, getCurrentTime }: ServiceContext,
   since: Date,
@@ -49,14 +51,20 @@ export interface JournalOverview {
   personAdvice: OpenAdvice[];
 }
 
-function loadBitesAndAdvice(context: ServiceContext): Omit<JournalOverview, 'openReminders'> {
+function loadBitesAndAdvice(
+  context: ServiceContext,
+  biteCount?: number,
+): Omit<JournalOverview, 'openReminders'> {
   const now = context.getCurrentTime();
   const visits = selectDoctorVisits(context.database);
-  const recentAdvice = loadOpenAdvice(context, subDays(now, QUERY_PERIOD_DAYS), visits).filter(
-    (advice) => isRecentAdvice(advice, now),
+  const since = subDays(now, QUERY_PERIOD_DAYS);
+  const page =
+    biteCount === undefined ? undefined : { biteCount, activeSince: since.toISOString() };
+  const recentAdvice = loadOpenAdvice(context, since, visits).filter((advice) =>
+    isRecentAdvice(advice, now),
   );
   const adviceByPerson = groupBy(recentAdvice, ({ checkIn }) => checkIn.personId);
-  const bites = selectBiteSummaries(context.database, now).map((bite) => {
+  const bites = selectBiteSummaries(context.database, now, page).map((bite) => {
     const { personId, currentLevel, latestCheckInAt } = bite;
     return {
       ...bite,
@@ -75,8 +83,12 @@ export function loadBiteSummaries(context: ServiceContext): BiteSummary[] {
   return loadBitesAndAdvice(context).bites;
 }
 
-export function loadJournalOverview(context: ServiceContext): JournalOverview {
-  return { ...loadBitesAndAdvice(context), openReminders: selectOpenReminders(context.database) };
+/** `biteCount` omits the bites after that many, unless they have a recent check-in or an open reminder. */
+export function loadJournalOverview(context: ServiceContext, biteCount?: number): JournalOverview {
+  return {
+    ...loadBitesAndAdvice(context, biteCount),
+    openReminders: selectOpenReminders(context.database),
+  };
 }
 
 export interface BiteFollowUp extends BiteDetail {

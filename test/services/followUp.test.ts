@@ -1,6 +1,7 @@
 import { MissingRecordError } from '@/lib/db/missingRecordError';
 import { deleteDoctorVisit, updateDoctorVisit } from '@/lib/services/doctorVisits';
 import { loadBiteFollowUp, loadJournalOverview } from '@/lib/services/followUp';
+import { refreshReminders } from '@/lib/services/notifications';
 import { setUpFamily } from '@/test/support/familyJournal';
 import { addBite, addCheckIn, addDoctorVisit, loadBite } from '@/test/support/journalRecords';
 
@@ -134,5 +135,29 @@ describe("a doctor's visit", () => {
     expect(() => updateDoctorVisit(device.context, visitId, { at: null, note: '' })).toThrow(
       MissingRecordError,
     );
+  });
+});
+
+describe('a Journal page of one bite, a year later', () => {
+  let newestId;
+
+  beforeEach(async () => {
+    device.now = new Date('2028-06-04T12:00');
+    newestId = await addBite(device, { personName: 'Tom', bittenAt: new Date('2028-01-04T12:00') });
+    refreshReminders(device.context);
+  });
+
+  function listPageIds() {
+    return loadJournalOverview(device.context, 1).bites.map(({ id }) => id);
+  }
+
+  it('omits the older bites', () => {
+    expect(listPageIds()).toEqual([newestId]);
+  });
+
+  it('includes an older bite with recent advice', async () => {
+    await addCheckIn(device, biteIds.anna, { severities: { facial_weakness: 1 } });
+
+    expect(listPageIds()).toEqual([newestId, biteIds.anna]);
   });
 });
