@@ -34,6 +34,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

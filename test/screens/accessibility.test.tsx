@@ -5,6 +5,9 @@ import { addSampleRecords } from '@/test/support/backupFiles';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDevice } from '@/test/support/testDevice';
 
+// This suite visits every route, so it also passes each drawing through the library's own parsers.
+jest.unmock('react-native-svg');
+
 const ROUTES = [
   '/',
   '/tools',

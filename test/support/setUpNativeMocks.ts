@@ -29,7 +29,26 @@ jest.mock('react-native-screens', () => {
   return { ...screens, Tabs: { ...screens.Tabs, Screen: MockTabScreen } };
 });
 
+// Drawings make up most of each tree. As host elements, they render several times faster.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  Circle: 'Circle',
+  ClipPath: 'ClipPath',
+  Defs: 'Defs',
+  Ellipse: 'Ellipse',
+  G: 'G',
+  Line: 'Line',
+  LinearGradient: 'LinearGradient',
+  Path: 'Path',
+  RadialGradient: 'RadialGradient',
+  Rect: 'Rect',
+  Stop: 'Stop',
+  Text: 'SvgText',
+}));
+
 configure({ asyncUtilTimeout: 5000 });
 
 // The preset's `performance.now` is a mock function, which would record each of React's calls.
-performance.now = Date.now;
+// A constant also stops React from resetting its limit of 10,000 captured element stacks.
+performance.now = () => 0;
